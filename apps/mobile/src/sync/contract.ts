@@ -1,0 +1,188 @@
+/** The sync engine as the screens see it. Reads are from memory, and no write waits for the network. */
+import type {
+  ApiClient,
+  Defect,
+  DefectAction,
+  DefectInput,
+  Depot,
+  Inspection,
+  InspectionInput,
+  Me,
+  Schedule,
+  ScheduleInput,
+  User,
+  Vehicle,
+  VehicleInput,
+} from '@fleet-tyres/shared';
+import type { Draft } from './drafts';
+
+/** A value for `useSyncExternalStore`. `get` gives the same object until it changes. Neither uses `this`. */
+export interface Live<Value> {
+  get: () => Value;
+  subscribe: (listener: () => void) => () => void;
+}
+
+/** The server's records with this phone's unsent work laid over them. Unchanged records keep their identity. */
+export interface Records<Item> extends Live<readonly Item[]> {
+  find: (id: string) => Item | undefined;
+  /** False until they have been read from storage. Listeners hear when that changes. */
+  isLoaded: () => boolean;
+}
+
+/** "held" waits for another item that is stuck, and "failed" needs the user. */
+export type OutboxState = 'waiting' | 'sending' | 'held' | 'failed';
+
+export type LocalDefect = Defect & {
+  /** Where the report itself is. An automatic defect travels with its inspection. */
+  delivery: OutboxState | 'sent';
+  /** Events in `events` that the server has not confirmed. */
+  unsentEventIds: readonly string[];
+};
+
+export interface OutboxEntry {
+  id: string;
+  /** What it is, in plain words: "Defect on AB12CDE", and under it "Critical · A1-LO". */
+  title: string;
+  detail: string;
+  state: OutboxState;
+  /** Times here are on the scale of `Workspace.now`. */
+  savedAt: number;
+  attempts: number;
+  nextTryAt: number | null;
+  /** The last error, or what it is held behind, in plain words. */
+  reason: string | null;
+  /** From 0 to 1 while a photo is being sent. */
+  progress: number | null;
+  /** The defect to open from this entry. */
+  defectId: string | null;
+  /** The server refused it for good, or its photo is gone, so the user may discard it. */
+  canDiscard: boolean;
+}
+
+export type Notice = { id: string; message: string } & (
+  | { kind: 'vehicleConflict'; vehicleId: string }
+  /** Stays until `saveVehicle` changes the registration, or `useExistingVehicle` is called. */
+  | { kind: 'registrationClash'; vehicleId: string; existingVehicleId: string | null }
+  | { kind: 'tooLate'; defectId: string }
+  | { kind: 'unreadableRecord' }
+);
+
+export interface SyncStatus {
+  /** This user's unconfirmed items: the badge. */
+  unsent: number;
+  failed: number;
+  /** The last request got no answer from our server, or the phone has since lost its connection. */
+  isOffline: boolean;
+  /** The session has ended. Capture goes on, and sending waits for sign-in. */
+  isPaused: boolean;
+  /** Null until the first pull has finished. */
+  lastSyncAt: number | null;
+}
+
+/** Unsent work that another user left on this phone. */
+export interface StrandedWork {
+  userId: string;
+  unsent: number;
+  /** Defects that the signed-in user may send as their own: 0 unless they manage the same organisation. */
+  adoptableDefects: number;
+}
+
+export interface ActionRequest {
+  /** The draft's id, or a new one. A repeat of an id does nothing. */
+  id: string;
+  defectId: string;
+  /** Resolving an open defect queues an acknowledge first, in the same write. */
+  action: DefectAction;
+  revision: number;
+  note?: string;
+  photoIds?: string[];
+}
+
+/**
+ * One signed-in user's data. Each write resolves once it is stored, and rejects if it is not. A capture
+ * takes the place of the draft with its id, and repeating a capture's id does nothing.
+ */
+export interface Workspace {
+  me: Live<Me>;
+  depots: Live<readonly Depot[]>;
+  users: Live<readonly User[]>;
+  vehicles: Records<Vehicle>;
+  schedules: Records<Schedule>;
+  defects: Records<LocalDefect>;
+  /** This user's own recent and unsent inspections. */
+  inspections: Records<Inspection>;
+  drafts: Records<Draft>;
+  /** Vehicles that this user last reported on or inspected, latest first. */
+  recentVehicles: Live<readonly Pick<Vehicle, 'id' | 'registration'>[]>;
+  outbox: Live<readonly OutboxEntry[]>;
+  notices: Live<readonly Notice[]>;
+  status: Live<SyncStatus>;
+  stranded: Live<readonly StrandedWork[]>;
+  /** Small per-user settings. */
+  preferences: Live<Preferences>;
+
+  /** For reads that need the server: reports, older history. It renews its own token. */
+  api: ApiClient;
+  /** For images, which bypass `api`. */
+  accessToken(): string | null;
+  renewAccess(): Promise<void>;
+
+  /** The phone's time, corrected by the offset last seen from the server. */
+  now(): number;
+  newId(): string;
+
+  /** Shows in `drafts` at once. Saves that come faster than storage are merged. Ignored once sent or discarded. */
+  saveDraft(draft: Draft): Promise<void>;
+  discardDraft(id: string): Promise<void>;
+  /** Moves a prepared JPEG to safe storage. It is sent once a capture names the id that this returns. */
+  keepPhoto(temporaryUri: string): Promise<string>;
+  /** Null when the phone does not hold the photo, so that it must come from the server. */
+  localPhotoUri(photoId: string): Promise<string | null>;
+
+  reportDefect(input: Omit<DefectInput, 'raisedAt'>): Promise<void>;
+  actOnDefect(request: ActionRequest): Promise<void>;
+  finishInspection(input: Omit<InspectionInput, 'finishedAt'>): Promise<void>;
+  /** Adds or edits. Rejects with the `registration_used` refusal if a vehicle on this phone has it. */
+  saveVehicle(input: Omit<VehicleInput, 'updatedAt'>): Promise<void>;
+  removeVehicle(id: string): Promise<void>;
+  addSchedules(items: ScheduleInput[]): Promise<void>;
+  requestDeletion(): Promise<void>;
+  setPreferences(changes: Partial<Preferences>): Promise<void>;
+
+  /** Sends what is waiting and pulls. For launch, foreground, a network change and "Send now". Never rejects. */
+  syncNow(): Promise<void>;
+  /** A hint from the phone. It never stops a try. */
+  setConnected(isConnected: boolean): void;
+  retry(outboxId: string): Promise<void>;
+  discard(outboxId: string): Promise<void>;
+  dismissNotice(id: string): Promise<void>;
+  /** Moves the records held behind a refused new vehicle to the one that has its registration. */
+  useExistingVehicle(refusedVehicleId: string, existingVehicleId: string): Promise<void>;
+  adoptDefects(fromUserId: string): Promise<void>;
+}
+
+export interface Preferences {
+  isLockOn: boolean;
+  /** For each unresolved defect that this user has opened, the revision that they saw. */
+  seenDefects: Record<string, number>;
+}
+
+export type SessionState =
+  | { kind: 'starting' }
+  /** Storage could not be read. `start` tries again. */
+  | { kind: 'unreadable' }
+  | { kind: 'signedOut'; lastEmail: string; unsentOnPhone: number }
+  | { kind: 'signedIn'; workspace: Workspace };
+
+export interface Sessions {
+  state: Live<SessionState>;
+  /** Opens the last user's workspace from storage, with no network. Never rejects. */
+  start(): Promise<void>;
+  requestCode(email: string): Promise<void>;
+  /** Rejects with `ApiError`. While signed in, the same user resumes and another takes over the phone. */
+  signIn(email: string, code: string): Promise<'signedIn' | 'noAccess'>;
+  /** Keeps unsent work, and needs no network. */
+  signOut(): Promise<void>;
+  /** Ends timers and requests, and leaves the user signed in. */
+  stop(): void;
+}

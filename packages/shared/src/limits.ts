@@ -1,0 +1,25 @@
+/** Every size and range that the phone, the portal and the server agree on. */
+export const LIMITS = {
+  jsonBytes: 1024 * 1024,
+  photoBytes: 10 * 1024 * 1024,
+  photoPixels: 50_000_000,
+  photoEdgePx: 1600,
+  photoQuality: 0.7,
+  photosPerDefect: 4,
+  photosPerReading: 2,
+  pageSize: 500,
+  schedulesPerCall: 1000,
+  repeatDays: 730,
+  recipients: 50,
+  nameLength: 100,
+  noteLength: 500,
+  repairNoteMinLength: 5,
+  treadMm: 30,
+  pressureKpa: 1200,
+  odometerKm: 9_999_999,
+  readingsPerInspection: 36,
+  /** How long closed defects and schedules stay in the feeds and on a phone. */
+  closedRecordDays: 30,
+  textDeadlineMs: 20_000,
+  photoDeadlineMs: 120_000,
+} as const;

@@ -1,0 +1,78 @@
+import type { Defect } from '../types/defect';
+import type { Inspection, Reading } from '../types/inspection';
+import type { TyreState, Vehicle, VehicleInput } from '../types/vehicle';
+import { statusRank } from './grading';
+
+/** The vehicle after a manager's entry. `current` is absent for a new one. */
+export function vehicleFrom(input: VehicleInput, orgId: string, current?: Vehicle): Vehicle {
+  const { id, depotId, registration, type, layoutCode, positions, updatedAt } = input;
+  const history = current ?? {
+    archived: false,
+    tyres: [],
+    lastInspection: null,
+    odometerKm: null,
+    odometerAt: null,
+  };
+  const fleetNumber = input.fleetNumber || null;
+  return {
+    ...history,
+    id,
+    orgId,
+    depotId,
+    registration,
+    fleetNumber,
+    type,
+    layoutCode,
+    positions,
+    updatedAt,
+  };
+}
+
+/** A look at a tyre whose tread could not be measured can make its colour worse, never better. */
+const supersedes = (reading: Reading, readAt: string, known: TyreState | undefined): boolean =>
+  !known ||
+  (readAt >= known.readAt &&
+    (reading.treadMm !== null || statusRank(reading.status) >= statusRank(known.status)));
+
+/** Folds an inspection in. "Latest" goes by `finishedAt`, so a late upload replaces nothing newer. */
+export function withInspection(vehicle: Vehicle, inspection: Inspection): Vehicle {
+  const { id, finishedAt, inspectorId, inspectorName, worstStatus, odometerKm } = inspection;
+  const tyres = new Map(vehicle.tyres.map((tyre) => [tyre.positionCode, tyre]));
+  for (const reading of inspection.readings) {
+    const { positionCode, status, treadMm, pressureKpa, tags } = reading;
+    if (status && supersedes(reading, finishedAt, tyres.get(positionCode))) {
+      const state = {
+        positionCode,
+        inspectionId: id,
+        readAt: finishedAt,
+        status,
+        treadMm,
+        pressureKpa,
+        tags,
+      };
+      tyres.set(positionCode, { ...state, repairedAt: null });
+    }
+  }
+  const isLatest = finishedAt >= (vehicle.lastInspection?.finishedAt ?? '');
+  const hasLatestOdometer = odometerKm !== null && finishedAt >= (vehicle.odometerAt ?? '');
+  return {
+    ...vehicle,
+    tyres: [...tyres.values()],
+    ...(isLatest && { lastInspection: { id, finishedAt, inspectorId, inspectorName, worstStatus } }),
+    ...(hasLatestOdometer && { odometerKm, odometerAt: finishedAt }),
+  };
+}
+
+/** Marks the tyres repaired since their last reading, given the vehicle's resolved defects. */
+export function withRepairs(
+  vehicle: Vehicle,
+  defects: readonly Pick<Defect, 'positionCode' | 'resolvedAt'>[],
+): Vehicle {
+  const tyres = vehicle.tyres.map((tyre) => {
+    const repairs = defects.flatMap(({ positionCode, resolvedAt }) =>
+      positionCode === tyre.positionCode && resolvedAt && resolvedAt > tyre.readAt ? [resolvedAt] : [],
+    );
+    return { ...tyre, repairedAt: repairs.sort().pop() ?? null };
+  });
+  return { ...vehicle, tyres };
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { t } from '../i18n';
+import { emailSchema, idSchema } from './common';
+import { userSchema } from './people';
+
+export const codeRequestSchema = z.object({ email: emailSchema });
+
+export const codeEntrySchema = z.object({
+  email: emailSchema,
+  code: z
+    .string(t('invalid.code'))
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, t('invalid.code')),
+});
+
+export const refreshTokenSchema = z.object({ refreshToken: z.string().min(1).max(200) });
+
+/** The portal's session. Its refresh token travels in a cookie that scripts cannot read. */
+export const portalSessionSchema = z.object({
+  accessToken: z.string(),
+  /** `orgId` is null for a person who belongs to no organisation. */
+  user: userSchema.extend({ orgId: idSchema.nullable() }),
+});
+export type PortalSession = z.infer<typeof portalSessionSchema>;
+
+export const sessionSchema = portalSessionSchema.extend({ refreshToken: z.string() });
+export type Session = z.infer<typeof sessionSchema>;

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { t } from '../i18n';
+import { emailSchema, idListSchema, idSchema, nameSchema, timeSchema } from './common';
+import { pressureUnitSchema, treadSchema } from './measures';
+
+export const ROLES = ['inspector', 'maintenance', 'manager'] as const;
+export const roleSchema = z.enum(ROLES);
+export type Role = z.infer<typeof roleSchema>;
+
+const isTimeZone = (timeZone: string): boolean => {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+};
+export const timeZoneSchema = z.string().trim().max(64).refine(isTimeZone, t('invalid.timeZone'));
+
+export const DEFAULT_SETTINGS = { pressureUnit: 'kPa', minTreadMm: 1.6, advisoryTreadMm: 3 } as const;
+
+export const organisationSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  pressureUnit: pressureUnitSchema,
+  minTreadMm: z.number(),
+  advisoryTreadMm: z.number(),
+  timeZone: z.string(),
+  /** The zone's offset now. Phones count days with it, since Hermes may not know the zone's name. */
+  utcOffsetMinutes: z.number(),
+});
+export type Organisation = z.infer<typeof organisationSchema>;
+
+export const organisationInputSchema = z
+  .object({
+    name: nameSchema,
+    pressureUnit: pressureUnitSchema,
+    minTreadMm: treadSchema,
+    advisoryTreadMm: treadSchema,
+    timeZone: timeZoneSchema,
+  })
+  .refine((settings) => settings.advisoryTreadMm >= settings.minTreadMm, {
+    path: ['advisoryTreadMm'],
+    error: t('invalid.treadLimits'),
+  });
+
+export const userSchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  name: z.string(),
+  /** Other people's addresses are shown only to managers. */
+  email: z.string().nullish(),
+  role: roleSchema,
+  depotIds: z.array(idSchema),
+});
+export type User = z.infer<typeof userSchema>;
+
+/** Whoever made a record. */
+export type Author = Pick<User, 'id' | 'name'>;
+
+export const userInputSchema = z.object({
+  id: idSchema.nullish(),
+  name: nameSchema,
+  email: emailSchema,
+  role: roleSchema,
+  depotIds: idListSchema(200),
+});
+export const userEditSchema = userInputSchema.omit({ id: true, email: true });
+
+export const depotSchema = z.object({ id: idSchema, orgId: idSchema, name: z.string(), active: z.boolean() });
+export type Depot = z.infer<typeof depotSchema>;
+
+export const depotInputSchema = z.object({
+  id: idSchema.nullish(),
+  name: nameSchema,
+  active: z.boolean().default(true),
+});
+
+export const deletionRequestSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  userName: z.string(),
+  requestedAt: timeSchema,
+  status: z.enum(['pending', 'done']),
+});
+export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+
+export const meSchema = z.object({
+  user: userSchema,
+  organisation: organisationSchema,
+  deletionRequest: deletionRequestSchema.nullable(),
+  serverTime: timeSchema,
+});
+export type Me = z.infer<typeof meSchema>;

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { t } from '../i18n';
+import { axleOf, axlesOf } from '../rules/positions';
+import { registrationKey, tidyRegistration } from '../rules/registration';
+import { idSchema, textSchema, timeInputSchema, timeSchema } from './common';
+import { positionCodeSchema, readingStatusSchema, tagSchema, targetPressureSchema } from './measures';
+
+export const VEHICLE_TYPES = ['tractor', 'trailer', 'rigid', 'van', 'bus'] as const;
+const vehicleTypeSchema = z.enum(VEHICLE_TYPES);
+export type VehicleType = z.infer<typeof vehicleTypeSchema>;
+
+const registrationSchema = z
+  .string(t('invalid.registrationLength'))
+  .overwrite(tidyRegistration)
+  .max(24, { abort: true, error: t('invalid.registrationLength') })
+  .refine((text) => /^[\p{L}\p{N}]*$/u.test(registrationKey(text)), t('invalid.registrationCharacters'))
+  .refine((text) => /^.{2,10}$/u.test(registrationKey(text)), t('invalid.registrationLength'));
+
+const positionSchema = z.object({ code: positionCodeSchema, axle: z.int(), targetKpa: targetPressureSchema });
+export type Position = z.infer<typeof positionSchema>;
+
+/** The fields that a manager types or picks, before the axle pressures become positions. */
+export const vehicleFieldsSchema = z.object({
+  depotId: z.guid(t('invalid.depot')).toLowerCase(),
+  registration: registrationSchema,
+  fleetNumber: textSchema(20).nullish(),
+  type: vehicleTypeSchema,
+  layoutCode: z.string().regex(/^[24](-[24]){0,8}$/, { abort: true, error: t('invalid.layout') }),
+});
+
+export const vehicleInputSchema = vehicleFieldsSchema
+  .extend({ id: idSchema, positions: z.array(positionSchema).max(36), updatedAt: timeInputSchema })
+  .refine(
+    ({ layoutCode, positions }) =>
+      positions.every(({ code, axle }) => axle === axleOf(code)) &&
+      positions
+        .map(({ code }) => code)
+        .sort()
+        .join() === axlesOf(layoutCode).flat().sort().join(),
+    { path: ['positions'], error: t('invalid.positions') },
+  );
+export type VehicleInput = z.infer<typeof vehicleInputSchema>;
+
+export const vehicleEditSchema = vehicleInputSchema.safeExtend({ baseUpdatedAt: timeInputSchema });
+export type VehicleEdit = z.infer<typeof vehicleEditSchema>;
+
+/** A tyre's last measured reading. */
+const tyreStateSchema = z.object({
+  positionCode: z.string(),
+  inspectionId: z.string(),
+  readAt: z.string(),
+  status: readingStatusSchema,
+  treadMm: z.tuple([z.number(), z.number(), z.number()]).nullable(),
+  pressureKpa: z.number().nullable(),
+  tags: z.array(tagSchema),
+  /** When a defect on this tyre was last resolved, if that was after the reading. */
+  repairedAt: z.string().nullable(),
+});
+export type TyreState = z.infer<typeof tyreStateSchema>;
+
+export const vehicleSchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  depotId: idSchema,
+  registration: z.string(),
+  fleetNumber: z.string().nullable(),
+  type: vehicleTypeSchema,
+  layoutCode: z.string(),
+  positions: z.array(z.object({ code: z.string(), axle: z.number(), targetKpa: z.number() })),
+  archived: z.boolean(),
+  updatedAt: timeSchema,
+  tyres: z.array(tyreStateSchema),
+  lastInspection: z
+    .object({
+      id: idSchema,
+      finishedAt: timeSchema,
+      inspectorId: idSchema,
+      inspectorName: z.string(),
+      worstStatus: readingStatusSchema.nullable(),
+    })
+    .nullable(),
+  /** The latest odometer reading, and when it was taken. */
+  odometerKm: z.number().nullable(),
+  odometerAt: timeSchema.nullable(),
+});
+export type Vehicle = z.infer<typeof vehicleSchema>;
+
+/** A vehicle with history is archived. One without is deleted. */
+export const vehicleRemovalSchema = z.object({ id: idSchema, archived: z.boolean() });
