@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import { app } from './app';
+import { cli } from './cli';
 import { domain } from './domain';
 import { invalid } from './invalid';
 import { outbox } from './outbox';
@@ -7,7 +8,7 @@ import { portal } from './portal';
 import { report } from './report';
 import { server } from './server';
 
-const english = { ...domain, invalid, app, outbox, portal, report, server };
+const english = { ...domain, invalid, app, cli, outbox, portal, report, server };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
