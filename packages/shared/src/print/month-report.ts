@@ -1,0 +1,110 @@
+import { t } from '../i18n';
+import { formatFigure, formatMonth } from '../i18n/format';
+import { TONE_OF, type Tone } from '../palette';
+import { addMonths } from '../rules/days';
+import { SEVERITIES } from '../types/defect';
+import type { MonthReport } from '../types/report';
+import { markup, type Markup } from './html';
+import { completionSummary, esgRows, overlookedReasons, reportPeriod } from './report-rows';
+import { CELL, PAPER, columnHead, heading, quiet, sheet, table } from './sheet';
+
+const FIGURE = 'text-align:right;white-space:nowrap';
+
+const headline = (label: string, value: string | number, note = ''): Markup =>
+  markup`<td width="25%" style="padding:10px;vertical-align:top;background:${PAPER.page};border:3px solid ${PAPER.card}">
+<div style="font-size:12px;font-weight:700">${label}</div>
+<div style="font-size:22px;font-weight:700">${value}</div>${quiet(note)}</td>\n`;
+
+function bars(rows: { label: string; count: number; tone: Tone }[]): Markup {
+  const most = Math.max(1, ...rows.map(({ count }) => count));
+  return table(
+    rows.map(
+      ({ label, count, tone }) => markup`<tr>
+<th scope="row" width="90" style="padding:2px 0;text-align:left;font-weight:400">${label}</th>
+<td width="44" style="padding-right:12px;font-weight:700;${FIGURE}">${count}</td>
+<td><div style="width:${Math.round((count / most) * 100)}%;border-top:12px solid ${PAPER[tone].shape}"></div></td>
+</tr>\n`,
+    ),
+  );
+}
+
+function esgTable(report: MonthReport): Markup {
+  const months = [report.ym, addMonths(report.ym, -1)].map((ym) => columnHead(formatMonth(ym), FIGURE));
+  return table([
+    markup`<tr>${columnHead(t('report.esg.figure'))}${months}</tr>\n`,
+    ...esgRows(report).map(
+      ({ label, note, value, previous }) => markup`<tr>
+<th scope="row" style="${CELL};font-weight:400">${label}${note && quiet(note)}</th>
+<td style="${CELL};${FIGURE};font-weight:700">${value}</td>
+<td style="${CELL};${FIGURE}">${previous}</td>
+</tr>\n`,
+    ),
+  ]);
+}
+
+/** Vehicles with the same reasons share a row, so that thousands fit a few pages and one e-mail. */
+function overlookedTable({ overlooked }: MonthReport): Markup {
+  if (overlooked.length === 0) return markup`<div>${t('report.noneOverlooked')}</div>`;
+  const groups = new Map<string, Markup[]>();
+  for (const vehicle of overlooked) {
+    const reasons = overlookedReasons(vehicle);
+    const group = groups.get(reasons) ?? [];
+    group.push(markup`${group.length > 0 && ','}\n${vehicle.registration}`);
+    groups.set(reasons, group);
+  }
+  return table([
+    markup`<tr>${columnHead(t('report.reasons'), 'width:32%')}${columnHead(t('report.vehicles'))}</tr>\n`,
+    ...[...groups].map(
+      ([reasons, registrations]) => markup`<tr>
+<th scope="row" style="${CELL};font-weight:400">${reasons}</th>
+<td style="${CELL};font-weight:700">${registrations}</td>
+</tr>\n`,
+    ),
+  ]);
+}
+
+/** The app's PDF, the portal's printout and the e-mail's body. It loads nothing. */
+export function monthReportHtml(report: MonthReport): string {
+  const body = [
+    table(
+      markup`<tr>${[
+        headline(
+          t('report.compliance'),
+          formatFigure(report.compliancePct, '%'),
+          t('report.contractAdherence'),
+        ),
+        headline(t('report.defectsRaised'), report.defectsRaised),
+        headline(t('report.defectsResolved'), report.defectsResolved),
+        headline(
+          t('report.meanTimeToResolve'),
+          formatFigure(report.meanHoursToResolve, ' h'),
+          t('report.serviceEfficiency'),
+        ),
+      ]}</tr>`,
+    ),
+    heading(t('report.inspections')),
+    markup`<div style="margin-bottom:4px">${completionSummary(report)}</div>`,
+    bars([
+      { label: t('report.scheduled'), count: report.scheduled, tone: 'brand' },
+      { label: t('report.completed'), count: report.completed, tone: 'good' },
+    ]),
+    heading(t('report.raisedBySeverity')),
+    bars(
+      [...SEVERITIES].reverse().map((severity) => ({
+        label: t(`severity.${severity}`),
+        count: report.raisedBySeverity[severity],
+        tone: TONE_OF[severity],
+      })),
+    ),
+    heading(t('report.esg.title')),
+    esgTable(report),
+    // Last, because it is the one part that grows with the fleet.
+    heading(`${t('report.overlooked')} (${report.overlooked.length})`),
+    overlookedTable(report),
+  ];
+  return sheet(
+    t('report.title', { month: formatMonth(report.ym) }),
+    `${report.organisationName} · ${reportPeriod(report)}`,
+    markup`${body}`,
+  );
+}
