@@ -37,7 +37,7 @@ const pemFile = z.string().transform((path, context) => {
     return readFileSync(path, 'utf8');
   } catch {
     context.addIssue(t('cli.setting.unreadable', { path }));
-    return z.NEVER;
+    return '';
   }
 });
 

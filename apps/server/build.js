@@ -1,0 +1,18 @@
+/** Bundles the command into one file. Only the native libraries are left to be installed beside it. */
+import { build } from 'esbuild';
+
+await build({
+  entryPoints: ['src/cli/main.ts'],
+  // As deep as the source, so that both find the portal and the browser app by the same relative path.
+  outfile: 'dist/cli/main.js',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  external: ['better-sqlite3', 'sharp', 'pg-native'],
+  // The CommonJS libraries in the bundle load Node's own modules with require().
+  banner: {
+    js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+  },
+  logLevel: 'warning',
+});
