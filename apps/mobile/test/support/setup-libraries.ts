@@ -1,0 +1,42 @@
+/** Replaces what has native code. The app's own modules are never replaced here. */
+import 'react-native-gesture-handler/jestSetup';
+
+process.env.EXPO_PUBLIC_API_URL = 'https://fleet.example.com';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// With fonts already loaded, text and icons are drawn on the first render.
+jest.mock('expo-font', () => ({
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+  loadAsync: async () => undefined,
+}));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+
+jest.mock(
+  '@react-native-async-storage/async-storage',
+  () => require('./fakes/async-storage').asyncStorageModule,
+);
+jest.mock('expo-file-system', () => require('./fakes/file-system').fileSystemModule);
+jest.mock('expo-haptics', () => require('./fakes/haptics').hapticsModule);
+jest.mock('expo-image', () => require('./fakes/image').imageModule);
+jest.mock('expo-image-manipulator', () => require('./fakes/manipulator').manipulatorModule);
+jest.mock('expo-image-picker', () => require('./fakes/picker').pickerModule);
+jest.mock(
+  'expo-local-authentication',
+  () => require('./fakes/local-authentication').localAuthenticationModule,
+);
+jest.mock('expo-location', () => require('./fakes/location').locationModule);
+jest.mock('expo-print', () => require('./fakes/printing').printModule);
+jest.mock('expo-secure-store', () => require('./fakes/secure-store').secureStoreModule);
+jest.mock('expo-sharing', () => require('./fakes/printing').sharingModule);
+
+jest.mock(
+  '@react-native-community/netinfo/lib/commonjs/internal/nativeModule',
+  () => require('./fakes/net-info').nativeNetInfo,
+);
