@@ -19,3 +19,7 @@ export function formatAge(time: string | number, nowMs: number): string {
 /** A report's figure, to one decimal. "—" stands where there was nothing to divide by. */
 export const formatFigure = (figure: number | null, unit: string): string =>
   figure === null ? '—' : `${figure.toFixed(1)}${unit}`;
+
+/** Coordinates to about a metre. Null for a record that has none. */
+export const formatPlace = ({ lat, lng }: { lat: number | null; lng: number | null }): string | null =>
+  lat === null || lng === null ? null : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

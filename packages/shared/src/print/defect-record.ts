@@ -1,5 +1,5 @@
 import { t } from '../i18n';
-import { formatTime } from '../i18n/format';
+import { formatPlace, formatTime } from '../i18n/format';
 import { positionName } from '../rules/positions';
 import { allPhotoIds, groundsVehicle } from '../rules/queue';
 import type { Defect, DefectEvent } from '../types/defect';
@@ -21,7 +21,7 @@ const fact = (label: string, value: string | null | false): Markup =>
   }`;
 
 function facts(defect: Defect): Markup {
-  const { positionCode, lat, lng } = defect;
+  const { positionCode } = defect;
   const raised = t('report.record.by', {
     time: formatTime(defect.raisedAt),
     name: defect.events[0]?.userName ?? '',
@@ -36,7 +36,7 @@ function facts(defect: Defect): Markup {
     fact(t('report.record.severity'), t(`severity.${defect.severity}`)),
     fact(t('report.record.status'), t(`defectStatus.${defect.status}`)),
     fact(t('report.record.raised'), defect.automatic ? `${raised} (${t('automatic')})` : raised),
-    fact(t('report.record.location'), lat !== null && lng !== null && `${lat.toFixed(5)}, ${lng.toFixed(5)}`),
+    fact(t('report.record.location'), formatPlace(defect)),
     fact(t('report.record.description'), defect.description),
     fact(t('report.record.repairNote'), defect.repairNote),
   ]);

@@ -49,7 +49,8 @@ function overlookedTable({ overlooked }: MonthReport): Markup {
   for (const vehicle of overlooked) {
     const reasons = overlookedReasons(vehicle);
     const group = groups.get(reasons) ?? [];
-    group.push(markup`${group.length > 0 && ','}\n${vehicle.registration}`);
+    const unbroken = vehicle.registration.replaceAll(' ', '\u00a0');
+    group.push(markup`${group.length > 0 && ','}\n${unbroken}`);
     groups.set(reasons, group);
   }
   return table([

@@ -1,0 +1,40 @@
+import { t } from '@fleet-tyres/shared';
+import { useMutation } from '@tanstack/react-query';
+import { Alert, Modal } from 'antd';
+import type { ReactNode } from 'react';
+
+interface Props {
+  title: string;
+  detail: string;
+  confirm: string;
+  cancel?: string;
+  act: () => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Asks before something that cannot be undone, and stays open to say why if it is refused. */
+export function ConfirmDialog({
+  title,
+  detail,
+  confirm,
+  cancel = t('portal.cancel'),
+  act,
+  onClose,
+}: Props): ReactNode {
+  const { mutate, isPending, error } = useMutation({ mutationFn: act, onSuccess: onClose });
+  return (
+    <Modal
+      open
+      title={title}
+      okText={confirm}
+      cancelText={cancel}
+      okButtonProps={{ danger: true }}
+      confirmLoading={isPending}
+      onOk={() => mutate()}
+      onCancel={onClose}
+    >
+      <p>{detail}</p>
+      {error && <Alert type="error" showIcon title={error.message} />}
+    </Modal>
+  );
+}

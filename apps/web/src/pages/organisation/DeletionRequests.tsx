@@ -1,0 +1,61 @@
+import { formatTime, t, type DeletionRequest } from '@fleet-tyres/shared';
+import { useState, type ReactNode } from 'react';
+import { api } from '../../api/session';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Pill } from '../../components/Pill';
+import { RecordTable } from '../../components/RecordTable';
+import { RowAction } from '../../components/RowAction';
+import { useDeletionRequests } from '../../hooks/use-records';
+
+export function DeletionRequests(): ReactNode {
+  const requests = useDeletionRequests();
+  const [completing, setCompleting] = useState<DeletionRequest | null>(null);
+  return (
+    <>
+      <RecordTable
+        list={requests}
+        empty={t('portal.deletions.empty')}
+        columns={[
+          { title: t('portal.name'), narrow: 'line', cell: ({ userName }) => <strong>{userName}</strong> },
+          {
+            title: t('portal.deletions.requested'),
+            width: 190,
+            cell: ({ requestedAt }) => formatTime(requestedAt),
+          },
+          {
+            title: t('portal.status'),
+            width: 140,
+            cell: ({ status }) => (
+              <Pill tone={status === 'done' ? 'good' : 'caution'}>
+                {t(`portal.deletions.status.${status}`)}
+              </Pill>
+            ),
+          },
+          {
+            title: t('portal.actions'),
+            width: 190,
+            narrow: 'line',
+            cell: (request) =>
+              request.status === 'pending' && (
+                <RowAction
+                  danger
+                  label={t('portal.deletions.complete')}
+                  name={request.userName}
+                  onClick={() => setCompleting(request)}
+                />
+              ),
+          },
+        ]}
+      />
+      {completing && (
+        <ConfirmDialog
+          title={t('portal.deletions.confirmTitle', { name: completing.userName })}
+          detail={t('portal.deletions.confirmDetail')}
+          confirm={t('portal.deletions.confirm')}
+          act={() => api.completeDeletion({ params: { id: completing.id } })}
+          onClose={() => setCompleting(null)}
+        />
+      )}
+    </>
+  );
+}

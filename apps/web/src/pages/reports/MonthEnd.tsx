@@ -1,0 +1,56 @@
+import { LeftOutlined, PrinterOutlined, RightOutlined } from '@ant-design/icons';
+import { addMonths, monthOf, monthReportHtml, monthSchema, t } from '@fleet-tyres/shared';
+import { printHtml } from '@fleet-tyres/shared/print-frame';
+import { Button } from 'antd';
+import type { ReactNode } from 'react';
+import { Fetched } from '../../components/Fetched';
+import { MonthPicker } from '../../components/pickers';
+import { useFilters } from '../../hooks/use-filters';
+import { useMe } from '../../hooks/use-me';
+import { useMonthReport } from '../../hooks/use-records';
+import { TitledPage } from '../../layouts/Titled';
+import { MonthFigures } from './MonthFigures';
+
+export default function MonthEnd(): ReactNode {
+  const thisMonth = monthOf(useMe().today);
+  const { read, write } = useFilters();
+  const ym = read('month', monthSchema) ?? thisMonth;
+  const query = useMonthReport(ym);
+  const { data: report } = query;
+  const step = (months: number) => () => write({ month: addMonths(ym, months) });
+  return (
+    <TitledPage
+      title={t('portal.reports.title')}
+      actions={
+        <>
+          <div className="row month-steps">
+            <Button
+              icon={<LeftOutlined aria-hidden />}
+              aria-label={t('portal.reports.earlier')}
+              onClick={step(-1)}
+            />
+            <MonthPicker ym={ym} latest={thisMonth} onChange={(month) => write({ month })} />
+            <Button
+              icon={<RightOutlined aria-hidden />}
+              aria-label={t('portal.reports.later')}
+              disabled={ym >= thisMonth}
+              onClick={step(1)}
+            />
+          </div>
+          <Button
+            type="primary"
+            icon={<PrinterOutlined aria-hidden />}
+            disabled={!report}
+            onClick={() => report && void printHtml(monthReportHtml(report))}
+          >
+            {t('portal.print')}
+          </Button>
+        </>
+      }
+    >
+      <Fetched key={ym} from={query}>
+        {(shown) => <MonthFigures report={shown} />}
+      </Fetched>
+    </TitledPage>
+  );
+}

@@ -1,0 +1,103 @@
+import { PlusOutlined } from '@ant-design/icons';
+import {
+  completionSummary,
+  formatFigure,
+  formatMonth,
+  idSchema,
+  monthOf,
+  monthSchema,
+  t,
+  type ScheduleView,
+} from '@fleet-tyres/shared';
+import { Button, Progress } from 'antd';
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+import { api } from '../../api/session';
+import { Fetched } from '../../components/Fetched';
+import { MonthPicker, VehiclePicker } from '../../components/pickers';
+import { TabbedPanel } from '../../components/TabbedPanel';
+import { useFilters } from '../../hooks/use-filters';
+import { useMe } from '../../hooks/use-me';
+import { useMonthReport, usePages } from '../../hooks/use-records';
+import { TitledPage, TitledPart } from '../../layouts/Titled';
+import { NewSchedules } from './NewSchedules';
+import { ScheduleRows } from './ScheduleRows';
+
+const viewSchema = z.enum(['open', 'overdue', 'this_week', 'done', 'cancelled'] satisfies ScheduleView[]);
+
+function MonthProgress({ ym }: { ym: string }): ReactNode {
+  const title = t('portal.schedules.progress', { month: formatMonth(ym) });
+  return (
+    <TitledPart isPanel title={title}>
+      <Fetched from={useMonthReport(ym)}>
+        {(report) => (
+          <div>
+            {completionSummary(report)}
+            <Progress
+              aria-label={title}
+              percent={report.compliancePct ?? 0}
+              format={() => formatFigure(report.compliancePct, '%')}
+            />
+          </div>
+        )}
+      </Fetched>
+    </TitledPart>
+  );
+}
+
+export default function ScheduleList(): ReactNode {
+  const { may, today } = useMe();
+  const { read, write } = useFilters();
+  const [isCreating, setCreating] = useState(false);
+  const filter = {
+    view: read('view', viewSchema) ?? 'open',
+    ym: read('month', monthSchema),
+    vehicleId: read('vehicle', idSchema),
+  };
+  const schedules = usePages(['schedules', filter], (page) =>
+    api.searchSchedules({ query: { ...filter, ...page } }),
+  );
+  return (
+    <TitledPage
+      title={t('portal.schedules.title')}
+      actions={
+        may('addSchedules') && (
+          <Button type="primary" icon={<PlusOutlined aria-hidden />} onClick={() => setCreating(true)}>
+            {t('portal.schedules.create')}
+          </Button>
+        )
+      }
+    >
+      {may('monthReport') && <MonthProgress ym={filter.ym ?? monthOf(today)} />}
+      <TabbedPanel
+        tabs={viewSchema.options}
+        nameOf={(view) => t(`portal.schedules.view.${view}`)}
+        chosen={filter.view}
+        onChoose={(view) => write({ view })}
+      >
+        <div className="filters">
+          <MonthPicker
+            ym={filter.ym}
+            placeholder={t('portal.schedules.anyMonth')}
+            onChange={(month) => write({ month })}
+          />
+          <VehiclePicker
+            allowClear
+            aria-label={t('portal.vehicle')}
+            placeholder={t('portal.allVehicles')}
+            value={filter.vehicleId}
+            onChange={(vehicle) => write({ vehicle })}
+          />
+        </div>
+        <ScheduleRows
+          list={schedules}
+          empty={
+            (filter.ym ?? filter.vehicleId) ? t('portal.noMatch') : t(`portal.schedules.none.${filter.view}`)
+          }
+          areOpen={filter.view !== 'done' && filter.view !== 'cancelled'}
+        />
+      </TabbedPanel>
+      {isCreating && <NewSchedules onClose={() => setCreating(false)} />}
+    </TitledPage>
+  );
+}

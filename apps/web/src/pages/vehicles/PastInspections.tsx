@@ -1,0 +1,93 @@
+import {
+  compareText,
+  formatPlace,
+  formatTime,
+  measuredSummary,
+  t,
+  type Inspection,
+  type Reading,
+} from '@fleet-tyres/shared';
+import { Collapse } from 'antd';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+import { api } from '../../api/session';
+import { Facts } from '../../components/Facts';
+import { Photos } from '../../components/Photos';
+import { ReadingPill } from '../../components/Pill';
+import { Listing } from '../../components/RecordTable';
+import { usePages } from '../../hooks/use-records';
+import { ReadingRows } from './ReadingRows';
+
+const PAGE_SIZE = 10;
+
+function Remarks({ reading }: { reading: Reading }): ReactNode {
+  const tags = reading.tags.map((tag) => t(`tag.${tag}`));
+  const remarks = new Set([
+    ...reading.reasons,
+    ...tags,
+    ...(reading.removed ? [t('portal.vehicles.removed')] : []),
+  ]);
+  return (
+    <>
+      {remarks.size > 0 && <div className="quiet">{[...remarks].join('. ')}</div>}
+      {reading.defectId && <Link to={`/defects/${reading.defectId}`}>{t('portal.vehicles.seeDefect')}</Link>}
+      <Photos ids={reading.photoIds} />
+    </>
+  );
+}
+
+function Findings({ inspection }: { inspection: Inspection }): ReactNode {
+  const { odometerKm, readings, originalFinishedAt } = inspection;
+  return (
+    <div className="stack">
+      {originalFinishedAt && (
+        <div className="warning">{t('clockWasWrong', { original: formatTime(originalFinishedAt) })}</div>
+      )}
+      <Facts
+        facts={[
+          [t('portal.vehicles.tyres'), measuredSummary(readings)],
+          [
+            t('portal.vehicles.odometer'),
+            odometerKm !== null && t('portal.vehicles.km', { km: odometerKm.toLocaleString('en-GB') }),
+          ],
+          [t('report.record.location'), formatPlace(inspection) ?? t('noLocation')],
+        ]}
+      />
+      <ReadingRows
+        readings={readings
+          .map((reading) => ({
+            ...reading,
+            id: reading.positionCode,
+            remarks: <Remarks reading={reading} />,
+          }))
+          .sort((a, b) => compareText(a.id, b.id))}
+      />
+    </div>
+  );
+}
+
+export function PastInspections({ vehicleId }: { vehicleId: string }): ReactNode {
+  const list = usePages(
+    ['inspections', vehicleId],
+    (page) => api.listInspections({ query: { ...page, vehicleId } }),
+    PAGE_SIZE,
+  );
+  return (
+    <Listing list={list} empty={t('portal.vehicles.noInspections')}>
+      {(inspections) => (
+        <Collapse
+          size="small"
+          items={inspections.map((inspection) => ({
+            key: inspection.id,
+            label: t('report.record.by', {
+              time: formatTime(inspection.finishedAt),
+              name: inspection.inspectorName,
+            }),
+            extra: <ReadingPill status={inspection.worstStatus} otherwise={t('nothingMeasured')} />,
+            children: <Findings inspection={inspection} />,
+          }))}
+        />
+      )}
+    </Listing>
+  );
+}

@@ -1,0 +1,102 @@
+import { SearchOutlined } from '@ant-design/icons';
+import { idSchema, indexVehicles, t } from '@fleet-tyres/shared';
+import { Alert, Button, Input } from 'antd';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useParams } from 'react-router';
+import { z } from 'zod';
+import { Pager } from '../../components/Pager';
+import { DepotPicker } from '../../components/pickers';
+import { Listing } from '../../components/RecordTable';
+import { TabbedPanel } from '../../components/TabbedPanel';
+import { useFilters } from '../../hooks/use-filters';
+import { useMe } from '../../hooks/use-me';
+import { useVehicles } from '../../hooks/use-records';
+import { TitledPage } from '../../layouts/Titled';
+import { VehicleRows } from './VehicleRows';
+import { VehicleSheet } from './VehicleSheet';
+
+const PAGE_SIZE = 20;
+const tabSchema = z.enum(['inService', 'archived']);
+const pageSchema = z.coerce.number().int().min(1);
+
+export default function VehicleList(): ReactNode {
+  const { id } = useParams();
+  const mayAdd = useMe().may('addVehicle');
+  const { read, write } = useFilters();
+  const tab = read('show', tabSchema) ?? 'inService';
+  const depotId = read('depot', idSchema);
+  const typed = read('q', z.string()) ?? '';
+  const text = useDeferredValue(typed);
+
+  const { data: fleet, error, refetch } = useVehicles();
+  const index = useMemo(() => {
+    const onTab = fleet?.filter(({ archived }) => archived === (tab === 'archived')) ?? [];
+    return indexVehicles(depotId ? onTab.filter((vehicle) => vehicle.depotId === depotId) : onTab);
+  }, [fleet, tab, depotId]);
+  const { found, isSimilar } = useMemo(() => {
+    const matches = index.matches(text);
+    const hasNoMatch = matches.length === 0 && text.trim() !== '';
+    return { found: hasNoMatch ? index.similar(text) : matches, isSimilar: hasNoMatch };
+  }, [index, text]);
+  const page = Math.min(read('page', pageSchema) ?? 1, Math.ceil(found.length / PAGE_SIZE));
+
+  function whyEmpty(): string {
+    if (text || depotId) return t('portal.noMatch');
+    if (tab === 'archived') return t('portal.vehicles.noneArchived');
+    return t(mayAdd ? 'portal.vehicles.empty' : 'portal.vehicles.emptyForStaff');
+  }
+
+  return (
+    <TitledPage
+      title={t('portal.vehicles.title')}
+      actions={
+        mayAdd && (
+          <Button href="/app/" type={fleet?.length === 0 ? 'primary' : 'default'}>
+            {t('portal.vehicles.add')}
+          </Button>
+        )
+      }
+    >
+      <TabbedPanel
+        tabs={tabSchema.options}
+        nameOf={(name) => t(`portal.vehicles.${name}`)}
+        chosen={tab}
+        onChoose={(show) => write({ show })}
+      >
+        <div className="filters">
+          <Input
+            type="search"
+            prefix={<SearchOutlined aria-hidden />}
+            aria-label={t('portal.vehicles.search')}
+            placeholder={t('portal.vehicles.search')}
+            allowClear
+            value={typed}
+            onChange={({ target }) => write({ q: target.value })}
+          />
+          <DepotPicker
+            allowClear
+            aria-label={t('portal.depot')}
+            placeholder={t('portal.allDepots')}
+            value={depotId}
+            onChange={(depot) => write({ depot })}
+          />
+        </div>
+        <Listing list={{ data: fleet && found, error, refetch }} empty={whyEmpty()}>
+          {() => (
+            <>
+              {isSimilar && <Alert type="info" showIcon title={t('portal.vehicles.similar', { text })} />}
+              <VehicleRows vehicles={found.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE)} />
+              <Pager
+                total={found.length}
+                pageSize={PAGE_SIZE}
+                current={page}
+                onChange={(chosen) => write({ page: String(chosen) })}
+              />
+            </>
+          )}
+        </Listing>
+      </TabbedPanel>
+      {id && <VehicleSheet key={id} id={id} />}
+    </TitledPage>
+  );
+}

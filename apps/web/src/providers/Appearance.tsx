@@ -1,0 +1,76 @@
+import { PALETTES, t, type Palette } from '@fleet-tyres/shared';
+import { App, ConfigProvider, theme, type ThemeConfig } from 'antd';
+import british from 'antd/es/locale/en_GB';
+import 'dayjs/locale/en-gb';
+import { useSyncExternalStore, type ReactNode } from 'react';
+
+const darkQuery = matchMedia('(prefers-color-scheme: dark)');
+
+function watchScheme(listener: () => void): () => void {
+  darkQuery.addEventListener('change', listener);
+  return () => darkQuery.removeEventListener('change', listener);
+}
+
+function themeOf(scheme: keyof typeof PALETTES): ThemeConfig {
+  const { page, card, line, words, quietWords, onInk, brand, good, caution, danger } = PALETTES[scheme];
+  // Laid over the derived colours, many of which miss a contrast of 4.5.
+  const colours = {
+    colorBgLayout: page,
+    colorBgContainer: card,
+    colorBgElevated: card,
+    colorBorder: line,
+    colorText: words,
+    colorTextSecondary: quietWords,
+    colorTextTertiary: quietWords,
+    colorPrimary: brand.ink,
+    colorPrimaryHover: brand.ink,
+    colorPrimaryBg: brand.tint,
+    colorPrimaryBorder: brand.ink,
+    colorLink: brand.ink,
+    colorLinkHover: brand.ink,
+    colorSuccess: good.ink,
+    colorWarning: caution.ink,
+    colorError: danger.ink,
+    colorErrorHover: danger.ink,
+  };
+  const base = scheme === 'dark' ? theme.darkAlgorithm : theme.defaultAlgorithm;
+  return {
+    algorithm: (seed) => ({ ...base(seed), ...colours }),
+    token: {
+      fontFamily: 'Nunito, system-ui, sans-serif',
+      fontSize: 15,
+      fontWeightStrong: 700,
+      borderRadius: 8,
+      borderRadiusLG: 12,
+      controlHeight: 36,
+      colorTextPlaceholder: quietWords,
+    },
+    components: {
+      Button: { primaryColor: onInk, dangerColor: onInk, fontWeight: 600, primaryShadow: 'none' },
+      DatePicker: { colorTextLightSolid: onInk },
+      Form: { itemMarginBottom: 18, verticalLabelPadding: '0 0 4px' },
+    },
+  };
+}
+
+/** `--card`, `--danger-ink` and so on, for the style sheets. */
+function variablesOf(palette: Palette): string {
+  const lines = Object.entries(palette).flatMap(([name, value]: [string, string | object]) =>
+    typeof value === 'string'
+      ? [`--${name}:${value}`]
+      : Object.entries(value).map(([use, colour]) => `--${name}-${use}:${colour}`),
+  );
+  return `:root{${lines.join(';')}}`;
+}
+
+const THEMES = { light: themeOf('light'), dark: themeOf('dark') };
+
+export function Appearance({ children }: { children: ReactNode }): ReactNode {
+  const scheme = useSyncExternalStore(watchScheme, () => (darkQuery.matches ? 'dark' : 'light'));
+  return (
+    <ConfigProvider theme={THEMES[scheme]} locale={british} renderEmpty={() => t('portal.noOptions')}>
+      <style>{variablesOf(PALETTES[scheme])}</style>
+      <App>{children}</App>
+    </ConfigProvider>
+  );
+}

@@ -1,0 +1,223 @@
+/* The page and its layouts. Colours are variables that Appearance sets from the shared palette. */
+* {
+  box-sizing: border-box;
+}
+body {
+  margin: 0;
+  background: var(--page);
+  color: var(--words);
+  overflow-wrap: break-word;
+}
+h1,
+h2 {
+  margin: 0;
+  font-weight: 700;
+}
+h1 {
+  font-size: 24px;
+}
+h2 {
+  font-size: 17px;
+}
+
+.top-bar {
+  position: sticky;
+  top: 0;
+  z-index: 10;
+  display: flex;
+  align-items: center;
+  gap: 20px;
+  height: 52px;
+  padding: 0 24px;
+  background: var(--card);
+  border-bottom: 1px solid var(--line);
+}
+.top-bar a.product {
+  display: flex;
+  flex: none;
+  align-items: center;
+  gap: 10px;
+  color: var(--words);
+  font-size: 17px;
+  font-weight: 700;
+}
+.top-bar .links {
+  display: flex;
+  align-self: stretch;
+}
+.top-bar .links a {
+  display: flex;
+  align-items: center;
+  padding: 2px 12px 0;
+  border-bottom: 2px solid transparent;
+  color: var(--quietWords);
+  font-weight: 600;
+  white-space: nowrap;
+}
+.top-bar .links a:is(:hover, .active) {
+  color: var(--brand-ink);
+}
+.top-bar .links a.active {
+  border-color: var(--brand-shape);
+}
+.top-bar .menu-button {
+  display: none;
+}
+.top-bar .account-button {
+  min-width: 0;
+  max-width: 240px;
+  margin-left: auto;
+}
+.account {
+  width: 240px;
+}
+nav.menu-links a {
+  display: block;
+  padding: 12px;
+  border-radius: 8px;
+  color: var(--words);
+  font-weight: 600;
+}
+nav.menu-links a.active {
+  background: var(--brand-tint);
+  color: var(--brand-ink);
+}
+
+.page {
+  max-width: 1328px;
+  margin: 0 auto;
+  padding: 20px 24px 40px;
+}
+.doorstep {
+  display: grid;
+  place-items: center;
+  min-height: 100dvh;
+  padding: 16px;
+}
+.doorstep .panel {
+  width: min(100%, 400px);
+  padding: 28px 24px;
+}
+.doorstep :is(img, h1, p) {
+  display: block;
+  margin: 0 auto 8px;
+  text-align: center;
+  overflow-wrap: anywhere;
+}
+
+.panel {
+  padding: 16px;
+  border-radius: 12px;
+  background: var(--card);
+  box-shadow: 0 1px 3px rgb(0 0 0 / 8%);
+}
+.stack,
+.part {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  min-width: 0;
+}
+.part {
+  gap: 10px;
+}
+form.stack .ant-form-item {
+  margin: 0;
+}
+.row,
+.heading-row,
+.filters {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
+.row.tight {
+  gap: 2px 8px;
+}
+.heading-row {
+  justify-content: space-between;
+}
+.filters:not(:last-child) {
+  margin-bottom: 16px;
+}
+.filters > :not(button) {
+  width: 260px;
+}
+.centred {
+  align-self: center;
+}
+.settings {
+  max-width: 480px;
+}
+input.short {
+  max-width: 140px;
+}
+.figures {
+  display: grid;
+  grid-auto-columns: 1fr;
+  grid-auto-flow: column;
+  gap: 16px;
+}
+.counts,
+.halves {
+  display: grid;
+  gap: 16px;
+}
+.counts {
+  grid-template-columns: 1fr 2fr;
+}
+.halves {
+  grid-template-columns: 1fr 1fr;
+}
+.month-steps .ant-picker {
+  width: 165px;
+}
+
+@media (max-width: 1023px) {
+  .top-bar {
+    gap: 4px;
+    padding: 0 8px;
+  }
+  .top-bar .links {
+    display: none;
+  }
+  .top-bar .menu-button {
+    display: inline-flex;
+    flex: none;
+  }
+  .counts,
+  .halves {
+    grid-template-columns: 1fr;
+  }
+}
+
+@media (max-width: 599px) {
+  .page {
+    padding: 16px 12px 32px;
+  }
+  .figures {
+    grid-template-columns: 1fr 1fr;
+    grid-auto-flow: row;
+    gap: 12px;
+  }
+  .filters > :not(button) {
+    flex: 1 1 100%;
+  }
+  .steps > button {
+    flex: 1 1 auto;
+  }
+  .month-steps .ant-picker {
+    width: 150px;
+  }
+}
+
+/* A thumb needs more room than a pointer. */
+@media (pointer: coarse) {
+  body :is(.ant-btn, .ant-select, .ant-picker, .ant-input-affix-wrapper) {
+    min-height: 44px;
+  }
+  body .ant-btn {
+    min-width: 44px;
+  }
+}

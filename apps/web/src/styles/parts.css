@@ -1,0 +1,228 @@
+.brand {
+  --ink: var(--brand-ink);
+  --tint: var(--brand-tint);
+  --shape: var(--brand-shape);
+}
+.good {
+  --ink: var(--good-ink);
+  --tint: var(--good-tint);
+  --shape: var(--good-shape);
+}
+.caution {
+  --ink: var(--caution-ink);
+  --tint: var(--caution-tint);
+  --shape: var(--caution-shape);
+}
+.serious {
+  --ink: var(--serious-ink);
+  --tint: var(--serious-tint);
+  --shape: var(--serious-shape);
+}
+.danger {
+  --ink: var(--danger-ink);
+  --tint: var(--danger-tint);
+  --shape: var(--danger-shape);
+}
+.neutral {
+  --ink: var(--neutral-ink);
+  --tint: var(--neutral-tint);
+  --shape: var(--neutral-shape);
+}
+
+.quiet {
+  color: var(--quietWords);
+  font-size: 14px;
+}
+.warning {
+  color: var(--caution-ink);
+}
+.typed,
+.facts dd {
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
+.one-line {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+.two-lines {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+.nothing {
+  padding: 32px 16px;
+  color: var(--quietWords);
+  text-align: center;
+}
+.ant-drawer .nothing {
+  padding: 0;
+  text-align: start;
+}
+body a:hover {
+  text-decoration: underline;
+}
+body :is(nav a, .ant-btn, .figure, .product):hover {
+  text-decoration: none;
+}
+.ant-btn-variant-solid:hover {
+  filter: brightness(1.12);
+}
+.ant-modal-title {
+  padding-right: 28px;
+}
+
+.pill {
+  display: inline-block;
+  padding: 0 9px;
+  border: 1px solid color-mix(in srgb, var(--shape) 45%, transparent);
+  border-radius: 999px;
+  background: var(--tint);
+  color: var(--ink);
+  font-size: 13px;
+  font-weight: 700;
+  line-height: 22px;
+  white-space: nowrap;
+}
+.pill.solid {
+  background: var(--ink);
+  color: var(--onInk);
+}
+
+.panel.figure {
+  display: flex;
+  flex-direction: column;
+  min-width: 0;
+  background: var(--card);
+  color: var(--words);
+  font-weight: 600;
+}
+.figure strong {
+  color: var(--ink, inherit);
+  font-size: 32px;
+  line-height: 1.3;
+}
+.figure .quiet {
+  font-weight: 400;
+}
+a.panel.figure:hover {
+  box-shadow: 0 0 0 1.5px var(--brand-shape);
+}
+
+.facts {
+  display: grid;
+  gap: 6px;
+  margin: 0;
+}
+.facts > div {
+  display: grid;
+  grid-template-columns: 116px 1fr;
+  gap: 8px;
+}
+.facts dt {
+  color: var(--quietWords);
+}
+.facts dd {
+  margin: 0;
+}
+.photos img {
+  border-radius: 8px;
+  object-fit: cover;
+}
+
+.chassis {
+  display: grid;
+  gap: 8px;
+  width: 290px;
+  max-width: 100%;
+  margin: 0 auto;
+  text-align: center;
+}
+.axle {
+  display: flex;
+  align-items: center;
+  gap: 4px;
+}
+.axle hr {
+  flex: 1;
+  margin: 0;
+  border: 2px solid var(--line);
+}
+.wheel {
+  display: grid;
+  width: 52px;
+  padding: 6px 0;
+  border: 2px solid var(--shape);
+  border-radius: 10px;
+  background: var(--tint);
+  color: var(--ink);
+  font-size: 12px;
+  font-weight: 700;
+}
+.wheel b {
+  font-size: 16px;
+}
+
+/* Every tab stays in sight, on a second line if need be, instead of behind an overflow menu. */
+.ant-tabs.tabbed {
+  padding: 4px 16px 16px;
+}
+.ant-tabs.tabbed > .ant-tabs-nav .ant-tabs-nav-list {
+  flex-wrap: wrap;
+  column-gap: 24px;
+}
+.ant-tabs.tabbed > .ant-tabs-nav .ant-tabs-tab {
+  margin: 0;
+  font-weight: 600;
+}
+.ant-tabs.tabbed > .ant-tabs-nav .ant-tabs-tab-active {
+  box-shadow: inset 0 -2px var(--brand-shape);
+}
+.ant-tabs.tabbed > .ant-tabs-nav :is(.ant-tabs-ink-bar, .ant-tabs-nav-operations) {
+  display: none;
+}
+
+.records .leads {
+  cursor: pointer;
+}
+
+/* On a phone each row becomes a card. */
+@media (max-width: 799px) {
+  .records :is(table, tbody) {
+    display: block;
+  }
+  .records :is(colgroup, thead),
+  .wide-only {
+    display: none;
+  }
+  .records tr {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 6px 16px;
+    padding: 12px 0;
+    border-top: 1px solid var(--line);
+  }
+  .records.ant-table-wrapper .ant-table.ant-table .ant-table-tbody > tr > td {
+    max-width: 100%;
+    padding: 0;
+    border: 0;
+    background: none;
+  }
+  .records td.line {
+    width: 100%;
+  }
+  .records td:empty {
+    display: none;
+  }
+  .records td[data-title]::before {
+    display: block;
+    color: var(--quietWords);
+    font-size: 13px;
+    content: attr(data-title);
+  }
+  body .ant-drawer .ant-drawer-body {
+    padding: 16px;
+  }
+}
