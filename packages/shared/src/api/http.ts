@@ -6,7 +6,7 @@ import { errorBodySchema } from '../types/transport';
 import { vehicleSchema } from '../types/vehicle';
 import { CALLS, type Call } from './calls';
 import { photoPath, type ApiClient, type JsonCalls } from './client';
-import { ApiError } from './errors';
+import { ApiError, ERROR_STATUS } from './errors';
 
 export interface HttpOptions {
   baseUrl: string;
@@ -28,7 +28,9 @@ function retryAfterMs({ headers }: AxiosResponse): number | undefined {
 function errorOf(response: AxiosResponse, body: unknown): ApiError {
   const shared = { status: response.status, retryAfterMs: retryAfterMs(response) };
   const ours = refusalSchema.safeParse(body);
-  if (response.status < 400 || !ours.success) return new ApiError({ kind: 'foreign', ...shared });
+  // Gateways answer in the same shape, with codes of their own.
+  if (response.status < 400 || !ours.success || !(ours.data.error.code in ERROR_STATUS))
+    return new ApiError({ kind: 'foreign', ...shared });
   const { error, current } = ours.data;
   return new ApiError(
     { kind: 'refused', ...shared, code: error.code, fields: error.fields, current },

@@ -25,7 +25,7 @@ export const readTread = (text: string): Typed => readNumber(text, treadSchema);
 
 /** "1,000" and "1 000" are a thousand: neither a pressure nor an odometer is read to three decimals. */
 const withoutGrouping = (text: string): string =>
-  /^[1-9]\d{0,2}([.,\s]\d{3})+$/.test(text.trim()) ? text.replace(/\D/g, '') : text;
+  /^[1-9]\d{0,2}([.,\s])\d{3}(\1\d{3})*$/.test(text.trim()) ? text.replace(/\D/g, '') : text;
 
 /** The value is in kPa, whichever unit was typed. */
 export const readPressure = (text: string, unit: PressureUnit, schema = pressureSchema): Typed =>

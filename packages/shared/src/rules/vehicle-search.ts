@@ -8,7 +8,7 @@ type Searchable = Pick<Vehicle, 'registration' | 'fleetNumber'>;
 export interface VehicleSearch<Item> {
   /** Exact, then prefix, then substring matches. Blank text gives all, by registration. */
   matches(text: string): Item[];
-  /** Near misses. Slow on a large fleet, and only for when nothing matches. */
+  /** Near misses, and none while anything matches: one must never pass for the vehicle. Slow on a large fleet. */
   similar(text: string): Item[];
 }
 
@@ -25,7 +25,7 @@ export function indexVehicles<Item extends Searchable>(vehicles: readonly Item[]
   const everything = entries.map(({ vehicle }) => vehicle);
   let fuzzy: Fuse<(typeof entries)[number]> | undefined;
 
-  return {
+  const search: VehicleSearch<Item> = {
     matches(text) {
       const key = registrationKey(text);
       if (key === '') return everything;
@@ -41,8 +41,10 @@ export function indexVehicles<Item extends Searchable>(vehicles: readonly Item[]
       return exact.concat(prefix, inside);
     },
     similar(text) {
+      if (search.matches(text).length > 0) return [];
       fuzzy ??= new Fuse(entries, { keys: ['plate', 'number'], threshold: 0.3, ignoreLocation: true });
       return fuzzy.search(registrationKey(text), { limit: SIMILAR_COUNT }).map(({ item }) => item.vehicle);
     },
   };
+  return search;
 }

@@ -28,11 +28,13 @@ export function vehicleFrom(input: VehicleInput, orgId: string, current?: Vehicl
   };
 }
 
-/** A look at a tyre whose tread could not be measured can make its colour worse, never better. */
-const supersedes = (reading: Reading, readAt: string, known: TyreState | undefined): boolean =>
-  !known ||
-  (readAt >= known.readAt &&
-    (reading.treadMm !== null || statusRank(reading.status) >= statusRank(known.status)));
+/** In either order of arrival, a look with no tread measured can make a colour worse, never better. */
+function supersedes(reading: Reading, readAt: string, known: TyreState | undefined): boolean {
+  if (!known) return true;
+  const worseBy = statusRank(reading.status) - statusRank(known.status);
+  if (readAt < known.readAt) return known.treadMm === null && worseBy > 0;
+  return reading.treadMm !== null || worseBy >= 0;
+}
 
 /** Folds an inspection in. "Latest" goes by `finishedAt`, so a late upload replaces nothing newer. */
 export function withInspection(vehicle: Vehicle, inspection: Inspection): Vehicle {

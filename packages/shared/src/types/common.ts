@@ -5,8 +5,11 @@ import { LIMITS } from '../limits';
 export const idSchema = z.guid(t('invalid.id')).toLowerCase();
 
 /** A time from a client, in any offset. It is kept in UTC, so that times compare as text. */
-export const timeInputSchema = z.iso
-  .datetime({ offset: true, abort: true, error: t('invalid.time') })
+export const timeInputSchema = z
+  .string(t('invalid.time'))
+  // ISO 8601 lets the seconds be left out, and zod does not.
+  .overwrite((time) => time.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'))
+  .check(z.iso.datetime({ offset: true, abort: true, error: t('invalid.time') }))
   .overwrite((time) => new Date(time).toISOString());
 
 export const timeSchema = z.iso.datetime();
