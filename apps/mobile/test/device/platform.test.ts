@@ -1,12 +1,12 @@
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import { phone } from '../support/phone';
 
-const requests: any[] = [];
+const requests = [];
 
 /** Records what would reach the phone's networking, and fails as a lost connection does. */
 class RecordedRequest {
-  [member: string]: any;
   headers = {};
+  onerror;
   open = (method, url) => Object.assign(this, { method, url });
   setRequestHeader = (name, value) => (this.headers[name.toLowerCase()] = value);
   send(body) {

@@ -13,7 +13,7 @@ test.each([
   ['debug', 'http://localhost:3000', 'http://localhost:3000'],
   ['debug', '', null],
 ])('a %s build set to %p talks to %p', (build, setting, address) => {
-  jest.replaceProperty(globalThis as any, '__DEV__', build === 'debug');
+  jest.replaceProperty(globalThis, '__DEV__', build === 'debug');
   if (setting === undefined) delete process.env.EXPO_PUBLIC_API_URL;
   else process.env.EXPO_PUBLIC_API_URL = setting;
   expect(serverAddress()).toBe(address);

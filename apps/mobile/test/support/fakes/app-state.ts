@@ -11,7 +11,7 @@ export const appState = {
   reset() {
     listeners.clear();
     AppState.currentState = 'active';
-    AppState.addEventListener = (event, listener: any): any => {
+    AppState.addEventListener = (event, listener) => {
       if (event === 'change') listeners.add(listener);
       return { remove: () => listeners.delete(listener) };
     };

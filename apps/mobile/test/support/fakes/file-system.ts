@@ -2,7 +2,7 @@
 const CACHE = 'file:///cache';
 
 const fresh = () => ({
-  contents: new Map<string, any>(),
+  contents: new Map(),
   folders: new Set([CACHE, 'file:///documents-0']),
   documents: 'file:///documents-0',
   made: 0,

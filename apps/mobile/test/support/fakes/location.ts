@@ -8,7 +8,7 @@ const fresh = () => ({
   ageMs: 0,
   signal: 'good' as 'good' | 'hangs' | 'unavailable',
   /** The options of each request for a position. */
-  requests: [] as any[],
+  requests: [],
 });
 
 export const location = { ...fresh(), reset: () => Object.assign(location, fresh()) };

@@ -3,7 +3,7 @@ import { files } from './file-system';
 
 const fresh = () => ({
   /** Contexts and images that hold native memory. */
-  unreleased: new Set<any>(),
+  unreleased: new Set(),
   mostPhotosOpen: 0,
 });
 

@@ -5,7 +5,7 @@ import { ask, newPermission } from './permission';
 
 const fresh = () => ({
   /** The sizes that the user will pick each time. None means that they cancel, and null is not an image. */
-  photos: [{ width: 3000, height: 4000 }] as any[],
+  photos: [{ width: 3000, height: 4000 }],
   isMissing: false,
   opened: 0,
 });
@@ -15,7 +15,7 @@ export const camera = {
   ...newPermission(),
   /** Android ends the app while the camera is open: the call never settles, and the result waits. */
   endsApp: false,
-  pendingResult: null as any,
+  pendingResult: null,
   reset: () => Object.assign(camera, fresh(), newPermission(), { endsApp: false, pendingResult: null }),
 };
 

@@ -3,7 +3,7 @@ import { files } from './file-system';
 
 const fresh = () => ({
   /** `{ name, mimeType, html, width, height }` for each file that reached the share sheet. */
-  shared: [] as any[],
+  shared: [],
   isOpen: false,
 });
 
