@@ -22,6 +22,7 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     plugins: imports.flatConfigs.recommended.plugins,
     settings: {
+      react: { version: '19.2' },
       'import/extensions': EXTENSIONS,
       'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
       'import/resolver': { node: { extensions: EXTENSIONS }, typescript: false },
