@@ -43,7 +43,7 @@ async function refresh(): Promise<void> {
 
 export async function resumeSession(): Promise<void> {
   become({ kind: 'checking' });
-  await refresh().catch((error: Error) => become({ kind: 'unreachable', error }));
+  await refresh().catch((error: unknown) => become({ kind: 'unreachable', error: error as Error }));
 }
 
 export const api = withRenewal(plain, async () => {

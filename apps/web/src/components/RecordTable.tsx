@@ -37,7 +37,10 @@ export function Rows<Item extends { id: string }>({
       tableLayout="fixed"
       pagination={false}
       dataSource={items}
-      onRow={linkOf && ((item) => ({ className: 'leads', onClick: (event) => follow(linkOf(item), event) }))}
+      onRow={
+        linkOf &&
+        ((item) => ({ className: 'leads', onClick: (event: MouseEvent) => follow(linkOf(item), event) }))
+      }
       columns={columns.map(({ title, cell, width, narrow }) => ({
         key: title,
         title,

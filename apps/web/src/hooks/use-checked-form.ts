@@ -33,8 +33,8 @@ const messageOf = ({ path, input, message }: z.core.$ZodIssue): string =>
 export function useCheckedForm<Values extends object, Checked>(
   options: CheckedFormOptions<Values, Checked>,
 ): CheckedForm<Values> {
-  const { initialValues, schema, prepare = (values) => values, save } = options;
-  const [form] = Form.useForm();
+  const { initialValues, schema, prepare = (values: Values): unknown => values, save } = options;
+  const [form] = Form.useForm<Record<string, unknown>>();
   const name = useId();
 
   const refusedFields = (error: unknown): [string, string][] =>
@@ -60,7 +60,7 @@ export function useCheckedForm<Values extends object, Checked>(
 
   return {
     props: {
-      form,
+      form: form as unknown as FormInstance<Values>,
       name,
       initialValues,
       onFinish,

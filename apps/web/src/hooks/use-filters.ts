@@ -14,7 +14,11 @@ export function useFilters(): Filters {
   return {
     read: (name, schema) => schema.safeParse(query.get(name) ?? undefined).data,
     write(changes) {
-      const entries = Object.entries({ ...Object.fromEntries(query), page: null, ...changes });
+      const entries = Object.entries<string | null | undefined>({
+        ...Object.fromEntries(query),
+        page: null,
+        ...changes,
+      });
       setQuery(
         entries.flatMap(([name, value]): [string, string][] => (value ? [[name, value]] : [])),
         { replace: true },

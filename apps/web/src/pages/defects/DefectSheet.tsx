@@ -36,7 +36,7 @@ function PrintRecord({ defect }: { defect: Defect }): ReactNode {
   const printing = useTask(async () => {
     const ids = allPhotoIds(defect).filter((id) => !defect.pendingPhotoIds.includes(id));
     const photos = await Promise.all(
-      ids.map(async (id) => [id, await cache.fetchQuery(photoQuery(id, 'full'))] as const),
+      ids.map(async (id) => [id, await cache.query(photoQuery(id, 'full'))] as const),
     );
     await printHtml(
       defectRecordHtml({ defect, organisationName: organisation.name, photoUrls: new Map(photos) }),

@@ -1,6 +1,6 @@
 import { LIMITS, derivedId, idSchema, scheduleInputSchema, t } from '@fleet-tyres/shared';
 import { App, DatePicker, Form, Input } from 'antd';
-import dayjs, { type Dayjs } from 'dayjs';
+import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { v4 } from 'uuid';
 import { z } from 'zod';
@@ -59,14 +59,14 @@ export function NewSchedules({ onClose }: { onClose: () => void }): ReactNode {
       confirm={t('portal.schedules.confirm')}
       initialValues={{
         vehicleIds: [],
-        dueDate: dayjs(today) as Dayjs | null,
+        dueDate: dayjs(today),
         assigneeId: null,
         repeatDays: '',
       }}
       schema={planSchema}
       prepare={({ dueDate, repeatDays, ...rest }) => ({
         ...rest,
-        dueDate: dueDate?.format('YYYY-MM-DD'),
+        dueDate: dueDate.format('YYYY-MM-DD'),
         repeatDays: typedNumber(repeatDays),
       })}
       save={save}

@@ -1,0 +1,70 @@
+import { addMonths, formatMonth, monthOf } from '@fleet-tyres/shared';
+import { expect } from 'vitest';
+import { expectAccessible, expectCount, expectText, pdfOf, printedHtml, textOfPdf } from '../support/checks';
+import { test } from '../support/fixtures';
+import { button, confirm, dialog, field, rows } from './controls';
+
+test('the month report shows its figures and prints them', async ({ fleet, openPortal }) => {
+  const { manager, today } = fleet;
+  const vehicles = await Promise.all(
+    ['AA11AAA', 'BB22BBB', 'CC33CCC', 'DD44DDD'].map((plate) => fleet.addVehicle(plate)),
+  );
+  for (const vehicle of vehicles) await fleet.schedule(vehicle, today);
+  for (const vehicle of vehicles.slice(0, 3))
+    await manager.inspect(vehicle, { 'A1-LO': { pressureKpa: 640 } });
+  await manager.raise(vehicles[0], { severity: 'high' });
+
+  const page = await openPortal(manager, '/reports');
+  const main = page.getByRole('main');
+  await expectText(main, 'Contract adherence 75.0% 3 of 4 scheduled inspections completed');
+  await expectText(main, 'Service efficiency — Mean time to resolve Defects raised 1 Defects resolved 0');
+  await expectText(main, /Overlooked vehicles \(1\) .* DD44DDD No inspection in the month/);
+  await expectText(main, /Fuel waste \(estimate\) An estimate summed over 3 .* 6\.0% —/);
+  await expectText(page.getByRole('img', { name: 'Scheduled: 4, Completed: 3' }).locator('svg text'), /4 3$/);
+
+  await page.evaluate(() => {
+    const watch = ({ target }) =>
+      target.contentWindow?.addEventListener('beforeprint', () => (window.hasPrinted = true));
+    document.addEventListener('load', watch, true);
+  });
+  await button(page, 'Print').click();
+  await expect.poll(() => page.evaluate(() => window.hasPrinted)).toBe(true);
+  const text = textOfPdf(await pdfOf(page, await printedHtml(page)));
+  for (const phrase of [
+    `Tyre report for ${formatMonth(monthOf(today))}`,
+    'Sample Haulage',
+    '75.0%',
+    'DD44DDD',
+  ])
+    expect(text).toContain(phrase);
+
+  await button(page, 'Previous month').click();
+  await expectText(main, 'Contract adherence — No inspections were due');
+  expect(page.url()).toContain(`month=${addMonths(monthOf(today), -1)}`);
+});
+
+test('a manager adds, edits and deletes an e-mail schedule', async ({ fleet, openPortal }) => {
+  const page = await openPortal(fleet.manager, '/email-schedules');
+  await expectText(page.getByRole('main'), /No mail server is set .* No e-mail schedules yet/);
+
+  await button(page, 'Add e-mail schedule').click();
+  const form = dialog(page, 'e-mail schedule');
+  await field(form, 'Recipients').fill('one@example.com, two.example.com');
+  await button(form, 'Save').click();
+  await expectText(form, /Fill this in .* two\.example\.com: Enter an e-mail address/);
+  await expectAccessible(page);
+  await field(form, 'Name').fill('Month end');
+  await field(form, 'Recipients').fill('One@Example.com; two@example.com\none@example.com\n');
+  await confirm(form, 'Save');
+  await expectText(rows(page), 'Month end one@example.com, two@example.com Monthly');
+
+  await button(page, 'Edit: Month end').click();
+  await form.getByRole('radio', { name: 'Weekly' }).check();
+  await confirm(form, 'Save');
+  await expectText(rows(page), 'Weekly');
+
+  await button(page, 'Delete: Month end').click();
+  await confirm(dialog(page, 'Delete “Month end”?'), 'Delete');
+  await expectCount(rows(page), 0);
+  expect((await fleet.manager.api.listEmailSchedules({ query: {} })).items).toEqual([]);
+});

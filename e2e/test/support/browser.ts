@@ -1,0 +1,53 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { chromium } from 'playwright-core';
+
+export const DESKTOP = { viewport: { width: 1280, height: 800 } };
+export const PHONE = { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true };
+
+function chromiumPath() {
+  const onPath = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)));
+  const found = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
+  if (!found) throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
+  return found;
+}
+
+export const launchBrowser = () =>
+  chromium.launch({
+    executablePath: chromiumPath(),
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--no-first-run',
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-sync',
+    ],
+  });
+
+/** A browser profile of its own. Page errors, and requests to any other host, are added to `problems`. */
+export async function watchedContext(browser, baseURL, options, problems) {
+  const context = await browser.newContext({
+    ...DESKTOP,
+    baseURL,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    ...options,
+  });
+  context.setDefaultTimeout(20_000);
+  context.on('weberror', (event) => problems.push(`Page error: ${event.error().stack}`));
+  // The server's policy stops most such requests before they are made, and says so only in the console.
+  context.on('console', (message) => {
+    if (/Content.Security.Policy/i.test(message.text())) problems.push(message.text());
+  });
+  await context.route(
+    (url) => url.origin !== baseURL,
+    (route) => {
+      problems.push(`Request to another host: ${route.request().url()}`);
+      return route.abort();
+    },
+  );
+  return context;
+}
