@@ -124,41 +124,45 @@ export interface Workspace {
   /** For reads that need the server: reports, older history. It renews its own token. */
   api: ApiClient;
   /** For images, which bypass `api`. */
-  accessToken(): string | null;
-  renewAccess(): Promise<void>;
+  accessToken: () => string | null;
+  renewAccess: () => Promise<void>;
+  /** Brings a defect that no pull carries into `defects`, until the next launch. Rejects with `ApiError`. */
+  fetchDefect: (id: string) => Promise<void>;
 
   /** The phone's time, corrected by the offset last seen from the server. */
-  now(): number;
-  newId(): string;
+  now: () => number;
+  newId: () => string;
 
   /** Shows in `drafts` at once. Saves that come faster than storage are merged. Ignored once sent or discarded. */
-  saveDraft(draft: Draft): Promise<void>;
-  discardDraft(id: string): Promise<void>;
+  saveDraft: (draft: Draft) => Promise<void>;
+  discardDraft: (id: string) => Promise<void>;
   /** Moves a prepared JPEG to safe storage. It is sent once a capture names the id that this returns. */
-  keepPhoto(temporaryUri: string): Promise<string>;
+  keepPhoto: (temporaryUri: string) => Promise<string>;
   /** Null when the phone does not hold the photo, so that it must come from the server. */
-  localPhotoUri(photoId: string): Promise<string | null>;
+  localPhotoUri: (photoId: string) => Promise<string | null>;
 
-  reportDefect(input: Omit<DefectInput, 'raisedAt'>): Promise<void>;
-  actOnDefect(request: ActionRequest): Promise<void>;
-  finishInspection(input: Omit<InspectionInput, 'finishedAt'>): Promise<void>;
+  reportDefect: (input: Omit<DefectInput, 'raisedAt'>) => Promise<void>;
+  actOnDefect: (request: ActionRequest) => Promise<void>;
+  finishInspection: (input: Omit<InspectionInput, 'finishedAt'>) => Promise<void>;
   /** Adds or edits. Rejects with the `registration_used` refusal if a vehicle on this phone has it. */
-  saveVehicle(input: Omit<VehicleInput, 'updatedAt'>): Promise<void>;
-  removeVehicle(id: string): Promise<void>;
-  addSchedules(items: ScheduleInput[]): Promise<void>;
-  requestDeletion(): Promise<void>;
-  setPreferences(changes: Partial<Preferences>): Promise<void>;
+  saveVehicle: (input: Omit<VehicleInput, 'updatedAt'>) => Promise<void>;
+  removeVehicle: (id: string) => Promise<void>;
+  addSchedules: (items: ScheduleInput[]) => Promise<void>;
+  requestDeletion: () => Promise<void>;
+  setPreferences: (changes: Partial<Preferences>) => Promise<void>;
 
   /** Sends what is waiting and pulls. For launch, foreground, a network change and "Send now". Never rejects. */
-  syncNow(): Promise<void>;
+  syncNow: () => Promise<void>;
+  /** Pulls without waiting for uploads. For pull-to-refresh. Never rejects. */
+  refresh: () => Promise<void>;
   /** A hint from the phone. It never stops a try. */
-  setConnected(isConnected: boolean): void;
-  retry(outboxId: string): Promise<void>;
-  discard(outboxId: string): Promise<void>;
-  dismissNotice(id: string): Promise<void>;
+  setConnected: (isConnected: boolean) => void;
+  retry: (outboxId: string) => Promise<void>;
+  discard: (outboxId: string) => Promise<void>;
+  dismissNotice: (id: string) => Promise<void>;
   /** Moves the records held behind a refused new vehicle to the one that has its registration. */
-  useExistingVehicle(refusedVehicleId: string, existingVehicleId: string): Promise<void>;
-  adoptDefects(fromUserId: string): Promise<void>;
+  useExistingVehicle: (refusedVehicleId: string, existingVehicleId: string) => Promise<void>;
+  adoptDefects: (fromUserId: string) => Promise<void>;
 }
 
 export interface Preferences {
@@ -177,12 +181,12 @@ export type SessionState =
 export interface Sessions {
   state: Live<SessionState>;
   /** Opens the last user's workspace from storage, with no network. Never rejects. */
-  start(): Promise<void>;
-  requestCode(email: string): Promise<void>;
+  start: () => Promise<void>;
+  requestCode: (email: string) => Promise<void>;
   /** Rejects with `ApiError`. While signed in, the same user resumes and another takes over the phone. */
-  signIn(email: string, code: string): Promise<'signedIn' | 'noAccess'>;
+  signIn: (email: string, code: string) => Promise<'signedIn' | 'noAccess'>;
   /** Keeps unsent work, and needs no network. */
-  signOut(): Promise<void>;
+  signOut: () => Promise<void>;
   /** Ends timers and requests, and leaves the user signed in. */
-  stop(): void;
+  stop: () => void;
 }

@@ -1,0 +1,132 @@
+/** All unsent changes to one vehicle are one capture, under the vehicle's id. */
+import {
+  refusal,
+  registrationKey,
+  roleMayCall,
+  t,
+  vehicleInputSchema,
+  type VehicleInput,
+} from '@fleet-tyres/shared';
+import type { Workspace } from '../contract';
+import type { Core } from '../core';
+import { UNTRIED, kindOf, type OutboxItem, type Parcel } from '../kinds';
+import { toItems } from '../outbox/parcels';
+import type { RecordViews } from '../views/records';
+import { assertAllowed, checked } from './checks';
+
+/** Corrects the refused change where it stands. Those behind it never left the phone, and `input` includes them. */
+function corrected(items: readonly OutboxItem[], input: VehicleInput): OutboxItem[] | null {
+  const index = items.findIndex(({ state }) => state === 'refused');
+  const refused = items[index];
+  const before = items.slice(0, index);
+  if (refused?.kind === 'addVehicle') return [...before, { ...refused, ...UNTRIED, payload: { input } }];
+  if (refused?.kind !== 'editVehicle') return null;
+  return [...before, { ...refused, ...UNTRIED, payload: { ...refused.payload, input } }];
+}
+
+/** A registration that the user had put right before the server refused it needs no asking about. */
+export function applyQueuedCorrections({ queue, work }: Core): void {
+  queue.changed.subscribe((entries) => {
+    for (const { item, captureId, isSending } of entries) {
+      if (isSending || item.state !== 'refused' || item.errorCode !== 'registration_used') continue;
+      void work.note(captureId, (items) => {
+        const last = items.at(-1);
+        if (last?.kind !== 'editVehicle' || last.state !== 'waiting') return items;
+        return corrected(items, last.payload.input) ?? items;
+      });
+    }
+  });
+}
+
+export function createVehicleActions(
+  core: Core,
+  { vehicles }: RecordViews,
+): Pick<Workspace, 'saveVehicle' | 'removeVehicle' | 'useExistingVehicle'> {
+  const { caches, queue, work, personal, platform, me } = core;
+
+  const isRefusedAsNew = (id: string): boolean => queue.provider(`vehicle/${id}`)?.item.state === 'refused';
+
+  function assertRegistrationFree({ id, registration }: VehicleInput): void {
+    const key = registrationKey(registration);
+    const isTaken = vehicles
+      .get()
+      .some((other) => other.id !== id && registrationKey(other.registration) === key);
+    if (!isTaken) return;
+    const message = t('invalid.registrationUsed');
+    throw refusal('registration_used', message, { fields: { registration: message } });
+  }
+
+  function changeOf(input: VehicleInput): Parcel {
+    const current = vehicles.find(input.id);
+    if (!current) return { id: input.id, kind: 'addVehicle', payload: { input } };
+    return {
+      id: platform.newId(),
+      kind: 'editVehicle',
+      payload: { input, base: vehicleInputSchema.parse(current) },
+    };
+  }
+
+  return {
+    async saveVehicle(fields) {
+      assertAllowed(roleMayCall(me().user.role, 'addVehicle'));
+      await caches.vehicles.load();
+      const entered = checked(vehicleInputSchema, {
+        ...fields,
+        updatedAt: new Date(core.now()).toISOString(),
+      });
+      await work.save(entered.id, (items) => {
+        assertRegistrationFree(entered);
+        // An edit is later than the copy that it was made on, whatever the clock says.
+        const seenAt = Date.parse(vehicles.find(entered.id)?.updatedAt ?? '1970');
+        const input = { ...entered, updatedAt: new Date(Math.max(core.now(), seenAt + 1)).toISOString() };
+        return corrected(items, input) ?? [...items, ...toItems(core, [changeOf(input)])];
+      });
+    },
+
+    async removeVehicle(id) {
+      assertAllowed(roleMayCall(me().user.role, 'removeVehicle'));
+      await caches.vehicles.load();
+      await work.save(id, (items) => {
+        const vehicle = vehicles.find(id);
+        if (!vehicle || items.at(-1)?.kind === 'removeVehicle') return items;
+        if (isRefusedAsNew(id)) {
+          if (queue.about(id).every(({ captureId }) => captureId === id)) return [];
+          throw refusal('invalid', t('outbox.vehicleHoldsRecords'));
+        }
+        const payload = { vehicleId: id, registration: vehicle.registration };
+        const removal = toItems(core, [{ id: platform.newId(), kind: 'removeVehicle', payload }]);
+        return [...items.filter(({ state }) => state !== 'refused'), ...removal];
+      });
+    },
+
+    /** The refused vehicle goes last, so that after a kill its notice is still there to finish the job. */
+    async useExistingVehicle(refusedId, existingId) {
+      await caches.vehicles.load();
+      const existing = caches.vehicles.find(existingId);
+      if (!existing) throw refusal('not_found', t('invalid.vehicle'));
+      if (!isRefusedAsNew(refusedId)) return;
+      const { registration } = existing;
+
+      const moved = (item: OutboxItem): OutboxItem => {
+        if (item.kind === 'photo') return { ...item, payload: { ...item.payload, registration } };
+        return {
+          ...item,
+          payload: kindOf(item).move?.(item.payload, existing) ?? item.payload,
+        } as OutboxItem;
+      };
+      for (const id of new Set(queue.about(refusedId).map(({ captureId }) => captureId))) {
+        if (id !== refusedId) await work.save(id, (items) => items.map(moved));
+      }
+      for (const draft of work.drafts.get()) {
+        if (draft.kind === 'action' || draft.vehicleId !== refusedId) continue;
+        await work.saveDraft({
+          ...draft,
+          vehicleId: existingId,
+          ...(draft.kind === 'inspection' && { registration }),
+        });
+      }
+      await personal.recent.note((recent) => recent.filter(({ id }) => id !== refusedId));
+      await work.save(refusedId, () => []);
+    },
+  };
+}

@@ -1,0 +1,104 @@
+import { ApiError, isRefusal, refusal, t, withRenewal, type ApiClient } from '@fleet-tyres/shared';
+import { createVariable, type Variable } from './live';
+import type { Platform, Tokens } from './platform';
+import { ignore } from './tasks';
+
+/** One user's line to the server. It holds that user's tokens and no others. */
+export interface Connection {
+  api: ApiClient;
+  isOffline: Variable<boolean>;
+  isPaused: Variable<boolean>;
+  accessToken: () => string | null;
+  /** Rejects if the keychain is locked, in which case the next call asks again. */
+  readTokens: () => Promise<void>;
+  renew: () => Promise<void>;
+  /** After the same user has signed in again. */
+  resume: (tokens: Tokens) => void;
+}
+
+type AnyCall = (input?: unknown) => Promise<unknown>;
+
+function aroundEachCall(
+  api: ApiClient,
+  around: (call: () => Promise<unknown>) => Promise<unknown>,
+): ApiClient {
+  const calls = Object.entries(api) as [string, AnyCall][];
+  const wrapped = calls.map(([name, call]) => [name, (input: unknown) => around(() => call(input))]);
+  return Object.fromEntries(wrapped) as ApiClient;
+}
+
+export function createConnection(platform: Platform, userId: string, isClosed: () => boolean): Connection {
+  const isOffline = createVariable(false);
+  const isPaused = createVariable(false);
+  let tokens: Tokens | null | undefined;
+  let signIns = 0;
+  let renewal: Promise<void> | null = null;
+
+  const accessToken = (): string | null => tokens?.accessToken ?? null;
+  const sessionEnded = (): ApiError => refusal('unauthorised', t('outbox.sessionEnded'));
+
+  function assertOpen(): void {
+    if (isClosed()) throw new ApiError({ kind: 'network' });
+  }
+
+  const plain = aroundEachCall(platform.connect(accessToken), async (call) => {
+    assertOpen();
+    const reply = await call().catch((error: unknown) => {
+      if (error instanceof ApiError) isOffline.set(!isRefusal(error));
+      throw error;
+    });
+    // A reply that outlives its workspace is dropped, and the request is repeated when its author returns.
+    assertOpen();
+    isOffline.set(false);
+    return reply;
+  });
+
+  async function readTokens(): Promise<void> {
+    if (tokens !== undefined) return;
+    const stored = await platform.tokens.read(userId);
+    tokens ??= stored;
+    if (!tokens) isPaused.set(true);
+  }
+
+  /** Pauses if the session is refused, unless the user has signed in again meanwhile. */
+  async function inSession<Result>(task: () => Promise<Result>): Promise<Result> {
+    await readTokens();
+    if (isPaused.get()) throw sessionEnded();
+    const signInsBefore = signIns;
+    try {
+      return await task();
+    } catch (error) {
+      if (!isRefusal(error, 'unauthorised')) throw error;
+      if (signIns !== signInsBefore) return inSession(task);
+      isPaused.set(true);
+      throw error;
+    }
+  }
+
+  async function refresh(): Promise<void> {
+    const used = tokens;
+    if (!used) throw sessionEnded();
+    const { user, ...fresh } = await plain.refresh({ body: { refreshToken: used.refreshToken } });
+    if (tokens !== used) return;
+    if (user.id !== userId || user.orgId === null) throw sessionEnded();
+    tokens = fresh;
+    // If the keychain refuses them they still serve this run, and the next launch asks for sign-in at worst.
+    await platform.tokens.write(userId, fresh).catch(ignore);
+  }
+
+  const renew = (): Promise<void> => (renewal ??= refresh().finally(() => (renewal = null)));
+
+  return {
+    api: aroundEachCall(withRenewal(plain, renew), inSession),
+    isOffline,
+    isPaused,
+    accessToken,
+    readTokens,
+    renew: () => inSession(renew),
+    resume(fresh) {
+      tokens = fresh;
+      signIns += 1;
+      isPaused.set(false);
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import { allPhotoIds, refusal, t } from '@fleet-tyres/shared';
+import { z } from 'zod';
+import { confirm, defineKind } from './kind';
+
+export const photo = defineKind({
+  payload: z.object({
+    photoId: z.string(),
+    /** The item that names it. */
+    ownerId: z.string(),
+    defectId: z.string().nullable(),
+    registration: z.string(),
+    rank: z.number(),
+  }),
+  plan: ({ photoId, ownerId, rank }) => ({
+    rank,
+    needs: [`item/${ownerId}`],
+    provides: [],
+    vehicleIds: [],
+    photoIds: [photoId],
+  }),
+  describe: ({ registration, defectId }) => ({
+    title: t('outbox.title.photo', { registration }),
+    detail: t(defectId ? 'outbox.photoOfDefect' : 'outbox.photoOfInspection'),
+    defectId,
+  }),
+  async send({ photoId }, { api, caches, readPhoto, onProgress }) {
+    // It may have gone already with another record that names it.
+    await caches.defects.load();
+    const naming = caches.defects.all().filter((defect) => allPhotoIds(defect).includes(photoId));
+    if (naming[0] && naming.every(({ pendingPhotoIds }) => !pendingPhotoIds.includes(photoId))) return;
+
+    // Uploading a missing file fails like a lost connection, and would be retried for ever.
+    const file = await readPhoto(photoId);
+    if (!file) throw refusal('invalid', t('outbox.photoGone'));
+    const receipt = await api.uploadPhoto({ id: photoId, file, onProgress });
+    confirm(receipt.id === photoId);
+  },
+});
