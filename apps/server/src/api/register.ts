@@ -1,0 +1,37 @@
+import type { FastifyInstance } from 'fastify';
+import type { Backend } from '../services/backend';
+import { Created } from '../services/change';
+import type { Admit } from './access';
+import { checked, checkedPath } from './checks';
+import { HANDLERS } from './handlers';
+import { ROUTES, type Route, type RouteName } from './routes';
+
+type AnyHandler = (context: unknown, exchange: unknown) => Promise<unknown>;
+
+/** Replies are typed by their schemas and sent as they are. Parsing each again would cost more than making it. */
+export function registerRoutes(app: FastifyInstance, backend: Backend, admit: Admit): void {
+  for (const name of Object.keys(ROUTES) as RouteName[]) {
+    const { route, roles, params, query, body }: Route = ROUTES[name];
+    const [method = '', url = ''] = route.split(' ');
+    const handle = HANDLERS[name] as AnyHandler;
+    app.route({
+      method,
+      url,
+      config: { name },
+      onRequest: roles ? admit(roles) : [],
+      async handler(request, reply) {
+        reply.header('cache-control', 'no-store');
+        const result = await handle(roles ? { backend, user: request.user } : backend, {
+          params: params && checkedPath(params, request.params),
+          query: query && checked(query, request.query),
+          body: body && checked(body, request.body),
+          request,
+          reply,
+        });
+        if (!(result instanceof Created)) return result;
+        reply.code(201);
+        return result.record;
+      },
+    });
+  }
+}

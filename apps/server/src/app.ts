@@ -1,0 +1,77 @@
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { LIMITS } from '@fleet-tyres/shared';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { setUpAccess } from './api/access';
+import { answerError, answerUnknownAddress } from './api/errors';
+import { loggingOptions, type LogTarget } from './api/logging';
+import { registerOpenApi } from './api/openapi';
+import { servePages } from './api/pages';
+import { registerRoutes } from './api/register';
+import type { Backend } from './services/backend';
+
+export interface AppOptions {
+  /** The built portal, served at /portal/. */
+  portalRoot?: string;
+  /** The phone app's browser build, served at /app/. */
+  browserAppRoot?: string;
+  https?: { cert: Buffer | string; key: Buffer | string };
+  trustProxy?: FastifyServerOptions['trustProxy'];
+  /** Data calls for each user. */
+  rateLimitPerMinute?: number;
+  log?: LogTarget;
+}
+
+const LOCAL_CONTENT = ["'self'", 'blob:', 'data:'];
+
+/** The pages may load nothing from, and send nothing to, any other host. */
+const CONTENT_POLICY = {
+  imgSrc: LOCAL_CONTENT,
+  connectSrc: LOCAL_CONTENT,
+  fontSrc: LOCAL_CONTENT,
+  frameSrc: ["'self'", 'blob:'],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  // The demo is plain HTTP on loopback, which an upgrade would break.
+  upgradeInsecureRequests: null,
+};
+
+/** JSON only. Some clients name that type on a call that has no body. */
+function acceptJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null, undefined) : parse(request, text, done),
+  );
+}
+
+/** The HTTP server, not yet listening. Closing it leaves the backend open. */
+export async function buildApp(backend: Backend, options: AppOptions = {}): Promise<FastifyInstance> {
+  const { portalRoot, browserAppRoot, https, trustProxy, rateLimitPerMinute = 3000, log = false } = options;
+  const app: FastifyInstance = Fastify({
+    ...(https && { https }),
+    ...loggingOptions(log),
+    trustProxy,
+    bodyLimit: LIMITS.jsonBytes,
+    requestTimeout: 2 * LIMITS.photoDeadlineMs,
+    frameworkErrors: answerError,
+  });
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(answerUnknownAddress);
+  acceptJson(app);
+
+  await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  await app.register(cookie);
+  await app.register(multipart, {
+    limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 10, fieldSize: 200 },
+  });
+  await registerOpenApi(app);
+  registerRoutes(app, backend, await setUpAccess(app, backend, rateLimitPerMinute));
+
+  if (browserAppRoot) await servePages(app, '/app', browserAppRoot);
+  if (portalRoot) {
+    await servePages(app, '/portal', portalRoot);
+    app.get('/', (_request, reply) => reply.redirect('/portal/'));
+  }
+  return app;
+}

@@ -1,0 +1,9 @@
+import type { PageRange } from './keyset';
+
+/** A page of a feed whose first pull leaves out old records. */
+export interface FeedRange extends PageRange {
+  /** Changes after this counter are always given. Up to it, the client has never held the record. */
+  baseline: number;
+  /** Up to the baseline, records closed before this time are left out. */
+  closedSince: string;
+}

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import type { Queries } from '../database';
+import type { Tables } from '../tables';
+
+export type OrganisationRow = Tables['organisations'];
+
+/**
+ * Every write to an organisation starts here. Holding this row puts its writes in one order on both
+ * databases, and the new counter is that order's name in the feeds.
+ */
+export const beginChange = (db: Queries, orgId: string): Promise<OrganisationRow> =>
+  db
+    .updateTable('organisations')
+    .set((eb) => ({ seq: eb('seq', '+', 1) }))
+    .where('id', '=', orgId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+export const getOrganisation = (db: Queries, orgId: string): Promise<OrganisationRow> =>
+  db.selectFrom('organisations').selectAll().where('id', '=', orgId).executeTakeFirstOrThrow();
+
+export async function saveOrganisation(db: Queries, row: OrganisationRow): Promise<void> {
+  const { id, ...fields } = row;
+  await db
+    .insertInto('organisations')
+    .values({ id, ...fields })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(fields))
+    .execute();
+}
+
+export const feedHead = (db: Queries, orgId: string): Promise<{ epoch: string; seq: number }> =>
+  db
+    .selectFrom(['installation', 'organisations'])
+    .select(['epoch', 'seq'])
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+
+export async function replaceEpoch(db: Queries): Promise<void> {
+  await db.updateTable('installation').set({ epoch: randomUUID() }).execute();
+}
+
+/** Puts sign-in writes, which belong to no organisation, in one order across processes. */
+export async function lockSignIn(db: Queries): Promise<void> {
+  await db
+    .updateTable('installation')
+    .set((eb) => ({ epoch: eb.ref('epoch') }))
+    .execute();
+}
+
+export type OwnedTable = {
+  [Name in keyof Tables]: Tables[Name] extends { id: string; orgId: string } ? Name : never;
+}[keyof Tables];
+
+export async function ownersOf(
+  db: Queries,
+  table: OwnedTable,
+  ids: readonly string[],
+): Promise<{ id: string; orgId: string }[]> {
+  if (ids.length === 0) return [];
+  return db.selectFrom(table).select(['id', 'orgId']).where('id', 'in', ids).execute();
+}

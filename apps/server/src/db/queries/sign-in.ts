@@ -1,0 +1,87 @@
+import type { Queries } from '../database';
+import type { Tables } from '../tables';
+import type { UserRow } from './users';
+
+type TokenRow = Tables['tokens'];
+type CodeRow = Tables['sign_in_codes'];
+
+export const findAccessHolder = (db: Queries, hash: string, now: string): Promise<UserRow | undefined> =>
+  db
+    .selectFrom('tokens')
+    .innerJoin('users', 'users.id', 'tokens.userId')
+    .selectAll('users')
+    .where('hash', '=', hash)
+    .where('kind', '=', 'access')
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+
+export const findRefreshToken = (db: Queries, hash: string): Promise<TokenRow | undefined> =>
+  db
+    .selectFrom('tokens')
+    .selectAll()
+    .where('hash', '=', hash)
+    .where('kind', '=', 'refresh')
+    .executeTakeFirst();
+
+export async function insertTokens(db: Queries, rows: TokenRow[]): Promise<void> {
+  await db.insertInto('tokens').values(rows).execute();
+}
+
+/** Ends the refresh token that this one replaced, and any other replacement whose reply was lost. */
+export async function deleteSuperseded(
+  db: Queries,
+  { sessionId, generation, hash }: TokenRow,
+): Promise<void> {
+  await db
+    .deleteFrom('tokens')
+    .where('sessionId', '=', sessionId)
+    .where('kind', '=', 'refresh')
+    .where('generation', '<=', generation)
+    .where('hash', '<>', hash)
+    .execute();
+}
+
+export async function deleteTokens(db: Queries, by: 'sessionId' | 'userId', id: string): Promise<void> {
+  await db.deleteFrom('tokens').where(by, '=', id).execute();
+}
+
+export const findCode = (db: Queries, userId: string): Promise<CodeRow | undefined> =>
+  db.selectFrom('sign_in_codes').selectAll().where('userId', '=', userId).executeTakeFirst();
+
+export async function saveCode(db: Queries, { userId, ...fields }: CodeRow): Promise<void> {
+  await db
+    .insertInto('sign_in_codes')
+    .values({ userId, ...fields })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(fields))
+    .execute();
+}
+
+export async function deleteCode(db: Queries, userId: string): Promise<void> {
+  await db.deleteFrom('sign_in_codes').where('userId', '=', userId).execute();
+}
+
+/** The time of a counter's nth latest attempt. */
+export async function nthLatestAttempt(db: Queries, counter: string, nth: number): Promise<string | null> {
+  const attempt = await db
+    .selectFrom('sign_in_attempts')
+    .select('at')
+    .where('counter', '=', counter)
+    .orderBy('at', 'desc')
+    .limit(1)
+    .offset(nth - 1)
+    .executeTakeFirst();
+  return attempt?.at ?? null;
+}
+
+export async function insertAttempts(db: Queries, counters: readonly string[], at: string): Promise<void> {
+  await db
+    .insertInto('sign_in_attempts')
+    .values(counters.map((counter) => ({ counter, at })))
+    .execute();
+}
+
+export async function deleteExpired(db: Queries, now: string, oldestAttempt: string): Promise<void> {
+  await db.deleteFrom('tokens').where('expiresAt', '<=', now).execute();
+  await db.deleteFrom('sign_in_codes').where('expiresAt', '<=', now).execute();
+  await db.deleteFrom('sign_in_attempts').where('at', '<', oldestAttempt).execute();
+}

@@ -1,0 +1,62 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { PhotoSize } from '@fleet-tyres/shared';
+import type { PreparedPhoto } from './prepare';
+
+const INCOMING = 'incoming';
+const ABANDONED_AFTER_MS = 60 * 60_000;
+
+export const photoFile = (root: string, remoteKey: string, size: PhotoSize): string =>
+  join(root, size === 'thumb' ? remoteKey.replace(/\.jpg$/, '.thumb.jpg') : remoteKey);
+
+async function syncFolder(path: string): Promise<void> {
+  // Windows cannot open a folder to sync it, and journals the rename itself.
+  if (process.platform === 'win32') return;
+  const folder = await open(path, 'r');
+  try {
+    await folder.sync();
+  } finally {
+    await folder.close();
+  }
+}
+
+async function writeWhole(root: string, path: string, bytes: Buffer): Promise<void> {
+  const part = join(root, INCOMING, randomUUID());
+  const file = await open(part, 'wx', 0o600);
+  try {
+    await file.writeFile(bytes);
+    await file.sync();
+  } finally {
+    await file.close();
+  }
+  await rename(part, path);
+}
+
+/**
+ * Resolves with the photo's key once both files would survive a power cut. The key names the content, so
+ * two uploads of one id at once never write different bytes to one file.
+ */
+export async function storePhoto(root: string, id: string, photo: PreparedPhoto): Promise<string> {
+  const digest = createHash('sha256').update(photo.full).digest('hex').slice(0, 12);
+  const remoteKey = `${id.slice(0, 2)}/${id}-${digest}.jpg`;
+  const folder = dirname(join(root, remoteKey));
+  const made = await Promise.all(
+    [folder, join(root, INCOMING)].map((path) => mkdir(path, { recursive: true, mode: 0o700 })),
+  );
+  if (made.some(Boolean)) await syncFolder(root);
+  const sizes = ['full', 'thumb'] as const;
+  await Promise.all(sizes.map((size) => writeWhole(root, photoFile(root, remoteKey, size), photo[size])));
+  await syncFolder(folder);
+  return remoteKey;
+}
+
+/** Clears what a crash or a full disk left half written. Newer files may be another process's. */
+export async function removeAbandonedParts(root: string): Promise<void> {
+  const folder = join(root, INCOMING);
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  for (const name of await readdir(folder)) {
+    const part = await stat(join(folder, name)).catch(() => null);
+    if (part && Date.now() - part.mtimeMs > ABANDONED_AFTER_MS) await rm(join(folder, name), { force: true });
+  }
+}

@@ -1,0 +1,71 @@
+import {
+  addMonths,
+  dayInZone,
+  esgOf,
+  isDueThisWeek,
+  isOverdue,
+  lastDayOf,
+  monthReportOf,
+  monthSpan,
+  type MonthFacts,
+  type MonthReport,
+  type Overview,
+} from '@fleet-tyres/shared';
+import { getOrganisation } from '../db/queries/organisations';
+import {
+  countOpenByDueDate,
+  countUnresolved,
+  inspectedDuring,
+  raisedDuring,
+  readingsDuring,
+  resolvedDuring,
+  schedulesDuring,
+  serviceRecords,
+  type ServiceRecord,
+} from '../db/queries/reports';
+import type { Backend } from './backend';
+import { readAs, type Caller } from './change';
+
+/** A vehicle as it stood on a day. One that has since been restored was still archived then. */
+function asOn(day: string, { absences, ...vehicle }: ServiceRecord): MonthFacts['vehicles'][number] {
+  const spells: { from: string; to: string }[] = JSON.parse(absences);
+  const spell = spells.find(({ from, to }) => from <= day && day < to);
+  return spell ? { ...vehicle, archivedOn: spell.from } : vehicle;
+}
+
+/** The one report that the app, the portal and the e-mail all show. */
+export const monthReport = (backend: Backend, orgId: string, ym: string): Promise<MonthReport> =>
+  backend.db.read(async (db) => {
+    const { name, timeZone } = await getOrganisation(db, orgId);
+    const span = monthSpan(ym, timeZone);
+    const lastDay = lastDayOf(ym);
+    return monthReportOf({
+      ym,
+      today: dayInZone(backend.now(), timeZone),
+      organisationName: name,
+      vehicles: (await serviceRecords(db, orgId)).map((vehicle) => asOn(lastDay, vehicle)),
+      schedules: await schedulesDuring(db, orgId, { from: `${ym}-01`, to: `${addMonths(ym, 1)}-01` }),
+      inspectedVehicleIds: await inspectedDuring(db, orgId, span),
+      raised: await raisedDuring(db, orgId, span),
+      resolved: await resolvedDuring(db, orgId, span),
+      esg: esgOf(await readingsDuring(db, orgId, span)),
+      previousEsg: esgOf(await readingsDuring(db, orgId, monthSpan(addMonths(ym, -1), timeZone))),
+    });
+  });
+
+export const overview = (caller: Caller): Promise<Overview> =>
+  readAs(caller, async ({ db, orgId }) => {
+    const today = dayInZone(caller.backend.now(), (await getOrganisation(db, orgId)).timeZone);
+    const open = await countOpenByDueDate(db, orgId);
+    const countWhere = (test: typeof isOverdue): number =>
+      open.reduce(
+        (sum, { dueDate, count }) => sum + (test({ status: 'open', dueDate }, today) ? count : 0),
+        0,
+      );
+    return {
+      today,
+      overdue: countWhere(isOverdue),
+      dueThisWeek: countWhere(isDueThisWeek),
+      unresolvedBySeverity: await countUnresolved(db, orgId),
+    };
+  });
