@@ -4,13 +4,13 @@ import { dirname, join } from 'node:path';
 import type { PhotoSize } from '@fleet-tyres/shared';
 import type { PreparedPhoto } from './prepare';
 
-const INCOMING = 'incoming';
+export const INCOMING = 'incoming';
 const ABANDONED_AFTER_MS = 60 * 60_000;
 
 export const photoFile = (root: string, remoteKey: string, size: PhotoSize): string =>
   join(root, size === 'thumb' ? remoteKey.replace(/\.jpg$/, '.thumb.jpg') : remoteKey);
 
-async function syncFolder(path: string): Promise<void> {
+export async function syncFolder(path: string): Promise<void> {
   // Windows cannot open a folder to sync it, and journals the rename itself.
   if (process.platform === 'win32') return;
   const folder = await open(path, 'r');

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { MINUTE, dumpTables, readingInput, refusedWith, startFleet } from './support/fleet';
+import { sendDueMail, startMailServer } from './support/mail';
+
+const NAME = 'Erasable (Sample) Person';
+const PLACE = { lat: 51.98765, lng: -1.23456 };
+
+async function erase({ manager }, person) {
+  const request = await person.api.requestDeletion({ body: { id: randomUUID() } });
+  return manager.api.completeDeletion({ params: request });
+}
+
+describe('a completed deletion', () => {
+  it('leaves the name, address and coordinates in no table, and the month’s figures as they were', async () => {
+    const mail = await startMailServer();
+    const fleet = await startFleet(mail.settings);
+    const { server, manager, fitter, clock } = fleet;
+    const person = await fleet.addPerson('inspector', NAME);
+    await fleet.schedule('2027-03-10', { assigneeId: person.id });
+    const readings = [readingInput('A1-LO', { pressureKpa: 500 })];
+    const inspection = await fleet.inspect({ ...PLACE, accuracyM: 7.25, readings }, person);
+    const defect = await fleet.raise({ ...PLACE, severity: 'critical' }, person);
+    await fleet.raise({ description: `First reported by ${NAME}.` }, manager);
+
+    // As a fitter, the person is also among the recipients of an alert that is still waiting.
+    await manager.api.updateUser({
+      params: person,
+      body: { name: NAME, role: 'maintenance', depotIds: [fleet.depotId] },
+    });
+    await fleet.raise({ severity: 'high' });
+    await fleet.resolve(defect.id, `Replaced, and told ${person.email}`);
+    const recipients = [person.email, 'board@example.com'];
+    await manager.api.addEmailSchedule({
+      body: { id: randomUUID(), name: 'Board', frequency: 'daily', recipients },
+    });
+    await person.api.requestCode({ body: { email: person.email } });
+    await mail.stop();
+    await sendDueMail(server.backend);
+
+    const report = () => manager.api.monthReport({ query: { ym: '2027-03' } });
+    const before = await report();
+    const { cursor: since } = await fitter.api.defectFeed({ query: {} });
+    expect((await dumpTables(server)).mail).toContain(person.email);
+    expect(await erase(fleet, person)).toMatchObject({ status: 'done', userName: 'Former user' });
+
+    const tables = await dumpTables(server);
+    for (const trace of ['Erasable', person.email, String(PLACE.lat), String(PLACE.lng), '"accuracyM":7'])
+      expect(Object.keys(tables).filter((name) => tables[name].includes(trace))).toEqual([]);
+    expect(tables.tokens + tables.sign_in_codes).not.toContain(person.id);
+    await expect(person.api.me()).rejects.toMatchObject(refusedWith(401));
+    await expect(person.api.refresh({ body: person.session })).rejects.toMatchObject(refusedWith(401));
+    expect(await report()).toEqual(before);
+    expect(before).toMatchObject({ compliancePct: 100, defectsRaised: 4, defectsResolved: 1 });
+
+    expect(await manager.api.getInspection({ params: inspection })).toMatchObject({
+      inspectorName: 'Former user',
+    });
+    const { items: pulled } = await fitter.api.defectFeed({ query: { since } });
+    expect(pulled).toHaveLength(3);
+    expect(pulled.map(({ description }) => description)).toContain('First reported by Former user.');
+
+    await mail.start();
+    clock.advance(MINUTE);
+    await sendDueMail(server.backend);
+    expect(mail.inbox).toHaveLength(4);
+    expect(JSON.stringify(mail.inbox)).not.toMatch(new RegExp(`Erasable|${person.email}`));
+  });
+
+  it('leaves alone the words of a record that only look like the name', async () => {
+    const fleet = await startFleet();
+    const description = 'Mark on the sidewall, seen by Sample Fitters Ltd';
+    const defect = await fleet.raise({ description });
+    await erase(fleet, await fleet.addPerson('inspector', 'Mark'));
+    await erase(fleet, fleet.fitter);
+    expect(await fleet.manager.api.getDefect({ params: defect })).toMatchObject({ description });
+  });
+
+  it('frees the address, and is refused for the last manager', async () => {
+    const fleet = await startFleet();
+    await erase(fleet, fleet.inspector);
+    const body = { name: 'Sample Starter', email: fleet.inspector.email, role: 'inspector' as const };
+    expect((await fleet.manager.api.addUser({ body })).id).not.toBe(fleet.inspector.id);
+    await expect(erase(fleet, fleet.manager)).rejects.toMatchObject(refusedWith(422));
+    expect((await fleet.manager.api.me()).user.name).toBe('Sample Manager');
+  });
+});
