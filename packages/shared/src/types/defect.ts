@@ -130,6 +130,8 @@ export const defectFilterSchema = z.object({
   severity: commaListOf(severitySchema).optional(),
   vehicleId: idSchema.optional(),
   depotId: idSchema.optional(),
+  /** Only those that this user raised or found again. */
+  reportedBy: idSchema.optional(),
 });
 export type DefectFilter = z.infer<typeof defectFilterSchema>;
 
