@@ -6,8 +6,11 @@ import { at, editOf, ids, newEmail, newFleet, refusalOf, type Target } from './f
 const LISTS = `listUsers listDepots vehicleFeed scheduleFeed searchSchedules listInspections defectFeed
   searchDefects listEmailSchedules listDeletionRequests`.split(/\s+/);
 
+// A running mail worker changes an e-mail schedule's last result by itself.
+const settled = ({ lastResult, ...record }) => record;
+
 const everything = async (manager) =>
-  Promise.all(LISTS.map(async (name) => (await manager[name]({ query: {} })).items));
+  Promise.all(LISTS.map(async (name) => (await manager[name]({ query: {} })).items.map(settled)));
 
 export function organisations(target: () => Target): void {
   /** Makes the calls as our manager, and checks that each is a 404 that changed nothing on either side. */
