@@ -1,4 +1,5 @@
 import { afterEach, describe, expect, it } from 'vitest';
+import { monthOf } from '../../src';
 import { follow } from './feeds';
 import { at, ids, newFleet, signIn, statusOf, type Target } from './fleet';
 
@@ -35,6 +36,19 @@ export function describeAgeing(target: () => AgeingTarget): void {
       await inspector.refresh({ body: { refreshToken: inspector.refreshToken } });
       setClockAhead(61 * DAY);
       expect(await statusOf(fitter.refresh({ body: { refreshToken: fitter.refreshToken } }))).toBe(401);
+    });
+
+    it('does not call a restored vehicle overlooked for a month that it spent archived', async () => {
+      const { manager, vehicle, raise, today, lastMonth, day } = await newFleet(target());
+      await raise();
+      await manager.removeVehicle(at(vehicle));
+      target().setClockAhead(70 * DAY);
+      const later = await signIn(target(), manager.user.email);
+      await later.restoreVehicle(at(vehicle));
+      const reports = [lastMonth, monthOf(today), monthOf(day(70))].map((ym) =>
+        later.monthReport({ query: { ym } }),
+      );
+      expect((await Promise.all(reports)).map(({ overlooked }) => overlooked.length)).toEqual([1, 0, 1]);
     });
 
     it('leaves records closed over 30 days ago out of a first pull, but not out of a later one', async () => {

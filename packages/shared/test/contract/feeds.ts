@@ -77,6 +77,15 @@ export function feeds(target: () => Target): void {
     expect(await pull()).toEqual({ items: [reopened], removed: [] });
   });
 
+  it('sends what was hidden once an inspector is given another role', async () => {
+    const { manager, inspector, raise, repair } = await newFleet(target());
+    const hidden = await repair(await raise({}, manager));
+    const pull = follow(inspector.defectFeed);
+    expect((await pull()).items).toEqual([]);
+    await manager.updateUser({ ...at(inspector.user), body: { ...inspector.user, role: 'maintenance' } });
+    expect((await pull()).items).toEqual([hidden]);
+  });
+
   it('sends a defect again when its photo arrives', async () => {
     const { inspector, fitter, raise } = await newFleet(target());
     const photoIds = [newId(), newId()];

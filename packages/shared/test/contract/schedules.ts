@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { endOfWeek, addDays, monthOf } from '../../src';
+import { addDays, endOfWeek, monthOf } from '../../src';
 import { newId } from '../support/samples';
 import { at, ids, newFleet, refusalOf, statusOf, type Target } from './fleet';
 
@@ -61,6 +61,17 @@ export function schedules(target: () => Target): void {
     expect(await manager.cancelSchedule(at(series))).toEqual(cancelled);
     await inspect();
     expect(await schedules()).toEqual([cancelled]);
+  });
+
+  it('keeps a schedule for a vehicle that was deleted meanwhile, as called off in time', async () => {
+    const { manager, vehicle, day, schedule, vehicleNow } = await newFleet(target());
+    await manager.removeVehicle(at(vehicle));
+    expect(await schedule(day(-3))).toMatchObject({
+      status: 'cancelled',
+      cancelReason: 'archived',
+      closedOn: day(-3),
+    });
+    expect((await vehicleNow()).archived).toBe(true);
   });
 
   it('will not change a schedule that is done', async () => {

@@ -72,6 +72,18 @@ export function vehicles(target: () => Target): void {
     }
   });
 
+  it('accepts an edit based on the time that a wrong clock gave the copy', async () => {
+    const { manager, addVehicle } = await newFleet(target());
+    const updatedAt = '1980-01-06T00:00:00Z';
+    const held = { ...(await addVehicle({ updatedAt })), updatedAt };
+    expect((await manager.updateVehicle(editOf(held, { fleetNumber: '1' }))).fleetNumber).toBe('1');
+  });
+
+  it('refuses an edit whose path and body name different vehicles', async () => {
+    const { manager, vehicle } = await newFleet(target());
+    expect(await statusOf(manager.updateVehicle(editOf(vehicle, { id: newId() })))).toBe(422);
+  });
+
   it('lets an edit through after an inspection and a repair, and keeps their results', async () => {
     const { manager, vehicle, inspect, raise, repair } = await newFleet(target());
     await inspect([{}], { odometerKm: 1000, finishedAt: hoursAgo(1) });
