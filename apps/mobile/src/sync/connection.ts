@@ -1,5 +1,6 @@
 import { ApiError, isRefusal, refusal, t, withRenewal, type ApiClient } from '@fleet-tyres/shared';
 import { createVariable, type Variable } from './live';
+import { failureOf } from './outbox/failure';
 import type { Platform, Tokens } from './platform';
 import { ignore } from './tasks';
 
@@ -78,7 +79,12 @@ export function createConnection(platform: Platform, userId: string, isClosed: (
   async function refresh(): Promise<void> {
     const used = tokens;
     if (!used) throw sessionEnded();
-    const { user, ...fresh } = await plain.refresh({ body: { refreshToken: used.refreshToken } });
+    const { user, ...fresh } = await plain
+      .refresh({ body: { refreshToken: used.refreshToken } })
+      .catch((error: unknown) => {
+        // However it is worded, a final refusal is about the session, and not about the item that was being sent.
+        throw failureOf(error).state === 'refused' ? sessionEnded() : error;
+      });
     if (tokens !== used) return;
     if (user.id !== userId || user.orgId === null) throw sessionEnded();
     tokens = fresh;

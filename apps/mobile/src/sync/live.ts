@@ -18,9 +18,19 @@ export function createSignal<Args extends unknown[] = []>(): Signal<Args> {
   };
 }
 
-/** For plain data whose keys come in one order, as a schema or a rule leaves them. */
-export const isSame = (a: unknown, b: unknown): boolean =>
-  a === b || (a !== undefined && b !== undefined && JSON.stringify(a) === JSON.stringify(b));
+const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null;
+
+/** Compares plain data. Parts that are the same object are not looked into, which keeps it quick. */
+export function isSame(a: unknown, b: unknown): boolean {
+  if (a === b) return true;
+  if (!isObject(a) || !isObject(b)) return false;
+  const keys = Object.keys(a);
+  return keys.length === Object.keys(b).length && keys.every((key) => isSame(a[key], b[key]));
+}
+
+export const hasSameItems = (a: readonly unknown[], b: readonly unknown[]): boolean =>
+  a.length === b.length && a.every((item, index) => item === b[index]);
 
 export type Variable<Value> = Live<Value> & { set: (value: Value) => void };
 

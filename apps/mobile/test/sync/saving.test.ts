@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { settle } from './support/manual-clock';
-import { WORN, createYard, defectDraft, defectOn, gate, inspectionDraft } from './support/yard';
+import { WORN, defectDraft, defectOn, gate, inspectionDraft } from './support/samples';
+import { createYard } from './support/yard';
 
 describe('drafts', () => {
   test('a half-filled form returns after a kill with its id, text and photos', async () => {

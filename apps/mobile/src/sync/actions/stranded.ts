@@ -99,7 +99,16 @@ export function createStranded(
       const reports = reportsIn(await leftBy(store, fromUserId, await store.getAllKeys()));
       reports.sort((a, b) => a.report.order - b.report.order);
       for (const report of reports) await adopt(fromUserId, name, report);
-      await look(await store.getAllKeys());
+      const keys = await store.getAllKeys();
+      await look(keys);
+      // A leaver never signs in again, so their own clean-up would never run.
+      const { records, corrupt, unread } = await readWorkOf(store, fromUserId, keys);
+      const stillNamed = JSON.stringify([...records.values(), ...corrupt.values()]);
+      for (const id of unread.length > 0
+        ? []
+        : reports.flatMap(({ report }) => report.payload.input.photoIds)) {
+        if (!stillNamed.includes(id)) await photos.remove(fromUserId, id);
+      }
     },
   };
 }

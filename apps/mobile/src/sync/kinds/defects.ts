@@ -9,10 +9,31 @@ import {
   t,
 } from '@fleet-tyres/shared';
 import { z } from 'zod';
-import { confirm, defineKind, joinDetails } from './kind';
+import type { LocalDefect } from '../contract';
+import { confirm, defineKind, receiptOf, type Scene } from './kind';
+
+const reportSchema = z.object({ input: defectInputSchema, registration: z.string() });
+type Report = z.infer<typeof reportSchema>;
+
+// A vehicle's unsent reports are all laid again whenever one of them moves, so each is kept until it changes.
+const raised = new WeakMap<Report, LocalDefect>();
+
+function asRaised(report: Report, scene: Scene): LocalDefect {
+  const { vehicles, me, delivery } = scene;
+  const { input } = report;
+  const { registration } = vehicles.find(input.vehicleId) ?? report;
+  const known = raised.get(report);
+  if (known?.delivery === delivery && known.registration === registration) return known;
+  const base =
+    known ??
+    raiseDefect(input, { id: input.vehicleId, orgId: me.user.orgId, registration }, receiptOf(scene));
+  const shown = { ...base, registration, pendingPhotoIds: input.photoIds, delivery, unsentEventIds: [] };
+  raised.set(report, shown);
+  return shown;
+}
 
 export const defect = defineKind({
-  payload: z.object({ input: defectInputSchema, registration: z.string() }),
+  payload: reportSchema,
   plan: ({ input }) => ({
     rank: severityRank(input.severity),
     needs: [`vehicle/${input.vehicleId}`],
@@ -26,7 +47,7 @@ export const defect = defineKind({
   }),
   describe: ({ input, registration }) => ({
     title: t('outbox.title.defect', { registration }),
-    detail: joinDetails(t(`severity.${input.severity}`), input.positionCode),
+    detail: [t(`severity.${input.severity}`), input.positionCode].filter(Boolean).join(' · '),
     defectId: input.id,
   }),
   async send({ input }, { api, caches }) {
@@ -35,17 +56,10 @@ export const defect = defineKind({
     confirm(reply.id === input.id);
     await keep([reply]);
   },
-  preview({ input, registration }, { defects, vehicles, me, receipt, delivery }) {
-    const vehicle = vehicles.find(input.vehicleId) ?? {
-      id: input.vehicleId,
-      orgId: me.user.orgId,
-      registration,
-    };
-    const shown = defects.find(input.id) ?? {
-      ...raiseDefect(input, vehicle, receipt),
-      pendingPhotoIds: input.photoIds,
-    };
-    defects.put({ ...shown, delivery, unsentEventIds: [] });
+  preview(payload, scene) {
+    const { defects, delivery } = scene;
+    const stored = defects.find(payload.input.id);
+    defects.put(stored ? { ...stored, delivery } : asRaised(payload, scene));
   },
   move: ({ input }, { id, registration }) => ({ input: { ...input, vehicleId: id }, registration }),
 });
@@ -86,10 +100,11 @@ export const event = defineKind({
     }
     await keep([reply]);
   },
-  preview({ input, defectId }, { defects, receipt }) {
+  preview({ input, defectId }, scene) {
+    const { defects } = scene;
     const before = defects.find(defectId);
     if (!before) return;
-    const after = applyEvent(before, input, receipt);
+    const after = applyEvent(before, input, receiptOf(scene));
     defects.put({
       ...after,
       pendingPhotoIds:

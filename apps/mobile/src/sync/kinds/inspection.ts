@@ -13,7 +13,7 @@ import {
   type Inspection,
 } from '@fleet-tyres/shared';
 import { z } from 'zod';
-import { RANK_LAST, confirm, defineKind, type Scene } from './kind';
+import { RANK_LAST, confirm, defineKind, receiptOf, type Scene } from './kind';
 
 function previewFinding(
   { outcome, defect }: Finding,
@@ -79,9 +79,9 @@ export const inspection = defineKind({
     await keep([reply]);
   },
   preview({ input, registration }, scene) {
-    const { vehicles, defects, inspections, me, receipt, delivery } = scene;
+    const { vehicles, defects, inspections, me, delivery } = scene;
     const assessed = assessInspection(input, {
-      ...receipt,
+      ...receiptOf(scene),
       vehicle: vehicles.find(input.vehicleId) ?? { id: input.vehicleId, orgId: me.user.orgId, registration },
       settings: me.organisation,
       defects: defects.all(),

@@ -32,6 +32,7 @@ export const RANK_FIRST = 4;
 export const RANK_LAST = -1;
 
 export interface Sending {
+  /** The item's own id. */
   id: string;
   api: ApiClient;
   caches: Caches;
@@ -50,13 +51,19 @@ export interface Layer<Item> {
 export interface Scene {
   vehicleId: string;
   me: Me;
-  receipt: Receipt;
+  savedAt: number;
   delivery: LocalDefect['delivery'];
   vehicles: Layer<Vehicle>;
   schedules: Layer<Schedule>;
   defects: Layer<LocalDefect>;
   inspections: Layer<Inspection>;
 }
+
+/** A preview takes the item to have arrived as it was saved. */
+export const receiptOf = ({ me, savedAt }: Scene): Receipt => ({
+  author: me.user,
+  receivedAt: new Date(savedAt).toISOString(),
+});
 
 /** All that the outbox knows about one kind of item. */
 export interface Kind<Payload> {
@@ -79,6 +86,3 @@ export const defineKind = <Payload>(kind: Kind<Payload>): Kind<Payload> => kind;
 export function confirm(namesOurId: boolean): asserts namesOurId {
   if (!namesOurId) throw new ApiError({ kind: 'foreign', status: 200 });
 }
-
-export const joinDetails = (...parts: (string | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');

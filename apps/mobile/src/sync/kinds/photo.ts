@@ -1,4 +1,4 @@
-import { allPhotoIds, refusal, t } from '@fleet-tyres/shared';
+import { refusal, t } from '@fleet-tyres/shared';
 import { z } from 'zod';
 import { confirm, defineKind } from './kind';
 
@@ -26,7 +26,8 @@ export const photo = defineKind({
   async send({ photoId }, { api, caches, readPhoto, onProgress }) {
     // It may have gone already with another record that names it.
     await caches.defects.load();
-    const naming = caches.defects.all().filter((defect) => allPhotoIds(defect).includes(photoId));
+    const names = ({ photoIds }: { photoIds: string[] }): boolean => photoIds.includes(photoId);
+    const naming = caches.defects.all().filter((defect) => names(defect) || defect.events.some(names));
     if (naming[0] && naming.every(({ pendingPhotoIds }) => !pendingPhotoIds.includes(photoId))) return;
 
     // Uploading a missing file fails like a lost connection, and would be retried for ever.

@@ -120,10 +120,10 @@ export const removeVehicle = defineKind({
       if (!isRefusal(error, 'not_found')) throw error;
     }
   },
-  preview({ vehicleId }, { vehicles, schedules, me, receipt }) {
+  preview({ vehicleId }, { vehicles, schedules, me, savedAt }) {
     const vehicle = vehicles.find(vehicleId);
     if (vehicle) vehicles.put({ ...vehicle, archived: true });
-    const day = dayAtOffset(Date.parse(receipt.receivedAt), me.organisation.utcOffsetMinutes);
+    const day = dayAtOffset(savedAt, me.organisation.utcOffsetMinutes);
     for (const schedule of schedules.all()) {
       if (schedule.status === 'open') schedules.put(cancelSchedule(schedule, 'archived', day));
     }

@@ -88,7 +88,7 @@ export function createSender(core: Core, onSent: () => void): Sender {
 
   function show(entry: Entry, changes: Pick<Entry, 'isSending' | 'progress'>): void {
     Object.assign(entry, changes);
-    queue.changed.emit([entry]);
+    if (queue.find(entry.item.id) === entry) queue.changed.emit([entry]);
   }
 
   async function attempt(entry: Entry): Promise<boolean> {

@@ -1,7 +1,7 @@
 import type { Records } from '../contract';
 import type { Draft } from '../drafts';
 import type { OutboxItem } from '../kinds';
-import { createSignal, derive } from '../live';
+import { createSignal, derive, hasSameItems } from '../live';
 import type { Queue } from '../outbox/queue';
 import type { PhotoFiles } from '../platform';
 import { coalesce, ignore } from '../tasks';
@@ -60,6 +60,8 @@ export function createWork(disk: Disk, queue: Queue, personal: Personal, photos:
     for (const id of photoIds) if (!ownsPhoto(id)) photos.remove(userId, id).catch(ignore);
   }
 
+  const isFinished = (id: string): boolean => finished.has(id) || queue.itemsOf(id).length > 0;
+
   function finish(id: string): void {
     finished.add(id);
     draftWrites.delete(id);
@@ -70,12 +72,14 @@ export function createWork(disk: Disk, queue: Queue, personal: Personal, photos:
     whileOpen(async () => {
       const before = queue.itemsOf(id);
       const items = edit(before);
-      if (items.length === before.length && items.every((item, index) => item === before[index])) return;
-      let isStored = true;
-      await write(id, items.length > 0 ? { items: [...items] } : null).catch((error: unknown) => {
-        if (isWriteNeeded) throw error;
-        isStored = false;
-      });
+      if (hasSameItems(items, before)) return;
+      const isStored = await write(id, items.length > 0 ? { items: [...items] } : null).then(
+        () => true,
+        (error: unknown) => {
+          if (isWriteNeeded) throw error;
+          return false;
+        },
+      );
       const draft = drafts.get(id);
       const named = before.flatMap((item) => queue.find(item.id)?.plan.photoIds ?? []);
       queue.set(id, items);
@@ -100,21 +104,17 @@ export function createWork(disk: Disk, queue: Queue, personal: Personal, photos:
 
   return {
     drafts: {
-      ...derive(
-        [draftsChanged],
-        () => [...drafts.values()],
-        (a, b) => a.length === b.length && a.every((draft, index) => draft === b[index]),
-      ),
+      ...derive([draftsChanged], () => [...drafts.values()], hasSameItems),
       find: (id) => drafts.get(id),
       isLoaded: () => true,
     },
     read,
     unread: { count: () => unread.size, subscribe: unreadChanged.subscribe },
-    isFinished: (id) => finished.has(id) || queue.itemsOf(id).length > 0,
+    isFinished,
     ownsPhoto,
     async saveDraft(draft) {
       const { id } = draft;
-      if (disk.isClosed() || finished.has(id) || queue.itemsOf(id).length > 0) return;
+      if (disk.isClosed() || isFinished(id)) return;
       drafts.set(id, draft);
       draftsChanged.emit();
       const writeLatest =

@@ -2,7 +2,7 @@ import { t } from '@fleet-tyres/shared';
 import type { Live, OutboxEntry } from '../contract';
 import type { Core } from '../core';
 import { kindOf } from '../kinds';
-import { derive, isSame } from '../live';
+import { derive, hasSameItems } from '../live';
 import { byOrder, type Entry, type Queue } from '../outbox/queue';
 
 /** Without a new vehicle, the reports behind it would be refused too. Its notice gives better ways out. */
@@ -13,28 +13,39 @@ export function canDiscard(queue: Queue, { item }: Entry): boolean {
 }
 
 export function createOutboxView({ queue }: Core): Live<readonly OutboxEntry[]> {
-  type Words = Pick<OutboxEntry, 'title' | 'detail' | 'defectId'>;
+  type Words = Pick<OutboxEntry, 'title' | 'detail' | 'defectId'> & { heldBehind: string; goesAfter: string };
   const words = new WeakMap<Entry, Words>();
   const rows = new WeakMap<Entry, OutboxEntry>();
 
   function wordsOf(entry: Entry): Words {
-    const found = words.get(entry) ?? kindOf(entry.item).describe(entry.item.payload);
-    words.set(entry, found);
-    return found;
+    const known = words.get(entry);
+    if (known) return known;
+    const described = kindOf(entry.item).describe(entry.item.payload);
+    const { title } = described;
+    const made = {
+      ...described,
+      heldBehind: t('outbox.heldBehind', { title }),
+      goesAfter: t('outbox.goesAfter', { title }),
+    };
+    words.set(entry, made);
+    return made;
   }
 
   function reasonOf(entry: Entry): string | null {
     const holder = queue.holder(entry);
-    if (holder) return t('outbox.heldBehind', { title: wordsOf(holder).title });
+    if (holder) return wordsOf(holder).heldBehind;
     const [blocker] = queue.blockers(entry);
-    return blocker ? t('outbox.goesAfter', { title: wordsOf(blocker).title }) : entry.item.lastError;
+    return blocker ? wordsOf(blocker).goesAfter : entry.item.lastError;
   }
 
   function rowOf(entry: Entry): OutboxEntry {
     const { id, savedAt, attempts, nextTryAt } = entry.item;
+    const { title, detail, defectId } = wordsOf(entry);
     const row = {
       id,
-      ...wordsOf(entry),
+      title,
+      detail,
+      defectId,
       state: queue.stateOf(entry),
       savedAt,
       attempts,
@@ -44,7 +55,7 @@ export function createOutboxView({ queue }: Core): Live<readonly OutboxEntry[]> 
       canDiscard: canDiscard(queue, entry),
     };
     const before = rows.get(entry);
-    if (before && isSame(before, row)) return before;
+    if (before && hasSameItems(Object.values(before), Object.values(row))) return before;
     rows.set(entry, row);
     return row;
   }
@@ -57,6 +68,6 @@ export function createOutboxView({ queue }: Core): Live<readonly OutboxEntry[]> 
         .filter(({ item }) => item.state !== 'sent')
         .sort(byOrder)
         .map(rowOf),
-    (a, b) => a.length === b.length && a.every((row, index) => row === b[index]),
+    hasSameItems,
   );
 }

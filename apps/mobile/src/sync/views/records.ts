@@ -15,7 +15,7 @@ export function createRecordViews({ caches, queue, me, personal }: Core): Record
   let hasSpread = false;
 
   const shared = {
-    invalidate(vehicleId: string): void {
+    invalidate: (vehicleId: string): void => {
       if (queue.about(vehicleId).length === 0) return;
       stale.add(vehicleId);
       hasSpread = true;
@@ -60,10 +60,13 @@ export function createRecordViews({ caches, queue, me, personal }: Core): Record
     for (const entry of queue.about(vehicleId)) {
       const { item } = entry;
       kindOf(item).preview?.(item.payload, {
-        ...layers,
+        vehicles: layers.vehicles,
+        schedules: layers.schedules,
+        defects: layers.defects,
+        inspections: layers.inspections,
         vehicleId,
         me: me(),
-        receipt: { author: me().user, receivedAt: new Date(item.savedAt).toISOString() },
+        savedAt: item.savedAt,
         delivery: item.state === 'sent' ? 'sent' : queue.stateOf(entry),
       });
     }

@@ -37,6 +37,8 @@ export interface MemoryPlatform extends Platform {
   kill(): void;
   /** Kills at the nth write from now, counting from 1. */
   killAtWrite(nth: number, when: 'before' | 'after'): void;
+  /** Calls off `killAtWrite`. */
+  spare(): void;
   isDead(): boolean;
 }
 
@@ -174,6 +176,7 @@ export function createMemoryPlatform(options: MemoryOptions): MemoryPlatform {
     launch,
     kill,
     killAtWrite: (nth, when) => void (doom = { left: nth, when }),
+    spare: () => void (doom = null),
     isDead: () => living.isDead,
   };
 }

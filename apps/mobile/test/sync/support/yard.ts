@@ -5,6 +5,7 @@ import type { Workspace } from '../../../src/sync/contract';
 import { createSessions } from '../../../src/sync/sessions';
 import { createManualClock, settle } from './manual-clock';
 import { createMemoryPlatform } from './memory-platform';
+import { defectOn } from './samples';
 
 export function createYard() {
   const clock = createManualClock();
@@ -21,7 +22,20 @@ export function createYard() {
 
   function newPhone() {
     const link = backend.link();
-    const platform = createMemoryPlatform({ connect: link.connect, clock, newId });
+    const slowReplies = new Map<string, number>();
+    // The stand-in can hold up a request. This holds up a reply, so that it is stale when it comes.
+    const slowed = (name: string, call) => async (input) => {
+      const reply = await call(input);
+      const ms = slowReplies.get(name);
+      slowReplies.delete(name);
+      if (ms) await new Promise<void>((resolve) => clock.after(ms, resolve));
+      return reply;
+    };
+    const connect = (token) =>
+      Object.fromEntries(
+        Object.entries(link.connect(token)).map(([name, call]) => [name, slowed(name, call)]),
+      );
+    const platform = createMemoryPlatform({ connect, clock, newId });
     let endOffline = () => {};
     const phone = {
       link,
@@ -54,6 +68,8 @@ export function createYard() {
         void phone.app.syncNow();
         await settle();
       },
+      delayNextReply: (call: string, ms: number) => void slowReplies.set(call, ms),
+      endDelays: () => slowReplies.clear(),
       unsent: () => phone.app.status.get().unsent,
       sent: (...names: string[]) => link.calls.filter(({ name }) => names.includes(name)),
       photos: (count: number) =>
@@ -132,76 +148,3 @@ export function createYard() {
 
 export type Yard = ReturnType<typeof createYard>;
 export type Phone = ReturnType<Yard['newPhone']>;
-
-export const defectOn = (vehicle: { id: string }, fields) => ({
-  vehicleId: vehicle.id,
-  category: 'valve',
-  severity: 'medium',
-  description: 'Leaking valve',
-  photoIds: [],
-  ...fields,
-});
-
-export const defectDraft = (id: string, fields = {}) => ({
-  kind: 'defect' as const,
-  id,
-  isAwaitingPhoto: false,
-  vehicleId: null,
-  inspectionId: null,
-  positionCode: null,
-  category: null,
-  severity: null,
-  description: '',
-  photoIds: [],
-  fix: null,
-  ...fields,
-});
-
-export const inspectionDraft = (id: string, vehicle: Vehicle, fields = {}, photoIds: string[] = []) => ({
-  kind: 'inspection' as const,
-  id,
-  isAwaitingPhoto: false,
-  vehicleId: vehicle.id,
-  registration: vehicle.registration,
-  layoutCode: vehicle.layoutCode,
-  scheduleId: null,
-  startedAt: '2027-03-10T09:00:00.000Z',
-  odometer: '120000',
-  isOdometerConfirmed: false,
-  fix: null,
-  unit: 'kPa' as const,
-  isSameTread: true,
-  step: 0,
-  readings: vehicle.positions.map((position, index) => ({
-    id: derivedId(id, position.code, 'reading'),
-    position,
-    treads: ['1,2', '', ''] as [string, string, string],
-    pressure: '',
-    pressureUnit: 'kPa' as const,
-    isPressureConfirmed: false,
-    tags: [],
-    photoIds: index === 0 ? photoIds : [],
-    removed: false,
-    removedTread: '',
-  })),
-  ...fields,
-});
-
-export const WORN = { treadMm: [1.2, 2, 2.1] };
-
-export const answer = (status: number, code: string, more = {}) =>
-  ({
-    kind: 'problem',
-    problem: { kind: 'refused', status, code, ...more },
-    message: `Sample ${code}`,
-  }) as const;
-
-export const foreign = (status: number) =>
-  ({ kind: 'problem', problem: { kind: 'foreign', status } }) as const;
-
-/** A promise and the function that settles it. */
-export function gate(): { until: Promise<void>; open: () => Promise<void> } {
-  let resolve = () => {};
-  const until = new Promise<void>((settled) => (resolve = settled));
-  return { until, open: () => (resolve(), settle()) };
-}
