@@ -23,3 +23,5 @@ export const formatFigure = (figure: number | null, unit: string): string =>
 /** Coordinates to about a metre. Null for a record that has none. */
 export const formatPlace = ({ lat, lng }: { lat: number | null; lng: number | null }): string | null =>
   lat === null || lng === null ? null : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+export const formatCount = (count: number): string => count.toLocaleString('en-GB');

@@ -1,0 +1,71 @@
+import type { Tone } from '@fleet-tyres/shared';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { GUTTER } from '../theme';
+import { Chip } from './Chip';
+import { Row } from './Layout';
+import { Labelled } from './Labelled';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  tone?: Tone;
+}
+
+interface Props<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  /** A list lets several be chosen. */
+  chosen: Value | null | undefined | Value[];
+  onPress: (value: Value) => void;
+  error?: string;
+  /** One sideways-scrolling line with no visible label, for a list's filters. */
+  isFilter?: boolean;
+}
+
+export const toggled = <Value,>(values: readonly Value[], value: Value): Value[] =>
+  values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+
+export function Choices<Value extends string>({
+  label,
+  options,
+  chosen,
+  onPress,
+  error,
+  isFilter,
+}: Props<Value>): ReactElement {
+  const isMany = Array.isArray(chosen);
+  const chips = (
+    <Row wrap={!isFilter} role={isMany ? 'group' : 'radiogroup'} aria-label={label}>
+      {options.map(({ value, ...option }) => (
+        <Chip
+          key={value}
+          {...option}
+          role={isMany ? 'checkbox' : 'radio'}
+          isChosen={isMany ? chosen.includes(value) : chosen === value}
+          onPress={() => onPress(value)}
+        />
+      ))}
+    </Row>
+  );
+  return isFilter ? (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {chips}
+    </ScrollView>
+  ) : (
+    <Labelled label={label} error={error}>
+      {chips}
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -GUTTER, flexGrow: 0 },
+  stripContent: { paddingHorizontal: GUTTER },
+});

@@ -1,0 +1,33 @@
+import { formatDate, isOverdue, t, type Schedule } from '@fleet-tyres/shared';
+import type { ReactElement } from 'react';
+import { useIsGrounded } from '../hooks/defects';
+import { useToday } from '../hooks/time';
+import { Card } from './Card';
+import { Row } from './Layout';
+import { DoNotDrive, Pill } from './Pill';
+import { Text } from './Text';
+
+interface Props {
+  schedule: Schedule;
+  assigneeName?: string;
+  onPress: () => void;
+}
+
+export function ScheduleCard({ schedule, assigneeName, onPress }: Props): ReactElement {
+  const today = useToday();
+  const isGrounded = useIsGrounded(schedule.vehicleId);
+  const due =
+    schedule.dueDate === today
+      ? t('app.schedules.dueToday')
+      : t('app.schedules.due', { date: formatDate(schedule.dueDate) });
+  return (
+    <Card onPress={onPress}>
+      <Row wrap>
+        <Text variant="heading">{schedule.registration}</Text>
+        {isOverdue(schedule, today) && <Pill label={t('scheduleState.overdue')} tone="danger" />}
+        {isGrounded && <DoNotDrive />}
+      </Row>
+      <Text tone="neutral">{[due, assigneeName].filter(Boolean).join(' · ')}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import { t } from '@fleet-tyres/shared';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Placeholder, Spinner } from '../components/Placeholder';
+import { useAppLock } from '../hooks/app-lock';
+import { useLive } from '../hooks/live';
+import { LockContext } from '../providers/lock';
+import { UserProviders } from '../providers/UserProviders';
+import { useSessions } from '../providers/workspace';
+import { Doorway } from '../screens/auth/Doorway';
+import { Lock } from '../screens/auth/Lock';
+import { SignIn } from '../screens/auth/SignIn';
+import { AppStack } from './AppStack';
+
+function Guarded({ hasJustSignedIn }: { hasJustSignedIn: boolean }): ReactElement {
+  const { isLocked, open } = useAppLock(hasJustSignedIn);
+  return (
+    <LockContext value={isLocked}>
+      <View aria-hidden={isLocked} style={{ flex: 1 }}>
+        <AppStack />
+      </View>
+      {isLocked && <Lock onOpen={open} />}
+    </LockContext>
+  );
+}
+
+/** Shows sign-in or the app, as the session stands. */
+export function SessionGate(): ReactElement {
+  const sessions = useSessions();
+  const state = useLive(sessions.state);
+  const [hasBeenSignedOut, setHasBeenSignedOut] = useState(false);
+  if (state.kind === 'signedOut' && !hasBeenSignedOut) setHasBeenSignedOut(true);
+
+  if (state.kind === 'signedIn') {
+    return (
+      <UserProviders key={state.workspace.me.get().user.id} workspace={state.workspace}>
+        <Guarded hasJustSignedIn={hasBeenSignedOut} />
+      </UserProviders>
+    );
+  }
+  return (
+    <Doorway>
+      {state.kind === 'starting' && <Spinner />}
+      {state.kind === 'signedOut' && (
+        <SignIn lastEmail={state.lastEmail} unsentOnPhone={state.unsentOnPhone} />
+      )}
+      {state.kind === 'unreadable' && (
+        <Placeholder
+          icon="alert-circle-outline"
+          title={t('app.start.unreadable')}
+          help={t('app.start.unreadableHelp')}
+          onRetry={() => void sessions.start()}
+        />
+      )}
+    </Doorway>
+  );
+}

@@ -1,0 +1,78 @@
+import { formatTime, t, type DefectEvent, type Tone } from '@fleet-tyres/shared';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Heading } from '../../components/Card';
+import { Icon, type IconName } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { PhotoStrip } from '../../components/PhotoStrip';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import type { LocalDefect } from '../../sync/contract';
+import { usePalette } from '../../theme';
+
+const LOOK: Record<DefectEvent['action'], [IconName, Tone]> = {
+  raise: ['flag', 'brand'],
+  seen_again: ['eye', 'serious'],
+  acknowledge: ['hand-right', 'caution'],
+  resolve: ['checkmark-circle', 'good'],
+  reopen: ['refresh-circle', 'brand'],
+  reject: ['close-circle', 'neutral'],
+  note: ['chatbubble', 'neutral'],
+};
+
+function Step({ event, defect }: { event: DefectEvent; defect: LocalDefect }): ReactElement {
+  const palette = usePalette();
+  const [icon, tone] = LOOK[event.action];
+  const warnings = [
+    !event.applied && t('notApplied'),
+    event.originalAt && t('clockWasWrong', { original: formatTime(event.originalAt) }),
+  ].filter(Boolean);
+  return (
+    <Row role="listitem" gap={12} style={styles.step}>
+      <Column gap={4} style={styles.rail}>
+        <Icon name={icon} color={palette[event.applied ? tone : 'neutral'].ink} />
+        {event !== defect.events.at(-1) && <View style={[styles.line, { backgroundColor: palette.line }]} />}
+      </Column>
+      <Column grow gap={4} style={styles.words}>
+        <Text variant="strong">
+          {t('app.defects.by', { action: t(`event.${event.action}`), name: event.userName })}
+        </Text>
+        <Row wrap>
+          <Text variant="small" tone="neutral">
+            {formatTime(event.at)}
+          </Text>
+          {defect.unsentEventIds.includes(event.id) && (
+            <Pill label={t('app.delivery.pending')} tone="caution" icon="time-outline" />
+          )}
+        </Row>
+        {event.note && <Text>{event.note}</Text>}
+        {warnings.length > 0 && (
+          <Text variant="label" tone="caution">
+            {warnings.join('\n')}
+          </Text>
+        )}
+        <PhotoStrip ids={event.photoIds} awaitedIds={defect.pendingPhotoIds} />
+      </Column>
+    </Row>
+  );
+}
+
+export function DefectHistory({ defect }: { defect: LocalDefect }): ReactElement {
+  return (
+    <Card>
+      <Heading>{t('app.defects.detail.history')}</Heading>
+      <Column role="list" gap={4} aria-label={t('app.defects.detail.history')}>
+        {defect.events.map((event) => (
+          <Step key={event.id} event={event} defect={defect} />
+        ))}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { alignItems: 'stretch' },
+  rail: { alignItems: 'center' },
+  line: { flex: 1, width: 2 },
+  words: { paddingBottom: 12 },
+});

@@ -1,0 +1,82 @@
+import { t } from '@fleet-tyres/shared';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Labelled } from '../../components/Labelled';
+import { Row } from '../../components/Layout';
+import { DoNotDrive } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { VehiclePicker } from '../../components/VehiclePicker';
+import { useIsGrounded, useUnresolvedOn } from '../../hooks/defects';
+import { useLive, useRecord } from '../../hooks/live';
+import { useWorkspace } from '../../providers/workspace';
+import type { DefectDraft } from '../../sync/drafts';
+
+const MOST_SHOWN = 3;
+
+/** What the workshop already knows of this vehicle, the chosen tyre first. It never stops a report. */
+function AlreadyOpen({
+  vehicleId,
+  positionCode,
+}: Pick<DefectDraft, 'vehicleId' | 'positionCode'>): ReactElement | null {
+  const open = [...useUnresolvedOn(vehicleId)].sort(
+    (a, b) => Number(b.positionCode === positionCode) - Number(a.positionCode === positionCode),
+  );
+  if (open.length === 0) return null;
+  return (
+    <Callout tone="caution" message={t('app.defects.form.alreadyOpen')}>
+      {open.slice(0, MOST_SHOWN).map((defect) => (
+        <Text key={defect.id} variant="small" numberOfLines={1}>
+          {[
+            defect.positionCode,
+            t(`severity.${defect.severity}`),
+            defect.description || t(`category.${defect.category}`),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+      ))}
+      {open.length > MOST_SHOWN && (
+        <Text variant="small">{t('app.defects.form.more', { count: open.length - MOST_SHOWN })}</Text>
+      )}
+    </Callout>
+  );
+}
+
+interface Props {
+  draft: DefectDraft;
+  error?: string;
+  onChange: (vehicleId: string | null) => void;
+}
+
+export function VehicleChoice({ draft, error, onChange }: Props): ReactElement {
+  const { vehicles, recentVehicles } = useWorkspace();
+  const { vehicleId, positionCode, inspectionId } = draft;
+  const recent = useLive(recentVehicles).find(({ id }) => id === vehicleId);
+  const vehicle = useRecord(vehicles, vehicleId) ?? recent;
+  const isGrounded = useIsGrounded(vehicleId ?? '');
+  return (
+    <Labelled label={t('app.defects.form.vehicle')} error={error}>
+      {vehicleId === null ? (
+        <VehiclePicker onPick={onChange} />
+      ) : (
+        <>
+          <Row>
+            <Row wrap grow>
+              <Text variant="title">{vehicle?.registration ?? '…'}</Text>
+              {isGrounded && <DoNotDrive />}
+            </Row>
+            {inspectionId === null && (
+              <Button
+                kind="outline"
+                label={t('app.defects.form.changeVehicle')}
+                onPress={() => onChange(null)}
+              />
+            )}
+          </Row>
+          <AlreadyOpen vehicleId={vehicleId} positionCode={positionCode} />
+        </>
+      )}
+    </Labelled>
+  );
+}

@@ -1,0 +1,118 @@
+import { formatPressure, pressureUnitSchema, t } from '@fleet-tyres/shared';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { Field, type FieldHandle } from '../../components/Field';
+import { Column, Row } from '../../components/Layout';
+import { Toggle } from '../../components/Toggle';
+import { isWholeTread, pressureShownIn, type CheckedReading } from '../../forms/reading-draft';
+import type { InspectionDraft, ReadingDraft } from '../../sync/drafts';
+import { FONT } from '../../theme';
+
+/** Long enough for a second decimal to land in the same field and be refused, not spill into the next. */
+const MOVE_ON_MS = 600;
+const TREAD_LABELS = ['treadInner', 'treadCentre', 'treadOuter'] as const;
+const PRESSURE = 3;
+
+export type EditReading = (changes: Partial<ReadingDraft>, whole?: Partial<InspectionDraft>) => Promise<void>;
+
+interface Props {
+  draft: InspectionDraft;
+  reading: ReadingDraft;
+  errors: CheckedReading['errors'];
+  onEdit: EditReading;
+  /** Return was pressed on the last field. */
+  onDone: () => void;
+}
+
+/** A tyre's treads and pressure. The focus moves on by itself. */
+export function Measurements({ draft, reading, errors, onEdit, onDone }: Props): ReactElement {
+  const { treads, position } = reading;
+  const { unit } = draft;
+  const fields = useRef<(FieldHandle | null)[]>([]);
+  const moveOn = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const stayPut = (): void => clearTimeout(moveOn.current);
+  useEffect(() => () => clearTimeout(moveOn.current), []);
+
+  // The switch is remembered from tyre to tyre, but never hides three values that differ.
+  const isSame = draft.isSameTread && treads.every((text) => text === treads[0]);
+  const focusAfter = (index: number): void => fields.current[isSame ? PRESSURE : index + 1]?.focus();
+
+  const typeTread = (index: number, text: string): void => {
+    const at = (place: 0 | 1 | 2): string => (isSame || place === index ? text : treads[place]);
+    void onEdit({ treads: [at(0), at(1), at(2)] }, { isSameTread: isSame });
+    stayPut();
+    if (isWholeTread(text)) moveOn.current = setTimeout(() => focusAfter(index), MOVE_ON_MS);
+  };
+  const setSame = (isSameTread: boolean): void => {
+    const first = treads.find(Boolean) ?? '';
+    void onEdit(isSameTread ? { treads: [first, first, first] } : {}, { isSameTread });
+    fields.current[isSameTread && first ? PRESSURE : 0]?.focus();
+  };
+
+  return (
+    <Card style={styles.card}>
+      {!reading.tags.includes('not accessible') && (
+        <>
+          <Toggle label={t('app.inspection.sameTread')} isOn={isSame} onChange={setSame} />
+          <Row style={styles.top}>
+            {TREAD_LABELS.slice(0, isSame ? 1 : 3).map((label, index) => (
+              <Column grow key={label}>
+                <Field
+                  ref={(field) => void (fields.current[index] = field)}
+                  autoFocus={index === 0 && treads[0] === ''}
+                  label={t(`app.inspection.${isSame ? 'treadAll' : label}`)}
+                  value={treads[index]}
+                  error={errors.treads[index]}
+                  inputMode="decimal"
+                  submitBehavior="submit"
+                  onChangeText={(text) => typeTread(index, text)}
+                  onSubmitEditing={() => focusAfter(index)}
+                  onBlur={stayPut}
+                  style={styles.number}
+                />
+              </Column>
+            ))}
+          </Row>
+        </>
+      )}
+      <Row style={styles.top}>
+        <Column grow>
+          <Field
+            ref={(field) => void (fields.current[PRESSURE] = field)}
+            label={t('app.inspection.pressureIn', { unit })}
+            hint={t('app.inspection.target', { pressure: formatPressure(position.targetKpa, unit) })}
+            value={pressureShownIn(unit, reading)}
+            error={errors.pressure}
+            inputMode="decimal"
+            submitBehavior="submit"
+            onChangeText={(pressure) =>
+              void onEdit({ pressure, pressureUnit: unit, isPressureConfirmed: false })
+            }
+            onSubmitEditing={onDone}
+            style={styles.number}
+          />
+        </Column>
+        <Row gap={4} role="radiogroup" aria-label={t('app.inspection.unit')} style={styles.units}>
+          {pressureUnitSchema.options.map((option) => (
+            <Chip
+              key={option}
+              role="radio"
+              label={option}
+              isChosen={option === unit}
+              onPress={() => void onEdit({}, { unit: option })}
+            />
+          ))}
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 8 },
+  top: { alignItems: 'flex-start' },
+  number: { fontFamily: FONT.bold, fontSize: 22 },
+  units: { marginTop: 25 },
+});

@@ -1,0 +1,64 @@
+import { formatCount, readOdometer, t } from '@fleet-tyres/shared';
+import { useState, type ReactElement } from 'react';
+import { Field } from '../../components/Field';
+import { Question } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useRecord } from '../../hooks/live';
+import { useWorkspace } from '../../providers/workspace';
+import { isUnconfirmedDrop } from '../../forms/inspection-draft';
+import { StepScreen, type StepProps } from './StepScreen';
+
+export function OdometerStep({ editor }: StepProps): ReactElement {
+  const { draft, change } = editor;
+  const previousKm = useRecord(useWorkspace().vehicles, draft.vehicleId)?.odometerKm ?? null;
+  const [isAsking, setIsAsking] = useState(false);
+  const [hasTried, setHasTried] = useState(false);
+  const { value: km, error } = readOdometer(draft.odometer);
+  const previous = formatCount(previousKm ?? 0);
+
+  const next = (): void => {
+    setHasTried(true);
+    if (isUnconfirmedDrop(draft, previousKm)) setIsAsking(true);
+    else if (!error) void change({ step: 1 });
+  };
+  return (
+    <StepScreen
+      editor={editor}
+      subject={
+        <Text variant="title" style={{ flex: 1 }}>
+          {t('app.inspection.odometerLabel')}
+        </Text>
+      }
+      next={{ label: t('app.inspection.next'), onPress: next }}
+    >
+      <Field
+        autoFocus
+        label={t('app.inspection.odometer')}
+        hint={
+          previousKm === null
+            ? t('app.inspection.odometerHelp')
+            : t('app.inspection.previousOdometer', { km: previous })
+        }
+        error={hasTried ? error : undefined}
+        value={draft.odometer}
+        inputMode="numeric"
+        onChangeText={(odometer) => void change({ odometer, isOdometerConfirmed: false })}
+        onSubmitEditing={next}
+      />
+      {isAsking && (
+        <Question
+          title={t('app.inspection.lowerTitle')}
+          help={t('app.inspection.lowerHelp', { km: formatCount(km ?? 0), previous })}
+          answers={[
+            {
+              label: t('app.inspection.lowerConfirm'),
+              onPress: () => void change({ isOdometerConfirmed: true, step: 1 }),
+            },
+          ]}
+          closeLabel={t('app.inspection.correct')}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </StepScreen>
+  );
+}

@@ -1,0 +1,99 @@
+import { t } from '@fleet-tyres/shared';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Row } from '../../components/Layout';
+import { Body, Screen } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
+import { Touchable } from '../../components/Touchable';
+import { TyreDiagram, TyreDrawing, type TyreMark } from '../../components/TyreDiagram';
+import { checkReading } from '../../forms/reading-draft';
+import type { DraftEditor } from '../../hooks/draft';
+import { useMe } from '../../hooks/live';
+import type { InspectionDraft } from '../../sync/drafts';
+import { GUTTER, usePalette } from '../../theme';
+
+export interface StepProps {
+  editor: DraftEditor<InspectionDraft>;
+}
+
+interface Props extends StepProps {
+  /** What this step is about. It never scrolls away. */
+  subject: ReactNode;
+  next: { label: string; onPress: () => void; isBusy?: boolean; disabled?: boolean };
+  problem?: string | null;
+  children: ReactNode;
+}
+
+export function StepScreen({ editor, subject, next, problem, children }: Props): ReactElement {
+  const { draft, change, error } = editor;
+  const { layoutCode, readings, step } = draft;
+  const palette = usePalette();
+  const { organisation } = useMe();
+  const [isJumping, setIsJumping] = useState(false);
+
+  const indexOf = (code: string): number => readings.findIndex(({ position }) => position.code === code);
+  const markOf = (code: string): TyreMark => {
+    const reading = readings[indexOf(code)];
+    return { status: reading ? checkReading(reading, organisation).grade.status : null };
+  };
+  const diagram = { layoutCode, markOf, chosen: readings[step - 1]?.position.code ?? null };
+  const jumpTo = (code: string): void => {
+    setIsJumping(false);
+    void change({ step: indexOf(code) + 1 });
+  };
+
+  return (
+    <Screen
+      title={t('app.inspection.of', { registration: draft.registration })}
+      footer={
+        <>
+          <Callout message={problem ?? error} />
+          <Row wrap>
+            {step > 0 && (
+              <Button
+                kind="plain"
+                icon="chevron-back"
+                label={t('app.inspection.previous')}
+                onPress={() => void change({ step: step - 1 })}
+              />
+            )}
+            <Button grow {...next} />
+          </Row>
+        </>
+      }
+    >
+      <View style={{ backgroundColor: palette.card }}>
+        <Row style={styles.pinned}>
+          {subject}
+          <Touchable
+            aria-label={t('app.inspection.jump')}
+            onPress={() => setIsJumping(true)}
+            style={styles.map}
+          >
+            <TyreDrawing {...diagram} width={56} />
+          </Touchable>
+        </Row>
+        <View
+          style={[
+            styles.progress,
+            { backgroundColor: palette.brand.shape, width: `${(step / (readings.length + 1)) * 100}%` },
+          ]}
+        />
+      </View>
+      <Body>{children}</Body>
+      {isJumping && (
+        <Sheet title={t('app.inspection.jump')} onClose={() => setIsJumping(false)}>
+          <TyreDiagram {...diagram} onPress={jumpTo} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pinned: { paddingHorizontal: GUTTER, paddingVertical: 8 },
+  map: { justifyContent: 'center' },
+  progress: { height: 3 },
+});

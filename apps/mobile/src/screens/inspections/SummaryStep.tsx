@@ -1,0 +1,94 @@
+import { assessInspection, measuredSummary, positionName, t, worstReading } from '@fleet-tyres/shared';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Callout } from '../../components/Callout';
+import { Card, Fact, Heading } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { ReadingPill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { savedFeedback } from '../../device/haptics';
+import { describeFindings, unfinishedSteps } from '../../forms/finish-summary';
+import { inspectionInputOf } from '../../forms/inspection-draft';
+import { useAttempt } from '../../hooks/attempt';
+import { useLive, useMe, useRecord } from '../../hooks/live';
+import { useNow } from '../../hooks/time';
+import { useWorkspace } from '../../providers/workspace';
+import { describePlace } from './describe-place';
+import { StepScreen, type StepProps } from './StepScreen';
+
+export function SummaryStep({ editor, onSubmitted }: StepProps & { onSubmitted: () => void }): ReactElement {
+  const { draft, change } = editor;
+  const workspace = useWorkspace();
+  const navigation = useNavigation();
+  const { user, organisation } = useMe();
+  const { run, isBusy, error } = useAttempt();
+  const previousKm = useRecord(workspace.vehicles, draft.vehicleId)?.odometerKm ?? null;
+  const unfinished = unfinishedSteps(draft, organisation, previousKm);
+  const input = inspectionInputOf(draft, organisation);
+  const now = new Date(useNow()).toISOString();
+  const { inspection, findings } = assessInspection(
+    { ...input, finishedAt: now },
+    {
+      vehicle: { id: draft.vehicleId, orgId: user.orgId, registration: draft.registration },
+      settings: organisation,
+      defects: useLive(workspace.defects),
+      author: user,
+      receivedAt: now,
+    },
+  );
+  const worst = worstReading(inspection.readings);
+  const outcomes = describeFindings(findings);
+
+  const submit = async (): Promise<void> => {
+    await workspace.finishInspection(input);
+    savedFeedback();
+    onSubmitted();
+    navigation.dispatch(StackActions.replace('InspectionRecord', { id: draft.id, isJustSaved: true }));
+  };
+
+  return (
+    <StepScreen
+      editor={editor}
+      problem={error}
+      next={{
+        label: t('app.inspection.submit'),
+        isBusy,
+        disabled: isBusy || unfinished.length > 0,
+        onPress: () => run(submit),
+      }}
+      subject={
+        <Column grow gap={2}>
+          <Text variant="title">{t('app.inspection.summary')}</Text>
+          <Text tone="neutral">{measuredSummary(inspection.readings)}</Text>
+        </Column>
+      }
+    >
+      {unfinished.length > 0 && <Heading>{t('app.inspection.incomplete')}</Heading>}
+      {unfinished.map(({ step, name, problem }) => (
+        <Card key={step} onPress={() => void change({ step })}>
+          <Text variant="strong">{name}</Text>
+          <Text tone="danger">{problem}</Text>
+        </Card>
+      ))}
+      {outcomes.map((outcome) => (
+        <Callout key={outcome} message={outcome} />
+      ))}
+      {outcomes.length + unfinished.length === 0 && (
+        <Callout tone="good" message={t('app.inspection.noDefects')} />
+      )}
+      {worst && (
+        <Card>
+          <Heading>{t('app.inspection.worst')}</Heading>
+          <Row wrap>
+            <ReadingPill status={worst.status} />
+            <Text variant="strong">{`${worst.positionCode} · ${positionName(worst.positionCode)}`}</Text>
+          </Row>
+          <Text>{worst.reasons.join('. ') || t('app.inspection.allOk')}</Text>
+        </Card>
+      )}
+      <Card>
+        <Fact label={t('app.inspection.location')} value={describePlace(inspection)} />
+      </Card>
+    </StepScreen>
+  );
+}

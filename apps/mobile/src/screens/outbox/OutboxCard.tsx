@@ -1,0 +1,91 @@
+import { formatAge, t } from '@fleet-tyres/shared';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Card } from '../../components/Card';
+import { DELIVERY_LOOK } from '../../components/Delivery';
+import { Row } from '../../components/Layout';
+import { Pill } from '../../components/Pill';
+import { Question } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useAttempt } from '../../hooks/attempt';
+import { useWorkspace } from '../../providers/workspace';
+import type { OutboxEntry } from '../../sync/contract';
+
+function nextTry(ms: number): string {
+  const seconds = Math.max(0, Math.ceil(ms / 1000));
+  return seconds < 60
+    ? t('app.outbox.nextTrySeconds', { count: seconds })
+    : t('app.outbox.nextTryMinutes', { count: Math.round(seconds / 60) });
+}
+
+const progressOf = ({ savedAt, attempts, nextTryAt, progress }: OutboxEntry, now: number): string =>
+  [
+    t('app.outbox.saved', { age: formatAge(savedAt, now) }),
+    attempts > 0 && t('app.outbox.attempts', { count: attempts }),
+    nextTryAt !== null && nextTry(nextTryAt - now),
+    progress !== null && t('app.outbox.progress', { percent: Math.round(progress * 100) }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+export function OutboxCard({ entry, now }: { entry: OutboxEntry; now: number }): ReactElement {
+  const workspace = useWorkspace();
+  const navigation = useNavigation();
+  const { run, error } = useAttempt();
+  const [isAsking, setIsAsking] = useState(false);
+  const { id, title, detail, state, reason, defectId } = entry;
+  const discard = (): void => {
+    setIsAsking(false);
+    run(() => workspace.discard(id));
+  };
+  return (
+    <Card>
+      <Row wrap style={{ justifyContent: 'space-between' }}>
+        <Text variant="heading">{title}</Text>
+        <Pill label={t(`app.outbox.state.${state}`)} {...DELIVERY_LOOK[state]} />
+      </Row>
+      {detail ? <Text>{detail}</Text> : null}
+      <Text variant="small" tone="neutral">
+        {progressOf(entry, now)}
+      </Text>
+      {reason && (
+        <Text variant="label" tone={DELIVERY_LOOK[state].tone}>
+          {reason}
+        </Text>
+      )}
+      <Callout message={error} />
+      <Row wrap>
+        {(state === 'waiting' || state === 'failed') && (
+          <Button grow kind="outline" label={t('app.retry')} onPress={() => run(() => workspace.retry(id))} />
+        )}
+        {defectId && (
+          <Button
+            grow
+            kind="plain"
+            label={t('app.outbox.openDefect')}
+            onPress={() => navigation.navigate('DefectDetail', { id: defectId })}
+          />
+        )}
+        {entry.canDiscard && (
+          <Button
+            grow
+            kind="plain"
+            tone="danger"
+            label={t('app.discard')}
+            onPress={() => setIsAsking(true)}
+          />
+        )}
+      </Row>
+      {isAsking && (
+        <Question
+          title={t('app.outbox.discardTitle')}
+          help={t('app.outbox.discardHelp', { title })}
+          answers={[{ label: t('app.outbox.discardConfirm'), tone: 'danger', onPress: discard }]}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </Card>
+  );
+}

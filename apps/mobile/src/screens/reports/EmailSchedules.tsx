@@ -1,0 +1,32 @@
+import { t } from '@fleet-tyres/shared';
+import type { ReactElement } from 'react';
+import { Card, Fact, Heading } from '../../components/Card';
+import { Lookup } from '../../components/Lookup';
+import { Text } from '../../components/Text';
+import { useEmailSchedules } from '../../hooks/reports';
+
+export function EmailSchedules(): ReactElement {
+  const { data: schedules, error, refetch } = useEmailSchedules();
+  return (
+    <Card>
+      <Heading>{t('app.reports.emailSchedules')}</Heading>
+      {schedules?.map(({ id, name, frequency, recipientsCount }) => (
+        <Fact
+          key={id}
+          label={name}
+          value={t('app.reports.recipients', {
+            frequency: t(`frequency.${frequency}`),
+            count: recipientsCount,
+          })}
+        />
+      ))}
+      {schedules ? (
+        <Text variant="small" tone="neutral">
+          {t(schedules.length > 0 ? 'app.reports.emailSchedulesHelp' : 'app.reports.noEmailSchedules')}
+        </Text>
+      ) : (
+        <Lookup title={t('app.reports.emailSchedulesFailed')} error={error} onRetry={() => void refetch()} />
+      )}
+    </Card>
+  );
+}

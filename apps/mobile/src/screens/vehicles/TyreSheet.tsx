@@ -1,0 +1,49 @@
+import { formatDate, positionName, t, type Vehicle } from '@fleet-tyres/shared';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Fact } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { ReadingPill } from '../../components/Pill';
+import { ReadingFigures } from '../../components/ReadingFigures';
+import { Sheet } from '../../components/Sheet';
+
+interface Props {
+  vehicle: Vehicle;
+  positionCode: string;
+  onClose: () => void;
+}
+
+/** One tyre's last reading. */
+export function TyreSheet({ vehicle, positionCode, onClose }: Props): ReactElement {
+  const navigation = useNavigation();
+  const tyre = vehicle.tyres.find((each) => each.positionCode === positionCode);
+  const raise = (): void => {
+    onClose();
+    navigation.navigate('DefectForm', { seed: { vehicleId: vehicle.id, positionCode } });
+  };
+  return (
+    <Sheet
+      title={`${positionCode} · ${positionName(positionCode)}`}
+      onClose={onClose}
+      footer={<Button icon="warning" label={t('app.vehicles.detail.raiseDefect')} onPress={raise} />}
+    >
+      <Row>
+        <ReadingPill status={tyre?.status ?? null} />
+      </Row>
+      {tyre && (
+        <Column>
+          <ReadingFigures reading={tyre} />
+          <Fact label={t('app.vehicles.detail.readOn')} value={formatDate(tyre.readAt)} />
+          <Callout
+            tone="good"
+            message={
+              tyre.repairedAt && t('app.vehicles.detail.repaired', { date: formatDate(tyre.repairedAt) })
+            }
+          />
+        </Column>
+      )}
+    </Sheet>
+  );
+}

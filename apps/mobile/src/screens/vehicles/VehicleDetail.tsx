@@ -1,0 +1,120 @@
+import { formatDate, t, type Vehicle } from '@fleet-tyres/shared';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Card, Fact, Heading } from '../../components/Card';
+import { DefectCard } from '../../components/DefectCard';
+import { Row } from '../../components/Layout';
+import { DoNotDrive, Pill } from '../../components/Pill';
+import { Body, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TyreDiagram, type TyreMark } from '../../components/TyreDiagram';
+import { WithVehicle } from '../../components/WithVehicle';
+import { inspectionDraftFor } from '../../forms/inspection-draft';
+import { useIsGrounded, useUnresolvedOn } from '../../hooks/defects';
+import { useLive, useMay, useSelected } from '../../hooks/live';
+import { useNextSchedule } from '../../hooks/schedules';
+import type { ScreenProps } from '../../navigation/routes';
+import { useWorkspace } from '../../providers/workspace';
+import { describeVehicle } from './describe-vehicle';
+import { PastInspections } from './PastInspections';
+import { TyreSheet } from './TyreSheet';
+
+function Actions({ vehicle: { id: vehicleId, archived } }: { vehicle: Vehicle }): ReactElement {
+  const navigation = useNavigation();
+  const { drafts } = useWorkspace();
+  const hasDraft = useSelected(drafts, () => inspectionDraftFor(drafts.get(), vehicleId) !== undefined);
+  const mayInspect = useMay('addInspection') && !archived;
+  const maySchedule = useMay('addSchedules') && !archived;
+  return (
+    <>
+      {mayInspect && (
+        <Button
+          label={t(hasDraft ? 'app.vehicles.detail.resumeInspection' : 'app.vehicles.detail.startInspection')}
+          onPress={() => navigation.navigate('Inspection', { vehicleId })}
+        />
+      )}
+      <Row wrap>
+        <Button
+          grow
+          kind="outline"
+          label={t('app.vehicles.detail.raiseDefect')}
+          onPress={() => navigation.navigate('DefectForm', { seed: { vehicleId } })}
+        />
+        {maySchedule && (
+          <Button
+            grow
+            kind="outline"
+            label={t('app.vehicles.detail.schedule')}
+            onPress={() => navigation.navigate('ScheduleForm', { vehicleId })}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+function Details({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const navigation = useNavigation();
+  const { id, lastInspection: last } = vehicle;
+  const [tyreCode, setTyreCode] = useState<string | null>(null);
+  const depot = useLive(useWorkspace().depots).find((each) => each.id === vehicle.depotId);
+  const defects = useUnresolvedOn(id);
+  const next = useNextSchedule(id);
+  const isGrounded = useIsGrounded(id);
+  const mayEdit = useMay('updateVehicle') && !vehicle.archived;
+  const markOf = (code: string): TyreMark => {
+    const tyre = vehicle.tyres.find(({ positionCode }) => positionCode === code);
+    return { status: tyre?.status ?? null, isRepaired: Boolean(tyre?.repairedAt) };
+  };
+  return (
+    <Screen
+      title={vehicle.registration}
+      action={
+        mayEdit && (
+          <Button
+            kind="plain"
+            label={t('app.edit')}
+            onPress={() => navigation.navigate('VehicleForm', { id })}
+          />
+        )
+      }
+      footer={<Actions vehicle={vehicle} />}
+    >
+      <Body>
+        <Card>
+          <Row wrap>
+            {isGrounded && <DoNotDrive />}
+            {vehicle.archived && <Pill label={t('app.vehicles.archived')} tone="neutral" />}
+            <Text tone="neutral">{[describeVehicle(vehicle), depot?.name].filter(Boolean).join(' · ')}</Text>
+          </Row>
+          <TyreDiagram layoutCode={vehicle.layoutCode} markOf={markOf} onPress={setTyreCode} />
+          <Text variant="small" tone="neutral" style={{ textAlign: 'center' }}>
+            {t('app.vehicles.detail.tapTyre')}
+          </Text>
+          <Fact
+            label={t('app.vehicles.detail.lastInspection')}
+            value={
+              last ? `${formatDate(last.finishedAt)}, ${last.inspectorName}` : t('app.vehicles.detail.never')
+            }
+          />
+          <Fact
+            label={t('app.vehicles.detail.nextDue')}
+            value={next ? formatDate(next.dueDate) : t('app.today.nothingScheduled')}
+          />
+        </Card>
+        <Heading>{t('app.today.openDefects')}</Heading>
+        {defects.length === 0 && <Text tone="neutral">{t('app.vehicles.detail.noOpenDefects')}</Text>}
+        {defects.map((defect) => (
+          <DefectCard key={defect.id} defect={defect} />
+        ))}
+        <PastInspections vehicle={vehicle} />
+      </Body>
+      {tyreCode && <TyreSheet vehicle={vehicle} positionCode={tyreCode} onClose={() => setTyreCode(null)} />}
+    </Screen>
+  );
+}
+
+export function VehicleDetail({ route }: ScreenProps<'VehicleDetail'>): ReactElement {
+  return <WithVehicle id={route.params.id}>{(vehicle) => <Details vehicle={vehicle} />}</WithVehicle>;
+}

@@ -1,0 +1,117 @@
+import { formatDate, t, type Vehicle } from '@fleet-tyres/shared';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { IconButton } from '../../components/Button';
+import { Card, Heading } from '../../components/Card';
+import { Choices } from '../../components/Choices';
+import { SearchField } from '../../components/Field';
+import { Row } from '../../components/Layout';
+import { List } from '../../components/List';
+import { DoNotDrive, ReadingPill } from '../../components/Pill';
+import { Placeholder } from '../../components/Placeholder';
+import { ReportButton } from '../../components/ReportButton';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useIsGrounded } from '../../hooks/defects';
+import { useLive, useMay } from '../../hooks/live';
+import { useVehicleSearch } from '../../hooks/vehicles';
+import { useWorkspace } from '../../providers/workspace';
+import { describeVehicle } from './describe-vehicle';
+
+const VehicleCard = memo(function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const navigation = useNavigation();
+  const isGrounded = useIsGrounded(vehicle.id);
+  const last = vehicle.lastInspection;
+  return (
+    <Card onPress={() => navigation.navigate('VehicleDetail', { id: vehicle.id })} style={{ gap: 4 }}>
+      <Row wrap style={{ justifyContent: 'space-between' }}>
+        <Text variant="heading">{vehicle.registration}</Text>
+        {isGrounded ? <DoNotDrive /> : last && <ReadingPill status={last.worstStatus} />}
+      </Row>
+      <Text tone="neutral">{describeVehicle(vehicle)}</Text>
+      <Text variant="small" tone="neutral">
+        {last
+          ? t('app.vehicles.inspected', { date: formatDate(last.finishedAt) })
+          : t('app.vehicles.neverInspected')}
+      </Text>
+    </Card>
+  );
+});
+
+function NoVehicles({ isFiltered }: { isFiltered: boolean }): ReactElement {
+  const { lastSyncAt } = useLive(useWorkspace().status);
+  const mayAdd = useMay('addVehicle');
+  if (lastSyncAt === null) {
+    return (
+      <Placeholder
+        icon="cloud-offline-outline"
+        title={t('app.vehicles.neverSynced')}
+        help={t('app.vehicles.neverSyncedHelp')}
+      />
+    );
+  }
+  return isFiltered ? (
+    <Placeholder icon="search" title={t('app.vehicles.noMatch')} help={t('app.vehicles.noMatchHelp')} />
+  ) : (
+    <Placeholder
+      icon="bus-outline"
+      title={t('app.vehicles.empty')}
+      help={t(mayAdd ? 'app.vehicles.emptyHelp' : 'app.vehicles.emptyHelpOthers')}
+    />
+  );
+}
+
+export function VehicleList(): ReactElement {
+  const navigation = useNavigation();
+  const depots = useLive(useWorkspace().depots);
+  const [text, setText] = useState('');
+  const [depotId, setDepotId] = useState('');
+  const { matches, similar, isLoading } = useVehicleSearch(useDeferredValue(text));
+  const found = similar.length > 0 ? similar : matches;
+  const items = useMemo(
+    () => (depotId ? found.filter((vehicle) => vehicle.depotId === depotId) : found),
+    [found, depotId],
+  );
+  const depotOptions = [
+    { value: '', label: t('app.vehicles.allDepots') },
+    ...depots.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return (
+    <Screen
+      isTab
+      title={t('app.tab.Vehicles')}
+      action={
+        useMay('addVehicle') && (
+          <IconButton
+            icon="add"
+            label={t('app.vehicles.add')}
+            onPress={() => navigation.navigate('VehicleForm', {})}
+          />
+        )
+      }
+    >
+      <List
+        items={items}
+        isLoading={isLoading}
+        header={
+          <>
+            <SearchField label={t('app.vehicles.search')} value={text} onChangeText={setText} />
+            {depots.length > 1 && (
+              <Choices
+                isFilter
+                label={t('app.vehicles.form.depot')}
+                options={depotOptions}
+                chosen={depotId}
+                onPress={setDepotId}
+              />
+            )}
+            {similar.length > 0 && items.length > 0 && <Heading>{t('app.vehicles.similar')}</Heading>}
+          </>
+        }
+        render={(vehicle) => <VehicleCard vehicle={vehicle} />}
+        empty={<NoVehicles isFiltered={text !== '' || depotId !== ''} />}
+      />
+      <ReportButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import { t, type Vehicle } from '@fleet-tyres/shared';
+
+export const describeVehicle = ({ fleetNumber, type, positions }: Vehicle): string =>
+  [
+    fleetNumber && t('app.vehicles.fleetNumber', { number: fleetNumber }),
+    t(`vehicleType.${type}`),
+    t('app.vehicles.positions', { count: positions.length }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
