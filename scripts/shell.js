@@ -12,11 +12,11 @@ const NPM_ONLY = /^npm_config_(force|global|location|include|omit|production|dry
 /** Progress goes to standard error, because `npm pack` prints its result on standard output. */
 export const announce = (text) => console.error(`\n> ${text}`);
 
-/** Runs a program in the repository's root, and says whether it succeeded. */
-export function run(command, args, { env = {}, stdout = 'inherit' } = {}) {
+/** Runs a program, and says whether it succeeded. */
+export function run(command, args, { cwd = ROOT, env = {}, stdout = 'inherit' } = {}) {
   const inherited = Object.entries(process.env).filter(([name]) => !NPM_ONLY.test(name));
   const { status, error } = spawnSync(command, args, {
-    cwd: ROOT,
+    cwd,
     env: { ...Object.fromEntries(inherited), ...env },
     stdio: ['ignore', stdout, 'inherit'],
     // npx is a batch file on Windows.

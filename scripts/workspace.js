@@ -4,7 +4,7 @@ import { existsSync, mkdirSync, readFileSync, readdirSync, rmSync, statSync, wri
 import { join } from 'node:path';
 import { ROOT, announce, fail, pnpm } from './shell.js';
 
-export const PACKAGES = ['packages/shared', 'apps/server', 'apps/web', 'apps/mobile', 'e2e'];
+const PACKAGES = ['packages/shared', 'apps/server', 'apps/web', 'apps/mobile', 'e2e'];
 
 const BUILDS = [
   { name: 'server', folder: 'apps/server', output: 'dist/cli/main.js' },

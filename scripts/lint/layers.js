@@ -3,7 +3,7 @@
 const folders = (...names) => `^\\.\\.?/(.*/)?(${names.join('|')})(/|$)`;
 
 const PLATFORMS = '^(node:|react($|-)|@react-|@tanstack/|expo($|-)|@expo|fastify|@fastify/|antd)';
-const VIEWS = ['apps/mobile/src/{screens,components,navigation}/**'];
+const VIEWS = ['apps/mobile/src/{screens,components,navigation,forms}/**'];
 
 export const layerImports = [
   {

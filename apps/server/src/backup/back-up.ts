@@ -2,8 +2,9 @@ import { mkdir, rename } from 'node:fs/promises';
 import { join, sep } from 'node:path';
 import { t } from '@fleet-tyres/shared';
 import Sqlite from 'better-sqlite3';
+import { syncFolder } from '../photos/files';
 import { dataPaths } from '../services/backend';
-import { BACKUP_DATABASE, BACKUP_PHOTOS, copyPhotos, entriesOf, syncToDisk } from './files';
+import { BACKUP_DATABASE, BACKUP_PHOTOS, copyPhotos, entriesOf, sealFile } from './files';
 
 /**
  * Safe while a server writes. The database is copied first: a photo's file is on disk before its row and
@@ -24,11 +25,11 @@ export async function backUp(dataDir: string, folder: string): Promise<number> {
   } finally {
     database.close();
   }
-  await syncToDisk(unfinished);
+  await sealFile(unfinished);
   const count = await copyPhotos(live.photos, join(folder, BACKUP_PHOTOS));
 
   // The name appears last, so a backup that was cut short is never taken for a whole one.
   await rename(unfinished, join(folder, BACKUP_DATABASE));
-  await syncToDisk(folder);
+  await syncFolder(folder);
   return count;
 }

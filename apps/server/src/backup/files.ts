@@ -1,20 +1,19 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, open, readdir } from 'node:fs/promises';
+import { chmod, copyFile, mkdir, open, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { INCOMING, syncFolder } from '../photos/files';
 
 /** Not the live database's name, so that a backup cannot be served without a restore and its new epoch. */
 export const BACKUP_DATABASE = 'backup.sqlite';
 export const BACKUP_PHOTOS = 'photos';
 
-/** Uploads that are still arriving. */
-const PART_FILES = 'incoming';
-
 export const entriesOf = async (folder: string): Promise<string[]> =>
   existsSync(folder) ? readdir(folder) : [];
 
-/** Works for a file or a folder. */
-export async function syncToDisk(path: string): Promise<void> {
-  const handle = await open(path);
+/** Puts a copy on disk and makes it its owner's: its source may have been read-only, or open to others. */
+export async function sealFile(path: string): Promise<void> {
+  await chmod(path, 0o600);
+  const handle = await open(path, 'r+');
   try {
     await handle.sync();
   } finally {
@@ -23,7 +22,7 @@ export async function syncToDisk(path: string): Promise<void> {
 }
 
 export const photoFoldersIn = async (root: string): Promise<string[]> =>
-  (await entriesOf(root)).filter((name) => name !== PART_FILES);
+  (await entriesOf(root)).filter((name) => name !== INCOMING);
 
 /** Returns the number of files, once they are all on disk. */
 export async function copyPhotos(from: string, to: string): Promise<number> {
@@ -33,11 +32,11 @@ export async function copyPhotos(from: string, to: string): Promise<number> {
     await mkdir(join(to, folder));
     for (const name of await readdir(join(from, folder))) {
       await copyFile(join(from, folder, name), join(to, folder, name));
-      await syncToDisk(join(to, folder, name));
+      await sealFile(join(to, folder, name));
       count += 1;
     }
-    await syncToDisk(join(to, folder));
+    await syncFolder(join(to, folder));
   }
-  await syncToDisk(to);
+  await syncFolder(to);
   return count;
 }

@@ -1,11 +1,12 @@
 import { existsSync } from 'node:fs';
-import { chmod, copyFile, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { copyFile, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { t } from '@fleet-tyres/shared';
 import Sqlite from 'better-sqlite3';
+import { syncFolder } from '../photos/files';
 import { dataPaths, openBackend } from '../services/backend';
 import { changeEpoch } from '../services/epoch';
-import { BACKUP_DATABASE, BACKUP_PHOTOS, copyPhotos, photoFoldersIn, syncToDisk } from './files';
+import { BACKUP_DATABASE, BACKUP_PHOTOS, copyPhotos, photoFoldersIn, sealFile } from './files';
 
 function isIntact(file: string): boolean {
   const database = new Sqlite(file);
@@ -39,19 +40,17 @@ export async function restore(folder: string, dataDir: string): Promise<void> {
   try {
     const [ready, live] = [dataPaths(aside), dataPaths(dataDir)];
     await copyFile(saved.database, ready.database);
-    // A backup may be kept read-only, and a copy takes its mode.
-    await chmod(ready.database, 0o600);
+    await sealFile(ready.database);
     if (!isIntact(ready.database)) throw new Error(t('cli.backup.damaged', { folder }));
     await copyPhotos(saved.photos, ready.photos);
 
     const backend = await openBackend({ dataDir: aside });
     await changeEpoch(backend).finally(() => backend.close());
-    await syncToDisk(ready.database);
 
     await rm(live.photos, { recursive: true, force: true });
     await rename(ready.photos, live.photos);
     await rename(ready.database, live.database);
-    await syncToDisk(dataDir);
+    await syncFolder(dataDir);
   } finally {
     await rm(aside, { recursive: true, force: true });
   }

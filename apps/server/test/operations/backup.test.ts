@@ -1,0 +1,159 @@
+import { existsSync, mkdirSync, readdirSync, renameSync, truncateSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { allPages } from '@fleet-tyres/shared';
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import { ids, newFleet } from '../../../../packages/shared/test/contract/fleet';
+import { jpeg, newId, tread } from '../../../../packages/shared/test/support/samples';
+import { runCommand } from '../../src/cli/commands';
+import { PATIENTLY, SLOW, fleetTyres, newFolder, startProcess } from './support/command';
+import { targetOf } from './support/installation';
+import { signedInPhone } from './support/phone';
+
+afterEach(() => vi.restoreAllMocks());
+
+const allDefects = (api) => allPages((after) => api.searchDefects({ query: { after } }));
+const bytesOf = async (api, id, size) =>
+  Buffer.from(await (await api.downloadPhoto({ id, size })).arrayBuffer());
+
+/** A fleet whose clients follow it to the server that is restored from its backup. */
+async function serveFleet() {
+  const settings = { DATA_DIR: newFolder(), RATE_LIMIT_PER_MINUTE: '1000000' };
+  let server = await startProcess('serve', settings);
+  const target = await targetOf(settings, (accessToken) => {
+    const names = Object.keys(server.connect(accessToken));
+    return Object.fromEntries(
+      names.map((name) => [name, (input) => server.connect(accessToken)[name](input)]),
+    );
+  });
+  const folder = join(newFolder(), 'backup');
+  return {
+    target,
+    fleet: await newFleet(target),
+    backUp: async () => expect(await fleetTyres(['backup', folder], settings)).toMatchObject({ status: 0 }),
+    async loseDiskAndRestore() {
+      await server.stop('SIGKILL');
+      const restored = { ...settings, DATA_DIR: newFolder() };
+      expect(await fleetTyres(['restore', folder], restored)).toMatchObject({ status: 0 });
+      server = await startProcess('serve', restored);
+    },
+  };
+}
+
+it('backs up under load, and restores every earlier record and photo', SLOW, async () => {
+  const { fleet, backUp, loseDiskAndRestore } = await serveFleet();
+  const { manager, inspector } = fleet;
+  async function report() {
+    const photo = await inspector.uploadPhoto({ id: newId(), file: jpeg() });
+    return fleet.raise({ photoIds: [photo.id] });
+  }
+  const earlier = [
+    await fleet.repair(await report()),
+    ...(await Promise.all(Array.from({ length: 20 }, report))),
+  ];
+  const photo = await bytesOf(manager, earlier[0].photoIds[0], 'full');
+  await fleet.schedule(fleet.today, { repeatDays: 28 });
+  const inspection = await fleet.inspect([tread(5)]);
+  const [schedules, vehicles] = [await fleet.schedules(), await manager.vehicleFeed({ query: {} })];
+
+  let isBackingUp = true;
+  const writers = Array.from({ length: 4 }, async () => {
+    for (let sent = 0; isBackingUp && sent < 2000; sent += 1) await report();
+  });
+  await backUp().finally(() => (isBackingUp = false));
+  await Promise.all(writers);
+  await loseDiskAndRestore();
+
+  const defects = await allDefects(manager);
+  expect(defects).toEqual(expect.arrayContaining(earlier));
+  expect(defects.length).toBeGreaterThan(earlier.length);
+  expect(await bytesOf(manager, earlier[0].photoIds[0], 'full')).toEqual(photo);
+  for (const { photoIds, pendingPhotoIds } of defects) {
+    expect(pendingPhotoIds).toEqual([]);
+    for (const size of ['full', 'thumb'])
+      expect(await bytesOf(manager, photoIds[0], size)).not.toHaveLength(0);
+  }
+  expect(await manager.getInspection({ params: inspection })).toEqual(inspection);
+  expect(await fleet.schedules()).toEqual(schedules);
+  const feed = await manager.vehicleFeed({ query: { since: vehicles.cursor } });
+  expect(feed).toMatchObject({ reset: true, items: vehicles.items });
+});
+
+it('gets back from its phone, once, a defect that was sent after the backup', SLOW, async () => {
+  const { target, fleet, backUp, loseDiskAndRestore } = await serveFleet();
+  const phone = await signedInPhone(target, fleet.inspector.user.email);
+  async function report() {
+    const id = newId();
+    await phone.reportDefect({
+      id,
+      vehicleId: fleet.vehicle.id,
+      category: 'valve',
+      severity: 'low',
+      photoIds: [],
+    });
+    await phone.syncNow();
+    return id;
+  }
+  const before = await report();
+  await backUp();
+  const after = await report();
+  expect(ids(await fleet.defects()).sort()).toEqual([before, after].sort());
+
+  await loseDiskAndRestore();
+  expect(ids(await fleet.defects())).toEqual([before]);
+  await vi.waitFor(async () => {
+    await phone.syncNow();
+    expect(phone.status.get().unsent).toBe(0);
+    expect(ids(await fleet.defects()).sort()).toEqual([before, after].sort());
+  }, PATIENTLY);
+
+  await phone.syncNow();
+  const stored = await fleet.defects();
+  expect(stored.map(({ raisedBy, events }) => [raisedBy, events.length])).toEqual([
+    [fleet.inspector.user.id, 1],
+    [fleet.inspector.user.id, 1],
+  ]);
+  expect(phone.defects.get().map(({ delivery }) => delivery)).toEqual(['sent', 'sent']);
+});
+
+describe('a refusal', () => {
+  async function backedUp() {
+    vi.spyOn(console, 'log').mockReturnValue();
+    const [DATA_DIR, folder] = [newFolder(), newFolder()];
+    await targetOf({ DATA_DIR }, null);
+    await runCommand(['backup', folder], { DATA_DIR });
+    return { DATA_DIR, folder };
+  }
+
+  it('guards an earlier backup, the photo folder and live data', async () => {
+    const { DATA_DIR, folder } = await backedUp();
+    await expect(runCommand(['backup', folder], { DATA_DIR })).rejects.toThrow(/is not empty/);
+    await expect(runCommand(['backup', join(DATA_DIR, 'photos/a')], { DATA_DIR })).rejects.toThrow(/inside/);
+    await expect(runCommand(['restore', folder], { DATA_DIR })).rejects.toThrow(/never overwrites/);
+
+    const onlyPhotos = newFolder();
+    mkdirSync(join(onlyPhotos, 'photos/ab'), { recursive: true });
+    writeFileSync(join(onlyPhotos, 'photos/ab/kept.jpg'), '');
+    await expect(runCommand(['restore', folder], { DATA_DIR: onlyPhotos })).rejects.toThrow(
+      /never overwrites/,
+    );
+    expect(existsSync(join(onlyPhotos, 'photos/ab/kept.jpg'))).toBe(true);
+  });
+
+  it.each([
+    ['was cut short', (file) => renameSync(file, `${file}.part`), /no finished backup/],
+    ['is truncated', (file) => truncateSync(file, 10_000), /damaged/],
+    ['is empty', (file) => truncateSync(file, 0), /damaged/],
+    ['is not a database', (file) => writeFileSync(file, 'Some other file'), /damaged/],
+  ])('of a backup that %s leaves the data folder empty', async (_name, spoil, message) => {
+    const { folder } = await backedUp();
+    spoil(join(folder, 'backup.sqlite'));
+    const DATA_DIR = newFolder();
+    await expect(runCommand(['restore', folder], { DATA_DIR })).rejects.toThrow(message);
+    expect(readdirSync(DATA_DIR)).toEqual([]);
+  });
+
+  it.each(['backup', 'restore'])('of %s on PostgreSQL says where to look', async (name) => {
+    const settings = { DATA_DIR: newFolder(), DATABASE_URL: 'postgres:///unused' };
+    await expect(runCommand([name, newFolder()], settings)).rejects.toThrow(/docs\/running\.md/);
+  });
+});

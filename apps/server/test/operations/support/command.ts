@@ -1,0 +1,75 @@
+/** Runs `fleet-tyres` as an operator does: a process of its own, with settings in its environment. */
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createHttpClient } from '@fleet-tyres/shared';
+import { afterAll } from 'vitest';
+
+const FROM_SOURCE = [
+  '--import',
+  import.meta.resolve('tsx'),
+  join(import.meta.dirname, '../../../src/cli/main.ts'),
+];
+
+/** For a test that starts several processes on a busy machine, and for one wait within it. */
+export const SLOW = { timeout: 180_000 };
+export const PATIENTLY = { timeout: 30_000 };
+
+const leftovers = [];
+
+/** Undone after the file's last test, latest first. */
+export const atEnd = (undo): void => void leftovers.unshift(undo);
+
+afterAll(async () => {
+  for (const undo of leftovers.splice(0)) await undo();
+}, SLOW.timeout);
+
+export function newFolder(): string {
+  const folder = mkdtempSync(join(tmpdir(), 'fleet-tyres-'));
+  atEnd(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** The process sees these settings and none of the developer's own. */
+function launch(args: string[], settings) {
+  const child = spawn(process.execPath, [...FROM_SOURCE, ...args], {
+    cwd: newFolder(),
+    env: { PORT: '0', ...settings },
+  });
+  const output = { stdout: '', stderr: '' };
+  child.stdout.on('data', (chunk) => (output.stdout += chunk));
+  child.stderr.on('data', (chunk) => (output.stderr += chunk));
+  const ended = once(child, 'close').then(([status]) => ({ status, ...output }));
+  const stop = (signal = 'SIGTERM') => (child.kill(signal), ended);
+  atEnd(() => stop('SIGKILL'));
+  return { child, output, ended, stop };
+}
+
+export const fleetTyres = (args: string[], settings = {}) => launch(args, settings).ended;
+
+/** Resolves once `serve` or `demo` has printed its address. */
+export async function startProcess(name: 'serve' | 'demo', settings, transport = {}) {
+  const { child, output, ended, stop } = launch([name], settings);
+  const url: string = await new Promise((resolve, reject) => {
+    child.stdout.on('data', () => {
+      const [, address] = /^[^{].*?(https?:\/\/[\d.]+:\d+).*\n/m.exec(output.stdout) ?? [];
+      if (address) resolve(address);
+    });
+    void ended.then(({ stderr }) => reject(new Error(`${name} ended: ${stderr}`)));
+  });
+  const connect = (accessToken) =>
+    createHttpClient({ baseUrl: url, accessToken, transport: { proxy: false, ...transport } });
+  return { url, output, stop, connect };
+}
+
+export const createOrg = (settings, email = 'manager@example.com') =>
+  fleetTyres(
+    [
+      'create-org',
+      ...['--name', 'Sample Haulage', '--manager-email', email],
+      ...['--manager-name', 'Sample Manager', '--time-zone', 'Europe/London'],
+    ],
+    settings,
+  );
