@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { allPages, referenceOf } from '../../src';
-import { hoursAgo, newId } from '../support/samples';
+import { hoursAgo, newId, tread } from '../support/samples';
 import { at, ids, newFleet, refusalOf, statusOf, type Target } from './fleet';
 
 export function defects(target: () => Target): void {
@@ -81,6 +81,20 @@ export function defects(target: () => Target): void {
     ]);
     const queue = await allPages((after) => fitter.searchDefects({ query: { after, limit: 2 } }));
     expect(ids(queue)).toEqual(ids([critical, oldHigh, newHigh, medium, low]));
+  });
+
+  it('filters by who raised a defect or found it again', async () => {
+    const { manager, inspector, raise, inspect } = await newFleet(target());
+    const [foundAgain, own, others] = [
+      await raise({}, manager),
+      await raise({ category: 'valve' }),
+      await raise({ category: 'wheel' }, manager),
+    ];
+    await inspect([tread(1)]);
+    const query = { reportedBy: inspector.user.id };
+    expect(ids((await inspector.searchDefects({ query })).items)).toEqual(ids([foundAgain, own]));
+    const csv = await (await inspector.downloadDefectsCsv({ query })).text();
+    expect([own, others].map(({ reference }) => csv.includes(reference))).toEqual([true, false]);
   });
 
   it('filters the list and the download by status, severity, vehicle and depot', async () => {
