@@ -9,14 +9,15 @@ import { Appearance } from './providers/Appearance';
 import { PortalRoutes } from './router/PortalRoutes';
 import { SessionGate } from './router/SessionGate';
 import './styles/frame.css';
+import './styles/top-bar.css';
 import './styles/parts.css';
+import './styles/lists.css';
 
 void resumeSession();
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <StrictMode>
-    {/* Search fields keep their text in the address, and a transition would drop keystrokes. */}
-    <BrowserRouter basename="/portal" useTransitions={false}>
+    <BrowserRouter basename="/portal">
       <Appearance>
         <SessionGate>
           <PortalRoutes />

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@fleet-tyres/shared';
+import { expect } from 'vitest';
 import { DESKTOP, PHONE } from '../support/browser';
 import { expectAccessible, expectCount, expectText } from '../support/checks';
 import { test } from '../support/fixtures';
@@ -49,8 +50,8 @@ test.for([
   async ([, device], { fleet, openPortal }) => {
     const pages = await fill(fleet);
     const page = await openPortal(fleet.manager, '/', device);
+    await expectCount(page.getByRole('banner'), 1);
     for (const [path, text] of Object.entries(pages)) {
-      await expectCount(page.getByRole('banner'), 1);
       await page.goto(`/portal${path}`);
       await expectText(page.locator('body'), text);
       await expectAccessible(page);
@@ -78,6 +79,7 @@ test('a list says when it is loading, has failed or is out of date, and recovers
   await page.route('**/defects/search?*', (route) => held.push(route), { times: 1 });
   await page.getByRole('link', { name: 'Defects' }).click();
   await expectCount(page.getByRole('status', { name: 'Loading' }), 1);
+  await expect.poll(() => held).toHaveLength(1);
   await held[0].abort();
   await expectText(page.getByRole('alert'), "Can't reach the server Try again");
   await expectText(rows(page), 'AB12CDE');

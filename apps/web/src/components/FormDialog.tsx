@@ -14,7 +14,7 @@ interface Props<Values, Checked> extends CheckedFormOptions<Values, Checked> {
 export function FormDialog<Values extends object, Checked>(props: Props<Values, Checked>): ReactNode {
   const { title, confirm = t('portal.save'), onClose, children, save, ...options } = props;
   const { modal } = App.useApp();
-  const checked = useCheckedForm({ ...options, save: (input) => save(input).then(onClose) });
+  const checked = useCheckedForm({ ...options, save: (...entry) => save(...entry).then(onClose) });
 
   function leave(): void {
     if (checked.isSaving) return;

@@ -6,13 +6,12 @@ interface Props {
   label: string;
   /** The row's subject, which tells a screen reader one row's button from the next. */
   name: string;
-  danger?: boolean;
   onClick: () => void;
 }
 
-export function RowAction({ label, name, ...button }: Props): ReactNode {
+export function RowAction({ label, name, onClick }: Props): ReactNode {
   return (
-    <Button aria-label={t('portal.actionOn', { action: label, name })} {...button}>
+    <Button aria-label={t('portal.actionOn', { action: label, name })} onClick={onClick}>
       {label}
     </Button>
   );

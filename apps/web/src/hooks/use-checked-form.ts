@@ -10,7 +10,7 @@ export interface CheckedFormOptions<Values, Checked> {
   schema: z.ZodType<Checked>;
   /** Turns what was typed into the schema's input. */
   prepare?: (values: Values) => unknown;
-  save: (checked: Checked) => Promise<unknown>;
+  save: (checked: Checked, values: Values) => Promise<unknown>;
 }
 
 interface CheckedForm<Values> {
@@ -48,13 +48,17 @@ export function useCheckedForm<Values extends object, Checked>(
     if (errors[0]) form.focusField(errors[0][0]);
   }
 
-  const saving = useMutation({ mutationFn: save, onError: (error) => showErrors(refusedFields(error)) });
+  const saving = useMutation({
+    mutationFn: (entry: Parameters<typeof save>) => save(...entry),
+    onError: (error) => showErrors(refusedFields(error)),
+  });
 
-  function onFinish(values: Values): void {
+  function onFinish(shown: Values): void {
     if (saving.isPending) return;
     form.setFields(Object.keys(initialValues).map((field) => ({ name: field, errors: [] })));
-    const checked = schema.safeParse(prepare({ ...initialValues, ...values }), { reportInput: true });
-    if (checked.success) saving.mutate(checked.data);
+    const values = { ...initialValues, ...shown };
+    const checked = schema.safeParse(prepare(values), { reportInput: true });
+    if (checked.success) saving.mutate([checked.data, values]);
     else showErrors(checked.error.issues.map((issue) => [String(issue.path[0]), messageOf(issue)]));
   }
 

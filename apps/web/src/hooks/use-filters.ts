@@ -14,8 +14,10 @@ export function useFilters(): Filters {
   return {
     read: (name, schema) => schema.safeParse(query.get(name) ?? undefined).data,
     write(changes) {
+      // `query` lags behind the address while the last change is still being drawn.
+      const current = new URLSearchParams(location.search);
       const entries = Object.entries<string | null | undefined>({
-        ...Object.fromEntries(query),
+        ...Object.fromEntries(current),
         page: null,
         ...changes,
       });

@@ -7,6 +7,8 @@ interface Viewer extends Me {
   /** In the organisation's time zone, by the server's clock. */
   today: string;
   may: (call: CallName) => boolean;
+  /** The filter for this person's defect lists: an inspector's hold only their own. */
+  reportedBy: string | undefined;
 }
 
 export function useMe(): Viewer {
@@ -16,5 +18,6 @@ export function useMe(): Viewer {
     ...me,
     today: dayInZone(Date.parse(me.serverTime), me.organisation.timeZone),
     may: (call) => roleMayCall(me.user.role, call),
+    reportedBy: me.user.role === 'inspector' ? me.user.id : undefined,
   };
 }

@@ -44,7 +44,6 @@ export function TopBar({ links }: { links: { to: string; title: string }[] }): R
       <Button
         className="menu-button"
         type="text"
-        size="large"
         icon={<MenuOutlined aria-hidden />}
         aria-label={t('portal.bar.pages')}
         onClick={() => setMenuOpen(true)}

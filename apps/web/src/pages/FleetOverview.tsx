@@ -21,11 +21,11 @@ function WaitingDeletions(): ReactNode {
 }
 
 export default function FleetOverview(): ReactNode {
-  const { may } = useMe();
+  const { may, reportedBy } = useMe();
   const overview = useQuery({ queryKey: ['overview'], queryFn: () => api.overview() });
   const queue = usePages(
-    ['topOfQueue'],
-    (page) => api.searchDefects({ query: { ...page, status: UNRESOLVED.join() } }),
+    ['topOfQueue', reportedBy],
+    (page) => api.searchDefects({ query: { ...page, status: UNRESOLVED.join(), reportedBy } }),
     QUEUE_ROWS,
   );
   return (
@@ -57,7 +57,8 @@ export default function FleetOverview(): ReactNode {
                     label={t(`severity.${severity}`)}
                     value={unresolvedBySeverity[severity]}
                     tone={unresolvedBySeverity[severity] > 0 ? TONE_OF[severity] : undefined}
-                    to={`/defects?severity=${severity}`}
+                    // The counts are the fleet's, so an inspector's own list would not add up to them.
+                    to={reportedBy ? undefined : `/defects?severity=${severity}`}
                   />
                 ))}
               </div>
@@ -67,7 +68,7 @@ export default function FleetOverview(): ReactNode {
       </Fetched>
       <TitledPart
         isPanel
-        title={t('portal.overview.queue')}
+        title={t(reportedBy ? 'portal.overview.own' : 'portal.overview.queue')}
         actions={<Link to="/defects">{t('portal.overview.wholeQueue')}</Link>}
       >
         <DefectRows list={{ ...queue, more: undefined }} empty={t('portal.defects.empty')} />

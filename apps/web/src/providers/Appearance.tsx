@@ -6,6 +6,11 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 
 const darkQuery = matchMedia('(prefers-color-scheme: dark)');
 
+// A thumb needs more room than a pointer, and iOS zooms in on a field whose text is under 16 px.
+const SIZES = matchMedia('(pointer: coarse)').matches
+  ? { fontSize: 16, controlHeight: 44 }
+  : { fontSize: 15, controlHeight: 36 };
+
 function watchScheme(listener: () => void): () => void {
   darkQuery.addEventListener('change', listener);
   return () => darkQuery.removeEventListener('change', listener);
@@ -28,6 +33,7 @@ function themeOf(scheme: keyof typeof PALETTES): ThemeConfig {
     colorPrimaryBorder: brand.ink,
     colorLink: brand.ink,
     colorLinkHover: brand.ink,
+    colorInfo: brand.ink,
     colorSuccess: good.ink,
     colorWarning: caution.ink,
     colorError: danger.ink,
@@ -38,17 +44,16 @@ function themeOf(scheme: keyof typeof PALETTES): ThemeConfig {
     algorithm: (seed) => ({ ...base(seed), ...colours }),
     token: {
       fontFamily: 'Nunito, system-ui, sans-serif',
-      fontSize: 15,
+      ...SIZES,
       fontWeightStrong: 700,
       borderRadius: 8,
       borderRadiusLG: 12,
-      controlHeight: 36,
       colorTextPlaceholder: quietWords,
     },
     components: {
       Button: { primaryColor: onInk, dangerColor: onInk, fontWeight: 600, primaryShadow: 'none' },
       DatePicker: { colorTextLightSolid: onInk },
-      Form: { itemMarginBottom: 18, verticalLabelPadding: '0 0 4px' },
+      Form: { itemMarginBottom: 18, labelHeight: 24, verticalLabelPadding: '0 0 4px' },
     },
   };
 }

@@ -70,6 +70,9 @@ body :is(nav a, .ant-btn, .figure, .product):hover {
 .ant-btn-variant-solid:hover {
   filter: brightness(1.12);
 }
+.ant-drawer:focus-visible {
+  outline: none;
+}
 .ant-modal-title {
   padding-right: 28px;
 }
@@ -118,7 +121,7 @@ a.panel.figure:hover {
 }
 .facts > div {
   display: grid;
-  grid-template-columns: 116px 1fr;
+  grid-template-columns: 124px 1fr;
   gap: 8px;
 }
 .facts dt {
@@ -163,66 +166,4 @@ a.panel.figure:hover {
 }
 .wheel b {
   font-size: 16px;
-}
-
-/* Every tab stays in sight, on a second line if need be, instead of behind an overflow menu. */
-.ant-tabs.tabbed {
-  padding: 4px 16px 16px;
-}
-.ant-tabs.tabbed > .ant-tabs-nav .ant-tabs-nav-list {
-  flex-wrap: wrap;
-  column-gap: 24px;
-}
-.ant-tabs.tabbed > .ant-tabs-nav .ant-tabs-tab {
-  margin: 0;
-  font-weight: 600;
-}
-.ant-tabs.tabbed > .ant-tabs-nav .ant-tabs-tab-active {
-  box-shadow: inset 0 -2px var(--brand-shape);
-}
-.ant-tabs.tabbed > .ant-tabs-nav :is(.ant-tabs-ink-bar, .ant-tabs-nav-operations) {
-  display: none;
-}
-
-.records .leads {
-  cursor: pointer;
-}
-
-/* On a phone each row becomes a card. */
-@media (max-width: 799px) {
-  .records :is(table, tbody) {
-    display: block;
-  }
-  .records :is(colgroup, thead),
-  .wide-only {
-    display: none;
-  }
-  .records tr {
-    display: flex;
-    flex-wrap: wrap;
-    gap: 6px 16px;
-    padding: 12px 0;
-    border-top: 1px solid var(--line);
-  }
-  .records.ant-table-wrapper .ant-table.ant-table .ant-table-tbody > tr > td {
-    max-width: 100%;
-    padding: 0;
-    border: 0;
-    background: none;
-  }
-  .records td.line {
-    width: 100%;
-  }
-  .records td:empty {
-    display: none;
-  }
-  .records td[data-title]::before {
-    display: block;
-    color: var(--quietWords);
-    font-size: 13px;
-    content: attr(data-title);
-  }
-  body .ant-drawer .ant-drawer-body {
-    padding: 16px;
-  }
 }

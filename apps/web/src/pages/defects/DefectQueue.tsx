@@ -42,7 +42,7 @@ function saveFile(file: Blob, name: string): void {
 
 export default function DefectQueue(): ReactNode {
   const { id } = useParams();
-  const { today } = useMe();
+  const { today, reportedBy } = useMe();
   const { read, write } = useFilters();
   const tab = read('status', tabSchema) ?? 'unresolved';
   const severities = read('severity', severitiesSchema);
@@ -51,6 +51,7 @@ export default function DefectQueue(): ReactNode {
     severity: severities?.join() || undefined,
     depotId: read('depot', idSchema),
     vehicleId: read('vehicle', idSchema),
+    reportedBy,
   };
   const defects = usePages(['defects', filter], (page) =>
     api.searchDefects({ query: { ...filter, ...page } }),
@@ -61,7 +62,7 @@ export default function DefectQueue(): ReactNode {
   const isFiltered = filter.severity ?? filter.depotId ?? filter.vehicleId;
 
   const queue = (
-    <div className="stack">
+    <>
       <div className="filters">
         <Select
           mode="multiple"
@@ -89,7 +90,7 @@ export default function DefectQueue(): ReactNode {
         />
       </div>
       <DefectRows list={defects} empty={t(isFiltered ? 'portal.noMatch' : 'portal.defects.empty')} />
-    </div>
+    </>
   );
 
   return (

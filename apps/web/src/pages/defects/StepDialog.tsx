@@ -21,6 +21,8 @@ export const stepName = (action: WrittenAction, { status }: Defect): string =>
     ? t('portal.defects.acknowledgeAndResolve')
     : t(`action.${action}`);
 
+const BLANK: { note: string; photo: ChosenPhoto | null } = { note: '', photo: null };
+
 interface Props {
   action: WrittenAction;
   defect: Defect;
@@ -29,18 +31,17 @@ interface Props {
 
 export function StepDialog({ action, defect, onClose }: Props): ReactNode {
   const [id] = useState(() => v4());
-  const [photo, setPhoto] = useState<ChosenPhoto | null>(null);
   const send = useDefectStep();
   return (
     <FormDialog
       title={stepName(action, defect)}
       confirm={stepName(action, defect)}
-      initialValues={{ note: '' }}
+      initialValues={BLANK}
       schema={eventFieldsSchema}
-      prepare={({ note }) => ({ action, note, photoIds: photo ? [photo.id] : [] })}
-      save={async (fields) => {
+      prepare={({ note, photo }) => ({ action, note, photoIds: photo ? [photo.id] : [] })}
+      save={async (fields, { photo }) => {
         // The photo goes first: nothing here would send it later.
-        if (photo) await api.uploadPhoto(photo);
+        if (photo) await api.uploadPhoto({ id: photo.id, file: await photo.file });
         await send({ ...fields, id, defect });
       }}
       onClose={onClose}
@@ -54,7 +55,11 @@ export function StepDialog({ action, defect, onClose }: Props): ReactNode {
         />
       </Form.Item>
       {action === 'reject' && <p>{t('portal.defects.rejectIsFinal')}</p>}
-      {(action === 'resolve' || action === 'note') && <PhotoField photo={photo} onChange={setPhoto} />}
+      {(action === 'resolve' || action === 'note') && (
+        <Form.Item name="photo" label={t('portal.defects.photoLabel')}>
+          <PhotoField />
+        </Form.Item>
+      )}
     </FormDialog>
   );
 }

@@ -82,7 +82,6 @@ export default function EmailScheduleList(): ReactNode {
                     onClick={() => setEditing({ schedule })}
                   />
                   <RowAction
-                    danger
                     label={t('portal.mail.delete')}
                     name={schedule.name}
                     onClick={() => setDeleting(schedule)}

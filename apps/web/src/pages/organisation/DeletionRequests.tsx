@@ -38,7 +38,6 @@ export function DeletionRequests(): ReactNode {
             cell: (request) =>
               request.status === 'pending' && (
                 <RowAction
-                  danger
                   label={t('portal.deletions.complete')}
                   name={request.userName}
                   onClick={() => setCompleting(request)}

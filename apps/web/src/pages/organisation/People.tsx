@@ -53,7 +53,6 @@ export function People(): ReactNode {
                   onClick={() => setEditing({ person })}
                 />
                 <RowAction
-                  danger
                   label={t('portal.people.remove')}
                   name={person.name}
                   onClick={() => setRemoving(person)}

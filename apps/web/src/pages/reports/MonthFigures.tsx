@@ -64,8 +64,8 @@ function EsgPanel({ report }: { report: MonthReport }): ReactNode {
             </>
           ),
         },
-        { title: formatMonth(report.ym), width: 110, cell: ({ value }) => <strong>{value}</strong> },
-        { title: formatMonth(addMonths(report.ym, -1)), width: 110, cell: ({ previous }) => previous },
+        { title: formatMonth(report.ym), width: 140, cell: ({ value }) => <strong>{value}</strong> },
+        { title: formatMonth(addMonths(report.ym, -1)), width: 140, cell: ({ previous }) => previous },
       ]}
     />
   );

@@ -40,7 +40,13 @@ function WholeDepot(): ReactNode {
   );
 }
 
-export function NewSchedules({ onClose }: { onClose: () => void }): ReactNode {
+interface Props {
+  /** A vehicle to start with. */
+  vehicleId: string | undefined;
+  onClose: () => void;
+}
+
+export function NewSchedules({ vehicleId: first, onClose }: Props): ReactNode {
   const { today } = useMe();
   const { message } = App.useApp();
   // Ids come from the dialog and the vehicle, so that trying again after a failure doubles nothing.
@@ -58,7 +64,7 @@ export function NewSchedules({ onClose }: { onClose: () => void }): ReactNode {
       title={t('portal.schedules.create')}
       confirm={t('portal.schedules.confirm')}
       initialValues={{
-        vehicleIds: [],
+        vehicleIds: first ? [first] : [],
         dueDate: dayjs(today),
         assigneeId: null,
         repeatDays: '',

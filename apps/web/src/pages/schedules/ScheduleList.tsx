@@ -49,9 +49,13 @@ export default function ScheduleList(): ReactNode {
   const { may, today } = useMe();
   const { read, write } = useFilters();
   const [isCreating, setCreating] = useState(false);
+  const view = read('view', viewSchema) ?? 'open';
+  const areOpen = view !== 'done' && view !== 'cancelled';
+  const month = read('month', monthSchema);
   const filter = {
-    view: read('view', viewSchema) ?? 'open',
-    ym: read('month', monthSchema),
+    view,
+    // Lists start at the earliest due date, which for closed schedules would be years ago.
+    ym: month ?? (areOpen ? undefined : monthOf(today)),
     vehicleId: read('vehicle', idSchema),
   };
   const schedules = usePages(['schedules', filter], (page) =>
@@ -71,15 +75,15 @@ export default function ScheduleList(): ReactNode {
       {may('monthReport') && <MonthProgress ym={filter.ym ?? monthOf(today)} />}
       <TabbedPanel
         tabs={viewSchema.options}
-        nameOf={(view) => t(`portal.schedules.view.${view}`)}
-        chosen={filter.view}
-        onChoose={(view) => write({ view })}
+        nameOf={(tab) => t(`portal.schedules.view.${tab}`)}
+        chosen={view}
+        onChoose={(tab) => write({ view: tab })}
       >
         <div className="filters">
           <MonthPicker
             ym={filter.ym}
-            placeholder={t('portal.schedules.anyMonth')}
-            onChange={(month) => write({ month })}
+            placeholder={areOpen ? t('portal.schedules.anyMonth') : undefined}
+            onChange={(ym) => write({ month: ym })}
           />
           <VehiclePicker
             allowClear
@@ -91,13 +95,11 @@ export default function ScheduleList(): ReactNode {
         </div>
         <ScheduleRows
           list={schedules}
-          empty={
-            (filter.ym ?? filter.vehicleId) ? t('portal.noMatch') : t(`portal.schedules.none.${filter.view}`)
-          }
-          areOpen={filter.view !== 'done' && filter.view !== 'cancelled'}
+          empty={(month ?? filter.vehicleId) ? t('portal.noMatch') : t(`portal.schedules.none.${view}`)}
+          areOpen={areOpen}
         />
       </TabbedPanel>
-      {isCreating && <NewSchedules onClose={() => setCreating(false)} />}
+      {isCreating && <NewSchedules vehicleId={filter.vehicleId} onClose={() => setCreating(false)} />}
     </TitledPage>
   );
 }

@@ -79,7 +79,6 @@ export function ScheduleRows({ list, empty, areOpen }: Props): ReactNode {
           onClick={() => setReassigning(schedule)}
         />
         <RowAction
-          danger
           label={t('portal.cancel')}
           name={schedule.registration}
           onClick={() => setCancelling(schedule)}

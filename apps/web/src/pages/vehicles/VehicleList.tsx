@@ -1,7 +1,7 @@
 import { SearchOutlined } from '@ant-design/icons';
 import { idSchema, indexVehicles, t } from '@fleet-tyres/shared';
 import { Alert, Button, Input } from 'antd';
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { z } from 'zod';
 import { Pager } from '../../components/Pager';
@@ -19,14 +19,33 @@ const PAGE_SIZE = 20;
 const tabSchema = z.enum(['inService', 'archived']);
 const pageSchema = z.coerce.number().int().min(1);
 
+/** While it has the focus it keeps its own text, so that typing never waits for the list to be drawn. */
+function SearchField({ text, onChange }: { text: string; onChange: (text: string) => void }): ReactNode {
+  const [typed, setTyped] = useState<string | null>(null);
+  return (
+    <Input
+      type="search"
+      prefix={<SearchOutlined aria-hidden />}
+      aria-label={t('portal.vehicles.search')}
+      placeholder={t('portal.vehicles.search')}
+      allowClear
+      value={typed ?? text}
+      onBlur={() => setTyped(null)}
+      onChange={({ target }) => {
+        setTyped(target.value);
+        onChange(target.value);
+      }}
+    />
+  );
+}
+
 export default function VehicleList(): ReactNode {
   const { id } = useParams();
   const mayAdd = useMe().may('addVehicle');
   const { read, write } = useFilters();
   const tab = read('show', tabSchema) ?? 'inService';
   const depotId = read('depot', idSchema);
-  const typed = read('q', z.string()) ?? '';
-  const text = useDeferredValue(typed);
+  const text = read('q', z.string()) ?? '';
 
   const { data: fleet, error, refetch } = useVehicles();
   const index = useMemo(() => {
@@ -64,15 +83,7 @@ export default function VehicleList(): ReactNode {
         onChoose={(show) => write({ show })}
       >
         <div className="filters">
-          <Input
-            type="search"
-            prefix={<SearchOutlined aria-hidden />}
-            aria-label={t('portal.vehicles.search')}
-            placeholder={t('portal.vehicles.search')}
-            allowClear
-            value={typed}
-            onChange={({ target }) => write({ q: target.value })}
-          />
+          <SearchField text={text} onChange={(q) => write({ q })} />
           <DepotPicker
             allowClear
             aria-label={t('portal.depot')}

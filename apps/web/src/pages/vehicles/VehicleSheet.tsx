@@ -63,7 +63,11 @@ function VehicleFacts({ vehicle }: { vehicle: Vehicle }): ReactNode {
         ],
         [
           t('portal.vehicles.nextDue'),
-          open && (nextDue ? formatDate(nextDue) : t('portal.schedules.none.open')),
+          open && (
+            <Link key={vehicleId} to={`/schedules?vehicle=${vehicleId}`}>
+              {nextDue ? formatDate(nextDue) : t('portal.schedules.none.open')}
+            </Link>
+          ),
         ],
       ]}
     />
