@@ -9,6 +9,13 @@ const { packageManager } = JSON.parse(readFileSync(join(ROOT, 'package.json'), '
 // When npm prepares a git dependency it hands down its own flags, which mean something else to pnpm.
 const NPM_ONLY = /^npm_config_(force|global|location|include|omit|production|dry_run|user_agent)$/i;
 
+const nodeFolder = join(process.execPath, '../..');
+
+/** SQLite must be compiled against the Node that runs it, whichever one npm's own settings name. */
+export const OWN_HEADERS = existsSync(join(nodeFolder, 'include/node/node.h'))
+  ? { npm_config_nodedir: nodeFolder }
+  : {};
+
 /** Progress goes to standard error, because `npm pack` prints its result on standard output. */
 export const announce = (text) => console.error(`\n> ${text}`);
 

@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { ROOT, announce, fail, pnpm } from './shell.js';
+import { OWN_HEADERS, ROOT, announce, fail, pnpm } from './shell.js';
 
 const PACKAGES = ['packages/shared', 'apps/server', 'apps/web', 'apps/mobile', 'e2e'];
 
@@ -38,6 +38,7 @@ function stamp(name, value) {
 }
 
 const toStandardError = { stdout: process.stderr };
+const compiling = { ...toStandardError, env: OWN_HEADERS };
 
 export function install() {
   const manifests = ['.', ...PACKAGES].map((folder) => join(folder, 'package.json'));
@@ -46,14 +47,14 @@ export function install() {
   if (!isPresent || stampOf('install') !== wanted) {
     announce('Installing. The first time takes a few minutes if SQLite has to be compiled.');
     const flags = ['--frozen-lockfile', '--prod=false', '--config.confirmModulesPurge=false'];
-    if (!pnpm(['install', ...flags], toStandardError)) fail('The install failed.');
+    if (!pnpm(['install', ...flags], compiling)) fail('The install failed.');
     stamp('install', wanted);
   }
 
   const abi = process.versions.modules;
   if ((stampOf('abi') ?? abi) !== abi) {
     announce(`Rebuilding SQLite for Node ${process.version}`);
-    if (!pnpm(['rebuild', '--recursive', 'better-sqlite3'], toStandardError)) fail('The rebuild failed.');
+    if (!pnpm(['rebuild', '--recursive', 'better-sqlite3'], compiling)) fail('The rebuild failed.');
   }
   stamp('abi', abi);
 }
