@@ -145,3 +145,18 @@ test('after two hours down and then a 429, everything sends with no tap, once Re
   await yard.clock.advance(MINUTE);
   expect(phone.unsent()).toBe(0);
 });
+
+test('a short Retry-After is not stretched to the backoff that earlier failures had reached', async () => {
+  const yard = createYard();
+  const phone = await yard.phoneOf(yard.inspector);
+  phone.link.inject(answer(500, 'internal'), { calls: ['addDefect'], times: 3 });
+  phone.link.inject(answer(429, 'rate_limited', { retryAfterMs: 40_000 }), {
+    calls: ['addDefect'],
+    times: 1,
+  });
+  await phone.report();
+  await yard.clock.advance(155_000 + 39_000);
+  expect(phone.unsent()).toBe(1);
+  await yard.clock.advance(1_000);
+  expect(phone.unsent()).toBe(0);
+});

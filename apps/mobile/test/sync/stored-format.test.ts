@@ -1,7 +1,9 @@
 /** The fixture is a phone as the first release left it. Add another for a new format, and never edit this one. */
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import stored from './fixtures/format-v1.json';
 import { createYard } from './support/yard';
+
+const stored = JSON.parse(readFileSync(new URL('fixtures/format-v1.json', import.meta.url), 'utf8'));
 
 test('a phone in format v1 opens offline with every kind of record, and none is set aside', async () => {
   const phone = createYard().newPhone();

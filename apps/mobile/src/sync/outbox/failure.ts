@@ -7,7 +7,7 @@ const STEADY_RETRY_MS = 600_000;
 const MAX_RETRY_AFTER_MS = 3_600_000;
 
 export interface Failure extends Pick<Progress, 'state' | 'lastError' | 'errorCode'> {
-  /** How long the server asked to be left alone. A reconnect does not cut it short. */
+  /** How long the server asked to be left alone, or 0. It replaces the backoff, and outlasts a reconnect. */
   retryAfterMs: number;
 }
 
@@ -25,7 +25,8 @@ export function failureOf(error: unknown): Failure {
   }
 
   const { status } = problem;
-  const retryAfterMs = Math.min(problem.retryAfterMs ?? 0, MAX_RETRY_AFTER_MS);
+  const asked = problem.retryAfterMs;
+  const retryAfterMs = asked ? Math.min(Math.max(asked, backoffMs(1)), MAX_RETRY_AFTER_MS) : 0;
   const isClientError = status >= 400 && status < 500;
   if (problem.kind === 'foreign') {
     const cause =

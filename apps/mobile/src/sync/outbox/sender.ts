@@ -74,7 +74,7 @@ export function createSender(core: Core, onSent: () => void): Sender {
     const { retryAfterMs, ...failure } = failureOf(error);
     const attempts = entry.item.attempts + 1;
     // A reconnect that came while the request was hanging on the old network still counts.
-    const waitMs = Math.max(hasReconnected && !isRefusal(error) ? 0 : backoffMs(attempts), retryAfterMs);
+    const waitMs = retryAfterMs || (hasReconnected && !isRefusal(error) ? 0 : backoffMs(attempts));
     const isRetried = failure.state !== 'refused';
     if (isRetried && waitMs > 0) {
       const cancel = platform.clock.after(waitMs, () => {

@@ -25,7 +25,7 @@ const noticeSchema = z.discriminatedUnion('kind', [
   z.object({ ...noticeFields, kind: z.literal('tooLate'), defectId: z.string() }),
   z.object({ ...noticeFields, kind: z.literal('unreadableRecord') }),
 ]);
-export type StoredNotice = z.infer<typeof noticeSchema>;
+type StoredNotice = z.infer<typeof noticeSchema>;
 
 const MAX_NOTICES = 500;
 

@@ -9,7 +9,7 @@ import { readRecords, type Read } from './read';
 import type { Disk } from './slot';
 
 /** One key holds a form's draft and then, in its place, all that the form queued. */
-export const workSchema = z.union([
+const workSchema = z.union([
   z.object({ items: z.array(outboxItemSchema) }),
   z.object({ draft: draftSchema }),
 ]);

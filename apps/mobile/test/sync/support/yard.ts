@@ -146,5 +146,5 @@ export function createYard() {
   return yard;
 }
 
-export type Yard = ReturnType<typeof createYard>;
+type Yard = ReturnType<typeof createYard>;
 export type Phone = ReturnType<Yard['newPhone']>;
