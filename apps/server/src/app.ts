@@ -1,8 +1,8 @@
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { LIMITS } from '@fleet-tyres/shared';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import helmet from 'helmet';
 import { setUpAccess } from './api/access';
 import { answerError, answerUnknownAddress } from './api/errors';
 import { loggingOptions, type LogTarget } from './api/logging';
@@ -60,7 +60,9 @@ export async function buildApp(backend: Backend, options: AppOptions = {}): Prom
   app.setNotFoundHandler(answerUnknownAddress);
   acceptJson(app);
 
-  await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  // Made once. Fastify's plugin for it parses the policy again for every request.
+  const addSafetyHeaders = helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  app.addHook('onRequest', (request, reply, done) => addSafetyHeaders(request.raw, reply.raw, () => done()));
   await app.register(cookie);
   await app.register(multipart, {
     limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 10, fieldSize: 200 },

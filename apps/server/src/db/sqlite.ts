@@ -32,6 +32,10 @@ export async function openSqlite(file: string): Promise<Database> {
   sqlite.pragma('journal_mode = WAL');
   // WAL's default does not sync each commit.
   sqlite.pragma('synchronous = FULL');
+  // Each write's savepoint keeps a journal, which would otherwise spill into a temporary file.
+  sqlite.pragma('temp_store = MEMORY');
+  // Index pages change over and over, and a longer log copies each back once.
+  sqlite.pragma('wal_autocheckpoint = 4000');
   // An erased name must not live on in a free page.
   sqlite.pragma('secure_delete = ON');
 

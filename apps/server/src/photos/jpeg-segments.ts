@@ -31,7 +31,11 @@ export function withoutMetadata(file: Buffer): Buffer | null {
   const kept: Buffer[] = [START_OF_IMAGE];
   for (let at = 2; file[at] === 0xff;) {
     const marker = file[at + 1] ?? 0;
-    if (marker === END_OF_IMAGE) return Buffer.concat([...kept, file.subarray(at, at + 2)]);
+    if (marker === END_OF_IMAGE) {
+      kept.push(file.subarray(at, at + 2));
+      const length = kept.reduce((sum, part) => sum + part.length, 0);
+      return length === file.length ? file : Buffer.concat(kept, length);
+    }
     if (marker === 0xff) {
       at += 1;
       continue;

@@ -23,7 +23,7 @@ export async function requireMember(scope: Scope, id: string): Promise<UserRow> 
 }
 
 export async function keepAManager({ db, orgId }: Scope, leavingId: string): Promise<void> {
-  const managers = await membersInRole(db, orgId, 'manager');
+  const managers = await membersInRole(db, { orgId, role: 'manager' });
   if (managers.every(({ id }) => id === leavingId)) throw invalidField('role', t('server.lastManager'));
 }
 

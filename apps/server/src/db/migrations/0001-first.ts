@@ -63,6 +63,7 @@ const STATEMENTS = `
   create index schedules_feed on schedules ("orgId", seq, id);
   create index schedules_by_date on schedules ("orgId", "dueDate", id);
   create index schedules_by_status on schedules ("orgId", status, "dueDate", id);
+  create index schedules_by_closing on schedules ("orgId", "closedOn", "dueDate");
   create index schedules_by_vehicle on schedules ("vehicleId");
 
   create table inspections (

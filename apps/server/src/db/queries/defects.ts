@@ -1,6 +1,7 @@
 import { UNRESOLVED, allPhotoIds, type Defect, type Inspection } from '@fleet-tyres/shared';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Queries } from '../database';
+import { insertInto, prepared } from '../prepared';
 import type { Tables } from '../tables';
 import {
   closingTime,
@@ -43,8 +44,13 @@ export async function withHistory(db: Queries, rows: readonly DefectRow[]): Prom
   return rows.map((row) => defectOf(row, (histories.get(row.id) ?? []).map(eventOf), awaitedIds));
 }
 
+const rowsWithId = prepared((db, { id }: { id: string }) => defectRows(db).where('defects.id', '=', id));
+const insertDefect = insertInto('defects');
+const insertEvent = insertInto('defect_events');
+const insertAwaited = insertInto('awaited_photos');
+
 export async function findDefect(db: Queries, id: string): Promise<Defect | undefined> {
-  const [defect] = await withHistory(db, await defectRows(db).where('defects.id', '=', id).execute());
+  const [defect] = await withHistory(db, await rowsWithId(db, { id }));
   return defect;
 }
 
@@ -77,10 +83,7 @@ export const repairsOf = (
 async function awaitPhotos(db: Queries, defect: Defect, photoIds: string[]): Promise<string[]> {
   const arrived = new Set((await ownersOf(db, 'photos', photoIds)).map(({ id }) => id));
   const awaited = photoIds.filter((id) => !arrived.has(id));
-  if (awaited.length > 0) {
-    const rows = awaited.map((photoId) => ({ defectId: defect.id, photoId }));
-    await db.insertInto('awaited_photos').values(rows).execute();
-  }
+  for (const photoId of awaited) await insertAwaited(db, { defectId: defect.id, photoId });
   return awaited;
 }
 
@@ -99,14 +102,11 @@ export async function saveDefect(
       .where('id', '=', defect.id)
       .execute();
   } else {
-    await db.insertInto('defects').values(newDefectRow(defect, seq)).execute();
+    await insertDefect(db, newDefectRow(defect, seq));
   }
   const stored = before?.events.length ?? 0;
   for (const [index, event] of defect.events.slice(stored).entries()) {
-    await db
-      .insertInto('defect_events')
-      .values(eventRow(defect, event, stored + index))
-      .execute();
+    await insertEvent(db, eventRow(defect, event, stored + index));
   }
   const known = new Set(before && allPhotoIds(before));
   const added = allPhotoIds(defect).filter((id) => !known.has(id));

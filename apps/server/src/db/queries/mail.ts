@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../database';
+import { insertInto } from '../prepared';
 
 /** What a mail is about. Its text is written when it is sent, so the queue holds no code and no name. */
 export type Topic =
@@ -17,6 +18,8 @@ export interface QueuedMail {
 
 const PRIORITY = { code: 0, alert: 1, report: 2 };
 
+const insertMail = insertInto('mail');
+
 export async function queueMail(
   db: Queries,
   { orgId, at }: { orgId: string; at: string },
@@ -24,18 +27,15 @@ export async function queueMail(
   recipients: readonly string[],
 ): Promise<void> {
   if (recipients.length === 0) return;
-  await db
-    .insertInto('mail')
-    .values({
-      id: randomUUID(),
-      orgId,
-      priority: PRIORITY[topic.kind],
-      topic: JSON.stringify(topic),
-      recipients: JSON.stringify(recipients),
-      attempts: 0,
-      dueAt: at,
-    })
-    .execute();
+  await insertMail(db, {
+    id: randomUUID(),
+    orgId,
+    priority: PRIORITY[topic.kind],
+    topic: JSON.stringify(topic),
+    recipients: JSON.stringify(recipients),
+    attempts: 0,
+    dueAt: at,
+  });
 }
 
 export async function nextDueMailId(db: Queries, now: string): Promise<string | null> {

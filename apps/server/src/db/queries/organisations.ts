@@ -1,20 +1,27 @@
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../database';
+import { prepared } from '../prepared';
 import type { Tables } from '../tables';
 
 export type OrganisationRow = Tables['organisations'];
+
+const raiseCounter = prepared((db, { id }: { id: string }) =>
+  db
+    .updateTable('organisations')
+    .set((eb) => ({ seq: eb('seq', '+', 1) }))
+    .where('id', '=', id)
+    .returningAll(),
+);
 
 /**
  * Every write to an organisation starts here. Holding this row puts its writes in one order on both
  * databases, and the new counter is that order's name in the feeds.
  */
-export const beginChange = (db: Queries, orgId: string): Promise<OrganisationRow> =>
-  db
-    .updateTable('organisations')
-    .set((eb) => ({ seq: eb('seq', '+', 1) }))
-    .where('id', '=', orgId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+export async function beginChange(db: Queries, id: string): Promise<OrganisationRow> {
+  const [organisation] = await raiseCounter(db, { id });
+  if (!organisation) throw new Error(`No organisation has the id ${id}`);
+  return organisation;
+}
 
 export const getOrganisation = (db: Queries, orgId: string): Promise<OrganisationRow> =>
   db.selectFrom('organisations').selectAll().where('id', '=', orgId).executeTakeFirstOrThrow();

@@ -7,6 +7,7 @@ import {
   type MonthFacts,
   type SeverityCounts,
 } from '@fleet-tyres/shared';
+import { sql } from 'kysely';
 import type { Queries } from '../database';
 import type { Tables } from '../tables';
 import { priorityOf, severityOf } from './defect-rows';
@@ -31,16 +32,23 @@ export const serviceRecords = (db: Queries, orgId: string): Promise<ServiceRecor
     .execute();
 
 /** Those due in the days, and earlier ones that were still open when the days began. */
-export const schedulesDuring = (db: Queries, orgId: string, days: Span): Promise<MonthFacts['schedules']> =>
-  db
+export function schedulesDuring(
+  db: Queries,
+  orgId: string,
+  { from, to }: Span,
+): Promise<MonthFacts['schedules']> {
+  const schedules = db
     .selectFrom('schedules')
     .select(['vehicleId', 'dueDate', 'status', 'closedOn'])
-    .where('orgId', '=', orgId)
-    .where('dueDate', '<', days.to)
-    .where((eb) =>
-      eb.or([eb('dueDate', '>=', days.from), eb('closedOn', 'is', null), eb('closedOn', '>=', days.from)]),
-    )
+    .where('orgId', '=', orgId);
+  const earlier = schedules.where('dueDate', '<', from);
+  return schedules
+    .where('dueDate', '>=', from)
+    .where('dueDate', '<', to)
+    .unionAll(earlier.where('status', '=', 'open'))
+    .unionAll(earlier.where('closedOn', '>=', from))
     .execute();
+}
 
 const inspectionsDuring = (db: Queries, orgId: string, { from, to }: Span) =>
   db
@@ -54,12 +62,39 @@ export async function inspectedDuring(db: Queries, orgId: string, span: Span): P
   return new Set(rows.map(({ vehicleId }) => vehicleId));
 }
 
-export async function readingsDuring(db: Queries, orgId: string, span: Span): Promise<EsgReading[]> {
-  const rows = await inspectionsDuring(db, orgId, span)
-    .innerJoin('readings', 'readings.inspectionId', 'inspections.id')
-    .select(['vehicleId', 'positionCode', 'pressureKpa', 'targetKpa', 'removedTreadMm', 'tags'])
+const MEASURES = ['pressureKpa', 'targetKpa', 'removedTreadMm'] as const;
+
+/**
+ * The database counts readings that the figures cannot tell apart, so a month of them is never in memory.
+ * Only a regrooved tyre needs to say which one it is.
+ */
+export async function readingsDuring(db: Queries, orgId: string, span: Span): Promise<Iterable<EsgReading>> {
+  const readings = inspectionsDuring(db, orgId, span).innerJoin(
+    'readings',
+    'readings.inspectionId',
+    'inspections.id',
+  );
+  const ifRegrooved = (column: string) =>
+    sql<string>`case when tags like '%"regrooved"%' then ${sql.ref(column)} else '' end`;
+  const kinds = await db
+    .selectFrom(
+      readings
+        .select([
+          ...MEASURES,
+          ifRegrooved('vehicleId').as('vehicleId'),
+          ifRegrooved('positionCode').as('positionCode'),
+        ])
+        .as('kinds'),
+    )
+    .select((eb) => [...MEASURES, 'vehicleId', 'positionCode', eb.fn.countAll<number>().as('count')])
+    .groupBy([...MEASURES, 'vehicleId', 'positionCode'])
     .execute();
-  return rows.map((row) => Object.assign(row, { regrooved: row.tags.includes('"regrooved"') }));
+  return (function* () {
+    for (const { count, ...kind } of kinds) {
+      const reading = { ...kind, regrooved: kind.vehicleId !== '' };
+      for (let given = 0; given < count; given += 1) yield reading;
+    }
+  })();
 }
 
 export async function raisedDuring(

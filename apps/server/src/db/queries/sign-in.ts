@@ -1,19 +1,26 @@
 import type { Queries } from '../database';
+import { prepared } from '../prepared';
 import type { Tables } from '../tables';
 import type { UserRow } from './users';
 
 type TokenRow = Tables['tokens'];
 type CodeRow = Tables['sign_in_codes'];
 
-export const findAccessHolder = (db: Queries, hash: string, now: string): Promise<UserRow | undefined> =>
+const accessHolders = prepared((db, { hash, now }: { hash: string; now: string }) =>
   db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')
     .selectAll('users')
     .where('hash', '=', hash)
     .where('kind', '=', 'access')
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
+    .where('expiresAt', '>', now),
+);
+
+export const findAccessHolder = async (
+  db: Queries,
+  hash: string,
+  now: string,
+): Promise<UserRow | undefined> => (await accessHolders(db, { hash, now }))[0];
 
 export const findRefreshToken = (db: Queries, hash: string): Promise<TokenRow | undefined> =>
   db

@@ -1,5 +1,6 @@
 import type { Role, User } from '@fleet-tyres/shared';
 import type { Queries } from '../database';
+import { prepared } from '../prepared';
 import type { Tables } from '../tables';
 
 export type UserRow = Tables['users'];
@@ -19,8 +20,9 @@ export const findUser = (db: Queries, by: 'id' | 'email', value: string): Promis
 const members = (db: Queries, orgId: string) =>
   db.selectFrom('users').selectAll().where('orgId', '=', orgId).where('removed', '=', 0);
 
-export const membersInRole = (db: Queries, orgId: string, role: Role): Promise<UserRow[]> =>
-  members(db, orgId).where('role', '=', role).execute();
+export const membersInRole = prepared((db, { orgId, role }: { orgId: string; role: Role }) =>
+  members(db, orgId).where('role', '=', role),
+);
 
 export const membersOf = (db: Queries, orgId: string): Promise<UserRow[]> => members(db, orgId).execute();
 

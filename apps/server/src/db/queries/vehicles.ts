@@ -1,5 +1,6 @@
 import type { ReadingStatus, Vehicle } from '@fleet-tyres/shared';
 import type { Queries } from '../database';
+import { prepared } from '../prepared';
 import type { Tables } from '../tables';
 import { past, type PageRange } from './keyset';
 
@@ -69,8 +70,12 @@ const vehicles = (db: Queries) =>
 export const findVehicle = (db: Queries, id: string): Promise<StoredVehicle | undefined> =>
   vehicles(db).where('vehicles.id', '=', id).executeTakeFirst();
 
-export const findVehicleHeader = (db: Queries, id: string): Promise<VehicleHeader | undefined> =>
-  db.selectFrom('vehicles').select(HEADER).where('id', '=', id).executeTakeFirst();
+const headers = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('vehicles').select(HEADER).where('id', '=', id),
+);
+
+export const findVehicleHeader = async (db: Queries, id: string): Promise<VehicleHeader | undefined> =>
+  (await headers(db, { id }))[0];
 
 export const changedVehicles = (db: Queries, orgId: string, range: PageRange): Promise<StoredVehicle[]> =>
   vehicles(db)
