@@ -12,6 +12,7 @@ import './styles/frame.css';
 import './styles/top-bar.css';
 import './styles/parts.css';
 import './styles/lists.css';
+import './styles/stock.css';
 
 void resumeSession();
 

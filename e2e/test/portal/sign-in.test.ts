@@ -1,7 +1,11 @@
 import { expect } from 'vitest';
 import { expectAccessible, expectCount, expectText } from '../support/checks';
 import { test } from '../support/fixtures';
+import { createFleet } from '../support/fleet';
 import { button, dialog, field, rows } from './controls';
+
+const asExpired = (route) =>
+  route.fulfill({ status: 401, json: { error: { code: 'unauthorised', message: 'Sign in again' } } });
 
 async function askForCode(page, email) {
   await field(page, 'E-mail').fill(email);
@@ -96,8 +100,7 @@ test('an expired token is renewed without a prompt', async ({ fleet, openPortal 
   const page = await openPortal(fleet.manager, '/defects');
   await expectText(page.getByRole('main'), 'No defects here');
   const renewal = page.waitForResponse('**/auth/portal/refresh');
-  const json = { error: { code: 'unauthorised', message: 'Sign in again' } };
-  await page.route('**/defects/search?*', (route) => route.fulfill({ status: 401, json }), { times: 1 });
+  await page.route('**/defects/search?*', asExpired, { times: 1 });
   expect((await renewal).status()).toBe(200);
 
   await fleet.manager.raise(await fleet.addVehicle('AB12CDE'));
@@ -112,4 +115,19 @@ test('an unreachable server signs nobody out, and offers another try', async ({ 
   await expectText(page.getByRole('alert'), "Can't reach the server");
   await button(page, 'Try again').click();
   await expectText(page.getByRole('heading', { level: 1 }), 'Overview');
+});
+
+test('when someone else signs in on the same browser, an open tab drops what it showed', async ({
+  server,
+  fleet,
+  openPortal,
+}) => {
+  await fleet.addVehicle('AB12CDE');
+  const page = await openPortal(fleet.manager, '/vehicles');
+  await expectText(rows(page), 'AB12CDE');
+  const { email } = (await createFleet(server, 'Sample Coaches')).manager;
+  const data = { email, code: await server.codeFor(email) };
+  await page.request.post('/auth/portal/verify', { data });
+  await page.route('**/depots*', asExpired, { times: 1 });
+  await expectText(page.getByRole('main'), 'Add your first vehicle');
 });

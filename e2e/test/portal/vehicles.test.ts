@@ -94,3 +94,16 @@ test('only a manager restores an archived vehicle', async ({ fleet, openPortal }
   await expectText(page.getByRole('main'), 'No vehicle is archived');
   expect((await fleet.manager.api.getVehicle({ params: { id: vehicle.id } })).archived).toBe(false);
 });
+
+test('after a restore from backup, vehicles that the server no longer has are dropped', async ({
+  fleet,
+  openPortal,
+}) => {
+  const [kept] = [await fleet.addVehicle('AB12CDE'), await fleet.addVehicle('XY99ZZZ')];
+  const page = await openPortal(fleet.manager, '/vehicles');
+  await expectCount(rows(page), 2);
+  const json = { ...(await fleet.manager.api.vehicleFeed({ query: {} })), items: [kept], reset: true };
+  await page.route('**/vehicles?since=*', (route) => route.fulfill({ json }), { times: 1 });
+  await expectCount(rows(page), 1);
+  await expectText(rows(page), /^AB12CDE/);
+});

@@ -1,4 +1,4 @@
-import { LIMITS, shrinkTo, type PhotoSize } from '@fleet-tyres/shared';
+import { LIMITS, shrinkTo, t, type PhotoSize } from '@fleet-tyres/shared';
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
 import { SLOW_REFRESH_MS } from './cache';
 import { api } from './session';
@@ -7,7 +7,7 @@ export const dataUrlOf = (blob: Blob): Promise<string> =>
   new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result as string);
-    reader.onerror = () => reject(reader.error as DOMException);
+    reader.onerror = () => reject(new Error(t('portal.defects.photoMissing'), { cause: reader.error }));
     reader.readAsDataURL(blob);
   });
 

@@ -52,7 +52,7 @@ function themeOf(scheme: keyof typeof PALETTES): ThemeConfig {
     },
     components: {
       Button: { primaryColor: onInk, dangerColor: onInk, fontWeight: 600, primaryShadow: 'none' },
-      DatePicker: { colorTextLightSolid: onInk },
+      DatePicker: { colorTextLightSolid: onInk, cellWidth: 32, withoutTimeCellHeight: 52 },
       Form: { itemMarginBottom: 18, labelHeight: 24, verticalLabelPadding: '0 0 4px' },
     },
   };

@@ -88,7 +88,7 @@ form.stack .ant-form-item {
   max-width: 480px;
 }
 input.short {
-  max-width: 140px;
+  max-width: 180px;
 }
 .figures {
   display: grid;

@@ -59,7 +59,7 @@
     font-size: 13px;
     content: attr(data-title);
   }
-  body .ant-drawer .ant-drawer-body {
+  body .ant-drawer :is(.ant-drawer-header, .ant-drawer-body) {
     padding: 16px;
   }
 }

@@ -67,15 +67,6 @@ body a:hover {
 body :is(nav a, .ant-btn, .figure, .product):hover {
   text-decoration: none;
 }
-.ant-btn-variant-solid:hover {
-  filter: brightness(1.12);
-}
-.ant-drawer:focus-visible {
-  outline: none;
-}
-.ant-modal-title {
-  padding-right: 28px;
-}
 
 .pill {
   display: inline-block;
@@ -120,11 +111,12 @@ a.panel.figure:hover {
   margin: 0;
 }
 .facts > div {
-  display: grid;
-  grid-template-columns: 124px 1fr;
-  gap: 8px;
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 8px;
 }
 .facts dt {
+  width: 124px;
   color: var(--quietWords);
 }
 .facts dd {

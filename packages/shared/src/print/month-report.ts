@@ -10,10 +10,12 @@ import { CELL, PAPER, columnHead, heading, quiet, sheet, table } from './sheet';
 
 const FIGURE = 'text-align:right;white-space:nowrap';
 
+/** Four to a row on paper, and two on a phone. */
 const headline = (label: string, value: string | number, note = ''): Markup =>
-  markup`<td width="25%" style="padding:10px;vertical-align:top;background:${PAPER.page};border:3px solid ${PAPER.card}">
+  markup`<div style="display:inline-block;width:25%;min-width:145px;vertical-align:top">
+<div style="margin:0 4px 4px 0;padding:10px;min-height:66px;background:${PAPER.page}">
 <div style="font-size:12px;font-weight:700">${label}</div>
-<div style="font-size:22px;font-weight:700">${value}</div>${quiet(note)}</td>\n`;
+<div style="font-size:22px;font-weight:700">${value}</div>${quiet(note)}</div></div>`;
 
 function bars(rows: { label: string; count: number; tone: Tone }[]): Markup {
   const most = Math.max(1, ...rows.map(({ count }) => count));
@@ -67,21 +69,13 @@ function overlookedTable({ overlooked }: MonthReport): Markup {
 /** The app's PDF, the portal's printout and the e-mail's body. It loads nothing. */
 export function monthReportHtml(report: MonthReport): string {
   const body = [
-    table(
-      markup`<tr>${[
-        headline(
-          t('report.compliance'),
-          formatFigure(report.compliancePct, '%'),
-          t('report.contractAdherence'),
-        ),
-        headline(t('report.defectsRaised'), report.defectsRaised),
-        headline(t('report.defectsResolved'), report.defectsResolved),
-        headline(
-          t('report.meanTimeToResolve'),
-          formatFigure(report.meanHoursToResolve, ' h'),
-          t('report.serviceEfficiency'),
-        ),
-      ]}</tr>`,
+    headline(t('report.compliance'), formatFigure(report.compliancePct, '%'), t('report.contractAdherence')),
+    headline(t('report.defectsRaised'), report.defectsRaised),
+    headline(t('report.defectsResolved'), report.defectsResolved),
+    headline(
+      t('report.meanTimeToResolve'),
+      formatFigure(report.meanHoursToResolve, ' h'),
+      t('report.serviceEfficiency'),
     ),
     heading(t('report.inspections')),
     markup`<div style="margin-bottom:4px">${completionSummary(report)}</div>`,

@@ -1,5 +1,5 @@
 import { LeftOutlined, PrinterOutlined, RightOutlined } from '@ant-design/icons';
-import { addMonths, monthOf, monthReportHtml, monthSchema, t } from '@fleet-tyres/shared';
+import { addMonths, monthOf, monthReportHtml, monthSchema, reportPeriod, t } from '@fleet-tyres/shared';
 import { printHtml } from '@fleet-tyres/shared/print-frame';
 import { Button } from 'antd';
 import type { ReactNode } from 'react';
@@ -22,32 +22,31 @@ export default function MonthEnd(): ReactNode {
     <TitledPage
       title={t('portal.reports.title')}
       actions={
-        <>
-          <div className="row month-steps">
-            <Button
-              icon={<LeftOutlined aria-hidden />}
-              aria-label={t('portal.reports.earlier')}
-              onClick={step(-1)}
-            />
-            <MonthPicker ym={ym} latest={thisMonth} onChange={(month) => write({ month })} />
-            <Button
-              icon={<RightOutlined aria-hidden />}
-              aria-label={t('portal.reports.later')}
-              disabled={ym >= thisMonth}
-              onClick={step(1)}
-            />
-          </div>
-          <Button
-            type="primary"
-            icon={<PrinterOutlined aria-hidden />}
-            disabled={!report}
-            onClick={() => report && void printHtml(monthReportHtml(report))}
-          >
-            {t('portal.print')}
-          </Button>
-        </>
+        <Button
+          type="primary"
+          icon={<PrinterOutlined aria-hidden />}
+          disabled={!report}
+          onClick={() => report && void printHtml(monthReportHtml(report))}
+        >
+          {t('portal.print')}
+        </Button>
       }
     >
+      <div className="row month-steps">
+        <Button
+          icon={<LeftOutlined aria-hidden />}
+          aria-label={t('portal.reports.earlier')}
+          onClick={step(-1)}
+        />
+        <MonthPicker ym={ym} latest={thisMonth} onChange={(month) => write({ month })} />
+        <Button
+          icon={<RightOutlined aria-hidden />}
+          aria-label={t('portal.reports.later')}
+          disabled={ym >= thisMonth}
+          onClick={step(1)}
+        />
+        {report && <span className="quiet">{reportPeriod(report)}</span>}
+      </div>
       <Fetched key={ym} from={query}>
         {(shown) => <MonthFigures report={shown} />}
       </Fetched>

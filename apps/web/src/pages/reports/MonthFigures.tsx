@@ -7,7 +7,6 @@ import {
   formatFigure,
   formatMonth,
   overlookedReasons,
-  reportPeriod,
   t,
   type MonthReport,
 } from '@fleet-tyres/shared';
@@ -74,7 +73,6 @@ function EsgPanel({ report }: { report: MonthReport }): ReactNode {
 export function MonthFigures({ report }: { report: MonthReport }): ReactNode {
   return (
     <>
-      <div className="quiet">{reportPeriod(report)}</div>
       <div className="figures">
         <Figure
           label={t('report.contractAdherence')}

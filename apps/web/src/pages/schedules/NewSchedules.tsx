@@ -1,6 +1,5 @@
 import { LIMITS, derivedId, idSchema, scheduleInputSchema, t } from '@fleet-tyres/shared';
-import { App, DatePicker, Form, Input } from 'antd';
-import dayjs from 'dayjs';
+import { App, Form, Input } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { v4 } from 'uuid';
 import { z } from 'zod';
@@ -65,16 +64,12 @@ export function NewSchedules({ vehicleId: first, onClose }: Props): ReactNode {
       confirm={t('portal.schedules.confirm')}
       initialValues={{
         vehicleIds: first ? [first] : [],
-        dueDate: dayjs(today),
+        dueDate: today,
         assigneeId: null,
         repeatDays: '',
       }}
       schema={planSchema}
-      prepare={({ dueDate, repeatDays, ...rest }) => ({
-        ...rest,
-        dueDate: dueDate.format('YYYY-MM-DD'),
-        repeatDays: typedNumber(repeatDays),
-      })}
+      prepare={(values) => ({ ...values, repeatDays: typedNumber(values.repeatDays) })}
       save={save}
       onClose={onClose}
     >
@@ -89,7 +84,7 @@ export function NewSchedules({ vehicleId: first, onClose }: Props): ReactNode {
       </Form.Item>
       <WholeDepot />
       <Form.Item name="dueDate" label={t('portal.schedules.dueDate')}>
-        <DatePicker allowClear={false} format={['D MMM YYYY', 'YYYY-MM-DD', 'D/M/YYYY', 'DD/MM/YYYY']} />
+        <Input type="date" className="short" />
       </Form.Item>
       <AssigneeField />
       <Form.Item name="repeatDays" label={t('portal.schedules.repeatDays')}>
