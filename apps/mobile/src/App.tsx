@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Placeholder } from './components/Placeholder';
 import { serverAddress } from './device/server-address';
+import { claimRecords } from './device/window';
 import { SessionGate } from './navigation/SessionGate';
 import { SessionsContext } from './providers/workspace';
 import { Doorway } from './screens/auth/Doorway';
@@ -21,21 +22,31 @@ function openSessions(): Sessions | null {
 
 export function App(): ReactElement {
   const [sessions] = useState(openSessions);
+  const [isWaiting, setIsWaiting] = useState(false);
   const areFontsReady = useAreFontsReady();
   useEffect(() => {
-    void sessions?.start();
+    void claimRecords(() => setIsWaiting(true)).then(() => {
+      setIsWaiting(false);
+      return sessions?.start();
+    });
     return () => sessions?.stop();
   }, [sessions]);
 
-  const content = sessions ? (
-    <SessionsContext value={sessions}>
-      <SessionGate />
-    </SessionsContext>
-  ) : (
-    <Doorway>
-      <Placeholder icon="server-outline" title={t('app.start.noServer')} help={t('app.start.noServerHelp')} />
-    </Doorway>
-  );
+  const obstacle = sessions ? 'otherTab' : 'noServer';
+  const content =
+    sessions && !isWaiting ? (
+      <SessionsContext value={sessions}>
+        <SessionGate />
+      </SessionsContext>
+    ) : (
+      <Doorway>
+        <Placeholder
+          icon="alert-circle-outline"
+          title={t(`app.start.${obstacle}`)}
+          help={t(`app.start.${obstacle}Help`)}
+        />
+      </Doorway>
+    );
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: usePalette().page }}>
       <SafeAreaProvider>

@@ -82,13 +82,14 @@ function LastReport({ id, onDismiss }: { id: string; onDismiss: () => void }): R
   );
 }
 
-export function Banners(): ReactElement {
+/** A report's progress stays on the tabs until it is sent. Forms need the room, so they show it briefly. */
+export function Banners({ isTab }: { isTab: boolean }): ReactElement {
   const { isOffline, isPaused, lastSyncAt } = useLive(useWorkspace().status);
-  const [reportId, setReportId] = useLastReport();
+  const { id, isFresh, show } = useLastReport();
   return (
     <>
       {isPaused ? <Paused /> : isOffline && <Offline lastSyncAt={lastSyncAt} />}
-      {reportId && <LastReport id={reportId} onDismiss={() => setReportId(null)} />}
+      {id && (isTab || isFresh) && <LastReport id={id} onDismiss={() => show(null)} />}
     </>
   );
 }

@@ -13,9 +13,18 @@ interface Props {
   role?: 'radio' | 'checkbox' | 'button';
   isChosen?: boolean;
   tone?: Tone;
+  /** Takes a third of its row. */
+  isThird?: boolean;
 }
 
-export function Chip({ label, onPress, role = 'button', isChosen = false, tone }: Props): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  role = 'button',
+  isChosen = false,
+  tone,
+  isThird,
+}: Props): ReactElement {
   const palette = usePalette();
   const { ink } = palette[tone ?? 'brand'];
   const idle = { backgroundColor: palette.card, borderColor: tone ? ink : palette.line };
@@ -28,9 +37,13 @@ export function Chip({ label, onPress, role = 'button', isChosen = false, tone }
         tapFeedback();
         onPress();
       }}
-      style={[styles.chip, isChosen ? { backgroundColor: ink, borderColor: ink } : idle]}
+      style={[
+        styles.chip,
+        isThird && styles.third,
+        isChosen ? { backgroundColor: ink, borderColor: ink } : idle,
+      ]}
     >
-      <Text variant="strong" tone={tone} color={isChosen ? palette.onInk : undefined}>
+      <Text variant="strong" tone={tone} color={isChosen ? palette.onInk : undefined} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -47,4 +60,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: RADIUS.sheet + 4,
   },
+  third: { flexGrow: 1, flexBasis: '30%', alignSelf: 'stretch', paddingHorizontal: 6 },
+  label: { textAlign: 'center', lineHeight: 20 },
 });

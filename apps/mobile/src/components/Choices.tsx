@@ -1,6 +1,6 @@
 import type { Tone } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { GUTTER } from '../theme';
 import { Chip } from './Chip';
 import { Row } from './Layout';
@@ -21,6 +21,8 @@ interface Props<Value> {
   error?: string;
   /** One sideways-scrolling line with no visible label, for a list's filters. */
   isFilter?: boolean;
+  /** Three to a row, so that each choice is always in the same place. */
+  isGrid?: boolean;
 }
 
 export const toggled = <Value,>(values: readonly Value[], value: Value): Value[] =>
@@ -33,7 +35,9 @@ export function Choices<Value extends string>({
   onPress,
   error,
   isFilter,
+  isGrid,
 }: Props<Value>): ReactElement {
+  const isRoomy = useWindowDimensions().fontScale <= 1.15;
   const isMany = Array.isArray(chosen);
   const chips = (
     <Row wrap={!isFilter} role={isMany ? 'group' : 'radiogroup'} aria-label={label}>
@@ -41,6 +45,7 @@ export function Choices<Value extends string>({
         <Chip
           key={value}
           {...option}
+          isThird={isGrid && isRoomy}
           role={isMany ? 'checkbox' : 'radio'}
           isChosen={isMany ? chosen.includes(value) : chosen === value}
           onPress={() => onPress(value)}

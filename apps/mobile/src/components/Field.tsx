@@ -10,12 +10,14 @@ interface Props extends TextInputProps {
   label: string;
   hint?: string;
   error?: string;
+  /** Marks the field where its error stands elsewhere. */
+  isInvalid?: boolean;
   ref?: Ref<FieldHandle>;
 }
 
-function Input({ label, error, style, ...props }: Omit<Props, 'hint'>): ReactElement {
+function Input({ label, error, isInvalid, style, ...props }: Omit<Props, 'hint'>): ReactElement {
   const palette = usePalette();
-  const borderColor = error ? palette.danger.ink : palette.neutral.shape;
+  const borderColor = error || isInvalid ? palette.danger.ink : palette.neutral.shape;
   return (
     <TextInput
       aria-label={label}
@@ -26,7 +28,12 @@ function Input({ label, error, style, ...props }: Omit<Props, 'hint'>): ReactEle
       style={[
         styles.input,
         props.multiline && styles.multiline,
-        { borderColor, color: palette.words, backgroundColor: palette.card },
+        {
+          borderColor,
+          outlineColor: palette.brand.shape,
+          color: palette.words,
+          backgroundColor: palette.card,
+        },
         style,
       ]}
     />

@@ -8,7 +8,9 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = 8, grow, style, ...props }: Props): ReactElement {
-  return <View {...props} style={[{ gap }, grow && { flex: 1, minWidth: 0 }, style]} />;
+  return (
+    <View {...props} style={[{ rowGap: gap, columnGap: gap }, grow && { flex: 1, minWidth: 0 }, style]} />
+  );
 }
 
 export function Row({ wrap, style, ...props }: Props & { wrap?: boolean }): ReactElement {

@@ -2,8 +2,10 @@ import { formatDate, isOverdue, t, type Schedule } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
 import { useIsGrounded } from '../hooks/defects';
 import { useToday } from '../hooks/time';
+import { usePalette } from '../theme';
 import { Card } from './Card';
-import { Row } from './Layout';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
 import { DoNotDrive, Pill } from './Pill';
 import { Text } from './Text';
 
@@ -14,6 +16,7 @@ interface Props {
 }
 
 export function ScheduleCard({ schedule, assigneeName, onPress }: Props): ReactElement {
+  const palette = usePalette();
   const today = useToday();
   const isGrounded = useIsGrounded(schedule.vehicleId);
   const due =
@@ -22,12 +25,17 @@ export function ScheduleCard({ schedule, assigneeName, onPress }: Props): ReactE
       : t('app.schedules.due', { date: formatDate(schedule.dueDate) });
   return (
     <Card onPress={onPress}>
-      <Row wrap>
-        <Text variant="heading">{schedule.registration}</Text>
-        {isOverdue(schedule, today) && <Pill label={t('scheduleState.overdue')} tone="danger" />}
-        {isGrounded && <DoNotDrive />}
+      <Row>
+        <Column grow gap={4}>
+          <Row wrap>
+            <Text variant="heading">{schedule.registration}</Text>
+            {isOverdue(schedule, today) && <Pill label={t('scheduleState.overdue')} tone="danger" />}
+            {isGrounded && <DoNotDrive />}
+          </Row>
+          <Text tone="neutral">{[due, assigneeName].filter(Boolean).join(' · ')}</Text>
+        </Column>
+        <Icon name="chevron-forward" color={palette.quietWords} />
       </Row>
-      <Text tone="neutral">{[due, assigneeName].filter(Boolean).join(' · ')}</Text>
     </Card>
   );
 }

@@ -22,7 +22,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({ title, isTab, action, masthead, footer, children }: Props): ReactElement {
+export function Screen({ title, isTab = false, action, masthead, footer, children }: Props): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -41,7 +41,7 @@ export function Screen({ title, isTab, action, masthead, footer, children }: Pro
           {action}
         </Row>
       )}
-      <Banners />
+      <Banners isTab={isTab} />
       <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>{children}</View>
       {footer && <Column style={[styles.footer, bar, { paddingBottom: bottomInset + 10 }]}>{footer}</Column>}
     </KeyboardAvoidingView>

@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { tapFeedback } from '../device/haptics';
-import { TARGET, usePalette } from '../theme';
+import { RADIUS, TARGET, usePalette } from '../theme';
 import { Icon } from './Icon';
 import { READING_ICONS } from './Pill';
 import { Text } from './Text';
@@ -20,6 +20,7 @@ import { Touchable } from './Touchable';
 export interface TyreMark {
   status: ReadingStatus | null;
   isRepaired?: boolean;
+  hasOpenDefect?: boolean;
 }
 
 interface Props {
@@ -93,7 +94,8 @@ export function TyreDrawing({
 function describe(code: string, mark: TyreMark | undefined): string {
   const state = mark && (mark.status ? t(`readingStatus.${mark.status}`) : t('notMeasured'));
   const repair = mark?.isRepaired && t('app.vehicles.detail.repairedMark');
-  return [code, positionName(code), state, repair].filter(Boolean).join(', ');
+  const defect = mark?.hasOpenDefect && t('app.diagram.openDefect');
+  return [code, positionName(code), state, repair, defect].filter(Boolean).join(', ');
 }
 
 export function TyreDiagram({
@@ -128,6 +130,11 @@ export function TyreDiagram({
             {mark?.status && (
               <Icon name={mark.isRepaired ? 'build' : READING_ICONS[mark.status]} color={color} size={18} />
             )}
+            {mark?.hasOpenDefect && (
+              <View style={[styles.flag, { backgroundColor: palette.danger.ink }]}>
+                <Icon name="flag" color={palette.onInk} size={12} />
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -146,4 +153,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   code: { fontSize: 12 },
+  flag: { position: 'absolute', top: -7, right: -3, padding: 4, borderRadius: RADIUS.pill },
 });

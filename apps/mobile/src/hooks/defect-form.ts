@@ -25,7 +25,7 @@ export interface DefectFormState {
 
 export function useDefectForm(draftId: string | undefined, seed: DefectSeed | undefined): DefectFormState {
   const workspace = useWorkspace();
-  const [, setLastReport] = useLastReport();
+  const lastReport = useLastReport();
   const attempt = useAttempt();
   const drafts = useDraftStore();
   const [opened] = useState(() => {
@@ -72,7 +72,7 @@ export function useDefectForm(draftId: string | undefined, seed: DefectSeed | un
         lat: fix.current?.lat,
         lng: fix.current?.lng,
       });
-      setLastReport(id);
+      lastReport.show(id);
       guard.leaveSaved();
     })();
   const leaveAfter = (work: () => Promise<void>) => (): void =>

@@ -1,25 +1,32 @@
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useSelected } from '../hooks/live';
 import { useWorkspace } from './workspace';
 
-const SENT_SHOWN_MS = 6000;
+const GLANCE_MS = 6000;
 
-type LastReport = [defectId: string | null, set: (defectId: string | null) => void];
+interface LastReport {
+  id: string | null;
+  /** It was saved a moment ago. */
+  isFresh: boolean;
+  show: (defectId: string | null) => void;
+}
 
-const LastReportContext = createContext<LastReport>([null, () => undefined]);
+const LastReportContext = createContext<LastReport>({ id: null, isFresh: false, show: () => undefined });
 
-/** The defect just saved. Its progress follows the user from screen to screen until it is sent. */
+/** The defect just saved, until a moment after it is sent. */
 export const useLastReport = (): LastReport => use(LastReportContext);
 
 export function LastReportProvider({ children }: { children: ReactNode }): ReactElement {
   const { defects } = useWorkspace();
-  const state = useState<string | null>(null);
-  const [id, setId] = state;
+  const [id, show] = useState<string | null>(null);
+  const [staleId, setStaleId] = useState<string | null>(null);
   const isSent = useSelected(defects, () => id !== null && defects.find(id)?.delivery === 'sent');
   useEffect(() => {
-    if (!isSent) return;
-    const timer = setTimeout(() => setId(null), SENT_SHOWN_MS);
+    if (id === null) return;
+    const timer = setTimeout(() => (isSent ? show(null) : setStaleId(id)), GLANCE_MS);
     return () => clearTimeout(timer);
-  }, [id, isSent, setId]);
-  return <LastReportContext value={state}>{children}</LastReportContext>;
+  }, [id, isSent]);
+  const isFresh = id !== staleId;
+  const value = useMemo(() => ({ id, isFresh, show }), [id, isFresh]);
+  return <LastReportContext value={value}>{children}</LastReportContext>;
 }

@@ -11,7 +11,7 @@ export const app = {
   done: 'Done',
   showMore: 'Show more',
   loading: 'Loading',
-  checkEntries: 'Check the entries marked in red.',
+  checkEntries: 'Check the marked entries.',
   notSaved: 'Not saved. The phone could not store it. Free some space and try again.',
   draftNotSaved: 'The phone could not store this draft. Free some space, and keep this screen open.',
   needsConnection: 'This needs a connection.',
@@ -19,6 +19,8 @@ export const app = {
   start: {
     noServer: 'This app has no server address',
     noServerHelp: 'Ask your administrator for a build with an https:// address in EXPO_PUBLIC_API_URL.',
+    otherTab: 'The app is open in another tab',
+    otherTabHelp: 'Close that tab to carry on here. To be a second user, open a private window.',
     unreadable: 'The phone’s records could not be read',
     unreadableHelp: 'Nothing has been deleted. Unlock the phone and try again.',
   },
@@ -132,6 +134,7 @@ export const app = {
   },
   diagram: {
     front: 'Front',
+    openDefect: 'has an open defect',
   },
   defects: {
     report: 'Report defect',
@@ -286,9 +289,8 @@ export const app = {
     jump: 'Go to a tyre',
     tread: 'Tread',
     treadAll: 'Tread (mm)',
-    treadInner: 'Inner (mm)',
-    treadCentre: 'Centre (mm)',
-    treadOuter: 'Outer (mm)',
+    across: { all: 'All three', inner: 'Inner', centre: 'Centre', outer: 'Outer' },
+    treadAt: '{{place}} (mm)',
     sameTread: 'Same for all three',
     pressure: 'Pressure',
     pressureIn: 'Pressure ({{unit}})',

@@ -70,6 +70,7 @@ export function DefectForm({ route }: ScreenProps<'DefectForm'>): ReactElement {
         />
         <Choices
           label={t('app.defects.form.fault')}
+          isGrid
           options={FAULT_OPTIONS}
           chosen={commonFaultOf(draft)}
           onPress={(fault) => change(withCommonFault(draft, fault))}
@@ -103,6 +104,7 @@ export function DefectForm({ route }: ScreenProps<'DefectForm'>): ReactElement {
         />
         <Choices
           label={t('app.defects.form.category')}
+          isGrid
           options={CATEGORY_OPTIONS}
           chosen={category}
           error={errors.category?.message}

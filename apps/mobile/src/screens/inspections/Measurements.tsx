@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Field, type FieldHandle } from '../../components/Field';
+import { Labelled } from '../../components/Labelled';
 import { Column, Row } from '../../components/Layout';
 import { Toggle } from '../../components/Toggle';
 import { isWholeTread, pressureShownIn, type CheckedReading } from '../../forms/reading-draft';
@@ -12,7 +13,7 @@ import { FONT } from '../../theme';
 
 /** Long enough for a second decimal to land in the same field and be refused, not spill into the next. */
 const MOVE_ON_MS = 600;
-const TREAD_LABELS = ['treadInner', 'treadCentre', 'treadOuter'] as const;
+const TREAD_LABELS = ['inner', 'centre', 'outer'] as const;
 const PRESSURE = 3;
 
 export type EditReading = (changes: Partial<ReadingDraft>, whole?: Partial<InspectionDraft>) => Promise<void>;
@@ -52,19 +53,23 @@ export function Measurements({ draft, reading, errors, onEdit, onDone }: Props):
   };
 
   return (
-    <Card style={styles.card}>
+    <Card>
       {!reading.tags.includes('not accessible') && (
-        <>
-          <Toggle label={t('app.inspection.sameTread')} isOn={isSame} onChange={setSame} />
+        <Labelled label={t('app.inspection.treadAll')} error={errors.treads.find(Boolean)}>
           <Row style={styles.top}>
             {TREAD_LABELS.slice(0, isSame ? 1 : 3).map((label, index) => (
               <Column grow key={label}>
                 <Field
                   ref={(field) => void (fields.current[index] = field)}
                   autoFocus={index === 0 && treads[0] === ''}
-                  label={t(`app.inspection.${isSame ? 'treadAll' : label}`)}
+                  label={t(`app.inspection.across.${isSame ? 'all' : label}`)}
+                  aria-label={
+                    isSame
+                      ? t('app.inspection.treadAll')
+                      : t('app.inspection.treadAt', { place: t(`app.inspection.across.${label}`) })
+                  }
                   value={treads[index]}
-                  error={errors.treads[index]}
+                  isInvalid={Boolean(errors.treads[index])}
                   inputMode="decimal"
                   submitBehavior="submit"
                   onChangeText={(text) => typeTread(index, text)}
@@ -75,7 +80,8 @@ export function Measurements({ draft, reading, errors, onEdit, onDone }: Props):
               </Column>
             ))}
           </Row>
-        </>
+          <Toggle label={t('app.inspection.sameTread')} isOn={isSame} onChange={setSame} />
+        </Labelled>
       )}
       <Row style={styles.top}>
         <Column grow>
@@ -111,7 +117,6 @@ export function Measurements({ draft, reading, errors, onEdit, onDone }: Props):
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 8 },
   top: { alignItems: 'flex-start' },
   number: { fontFamily: FONT.bold, fontSize: 22 },
   units: { marginTop: 25 },

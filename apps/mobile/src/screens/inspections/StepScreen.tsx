@@ -22,11 +22,13 @@ interface Props extends StepProps {
   /** What this step is about. It never scrolls away. */
   subject: ReactNode;
   next: { label: string; onPress: () => void; isBusy?: boolean; disabled?: boolean };
+  /** Stands above the buttons, where it can grow without moving the field being typed in. */
+  remark?: ReactNode;
   problem?: string | null;
   children: ReactNode;
 }
 
-export function StepScreen({ editor, subject, next, problem, children }: Props): ReactElement {
+export function StepScreen({ editor, subject, next, remark, problem, children }: Props): ReactElement {
   const { draft, change, error } = editor;
   const { layoutCode, readings, step } = draft;
   const palette = usePalette();
@@ -49,6 +51,7 @@ export function StepScreen({ editor, subject, next, problem, children }: Props):
       title={t('app.inspection.of', { registration: draft.registration })}
       footer={
         <>
+          {remark}
           <Callout message={problem ?? error} />
           <Row wrap>
             {step > 0 && (

@@ -40,6 +40,14 @@ export function TyreStep({ editor, reading }: StepProps & { reading: ReadingDraf
     <StepScreen
       editor={editor}
       problem={hasTried && !doubtedUnit ? problem : null}
+      remark={
+        grade.status &&
+        grade.causes.length > 0 && (
+          <Text variant="label" tone={TONE_OF[grade.status]} numberOfLines={3} aria-live="polite">
+            {grade.causes.map(({ text }) => text).join('. ')}
+          </Text>
+        )
+      }
       next={{
         label: t(draft.step === total ? 'app.inspection.finish' : 'app.inspection.next'),
         onPress: next,
@@ -53,17 +61,13 @@ export function TyreStep({ editor, reading }: StepProps & { reading: ReadingDraf
           <Text variant="small" tone="neutral">
             {`${positionName(code)} · ${t('app.inspection.step', { number: draft.step, total })}`}
           </Text>
-          {grade.status && grade.causes.length > 0 && (
-            <Text variant="label" tone={TONE_OF[grade.status]} numberOfLines={3}>
-              {grade.causes.map(({ text }) => text).join('. ')}
-            </Text>
-          )}
         </Column>
       }
     >
       <Measurements draft={draft} reading={reading} errors={checked.errors} onEdit={edit} onDone={next} />
       <Choices
         label={t('app.inspection.condition')}
+        isGrid
         options={TAG_OPTIONS}
         chosen={reading.tags}
         onPress={(tag) => void edit({ tags: toggled(reading.tags, tag) })}

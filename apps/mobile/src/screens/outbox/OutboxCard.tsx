@@ -57,7 +57,7 @@ export function OutboxCard({ entry, now }: { entry: OutboxEntry; now: number }):
       )}
       <Callout message={error} />
       <Row wrap>
-        {(state === 'waiting' || state === 'failed') && (
+        {(state === 'failed' || (state === 'waiting' && entry.attempts > 0)) && (
           <Button grow kind="outline" label={t('app.retry')} onPress={() => run(() => workspace.retry(id))} />
         )}
         {defectId && (

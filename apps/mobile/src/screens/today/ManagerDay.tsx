@@ -27,10 +27,10 @@ function Count({ label, count, tone, onPress }: CountProps): ReactElement {
       onPress={onPress}
       style={styles.count}
     >
+      <Text tone="neutral">{label}</Text>
       <Text variant="figure" tone={count ? tone : 'neutral'}>
         {count ?? '…'}
       </Text>
-      <Text tone="neutral">{label}</Text>
     </Card>
   );
 }

@@ -65,7 +65,8 @@ function Details({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const mayEdit = useMay('updateVehicle') && !vehicle.archived;
   const markOf = (code: string): TyreMark => {
     const tyre = vehicle.tyres.find(({ positionCode }) => positionCode === code);
-    return { status: tyre?.status ?? null, isRepaired: Boolean(tyre?.repairedAt) };
+    const hasOpenDefect = defects.some(({ positionCode }) => positionCode === code);
+    return { status: tyre?.status ?? null, isRepaired: Boolean(tyre?.repairedAt), hasOpenDefect };
   };
   return (
     <Screen

@@ -1,0 +1,74 @@
+import sharp from 'sharp';
+import { expect } from 'vitest';
+import { samplePhoto } from '../support/fleet';
+import { defectsOf, test, waitForPhotos } from './fixtures';
+
+/** Stored on its side, as a phone held upright saves it, with a place in its EXIF. */
+const sidewaysPhoto = async () =>
+  sharp(await samplePhoto(4000, 3000))
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '52/1 29/1 10/1' } })
+    .toBuffer();
+
+test('photos arrive upright, shrunk but never enlarged, and with no metadata', async ({ fleet, openApp }) => {
+  await fleet.addVehicle('AB12CDE');
+  const phone = await openApp(fleet.manager);
+  await phone.tap('Report defect');
+  await phone.tap('AB12CDE');
+  await phone.choose('Cut');
+  await phone.addPhoto(await samplePhoto(300, 300));
+  await phone.addPhoto(await sidewaysPhoto());
+  await phone.addPhoto(await samplePhoto(800, 600));
+  await phone.tap('Remove photo 1');
+  await phone.tap('Send');
+  await phone.sees('Sent');
+  await phone.badge(0);
+
+  const [{ photoIds }] = await defectsOf(fleet);
+  const stored = await Promise.all(
+    photoIds.map(async (id) => {
+      const photo = await fleet.manager.api.downloadPhoto({ id, size: 'full' });
+      const { width, height, exif } = await sharp(await photo.arrayBuffer()).metadata();
+      return { width, height, exif };
+    }),
+  );
+  expect(stored).toEqual([
+    { width: 1200, height: 1600 },
+    { width: 800, height: 600 },
+  ]);
+});
+
+test('a file that is no picture is refused in words, and the form stays', async ({ fleet, openApp }) => {
+  const phone = await openApp(fleet.manager);
+  await phone.tap('Report defect');
+  const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tap('Library')]);
+  await chooser.setFiles({ name: 'tyre.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a picture') });
+  await phone.sees('That photo could not be read or stored. Try another.');
+  expect(await phone.text('Photos (0 of 4)').isVisible()).toBe(true);
+});
+
+test('the viewer turns with a swipe and zooms with a pinch', async ({ fleet, openApp }) => {
+  const { manager } = fleet;
+  const photoIds = [await manager.uploadPhoto(), await manager.uploadPhoto()];
+  await manager.raise(await fleet.addVehicle('AB12CDE'), { photoIds });
+  const phone = await openApp(manager);
+  await phone.tab('Defects');
+  await phone.open('AB12CDE');
+  await phone.tap('Photo 1 of 2');
+  await waitForPhotos(phone, 3);
+
+  const screen = await phone.page.context().newCDPSession(phone.page);
+  const touch = (type, xs) =>
+    screen.send('Input.dispatchTouchEvent', { type, touchPoints: xs.map((x, id) => ({ id, x, y: 420 })) });
+  async function slide(fingersAt) {
+    await touch('touchStart', fingersAt(0));
+    for (let step = 1; step <= 10; step += 1) await touch('touchMove', fingersAt(step));
+    await touch('touchEnd', []);
+  }
+
+  await slide((step) => [320 - step * 25]);
+  const picture = phone.page.getByRole('dialog', { name: 'Photo 2 of 2' }).locator('img');
+  await picture.waitFor();
+  await slide((step) => [170 - step * 12, 220 + step * 12]);
+  await expect.poll(async () => (await picture.boundingBox()).width).toBeGreaterThan(600);
+});
