@@ -143,7 +143,7 @@ describe('a file that is not a whole JPEG', () => {
         'The file is not a whole JPEG',
       ]);
     }
-    expect(await readdir(server.backend.paths.photos)).toEqual([]);
+    expect(await readdir(server.backend.paths.photos, { recursive: true })).toEqual(['incoming']);
   });
 
   it('is never served when the upload is cut at 60%, and can be sent again', async () => {
@@ -159,12 +159,12 @@ describe('a file that is not a whole JPEG', () => {
       'content-type': encoded.headers.get('content-type'),
       'content-length': body.length,
     };
-    const arrived = vi.fn();
-    server.app.server.once('request', arrived);
+    const parts = () => readdir(join(server.backend.paths.photos, 'incoming'));
     const upload = request(`${server.url}/photos`, { method: 'POST', headers }).on('error', () => {});
     upload.write(body.subarray(0, body.length * 0.6));
-    await vi.waitFor(() => expect(arrived).toHaveBeenCalled(), 10_000);
+    await vi.waitFor(async () => expect(await parts()).toHaveLength(1), 10_000);
     upload.destroy();
+    await vi.waitFor(async () => expect(await parts()).toEqual([]), 10_000);
 
     expect((await inspector.send(`/photos/${id}`)).status).toBe(404);
     expect((await inspector.upload(id, photo)).status).toBe(201);

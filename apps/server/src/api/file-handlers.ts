@@ -1,37 +1,44 @@
+import { createWriteStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import type { MultipartFile } from '@fastify/multipart';
 import { idParamsSchema, refusal, t } from '@fleet-tyres/shared';
 import type { FastifyRequest } from 'fastify';
+import { withPartFile } from '../photos/files';
 import { exportDefects } from '../services/defect-export';
 import { addPhoto, locatePhoto } from '../services/photos';
 import { invalidField } from '../services/refusals';
 import { checked } from './checks';
 import type { Handlers } from './handler';
 
-async function readUpload(request: FastifyRequest): Promise<{ id: unknown; file: Buffer }> {
+/** Writes the form's file to the path, and returns the form's id. */
+async function receiveUpload(request: FastifyRequest, path: string): Promise<string> {
   if (!request.isMultipart()) throw refusal('unsupported_type', t('server.unsupportedType'));
   let id: unknown;
-  let file: Buffer | undefined;
+  let file: MultipartFile['file'] | undefined;
   try {
     for await (const part of request.parts()) {
-      if (part.type === 'file') file = await part.toBuffer();
-      else if (part.fieldname === 'id') id = part.value;
+      if (part.type === 'field' && part.fieldname === 'id') id = part.value;
+      if (part.type !== 'file') continue;
+      file = part.file;
+      await pipeline(file, createWriteStream(path, { mode: 0o600 }));
     }
   } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
-      throw refusal('too_large', t('server.photo.tooLarge'));
-    // An upload that was cut off, or has other parts than ours, fails in the parser.
-    throw refusal('malformed', t('server.photo.parts'));
+    // Only our own disk fails in a system call. The parser fails on a form that is cut off or is not ours.
+    if (error instanceof Error && 'syscall' in error) throw error;
+    if (!file?.truncated) throw refusal('malformed', t('server.photo.parts'));
   }
   if (!file) throw invalidField('file', t('server.photo.parts'));
-  return { id, file };
+  if (file.truncated) throw refusal('too_large', t('server.photo.tooLarge'));
+  return checked(idParamsSchema, { id }).id;
 }
 
 export const fileHandlers = {
-  async uploadPhoto(caller, { request }) {
-    const { id, file } = await readUpload(request);
-    return addPhoto(caller, checked(idParamsSchema, { id }).id, file);
-  },
+  uploadPhoto: (caller, { request }) =>
+    withPartFile(caller.backend.paths.photos, async (path) =>
+      addPhoto(caller, await receiveUpload(request, path), path),
+    ),
   async downloadPhoto(caller, { params, query, reply }) {
     const photo = await readFile(await locatePhoto(caller, params.id, query.size));
     // A photo never changes, but a shared browser must not show it to the next person who signs in.

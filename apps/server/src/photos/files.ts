@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { PhotoSize } from '@fleet-tyres/shared';
 import type { PreparedPhoto } from './prepare';
@@ -21,17 +21,25 @@ export async function syncFolder(path: string): Promise<void> {
   }
 }
 
-async function writeWhole(root: string, path: string, bytes: Buffer): Promise<void> {
+/** Lends a path for a file that is not yet whole. Whatever is still there afterwards is removed. */
+export async function withPartFile<Result>(
+  root: string,
+  use: (path: string) => Promise<Result>,
+): Promise<Result> {
   const part = join(root, INCOMING, randomUUID());
-  const file = await open(part, 'wx', 0o600);
+  await mkdir(dirname(part), { recursive: true, mode: 0o700 });
   try {
-    await file.writeFile(bytes);
-    await file.sync();
+    return await use(part);
   } finally {
-    await file.close();
+    await rm(part, { force: true });
   }
-  await rename(part, path);
 }
+
+const writeWhole = (root: string, path: string, bytes: Buffer): Promise<void> =>
+  withPartFile(root, async (part) => {
+    await writeFile(part, bytes, { mode: 0o600, flush: true });
+    await rename(part, path);
+  });
 
 /**
  * Resolves with the photo's key once both files would survive a power cut. The key names the content, so
@@ -41,17 +49,14 @@ export async function storePhoto(root: string, id: string, photo: PreparedPhoto)
   const digest = createHash('sha256').update(photo.full).digest('hex').slice(0, 12);
   const remoteKey = `${id.slice(0, 2)}/${id}-${digest}.jpg`;
   const folder = dirname(join(root, remoteKey));
-  const made = await Promise.all(
-    [folder, join(root, INCOMING)].map((path) => mkdir(path, { recursive: true, mode: 0o700 })),
-  );
-  if (made.some(Boolean)) await syncFolder(root);
+  if (await mkdir(folder, { recursive: true, mode: 0o700 })) await syncFolder(root);
   const sizes = ['full', 'thumb'] as const;
   await Promise.all(sizes.map((size) => writeWhole(root, photoFile(root, remoteKey, size), photo[size])));
   await syncFolder(folder);
   return remoteKey;
 }
 
-/** Clears what a crash or a full disk left half written. Newer files may be another process's. */
+/** Clears what a crash left half written. Newer files may be another process's. */
 export async function removeAbandonedParts(root: string): Promise<void> {
   const folder = join(root, INCOMING);
   await mkdir(folder, { recursive: true, mode: 0o700 });

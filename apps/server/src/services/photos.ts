@@ -1,9 +1,14 @@
+import { readFile } from 'node:fs/promises';
 import type { PhotoReceipt, PhotoSize } from '@fleet-tyres/shared';
+import pLimit from 'p-limit';
 import { findPhoto, insertPhoto } from '../db/queries/photos';
 import { photoFile, storePhoto } from '../photos/files';
 import { preparePhoto } from '../photos/prepare';
 import { Created, readAs, writeAs, type Caller, type Scope, type Stored } from './change';
 import { owned } from './refusals';
+
+/** Uploads wait on disk, and only as many are in memory as Node has threads to work on. */
+const inTurn = pLimit(4);
 
 async function earlierReceipt(scope: Scope, id: string): Promise<PhotoReceipt | null> {
   const known = await findPhoto(scope.db, id);
@@ -11,10 +16,16 @@ async function earlierReceipt(scope: Scope, id: string): Promise<PhotoReceipt | 
 }
 
 /** The files are on disk before the row, and only a row makes them visible, so no part is ever served. */
-export async function addPhoto(caller: Caller, id: string, upload: Buffer): Promise<Stored<PhotoReceipt>> {
+export async function addPhoto(
+  caller: Caller,
+  id: string,
+  uploadPath: string,
+): Promise<Stored<PhotoReceipt>> {
   const earlier = await readAs(caller, (scope) => earlierReceipt(scope, id));
   if (earlier) return earlier;
-  const remoteKey = await storePhoto(caller.backend.paths.photos, id, await preparePhoto(upload));
+  const remoteKey = await inTurn(async () =>
+    storePhoto(caller.backend.paths.photos, id, await preparePhoto(await readFile(uploadPath))),
+  );
   return writeAs(caller, async (change) => {
     const meanwhile = await earlierReceipt(change, id);
     if (meanwhile) return meanwhile;
