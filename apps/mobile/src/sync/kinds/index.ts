@@ -50,10 +50,15 @@ export const UNTRIED = {
   nextTryAt: null,
 } as const;
 
-export const outboxItemSchema = z.union(
-  Object.entries(KINDS).map(([name, { payload }]) =>
-    z.object({ id: z.string(), kind: z.literal(name), payload, ...progressSchema.shape }),
-  ),
-) as unknown as z.ZodType<OutboxItem>;
+const itemSchemas = Object.entries(KINDS).map(([name, { payload }]) =>
+  z.object({ id: z.string(), kind: z.literal(name), payload, ...progressSchema.shape }),
+);
+type ItemSchema = (typeof itemSchemas)[number];
+
+// `Object.entries` forgets which payload goes with which name, and `Parcel` says it again.
+export const outboxItemSchema = z.discriminatedUnion(
+  'kind',
+  itemSchemas as [ItemSchema, ...ItemSchema[]],
+) as z.ZodType<OutboxItem>;
 
 export const kindOf = (item: Parcel): Kind<Parcel['payload']> => KINDS[item.kind];
