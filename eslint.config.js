@@ -24,6 +24,7 @@ export default defineConfig(
     settings: {
       react: { version: '19.2' },
       'import/extensions': EXTENSIONS,
+      'import/ignore': ['node_modules'],
       'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
       'import/resolver': { node: { extensions: EXTENSIONS }, typescript: false },
     },

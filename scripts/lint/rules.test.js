@@ -62,3 +62,12 @@ test('a screen may import types from the engine, and scroll with taps kept', asy
   assert.equal(await isRestricted(SCREEN, "import type { Live } from '../../sync/contract';"), false);
   assert.equal(await isRestricted(SCREEN, '<ScrollView keyboardShouldPersistTaps="handled" />;'), false);
 });
+
+test('an import cycle is refused', async () => {
+  const filePath = 'packages/shared/src/limits.ts';
+  const [{ messages }] = await eslint.lintText("export { idSchema } from './types/common';", { filePath });
+  assert.deepEqual(
+    messages.map(({ ruleId }) => ruleId),
+    ['import/no-cycle'],
+  );
+});
