@@ -20,7 +20,7 @@ async function setUp() {
     verify: async (code: string) => (await post('/auth/verify', { email, code })).statusCode,
     async mailedCode() {
       await sendDueMail(fleet.server.backend);
-      return /\b\d{6}\b/.exec(mail.inbox.at(-1)!.body)![0];
+      return /\b\d{6}\b/.exec(mail.inbox.at(-1).body)[0];
     },
   };
 }
@@ -130,7 +130,7 @@ describe('the limits', () => {
     const statuses = [];
     for (let count = 0; count < 6; count += 1) {
       const request = { method: 'POST', url: '/auth/request-code', payload: { email } } as const;
-      statuses.push((await apps[count % 2]!.inject(request)).statusCode);
+      statuses.push((await apps[count % 2].inject(request)).statusCode);
     }
     expect(statuses).toEqual([200, 200, 200, 200, 200, 429]);
   });
@@ -167,7 +167,7 @@ describe('tokens', () => {
     const { server, email, post } = await setUp();
     const signedIn = await post('/auth/portal/verify', { email, code: await server.codeFor(email) });
     expect(signedIn.json()).not.toHaveProperty('refreshToken');
-    const cookie = signedIn.cookies[0]!;
+    const cookie = signedIn.cookies[0];
     expect(cookie).toMatchObject({ httpOnly: true, sameSite: 'Strict', path: '/auth/portal' });
 
     const withCookie = async (url: string) =>

@@ -22,6 +22,8 @@ async function receiveUpload(request: FastifyRequest, path: string): Promise<str
       if (part.type === 'field' && part.fieldname === 'id') id = part.value;
       if (part.type !== 'file') continue;
       file = part.file;
+      // The parser would otherwise read a file of any size to its end before saying so.
+      file.once('limit', () => part.file.destroy());
       await pipeline(file, createWriteStream(path, { mode: 0o600 }));
     }
   } catch (error) {

@@ -8,7 +8,7 @@ import type { ROUTES, RouteName } from './routes';
 type RouteOf<Name extends RouteName> = (typeof ROUTES)[Name];
 
 /** A route's arguments, checked and tidied, with the request that they came in. */
-export type Exchange<Name extends RouteName> = {
+type Exchange<Name extends RouteName> = {
   [Part in Extract<keyof RouteOf<Name>, 'params' | 'query' | 'body'>]: z.output<RouteOf<Name>[Part]>;
 } & { request: FastifyRequest; reply: FastifyReply };
 

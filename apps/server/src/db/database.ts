@@ -14,5 +14,5 @@ export interface Database {
   read<Result>(work: Work<Result>): Promise<Result>;
   /** Runs the work whole or not at all, and settles only once the outcome is on disk. */
   write<Result>(work: Work<Result>): Promise<Result>;
-  close(): Promise<void>;
+  close: () => Promise<void>;
 }

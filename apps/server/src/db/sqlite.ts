@@ -11,8 +11,8 @@ const WRITES_PER_COMMIT = 64;
 
 interface WaitingWrite {
   work: Work<unknown>;
-  resolve(result: unknown): void;
-  reject(error: unknown): void;
+  resolve: (result: unknown) => void;
+  reject: (error: unknown) => void;
 }
 
 function statementCache(sqlite: Sqlite.Database): (sql: string) => Sqlite.Statement {
@@ -36,6 +36,8 @@ export async function openSqlite(file: string): Promise<Database> {
   sqlite.pragma('temp_store = MEMORY');
   // Index pages change over and over, and a longer log copies each back once.
   sqlite.pragma('wal_autocheckpoint = 4000');
+  // 4 MB, since the system's own cache holds the file too.
+  sqlite.pragma('cache_size = -4000');
   // An erased name must not live on in a free page.
   sqlite.pragma('secure_delete = ON');
 
@@ -80,9 +82,10 @@ export async function openSqlite(file: string): Promise<Database> {
 
   // Writes that arrive together share one commit, since syncing the disk costs more than their queries.
   const waiting: WaitingWrite[] = [];
+  const commitSoon = (): void => void setImmediate(() => void commitWaiting());
   async function commitWaiting(): Promise<void> {
     const batch = waiting.splice(0, WRITES_PER_COMMIT);
-    if (waiting.length > 0) setImmediate(commitWaiting);
+    if (waiting.length > 0) commitSoon();
     const answers: (() => void)[] = [];
     try {
       await inTransaction('begin immediate', async () => {
@@ -96,10 +99,10 @@ export async function openSqlite(file: string): Promise<Database> {
 
   const database: Database = {
     read: (work) => inTransaction('begin', work),
-    write: (work) =>
-      new Promise((resolve, reject) => {
-        if (waiting.push({ work, resolve, reject }) === 1) setImmediate(commitWaiting);
-      }),
+    write: <Result>(work: Work<Result>) =>
+      new Promise<unknown>((resolve, reject) => {
+        if (waiting.push({ work, resolve, reject }) === 1) commitSoon();
+      }) as Promise<Result>,
     async close() {
       while (waiting.length > 0) await new Promise(setImmediate);
       await lastTurn;

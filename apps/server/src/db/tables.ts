@@ -7,17 +7,22 @@ import type {
   DefectEvent,
   DeletionRequest,
   Depot,
+  EmailSchedule,
   Frequency,
   Inspection,
   Organisation,
   Reading,
   Role,
   Schedule,
+  Treads,
   Vehicle,
 } from '@fleet-tyres/shared';
 
 export type Flag = 0 | 1;
-type Json = string;
+/** JSON text, with the type of what it holds. */
+type Json<Value> = string & { readonly holds?: Value };
+
+type Ids = Json<string[]>;
 
 interface Owned {
   id: string;
@@ -29,7 +34,7 @@ interface UserRow extends Owned {
   /** Null once the person is erased, or the address has gone to another organisation. */
   email: string | null;
   role: Role;
-  depotIds: Json;
+  depotIds: Ids;
   removed: Flag;
 }
 
@@ -46,8 +51,8 @@ interface TokenRow {
 interface VehicleRow extends Omit<Vehicle, 'positions' | 'archived' | 'tyres' | 'lastInspection'> {
   /** Null while the vehicle does not hold its registration, because it was deleted. */
   registrationKey: string | null;
-  positions: Json;
-  tyres: Json;
+  positions: Json<Vehicle['positions']>;
+  tyres: Json<Vehicle['tyres']>;
   lastInspectionId: string | null;
   /** The `updatedAt` that the phone sent, believable or not. */
   claimedAt: string;
@@ -55,8 +60,8 @@ interface VehicleRow extends Omit<Vehicle, 'positions' | 'archived' | 'tyres' | 
   lastEdit: string | null;
   addedOn: string;
   archivedOn: string | null;
-  /** Earlier spells in the archive, as `{from, to}` days. */
-  absences: Json;
+  /** Earlier spells in the archive. */
+  absences: Json<{ from: string; to: string }[]>;
   deleted: Flag;
   seq: number;
 }
@@ -68,18 +73,18 @@ interface ScheduleRow extends Owned, Omit<Schedule, 'registration'> {
 
 interface ReadingRow extends Owned, Omit<Reading, 'treadMm' | 'tags' | 'photoIds' | 'removed' | 'reasons'> {
   ordinal: number;
-  treadMm: Json | null;
-  tags: Json;
-  photoIds: Json;
+  treadMm: Json<Treads> | null;
+  tags: Json<Reading['tags']>;
+  photoIds: Ids;
   removed: Flag;
-  reasons: Json;
+  reasons: Json<string[]>;
 }
 
 type DerivedForDefect = 'reference' | 'registration' | 'pendingPhotoIds' | 'events';
 
 interface DefectRow extends Omit<Defect, DerivedForDefect | 'automatic' | 'photoIds' | 'severity'> {
   automatic: Flag;
-  photoIds: Json;
+  photoIds: Ids;
   /** The severity as a place in the queue: 0 is critical. */
   priority: number;
   /** When the server received the closing event. */
@@ -90,25 +95,31 @@ interface DefectRow extends Omit<Defect, DerivedForDefect | 'automatic' | 'photo
 interface EventRow extends Owned, Omit<DefectEvent, 'userName' | 'photoIds' | 'applied'> {
   defectId: string;
   ordinal: number;
-  photoIds: Json;
+  photoIds: Ids;
   applied: Flag;
 }
 
 interface EmailScheduleRow extends Owned {
   name: string;
   frequency: Frequency;
-  recipients: Json;
+  recipients: Json<string[]>;
   lastRunOn: string | null;
-  lastResult: Json | null;
+  lastResult: Json<EmailSchedule['lastResult']> | null;
 }
+
+/** What a mail is about. Its text is written when it is sent, so the queue holds no code and no name. */
+export type Topic =
+  | { kind: 'code'; userId: string }
+  | { kind: 'alert'; defectId: string }
+  | { kind: 'report'; emailScheduleId: string; ym: string };
 
 interface MailRow {
   id: string;
   orgId: string;
   /** Sign-in codes are 0, and go first. */
   priority: number;
-  topic: Json;
-  recipients: Json;
+  topic: Json<Topic>;
+  recipients: Json<string[]>;
   attempts: number;
   dueAt: string;
 }
@@ -136,3 +147,5 @@ export interface Tables {
 }
 
 export const flag = (value: boolean): Flag => (value ? 1 : 0);
+
+export const fromJson = <Value>(text: Json<Value>): Value => JSON.parse(text) as Value;

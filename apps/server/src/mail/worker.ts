@@ -55,6 +55,7 @@ export function startMailWorker(
 
   const rest = (): Promise<void> =>
     new Promise((resolve) => {
+      if (isWanted || isStopped) return resolve();
       const timer = setTimeout(resolve, LOOK_EVERY_MS);
       endRest = () => {
         clearTimeout(timer);
@@ -68,7 +69,7 @@ export function startMailWorker(
       await round()
         .then(tidy)
         .catch((err: unknown) => log.error({ err }, 'The mail worker failed, and will try again'));
-      if (!isWanted && !isStopped) await rest();
+      await rest();
     }
   }
 

@@ -29,7 +29,7 @@ export interface Backend {
   options: BackendOptions;
   paths: DataPaths;
   db: Database;
-  now(): number;
+  now: () => number;
   /** Tells this process's mail worker not to wait for its next look at the queue. */
   signals: EventEmitter<{ mail: [] }>;
   close(): Promise<void>;

@@ -45,7 +45,7 @@ export const readAs = <Result>(
 ): Promise<Result> => backend.db.read((db) => work({ db, orgId: user.orgId }));
 
 /** The organisation's own day at a time, by default that of the change. */
-export const dayOf = ({ organisation, at }: Change, time: string = at): string =>
+export const dayOf = ({ organisation, at }: Change, time = at): string =>
   dayInZone(Date.parse(time), organisation.timeZone);
 
 export const receiptOf = ({ user }: Caller, { at }: Change): Receipt => ({ author: user, receivedAt: at });

@@ -60,5 +60,6 @@ export const searchDefects = (caller: Caller, query: DefectFilter & PageQuery): 
   readAs(caller, async (scope) => {
     await requireStored(scope, 'vehicles', [query.vehicleId]);
     await requireStored(scope, 'depots', [query.depotId]);
+    await refuseForeign(scope, 'users', [query.reportedBy]);
     return pageBy(QUEUE_ORDER, query, (range) => pageOfQueue(scope.db, caller.user, query, range));
   });

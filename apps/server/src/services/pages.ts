@@ -9,7 +9,7 @@ export interface PageQuery {
 
 /** How a list's cursor is made from its last record, and the pattern that each part of it has. */
 export interface Ordering<Item> {
-  keyOf(item: Item): Key;
+  keyOf: (item: Item) => Key;
   parts: RegExp[];
 }
 

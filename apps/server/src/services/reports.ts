@@ -23,12 +23,13 @@ import {
   serviceRecords,
   type ServiceRecord,
 } from '../db/queries/reports';
+import { fromJson } from '../db/tables';
 import type { Backend } from './backend';
 import { readAs, type Caller } from './change';
 
 /** A vehicle as it stood on a day. One that has since been restored was still archived then. */
 function asOn(day: string, { absences, ...vehicle }: ServiceRecord): MonthFacts['vehicles'][number] {
-  const spells: { from: string; to: string }[] = JSON.parse(absences);
+  const spells = fromJson(absences);
   const spell = spells.find(({ from, to }) => from <= day && day < to);
   return spell ? { ...vehicle, archivedOn: spell.from } : vehicle;
 }

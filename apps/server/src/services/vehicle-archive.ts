@@ -9,6 +9,7 @@ import {
   vehicleOf,
   type VehicleHeader,
 } from '../db/queries/vehicles';
+import { fromJson } from '../db/tables';
 import { dayOf, writeAs, type Caller, type Change } from './change';
 import { owned } from './refusals';
 import { claimRegistration, liveVehicle } from './vehicles';
@@ -50,7 +51,7 @@ export const restoreVehicle = (caller: Caller, id: string): Promise<Vehicle> =>
       await updateVehicleRow(change.db, id, {
         registrationKey: await claimRegistration(change, row),
         archivedOn: null,
-        absences: JSON.stringify([...JSON.parse(row.absences), { from: row.archivedOn, to: dayOf(change) }]),
+        absences: JSON.stringify([...fromJson(row.absences), { from: row.archivedOn, to: dayOf(change) }]),
         seq: change.seq,
       });
     }

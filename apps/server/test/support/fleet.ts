@@ -7,7 +7,7 @@ export const MINUTE = 60_000;
 export const DAY = 24 * 60 * MINUTE;
 
 /** A clock that stands still until it is moved. */
-export function stillClock(start = '2027-03-10T09:00:00.000Z') {
+function stillClock(start = '2027-03-10T09:00:00.000Z') {
   let ms = Date.parse(start);
   return {
     now: () => ms,
@@ -116,7 +116,7 @@ export async function addFleet(server: TestServer, timeZone?: string) {
     },
     async schedule(dueDate: string, fields = {}) {
       const item = { id: randomUUID(), vehicleId: vehicle.id, dueDate, assigneeId: inspector.id, ...fields };
-      return (await manager.api.addSchedules({ body: { items: [item] } })).items[0]!;
+      return (await manager.api.addSchedules({ body: { items: [item] } })).items[0];
     },
     async signInAgain() {
       for (const each of [manager, inspector, fitter]) await each.signInAgain();

@@ -19,5 +19,5 @@ export function noisyJpeg(width: number, height: number) {
 export async function redCorner(jpeg: Buffer) {
   const pixels = await sharp(jpeg).resize(2, 2, { fit: 'fill' }).raw().toBuffer();
   const corners = ['top left', 'top right', 'bottom left', 'bottom right'];
-  return corners.filter((_, index) => pixels[index * 3]! > 200).join();
+  return corners.filter((_, index) => pixels[index * 3] > 200).join();
 }

@@ -17,17 +17,22 @@ import { past, type Key, type PageRange } from './keyset';
 
 type Viewer = Pick<User, 'id' | 'orgId' | 'role'>;
 
-/** `canSeeDefect` as a condition, so that a page is not spent on rows that the viewer may not have. */
-function visibleTo(eb: ExpressionBuilder<Tables, 'defects'>, viewer: Viewer): Expression<SqlBool> {
-  if (viewer.role !== 'inspector') return eb.and([]);
+type Conditions = ExpressionBuilder<Tables, 'defects'>;
+
+/** `isReportedBy` as a condition. */
+function reportedBy(eb: Conditions, userId: string): Expression<SqlBool> {
   const foundAgain = eb
     .selectFrom('defect_events')
     .select('ordinal')
     .whereRef('defectId', '=', 'defects.id')
     .where('action', '=', 'seen_again')
-    .where('userId', '=', viewer.id);
-  return eb.or([eb('status', 'in', UNRESOLVED), eb('raisedBy', '=', viewer.id), eb.exists(foundAgain)]);
+    .where('userId', '=', userId);
+  return eb.or([eb('raisedBy', '=', userId), eb.exists(foundAgain)]);
 }
+
+/** `canSeeDefect` as a condition, so that a page is not spent on rows that the viewer may not have. */
+const visibleTo = (eb: Conditions, { id, role }: Viewer): Expression<SqlBool> =>
+  role === 'inspector' ? eb.or([eb('status', 'in', UNRESOLVED), reportedBy(eb, id)]) : eb.and([]);
 
 export async function changedDefects(
   db: Queries,
@@ -58,11 +63,12 @@ function headOfQueue(
   filter: DefectFilter,
   range: PageRange,
 ) {
-  const { severity, vehicleId, depotId } = filter;
+  const { severity, vehicleId, depotId, reportedBy: reporter } = filter;
   let query = db.selectFrom('defects').select(['priority', 'raisedAt', 'id']).where('status', '=', status);
   // Naming both would let SQLite walk the whole fleet's queue. The service has checked whose vehicle it is.
   query = vehicleId ? query.where('vehicleId', '=', vehicleId) : query.where('orgId', '=', viewer.orgId);
   if (severity?.length) query = query.where('priority', 'in', [...new Set(severity)].map(priorityOf));
+  if (reporter) query = query.where((eb) => reportedBy(eb, reporter));
   if (depotId) {
     query = query.where(({ exists, selectFrom }) =>
       exists(

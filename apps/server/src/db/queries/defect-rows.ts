@@ -9,7 +9,7 @@ import {
   type DefectEvent,
   type Severity,
 } from '@fleet-tyres/shared';
-import { flag, type Tables } from '../tables';
+import { flag, fromJson, type Tables } from '../tables';
 
 export type DefectRow = Tables['defects'] & { registration: string };
 type EventRow = Tables['defect_events'];
@@ -25,14 +25,14 @@ export const eventOf = (row: EventRow & { userName: string }): DefectEvent => ({
   userName: row.userName,
   action: row.action,
   note: row.note,
-  photoIds: JSON.parse(row.photoIds),
+  photoIds: fromJson(row.photoIds),
   revision: row.revision,
   applied: row.applied === 1,
   inspectionId: row.inspectionId,
 });
 
 export function defectOf(row: DefectRow, events: DefectEvent[], awaited: ReadonlySet<string>): Defect {
-  const photoIds: string[] = JSON.parse(row.photoIds);
+  const photoIds = fromJson(row.photoIds);
   return {
     id: row.id,
     orgId: row.orgId,

@@ -1,6 +1,6 @@
 import type { DeletionRequest } from '@fleet-tyres/shared';
 import type { Queries } from '../database';
-import type { Tables } from '../tables';
+import { fromJson, type Tables } from '../tables';
 import { past, type PageRange } from './keyset';
 
 const requests = (db: Queries, orgId: string) =>
@@ -57,7 +57,7 @@ export async function eraseRecipient(db: Queries, orgId: string, email: string):
   for (const table of ['email_schedules', 'mail'] as const) {
     const rows = await db.selectFrom(table).select(['id', 'recipients']).where('orgId', '=', orgId).execute();
     for (const row of rows) {
-      const recipients: string[] = JSON.parse(row.recipients);
+      const recipients = fromJson(row.recipients);
       if (!recipients.includes(email)) continue;
       const others = JSON.stringify(recipients.filter((address) => address !== email));
       await db.updateTable(table).set({ recipients: others }).where('id', '=', row.id).execute();

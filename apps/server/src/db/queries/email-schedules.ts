@@ -1,13 +1,13 @@
 import type { EmailSchedule } from '@fleet-tyres/shared';
 import type { Queries } from '../database';
-import type { Tables } from '../tables';
+import { fromJson, type Tables } from '../tables';
 
 export type EmailScheduleRow = Tables['email_schedules'];
 
 export function emailScheduleOf(row: EmailScheduleRow): EmailSchedule {
   const { id, name, frequency } = row;
-  const recipients: string[] = JSON.parse(row.recipients);
-  const lastResult = row.lastResult === null ? null : JSON.parse(row.lastResult);
+  const recipients = fromJson(row.recipients);
+  const lastResult = row.lastResult === null ? null : fromJson(row.lastResult);
   return { id, name, frequency, recipients, recipientsCount: recipients.length, lastResult };
 }
 

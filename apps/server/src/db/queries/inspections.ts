@@ -1,6 +1,6 @@
 import type { Inspection, Reading } from '@fleet-tyres/shared';
 import type { Queries } from '../database';
-import { flag, type Tables } from '../tables';
+import { flag, fromJson, type Tables } from '../tables';
 import { groupBy, past, type PageRange } from './keyset';
 
 type InspectionRow = Tables['inspections'] & Pick<Inspection, 'registration' | 'inspectorName'>;
@@ -15,11 +15,11 @@ const inspections = (db: Queries) =>
 
 const readingOf = ({ orgId: _owner, ordinal: _place, ...row }: Tables['readings']): Reading => ({
   ...row,
-  treadMm: row.treadMm === null ? null : JSON.parse(row.treadMm),
-  tags: JSON.parse(row.tags),
-  photoIds: JSON.parse(row.photoIds),
+  treadMm: row.treadMm === null ? null : fromJson(row.treadMm),
+  tags: fromJson(row.tags),
+  photoIds: fromJson(row.photoIds),
   removed: row.removed === 1,
-  reasons: JSON.parse(row.reasons),
+  reasons: fromJson(row.reasons),
 });
 
 async function withReadings(db: Queries, rows: InspectionRow[]): Promise<Inspection[]> {

@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../database';
 import { insertInto } from '../prepared';
-
-/** What a mail is about. Its text is written when it is sent, so the queue holds no code and no name. */
-export type Topic =
-  | { kind: 'code'; userId: string }
-  | { kind: 'alert'; defectId: string }
-  | { kind: 'report'; emailScheduleId: string; ym: string };
+import { fromJson, type Topic } from '../tables';
 
 export interface QueuedMail {
   id: string;
@@ -65,7 +60,7 @@ export async function claimMail(
     .where('dueAt', '<=', now)
     .returning(['orgId', 'topic', 'recipients', 'attempts'])
     .executeTakeFirst();
-  return row ? { ...row, id, topic: JSON.parse(row.topic), recipients: JSON.parse(row.recipients) } : null;
+  return row ? { ...row, id, topic: fromJson(row.topic), recipients: fromJson(row.recipients) } : null;
 }
 
 /** Sets the next try, for those of the recipients who have not been erased in the meantime. */
@@ -81,7 +76,7 @@ export async function postponeMail(
     .where('id', '=', id)
     .returning('recipients')
     .executeTakeFirst();
-  const current: string[] = JSON.parse(row?.recipients ?? '[]');
+  const current = row ? fromJson(row.recipients) : [];
   await db
     .updateTable('mail')
     .set({ recipients: JSON.stringify(current.filter((address) => recipients.includes(address))) })

@@ -1,7 +1,7 @@
 import type { Role, User } from '@fleet-tyres/shared';
 import type { Queries } from '../database';
 import { prepared } from '../prepared';
-import type { Tables } from '../tables';
+import { fromJson, type Tables } from '../tables';
 
 export type UserRow = Tables['users'];
 
@@ -11,7 +11,7 @@ export const userOf = ({ id, orgId, name, email, role, depotIds }: UserRow): Use
   name,
   email,
   role,
-  depotIds: JSON.parse(depotIds),
+  depotIds: fromJson(depotIds),
 });
 
 export const findUser = (db: Queries, by: 'id' | 'email', value: string): Promise<UserRow | undefined> =>

@@ -1,7 +1,7 @@
 import type { ReadingStatus, Vehicle } from '@fleet-tyres/shared';
 import type { Queries } from '../database';
 import { prepared } from '../prepared';
-import type { Tables } from '../tables';
+import { fromJson, type Tables } from '../tables';
 import { past, type PageRange } from './keyset';
 
 type VehicleRow = Tables['vehicles'];
@@ -32,10 +32,10 @@ export const vehicleOf = (row: StoredVehicle): Vehicle => ({
   fleetNumber: row.fleetNumber,
   type: row.type,
   layoutCode: row.layoutCode,
-  positions: JSON.parse(row.positions),
+  positions: fromJson(row.positions),
   archived: row.archivedOn !== null,
   updatedAt: row.updatedAt,
-  tyres: JSON.parse(row.tyres),
+  tyres: fromJson(row.tyres),
   lastInspection: lastInspectionOf(row),
   odometerKm: row.odometerKm,
   odometerAt: row.odometerAt,
