@@ -1,0 +1,126 @@
+import { phone } from '../support/phone';
+import {
+  addVehicle,
+  control,
+  controls,
+  fact,
+  fleet,
+  goOffline,
+  goOnline,
+  happens,
+  headings,
+  launchAs,
+  openSheet,
+  report,
+  restart,
+  signIn,
+  stored,
+  tap,
+  words,
+} from './support';
+
+const LOCKED = 'Fleet Tyres is locked';
+
+beforeEach(async () => {
+  addVehicle();
+  await launchAs(fleet.inspector);
+});
+
+async function leaveFor(ms, state = 'background') {
+  await happens(() => phone.appState.set(state));
+  jest.setSystemTime(Date.now() + ms);
+  await happens(() => phone.appState.set('active'));
+}
+
+it('shows the name, role and organisation, and the location permission as it changes', async () => {
+  await tap('Account');
+  expect(words()).toContain('Sample Inspector');
+  expect(['Role', 'Organisation', 'Location permission'].map(fact)).toEqual([
+    'Inspector',
+    'Sample Haulage',
+    'Not asked yet',
+  ]);
+
+  await tap('Allow location');
+  expect(fact('Location permission')).toBe('Allowed');
+
+  phone.location.permission = 'denied';
+  await leaveFor(5000);
+  expect(fact('Location permission')).toBe('Denied');
+});
+
+it('keeps a deletion request that is made offline', async () => {
+  await goOffline();
+  await tap('Account', 'Request data deletion', 'Request deletion');
+  await restart();
+  await tap('Account');
+  expect(control('Request data deletion')).toBeDisabled();
+
+  await goOnline();
+  expect(words()).toContain('Request pending');
+  expect(stored().deletionRequests).toHaveLength(1);
+});
+
+it('offers no lock on a phone with no biometrics set up', async () => {
+  phone.biometrics.isEnrolled = false;
+  await tap('Account');
+
+  expect(controls('switch')).toEqual([]);
+});
+
+it('turns the lock on only once it has been seen to open', async () => {
+  phone.biometrics.answer = 'cancel';
+  await tap('Account', 'Biometric lock');
+  expect(control('Biometric lock')).not.toBeChecked();
+
+  phone.biometrics.answer = 'biometric';
+  await tap('Biometric lock');
+  expect(control('Biometric lock')).toBeChecked();
+});
+
+describe('with the lock on', () => {
+  beforeEach(async () => {
+    await tap('Account', 'Biometric lock', 'Today');
+    phone.biometrics.answer = 'cancel';
+  });
+
+  it('starts locked with nothing else in reach, and opens to the passcode too', async () => {
+    await restart();
+    expect(words()).toContain(LOCKED);
+    expect(controls()).toEqual(['Unlock', 'Sign in by e-mail instead']);
+
+    phone.biometrics.answer = 'passcode';
+    await tap('Unlock');
+    expect(headings()).toContain('Sample Inspector');
+  });
+
+  it('lets a short absence pass, such as the camera’s, and any time under a system prompt', async () => {
+    await leaveFor(30_000);
+    await leaveFor(600_000, 'inactive');
+
+    expect(words()).not.toContain(LOCKED);
+  });
+
+  it('locks after a longer one, over any open sheet, and loses nothing', async () => {
+    await tap('Report defect', 'AB12CDE', 'Cut', 'Back');
+    await leaveFor(120_000);
+    expect(words()).toContain(LOCKED);
+    expect(openSheet()).toBeUndefined();
+
+    phone.biometrics.answer = 'biometric';
+    await tap('Unlock', 'Keep editing');
+    expect(control('Cut')).toBeChecked();
+  });
+
+  it('can be passed by e-mail, with unsent work kept', async () => {
+    await goOffline();
+    await report();
+    await restart();
+    await tap('Sign in by e-mail instead');
+    await goOnline();
+    await signIn(fleet.inspector);
+
+    expect(headings()).toContain('Sample Inspector');
+    expect(stored().defects).toHaveLength(1);
+  });
+});

@@ -1,0 +1,132 @@
+import { phone } from '../support/phone';
+import {
+  addVehicle,
+  alerts,
+  badge,
+  callsTo,
+  controls,
+  fleet,
+  goOffline,
+  happens,
+  holdCalls,
+  kill,
+  launch,
+  launchAs,
+  page,
+  report,
+  stored,
+  tap,
+  wait,
+  words,
+} from './support';
+
+const refusal = (status, code, message) => ({
+  kind: 'problem',
+  problem: { kind: 'refused', status, code },
+  message,
+});
+
+beforeEach(async () => {
+  addVehicle();
+  await launchAs(fleet.inspector);
+});
+
+it('counts a report and its photo on the badge, and no draft', async () => {
+  await goOffline();
+  await tap('Report defect', 'AB12CDE', 'Cut', 'Take photo', 'Send');
+  await tap('Report defect', 'AB12CDE', 'Flat', 'Back', 'Keep as draft');
+
+  expect(badge()).toBe(2);
+});
+
+it('shows each item’s state, age, attempts, next try and last error, and sends on "Send now"', async () => {
+  const endOutage = fleet.link.inject({ kind: 'network' });
+  await report('Cut');
+  await tap('Dismiss', /^Outbox/);
+  expect(page()).toMatch(
+    /Defect on AB12CDE \| Waiting \| Critical.* \| Saved just now · 1 attempt · next try in 5 s/,
+  );
+  expect(words()).toContain("Can't reach the server");
+
+  await wait(60_000);
+  expect(words()).toContain('Saved 1 min ago · 3 attempts · next try in 2 min');
+
+  endOutage();
+  await tap('Send now');
+  expect(words()).toEqual(expect.arrayContaining(['Everything is sent', 'Last sync just now']));
+  expect(stored().defects).toHaveLength(1);
+});
+
+it('shows a photo’s progress after its report has gone', async () => {
+  const finishUpload = holdCalls('uploadPhoto');
+  await tap('Report defect', 'AB12CDE', 'Cut', 'Take photo', 'Send', /^Outbox/);
+  await happens(() => callsTo('uploadPhoto')[0].input.onProgress(0.6));
+  expect(page()).toContain('Photo of AB12CDE | Sending | For a defect | Saved just now · 60% sent');
+  expect(stored().defects).toHaveLength(1);
+
+  await finishUpload();
+  expect(words()).toContain('Everything is sent');
+});
+
+it('sends when the app comes back to the front with a signal that it was not told of', async () => {
+  await goOffline();
+  await report();
+  await happens(() => phone.appState.set('background'));
+  fleet.link.clearFaults();
+  phone.connection.isConnected = true;
+  await happens(() => phone.appState.set('active'));
+
+  expect(badge()).toBe(0);
+  expect(page()).not.toContain('Offline');
+});
+
+it('marks nothing as sent, and signs nobody out, behind a Wi-Fi sign-in page', async () => {
+  fleet.link.inject({ kind: 'problem', problem: { kind: 'foreign', status: 200 } });
+  await report();
+  expect(page()).toContain('Saved | Will send when online');
+
+  await tap(/^Outbox/);
+  expect(page()).toContain('If this Wi-Fi has a sign-in page, open it.');
+  expect(controls()).not.toContain('Discard');
+});
+
+describe('a report that the server refuses', () => {
+  beforeEach(async () => {
+    fleet.link.inject(refusal(422, 'invalid', 'Sample refusal'), { calls: ['addDefect'], times: 1 });
+    await report();
+  });
+
+  it('is shown as failed with the reason, and can be tried again', async () => {
+    expect(page()).toContain('Saved | Could not be sent');
+    await tap(/^Outbox/);
+    expect(words()).toEqual(expect.arrayContaining(['Failed', 'Sample refusal']));
+
+    await tap('Retry');
+    expect(words()).toContain('Everything is sent');
+    expect(stored().defects).toHaveLength(1);
+  });
+
+  it('is discarded only after a question', async () => {
+    await tap(/^Outbox/, 'Discard', 'Cancel');
+    expect(words()).toContain('Defect on AB12CDE');
+
+    await tap('Discard', 'Discard for good', 'Back');
+    expect(badge()).toBe(0);
+    expect(words()).not.toContain('AB12CDE');
+    expect(stored().defects).toEqual([]);
+  });
+});
+
+it('says so when a saved item is damaged, and sends the rest', async () => {
+  await goOffline();
+  await report('Cut');
+  await report('Flat');
+  await kill();
+  const [key] = [...phone.storage.values].find(([, value]) => value.includes('Cut in the tyre'));
+  phone.storage.values.set(key, '{"half');
+  fleet.link.clearFaults();
+  await launch();
+
+  expect(alerts()).toEqual([expect.stringContaining('One saved item was damaged')]);
+  expect(stored().defects).toMatchObject([{ description: 'Flat tyre' }]);
+});
