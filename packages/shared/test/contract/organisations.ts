@@ -68,6 +68,7 @@ export function organisations(target: () => Target): void {
         ['addDefectEvent', { ...at(defect), body: eventInput('note', { photoIds }) }],
         ['searchDefects', ofTheirVehicle],
         ['searchDefects', { query: { depotId: theirs.depot.id } }],
+        ['searchDefects', { query: { reportedBy: theirs.user.id } }],
         ['searchSchedules', ofTheirVehicle],
         ['listInspections', ofTheirVehicle],
       ];
