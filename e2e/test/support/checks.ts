@@ -10,7 +10,7 @@ export const expectText = (locator, text) => expect.poll(() => textOf(locator)).
 export const expectCount = (locator, count) => expect.poll(() => locator.count()).toBe(count);
 
 /** Colours and sizes are only right once fades and slides have ended. */
-export const settle = (page) =>
+const settle = (page) =>
   page.evaluate(async () => {
     const frame = () => new Promise(requestAnimationFrame);
     const isMoving = (animation) =>
