@@ -18,7 +18,9 @@ export function PhotoInput(slots: PhotoSlots): ReactElement {
     <Labelled label={t('app.photos.title', { used: ids.length, max })}>
       <PhotoStrip
         ids={ids}
-        onRemove={(removed) => void onChange({ photoIds: ids.filter((id) => id !== removed) })}
+        onRemove={
+          isBusy ? undefined : (removed) => void onChange({ photoIds: ids.filter((id) => id !== removed) })
+        }
       />
       {ids.length < max && (
         <Row wrap>

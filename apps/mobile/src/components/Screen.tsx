@@ -1,7 +1,7 @@
 import { t } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, MAIN_BUTTON, usePalette } from '../theme';
 import { Banners } from './Banners';
@@ -29,7 +29,7 @@ export function Screen({ title, isTab = false, action, masthead, footer, childre
   const bar = { backgroundColor: palette.card, borderColor: palette.line };
   const bottomInset = isTab ? 0 : insets.bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.page }]}>
+    <View style={[styles.fill, { backgroundColor: palette.page }]}>
       {masthead ?? (
         <Row gap={0} style={[styles.header, bar, { paddingTop: insets.top + 4 }, isTab && styles.tabHeader]}>
           {!isTab && (
@@ -44,7 +44,7 @@ export function Screen({ title, isTab = false, action, masthead, footer, childre
       <Banners isTab={isTab} />
       <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>{children}</View>
       {footer && <Column style={[styles.footer, bar, { paddingBottom: bottomInset + 10 }]}>{footer}</Column>}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

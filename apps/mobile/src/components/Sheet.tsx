@@ -1,6 +1,6 @@
 import { t, type Tone } from '@fleet-tyres/shared';
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsLocked } from '../providers/lock';
 import { FIXED, GUTTER, RADIUS, usePalette } from '../theme';
@@ -21,6 +21,8 @@ interface Props {
 export function Sheet({ title, onClose, children, footer }: Props): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  // A keyboard that is already open would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent

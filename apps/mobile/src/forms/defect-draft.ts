@@ -51,7 +51,7 @@ export const commonFaultOf = ({ category, description }: DefectDraft): CommonFau
 export function withCommonFault(draft: DefectDraft, fault: CommonFault): Partial<DefectDraft> {
   const [category, severity] = FAULTS[fault];
   const stock = COMMON_FAULTS.map(stockWords).find(
-    (words) => words && `${draft.description}. `.startsWith(`${words}. `),
+    (words) => words && `${draft.description.replace(/\.\s*$/, '')}. `.startsWith(`${words}. `),
   );
   const typed = draft.description.slice(stock ? stock.length + 2 : 0);
   return { category, severity, description: [stockWords(fault), typed].filter(Boolean).join('. ') };

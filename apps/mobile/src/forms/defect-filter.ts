@@ -13,6 +13,7 @@ import {
 export interface DefectFilters {
   statuses: DefectStatus[];
   severities: Severity[];
+  text: string;
 }
 
 /** The queue first, then what is closed, latest first. */
@@ -23,8 +24,7 @@ export const byListOrder = (a: Defect, b: Defect): number =>
 
 /** `vehicleIds` are the vehicles that the text finds, by fleet number too. */
 export function defectMatcher(
-  { statuses, severities }: DefectFilters,
-  text: string,
+  { statuses, severities, text }: DefectFilters,
   vehicleIds: ReadonlySet<string>,
 ): (defect: Defect) => boolean {
   const key = registrationKey(text);

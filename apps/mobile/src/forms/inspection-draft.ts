@@ -62,8 +62,8 @@ export const withReading = (
 
 export const hasEntries = ({ odometer, readings }: InspectionDraft): boolean =>
   odometer !== '' ||
-  readings.some(({ treads, pressure, tags, photoIds }) =>
-    [...treads, pressure, ...tags, ...photoIds].some(Boolean),
+  readings.some(({ treads, pressure, tags, photoIds, removed }) =>
+    [...treads, pressure, removed, ...tags, ...photoIds].some(Boolean),
   );
 
 export const inspectionInputOf = (

@@ -8,6 +8,7 @@ import {
   vehicleFieldsSchema,
   type Depot,
   type PressureUnit,
+  type Typed,
   type User,
   type Vehicle,
   type VehicleInput,
@@ -64,22 +65,33 @@ export function prefilledValues(
   };
 }
 
-/** `edited` keeps its exact targets where they were not retyped, since showing them in psi rounds them. */
+/** Each axle's target in kPa. A stored one stays exact unless it was retyped, since showing it in psi rounds it. */
+const readTargets = ({ layoutCode, targets }: VehicleValues, unit: PressureUnit, edited?: Vehicle): Typed[] =>
+  axlesOf(layoutCode).map((_, index) => {
+    const stored = targetOn(edited, index + 1);
+    const text = targets[index] ?? '';
+    if (stored !== undefined && text === String(fromKpa(stored, unit))) return { value: stored };
+    const { value, error = t('invalid.targetPressure') } = readPressure(text, unit, targetPressureSchema);
+    if (value === null) return { value, error };
+    return value >= LEAST_LIKELY_TARGET_KPA
+      ? { value }
+      : { value: null, error: t('app.vehicles.form.tooLow', { unit }) };
+  });
+
 export const vehicleFormSchema = (
   unit: PressureUnit,
   edited?: Vehicle,
 ): z.ZodType<CheckedVehicle, VehicleValues> =>
-  valuesSchema.transform(({ targets, ...fields }, context) => {
-    const targetsKpa = axlesOf(fields.layoutCode).map((_, index) => {
-      const stored = targetOn(edited, index + 1);
-      const text = targets[index] ?? '';
-      if (stored !== undefined && text === String(fromKpa(stored, unit))) return stored;
-      const { value, error } = readPressure(text, unit, targetPressureSchema);
-      if (value !== null && value >= LEAST_LIKELY_TARGET_KPA) return value;
-      const message =
-        error ?? (value === null ? t('invalid.targetPressure') : t('app.vehicles.form.tooLow', { unit }));
-      context.addIssue({ code: 'custom', path: ['targets', index], message });
-      return 0;
+  valuesSchema
+    .superRefine(
+      (values, context) =>
+        readTargets(values, unit, edited).forEach(({ error }, index) => {
+          if (error) context.addIssue({ code: 'custom', path: ['targets', index], message: error });
+        }),
+      // Even when another field is wrong, so that one Save shows every error.
+      { when: () => true },
+    )
+    .transform(({ targets, ...fields }) => {
+      const read = readTargets({ ...fields, targets }, unit, edited);
+      return { ...fields, positions: positionsFor(fields.layoutCode, (axle) => read[axle - 1]?.value ?? 0) };
     });
-    return { ...fields, positions: positionsFor(fields.layoutCode, (axle) => targetsKpa[axle - 1] ?? 0) };
-  });

@@ -16,7 +16,7 @@ interface DefectListState {
   older: { lookUp: () => void; isBusy: boolean; hasFailed: boolean; isComplete: boolean } | null;
 }
 
-export function useDefectList({ statuses, severities }: DefectFilters, text: string): DefectListState {
+export function useDefectList({ statuses, severities, text }: DefectFilters): DefectListState {
   const { defects, api } = useWorkspace();
   const { user } = useMe();
   const held = useLive(defects);
@@ -47,7 +47,7 @@ export function useDefectList({ statuses, severities }: DefectFilters, text: str
       .sort(byListOrder);
   }, [held, data, defects, user]);
   const items = useMemo(
-    () => listed.filter(defectMatcher({ statuses, severities }, text, new Set(vehicles.map(({ id }) => id)))),
+    () => listed.filter(defectMatcher({ statuses, severities, text }, new Set(vehicles.map(({ id }) => id)))),
     [listed, statuses, severities, text, vehicles],
   );
 

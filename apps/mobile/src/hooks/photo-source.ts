@@ -21,10 +21,10 @@ export function usePhotoSource(id: string, size: PhotoSize, isAwaited: boolean):
   const isOffline = useSelected(workspace.status, () => workspace.status.get().isOffline);
   const circumstances = `${id}/${isAwaited}/${isOffline}`;
   const [failed, setFailed] = useState({ circumstances, times: 0 });
-  const failures = failed.circumstances === circumstances ? failed.times : 0;
+  const failures = failed.times > 1 && failed.circumstances !== circumstances ? 0 : failed.times;
 
   const { data: source } = useQuery({
-    queryKey: ['photo', size, circumstances, failures],
+    queryKey: ['photo', id, size, isAwaited, failures],
     staleTime: Infinity,
     gcTime: 0,
     queryFn: async (): Promise<ImageSource | null> => {

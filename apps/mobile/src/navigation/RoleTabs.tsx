@@ -37,6 +37,7 @@ export function RoleTabs(): ReactElement {
         ),
         tabBarActiveTintColor: palette.brand.ink,
         tabBarInactiveTintColor: palette.quietWords,
+        tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontFamily: FONT.bold, fontSize: 12, lineHeight: 16 },

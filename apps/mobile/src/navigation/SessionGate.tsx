@@ -1,6 +1,6 @@
 import { t } from '@fleet-tyres/shared';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { Placeholder, Spinner } from '../components/Placeholder';
 import { useAppLock } from '../hooks/app-lock';
 import { useLive } from '../hooks/live';
@@ -16,9 +16,10 @@ function Guarded({ hasJustSignedIn }: { hasJustSignedIn: boolean }): ReactElemen
   const { isLocked, open } = useAppLock(hasJustSignedIn);
   return (
     <LockContext value={isLocked}>
-      <View aria-hidden={isLocked} style={{ flex: 1 }}>
+      {/* One for all screens: one that mounts under an open keyboard never hears of it on Android. */}
+      <KeyboardAvoidingView behavior="padding" aria-hidden={isLocked} style={{ flex: 1 }}>
         <AppStack />
-      </View>
+      </KeyboardAvoidingView>
       {isLocked && <Lock onOpen={open} />}
     </LockContext>
   );

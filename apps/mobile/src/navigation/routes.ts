@@ -8,7 +8,7 @@ import type { Draft } from '../sync/drafts';
 export type TabRoutes = {
   Today: undefined;
   Vehicles: undefined;
-  Defects: Partial<DefectFilters> | undefined;
+  Defects: DefectFilters | undefined;
   Reports: undefined;
   Account: undefined;
 };

@@ -129,7 +129,7 @@ export const app = {
     cameraDenied: 'The camera is not allowed. Choose a photo from the library instead.',
     libraryDenied: 'Photos are not allowed on this phone. You can go on without them.',
     unreadable: 'That photo could not be read or stored. Try another.',
-    unavailable: 'Needs a connection',
+    unavailable: 'It needs a connection, or has not arrived yet',
     toArrive: 'Still to arrive',
   },
   diagram: {

@@ -83,7 +83,7 @@ export function ActionSheet({ opened, defect, onClose }: Props): ReactElement {
               grow
               label={t(`app.defects.confirm.${action}`)}
               tone={action === 'reject' ? 'danger' : action === 'resolve' ? 'good' : 'brand'}
-              isBusy={isBusy}
+              isBusy={isBusy || draft.isAwaitingPhoto}
               onPress={confirm}
             />
           </Row>

@@ -12,7 +12,9 @@ import { PhotoStrip } from '../../components/PhotoStrip';
 import { Body, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useOpenedDefect } from '../../hooks/defect-detail';
+import { useRecord } from '../../hooks/live';
 import type { ScreenProps } from '../../navigation/routes';
+import { useWorkspace } from '../../providers/workspace';
 import type { LocalDefect } from '../../sync/contract';
 import { DefectActions } from './DefectActions';
 import { DefectHistory } from './DefectHistory';
@@ -21,7 +23,9 @@ function Report({ defect }: { defect: LocalDefect }): ReactElement {
   const navigation = useNavigation();
   const { positionCode, description, pendingPhotoIds } = defect;
   const latest = lastApplied(defect, 'seen_again');
-  const inspectionId = latest?.inspectionId ?? defect.inspectionId;
+  // A defect raised by hand inside an inspection can outlive a draft that was never submitted.
+  const isSubmitted = useRecord(useWorkspace().inspections, defect.inspectionId) !== undefined;
+  const inspectionId = latest?.inspectionId ?? (defect.automatic || isSubmitted ? defect.inspectionId : null);
   return (
     <Card style={{ gap: 12 }}>
       <Column gap={0}>

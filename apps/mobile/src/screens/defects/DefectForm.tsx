@@ -56,7 +56,7 @@ export function DefectForm({ route }: ScreenProps<'DefectForm'>): ReactElement {
           <Button
             icon="send"
             label={t('app.defects.form.send')}
-            isBusy={form.isSending}
+            isBusy={form.isSending || draft.isAwaitingPhoto}
             onPress={form.send}
           />
         </>

@@ -17,17 +17,23 @@ import { useIsLoading } from '../../hooks/live';
 import type { TabRoutes } from '../../navigation/routes';
 import { useWorkspace } from '../../providers/workspace';
 
-const NO_FILTERS: DefectFilters = { statuses: [], severities: [] };
+const NO_FILTERS: DefectFilters = { statuses: [], severities: [], text: '' };
 const STATUS_OPTIONS = DEFECT_STATUSES.map((value) => ({ value, label: t(`defectStatus.${value}`) }));
 const SEVERITY_OPTIONS = [...SEVERITIES]
   .reverse()
   .map((value) => ({ value, label: t(`severity.${value}`), tone: TONE_OF[value] }));
 
-export function DefectList({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Defects'>): ReactElement {
-  const filters = { ...NO_FILTERS, ...route.params };
-  const { statuses, severities } = filters;
-  const [text, setText] = useState('');
-  const { items, older } = useDefectList(filters, text);
+export function DefectList({ route }: BottomTabScreenProps<TabRoutes, 'Defects'>): ReactElement {
+  const [filters, setFilters] = useState(route.params ?? NO_FILTERS);
+  // A count on Today opens this list with filters of its own, in place of whatever was set.
+  const [given, setGiven] = useState(route.params);
+  if (given !== route.params) {
+    setGiven(route.params);
+    setFilters(route.params ?? NO_FILTERS);
+  }
+  const change = (changes: Partial<DefectFilters>): void => setFilters({ ...filters, ...changes });
+  const { statuses, severities, text } = filters;
+  const { items, older } = useDefectList(filters);
   const isFiltered = text !== '' || statuses.length + severities.length > 0;
   return (
     <Screen isTab title={t('app.tab.Defects')}>
@@ -36,20 +42,24 @@ export function DefectList({ route, navigation }: BottomTabScreenProps<TabRoutes
         isLoading={useIsLoading(useWorkspace().defects)}
         header={
           <>
-            <SearchField label={t('app.defects.search')} value={text} onChangeText={setText} />
+            <SearchField
+              label={t('app.defects.search')}
+              value={text}
+              onChangeText={(typed) => change({ text: typed })}
+            />
             <Choices
               isFilter
               label={t('app.defects.status')}
               options={STATUS_OPTIONS}
               chosen={statuses}
-              onPress={(status) => navigation.setParams({ statuses: toggled(statuses, status) })}
+              onPress={(status) => change({ statuses: toggled(statuses, status) })}
             />
             <Choices
               isFilter
               label={t('app.defects.form.severity')}
               options={SEVERITY_OPTIONS}
               chosen={severities}
-              onPress={(severity) => navigation.setParams({ severities: toggled(severities, severity) })}
+              onPress={(severity) => change({ severities: toggled(severities, severity) })}
             />
           </>
         }

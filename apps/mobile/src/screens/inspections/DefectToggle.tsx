@@ -8,6 +8,13 @@ import { useSelected } from '../../hooks/live';
 import { useWorkspace } from '../../providers/workspace';
 import type { InspectionDraft } from '../../sync/drafts';
 
+interface Props {
+  draft: InspectionDraft;
+  checked: CheckedReading;
+  /** The pressure's unit must be settled before it goes into a report. */
+  onDoubt: () => void;
+}
+
 /** Opens the defect form, filled in from the reading. Once the defect is raised, it opens that. */
 export function DefectToggle({
   draft,
@@ -17,14 +24,23 @@ export function DefectToggle({
   checked: CheckedReading;
 }): ReactElement {
   const navigation = useNavigation();
-  const { defects } = useWorkspace();
+  const { defects, drafts } = useWorkspace();
   const { positionCode, photoIds } = checked.input;
   const raised = useSelected(defects, () => defectRaisedIn(draft, positionCode, defects.get()));
   const open = (): void => {
     const { id: inspectionId, vehicleId, fix } = draft;
     const seed = { ...faultOf(checked.grade), vehicleId, inspectionId, positionCode, photoIds, fix };
+    const kept = drafts
+      .get()
+      .find(
+        (other) =>
+          other.kind === 'defect' &&
+          other.inspectionId === inspectionId &&
+          other.positionCode === positionCode,
+      );
     if (raised) navigation.navigate('DefectDetail', { id: raised.id });
-    else navigation.navigate('DefectForm', { seed });
+    else if (checked.doubtedUnit) onDoubt();
+    else navigation.navigate('DefectForm', { seed, draftId: kept?.id });
   };
   return <Toggle label={t('app.inspection.defect')} isOn={raised !== undefined} onChange={open} />;
 }

@@ -30,7 +30,8 @@ interface Props extends StepProps {
 
 export function StepScreen({ editor, subject, next, remark, problem, children }: Props): ReactElement {
   const { draft, change, error } = editor;
-  const { layoutCode, readings, step } = draft;
+  // A photo that is still being shrunk belongs to this step, so the step waits for it.
+  const { layoutCode, readings, step, isAwaitingPhoto } = draft;
   const palette = usePalette();
   const { organisation } = useMe();
   const [isJumping, setIsJumping] = useState(false);
@@ -59,10 +60,11 @@ export function StepScreen({ editor, subject, next, remark, problem, children }:
                 kind="plain"
                 icon="chevron-back"
                 label={t('app.inspection.previous')}
+                disabled={isAwaitingPhoto}
                 onPress={() => void change({ step: step - 1 })}
               />
             )}
-            <Button grow {...next} />
+            <Button grow isBusy={isAwaitingPhoto} {...next} />
           </Row>
         </>
       }
@@ -72,6 +74,7 @@ export function StepScreen({ editor, subject, next, remark, problem, children }:
           {subject}
           <Touchable
             aria-label={t('app.inspection.jump')}
+            disabled={isAwaitingPhoto}
             onPress={() => setIsJumping(true)}
             style={styles.map}
           >

@@ -31,6 +31,7 @@ export function TyreStep({ editor, reading }: StepProps & { reading: ReadingDraf
   const edit = (changes: Partial<ReadingDraft>, whole: Partial<InspectionDraft> = {}): Promise<void> =>
     change((latest) => ({ ...whole, readings: withReading(latest, reading.id, changes) }));
   const next = (): void => {
+    if (draft.isAwaitingPhoto) return;
     setHasTried(true);
     if (doubtedUnit) setIsAskingUnit(true);
     else if (!problem) void change({ step: draft.step + 1 });
@@ -93,7 +94,7 @@ export function TyreStep({ editor, reading }: StepProps & { reading: ReadingDraf
             onChangeText={(removedTread) => void edit({ removedTread })}
           />
         )}
-        <DefectToggle draft={draft} checked={checked} />
+        <DefectToggle draft={draft} checked={checked} onDoubt={() => setIsAskingUnit(true)} />
       </Card>
       <PhotoInput
         ids={reading.photoIds}

@@ -77,7 +77,7 @@ function Counts(): ReactElement {
             onPress={() =>
               navigation.navigate('Tabs', {
                 screen: 'Defects',
-                params: { statuses: [...UNRESOLVED], severities: [severity] },
+                params: { statuses: [...UNRESOLVED], severities: [severity], text: '' },
               })
             }
           />
