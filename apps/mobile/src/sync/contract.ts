@@ -67,7 +67,7 @@ export type Notice = { id: string; message: string } & (
   | { kind: 'unreadableRecord' }
 );
 
-export interface SyncStatus {
+interface SyncStatus {
   /** This user's unconfirmed items: the badge. */
   unsent: number;
   failed: number;
@@ -87,7 +87,7 @@ export interface StrandedWork {
   adoptableDefects: number;
 }
 
-export interface ActionRequest {
+interface ActionRequest {
   /** The draft's id, or a new one. A repeat of an id does nothing. */
   id: string;
   defectId: string;
