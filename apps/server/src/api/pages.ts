@@ -21,7 +21,7 @@ export async function servePages(app: FastifyInstance, prefix: string, folder: s
         dotfiles: 'allow',
         cacheControl: false,
         setHeaders: (reply, path) =>
-          reply.header(
+          void reply.header(
             'cache-control',
             isHashed(path, root, sep) ? 'max-age=31536000, immutable' : 'no-cache',
           ),

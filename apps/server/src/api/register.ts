@@ -30,7 +30,7 @@ export function registerRoutes(app: FastifyInstance, backend: Backend, admit: Ad
         });
         if (!(result instanceof Created)) return result;
         reply.code(201);
-        return result.record;
+        return result.record as unknown;
       },
     });
   }

@@ -7,5 +7,5 @@ const MIGRATIONS = { '0001-first': first };
 export async function migrate(db: Queries): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+  if (error) throw error as Error;
 }

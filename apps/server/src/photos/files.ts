@@ -35,11 +35,16 @@ export async function withPartFile<Result>(
   }
 }
 
-const writeWhole = (root: string, path: string, bytes: Buffer): Promise<void> =>
-  withPartFile(root, async (part) => {
+async function writeWhole(root: string, path: string, bytes: Buffer): Promise<void> {
+  const part = join(root, INCOMING, randomUUID());
+  try {
     await writeFile(part, bytes, { mode: 0o600, flush: true });
     await rename(part, path);
-  });
+  } catch (error) {
+    await rm(part, { force: true });
+    throw error;
+  }
+}
 
 /**
  * Resolves with the photo's key once both files would survive a power cut. The key names the content, so

@@ -7,8 +7,8 @@ import { preparePhoto } from '../photos/prepare';
 import { Created, readAs, writeAs, type Caller, type Scope, type Stored } from './change';
 import { owned } from './refusals';
 
-/** Uploads wait on disk, and only as many are in memory as Node has threads to work on. */
-const inTurn = pLimit(4);
+/** Uploads wait on disk. Twice as many as Node has threads keeps those busy while some photos are synced. */
+const inTurn = pLimit(8);
 
 async function earlierReceipt(scope: Scope, id: string): Promise<PhotoReceipt | null> {
   const known = await findPhoto(scope.db, id);

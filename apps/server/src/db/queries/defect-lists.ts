@@ -70,9 +70,10 @@ function headOfQueue(
   if (severity?.length) query = query.where('priority', 'in', [...new Set(severity)].map(priorityOf));
   if (reporter) query = query.where((eb) => reportedBy(eb, reporter));
   if (depotId) {
-    query = query.where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('vehicles')
+    query = query.where((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('vehicles')
           .select('vehicles.id')
           .whereRef('vehicles.id', '=', 'defects.vehicleId')
           .where('depotId', '=', depotId),

@@ -12,9 +12,13 @@ export async function insertPhoto(db: Queries, photo: PhotoRow, seq: number): Pr
   const waiting = await db
     .deleteFrom('awaited_photos')
     .where('photoId', '=', photo.id)
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('defects').select('id').whereRef('id', '=', 'defectId').where('orgId', '=', photo.orgId),
+    .where((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('defects')
+          .select('id')
+          .whereRef('id', '=', 'defectId')
+          .where('orgId', '=', photo.orgId),
       ),
     )
     .returning('defectId')
