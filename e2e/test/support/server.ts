@@ -26,11 +26,12 @@ function addressOf(child) {
   });
 }
 
-export async function startServer(settings = {}) {
+export async function startServer(settings = {}, mode = 'serve') {
   const dataDir = await mkdtemp(join(tmpdir(), 'fleet-tyres-e2e-'));
   // None of the developer's own settings, such as a real database or mail server, may reach it.
   const env = { PATH: process.env.PATH, DATA_DIR: dataDir, PORT: '0', ...settings };
-  const child = spawn(process.execPath, [command, 'serve'], { env });
+  const child = spawn(process.execPath, [command, mode], { env });
+  if (mode === 'demo') env.DATA_DIR = join(dataDir, 'demo');
   const url = await addressOf(child);
 
   const cli = async (...args) =>

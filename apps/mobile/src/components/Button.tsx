@@ -62,7 +62,7 @@ export function IconButton({ label, icon, color, disabled, onPress }: IconButton
   const palette = usePalette();
   return (
     <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.centred}>
-      <Icon name={icon} color={color ?? palette.brand.ink} size={26} />
+      <Icon name={icon} color={color ?? palette.brand.ink} size={28} />
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import type { Tone } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { GUTTER } from '../theme';
+import { ScrollView, StyleSheet } from 'react-native';
+import { GUTTER, useIsTextLarge } from '../theme';
 import { Chip } from './Chip';
 import { Row } from './Layout';
 import { Labelled } from './Labelled';
@@ -37,7 +37,7 @@ export function Choices<Value extends string>({
   isFilter,
   isGrid,
 }: Props<Value>): ReactElement {
-  const isRoomy = useWindowDimensions().fontScale <= 1.15;
+  const isTextLarge = useIsTextLarge();
   const isMany = Array.isArray(chosen);
   const chips = (
     <Row wrap={!isFilter} role={isMany ? 'group' : 'radiogroup'} aria-label={label}>
@@ -45,7 +45,7 @@ export function Choices<Value extends string>({
         <Chip
           key={value}
           {...option}
-          isThird={isGrid && isRoomy}
+          isThird={isGrid && !isTextLarge}
           role={isMany ? 'checkbox' : 'radio'}
           isChosen={isMany ? chosen.includes(value) : chosen === value}
           onPress={() => onPress(value)}

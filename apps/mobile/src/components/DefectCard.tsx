@@ -1,19 +1,19 @@
 import { TONE_OF, allPhotoIds, formatAge, lastApplied, t, timesSeen } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useIsDuplicate, useIsGrounded } from '../hooks/defects';
+import { useIsDuplicate } from '../hooks/defects';
 import { useNow } from '../hooks/time';
 import type { LocalDefect } from '../sync/contract';
 import { Card } from './Card';
 import { DeliveryPill, needsTelling } from './Delivery';
 import { Column, Row } from './Layout';
 import { Photo } from './Photo';
-import { DoNotDrive, Pill } from './Pill';
+import { DoNotDrive } from './DoNotDrive';
+import { Pill } from './Pill';
 import { Text } from './Text';
 
 /** Everything that can be said of a defect in a word or two. */
 export function DefectPills({ defect }: { defect: LocalDefect }): ReactElement {
-  const isGrounded = useIsGrounded(defect.vehicleId);
   const isDuplicate = useIsDuplicate(defect.id);
   const count = timesSeen(defect);
   return (
@@ -21,7 +21,7 @@ export function DefectPills({ defect }: { defect: LocalDefect }): ReactElement {
       <Pill label={t(`severity.${defect.severity}`)} tone={TONE_OF[defect.severity]} isFilled />
       <Pill label={t(`defectStatus.${defect.status}`)} tone={TONE_OF[defect.status]} />
       {count > 1 && <Pill label={t('app.defects.timesSeen', { count })} tone="danger" />}
-      {isGrounded && <DoNotDrive />}
+      <DoNotDrive vehicleId={defect.vehicleId} />
       {defect.automatic && <Pill label={t('automatic')} tone="neutral" />}
       {isDuplicate && <Pill label={t('possibleDuplicate')} tone="neutral" />}
       {defect.delivery !== 'sent' ? (

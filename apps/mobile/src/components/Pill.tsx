@@ -41,10 +41,6 @@ export function ReadingPill({ status }: { status: ReadingStatus | null }): React
   );
 }
 
-export function DoNotDrive(): ReactElement {
-  return <Pill label={t('doNotDrive')} tone="danger" icon="hand-left" isFilled />;
-}
-
 const styles = StyleSheet.create({
   pill: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 3, borderRadius: RADIUS.card },
 });

@@ -1,12 +1,12 @@
 import { formatDate, isOverdue, t, type Schedule } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
-import { useIsGrounded } from '../hooks/defects';
 import { useToday } from '../hooks/time';
 import { usePalette } from '../theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
-import { DoNotDrive, Pill } from './Pill';
+import { DoNotDrive } from './DoNotDrive';
+import { Pill } from './Pill';
 import { Text } from './Text';
 
 interface Props {
@@ -18,7 +18,6 @@ interface Props {
 export function ScheduleCard({ schedule, assigneeName, onPress }: Props): ReactElement {
   const palette = usePalette();
   const today = useToday();
-  const isGrounded = useIsGrounded(schedule.vehicleId);
   const due =
     schedule.dueDate === today
       ? t('app.schedules.dueToday')
@@ -30,7 +29,7 @@ export function ScheduleCard({ schedule, assigneeName, onPress }: Props): ReactE
           <Row wrap>
             <Text variant="heading">{schedule.registration}</Text>
             {isOverdue(schedule, today) && <Pill label={t('scheduleState.overdue')} tone="danger" />}
-            {isGrounded && <DoNotDrive />}
+            <DoNotDrive vehicleId={schedule.vehicleId} />
           </Row>
           <Text tone="neutral">{[due, assigneeName].filter(Boolean).join(' · ')}</Text>
         </Column>

@@ -35,7 +35,13 @@ export function Screen({ title, isTab = false, action, masthead, footer, childre
           {!isTab && (
             <IconButton icon="arrow-back" label={t('app.back')} onPress={() => navigation.goBack()} />
           )}
-          <Text variant={isTab ? 'title' : 'heading'} role="heading" aria-level={1} style={styles.fill}>
+          <Text
+            variant={isTab ? 'title' : 'heading'}
+            role="heading"
+            aria-level={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.fill}
+          >
             {title}
           </Text>
           {action}

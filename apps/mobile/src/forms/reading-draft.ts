@@ -44,8 +44,7 @@ export function checkReading(draft: ReadingDraft, settings: GradingSettings): Ch
     removed,
     removedTreadMm: removedTread.value,
   };
-  const lowest = Math.min(...typed);
-  const soFar = input.treadMm ?? (typed.length > 0 ? ([lowest, lowest, lowest] satisfies Treads) : null);
+  const soFar = typed.length > 0 ? typed : null;
   const doubtedUnit =
     pressure.value === null || draft.isPressureConfirmed
       ? null

@@ -12,7 +12,6 @@ export interface Connection {
   accessToken: () => string | null;
   /** Rejects if the keychain is locked, in which case the next call asks again. */
   readTokens: () => Promise<void>;
-  renew: () => Promise<void>;
   /** After the same user has signed in again. */
   resume: (tokens: Tokens) => void;
 }
@@ -33,7 +32,6 @@ export function createConnection(platform: Platform, userId: string, isClosed: (
   const isPaused = createVariable(false);
   let tokens: Tokens | null | undefined;
   let signIns = 0;
-  let renewal: Promise<void> | null = null;
 
   const accessToken = (): string | null => tokens?.accessToken ?? null;
   const sessionEnded = (): ApiError => refusal('unauthorised', t('outbox.sessionEnded'));
@@ -92,15 +90,12 @@ export function createConnection(platform: Platform, userId: string, isClosed: (
     await platform.tokens.write(userId, fresh).catch(ignore);
   }
 
-  const renew = (): Promise<void> => (renewal ??= refresh().finally(() => (renewal = null)));
-
   return {
-    api: aroundEachCall(withRenewal(plain, renew), inSession),
+    api: aroundEachCall(withRenewal(plain, refresh), inSession),
     isOffline,
     isPaused,
     accessToken,
     readTokens,
-    renew: () => inSession(renew),
     resume(fresh) {
       tokens = fresh;
       signIns += 1;

@@ -125,7 +125,6 @@ export interface Workspace {
   api: ApiClient;
   /** For images, which bypass `api`. */
   accessToken: () => string | null;
-  renewAccess: () => Promise<void>;
   /** Brings a defect that no pull carries into `defects`, until the next launch. Rejects with `ApiError`. */
   fetchDefect: (id: string) => Promise<void>;
 

@@ -75,7 +75,6 @@ export async function openWorkspace(
     preferences: personal.preferences,
     api: connection.api,
     accessToken: connection.accessToken,
-    renewAccess: connection.renew,
     fetchDefect: puller.fetchDefect,
     now: core.now,
     newId: () => platform.newId(),

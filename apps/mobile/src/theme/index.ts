@@ -1,9 +1,12 @@
 import { PALETTES, type Palette } from '@fleet-tyres/shared';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
 export const useIsDark = (): boolean => useColorScheme() === 'dark';
 
 export const usePalette = (): Palette => PALETTES[useIsDark() ? 'dark' : 'light'];
+
+/** The user has set text so large that grids and pinned parts must give way. */
+export const useIsTextLarge = (): boolean => useWindowDimensions().fontScale > 1.15;
 
 /** One family for each weight: a weight set on a loaded font gives Android's system font. */
 export const FONT = {

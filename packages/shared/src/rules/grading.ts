@@ -6,7 +6,10 @@ import type { Organisation } from '../types/people';
 import { formatPressure, formatTreads, roundTo } from './units';
 
 export type GradingSettings = Pick<Organisation, 'minTreadMm' | 'advisoryTreadMm' | 'pressureUnit'>;
-export type Measurement = Pick<ReadingInput, 'treadMm' | 'pressureKpa' | 'targetKpa' | 'tags'>;
+export type Measurement = Pick<ReadingInput, 'pressureKpa' | 'targetKpa' | 'tags'> & {
+  /** Fewer than three while they are being typed. */
+  treadMm?: readonly number[] | null;
+};
 
 export interface Cause {
   status: Exclude<ReadingStatus, 'ok'>;
@@ -77,14 +80,18 @@ export function gradeReading(reading: Measurement, settings: GradingSettings): G
   return { status: causes[0]?.status ?? (reading.treadMm ? 'ok' : null), causes };
 }
 
-type Graded = { status: ReadingStatus | null; treadMm: readonly number[] | null };
+type Graded = { status: ReadingStatus | null; treadMm: readonly number[] | null; tags?: readonly Tag[] };
 
-/** The reading with the worst status, and among equals the least tread. None if nothing has a status. */
+/** The reading with the worst status, then with a cut or bulge, then with the least tread. None if nothing has a status. */
 export function worstReading<Item extends Graded>(readings: readonly Item[]): Item | undefined {
+  const damage = ({ tags = [] }: Item): number =>
+    Number(tags.some((tag) => TAG_CAUSES[tag]?.status === 'fail'));
   const tread = ({ treadMm }: Item): number => Math.min(...(treadMm ?? [Number.MAX_VALUE]));
   return readings
     .filter(({ status }) => status)
-    .sort((a, b) => statusRank(b.status) - statusRank(a.status) || tread(a) - tread(b))[0];
+    .sort(
+      (a, b) => statusRank(b.status) - statusRank(a.status) || damage(b) - damage(a) || tread(a) - tread(b),
+    )[0];
 }
 
 /** "5 of 6 measured", or "Nothing measured". */

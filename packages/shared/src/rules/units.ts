@@ -1,4 +1,4 @@
-import type { PressureUnit, Treads } from '../types/measures';
+import type { PressureUnit } from '../types/measures';
 
 const KPA_PER_PSI = 6.894757;
 
@@ -15,7 +15,8 @@ export const fromKpa = (kpa: number, unit: PressureUnit): number =>
 
 export const formatPressure = (kpa: number, unit: PressureUnit): string => `${fromKpa(kpa, unit)} ${unit}`;
 
-export const formatTreads = (treads: Treads): string => `${treads.map((mm) => mm.toFixed(1)).join('/')} mm`;
+export const formatTreads = (treads: readonly number[]): string =>
+  `${treads.map((mm) => mm.toFixed(1)).join('/')} mm`;
 
 /** The unit that a typed pressure seems to be in, when it is far from the target in the unit chosen. */
 export function suspectedUnit(

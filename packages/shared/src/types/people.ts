@@ -7,15 +7,24 @@ export const ROLES = ['inspector', 'maintenance', 'manager'] as const;
 export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 
-const isTimeZone = (timeZone: string): boolean => {
+function zoneNamed(timeZone: string): string | null {
   try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
   } catch {
-    return false;
+    return null;
   }
-};
-export const timeZoneSchema = z.string().trim().max(64).refine(isTimeZone, t('invalid.timeZone'));
+}
+
+export const timeZoneSchema = z
+  .string()
+  .trim()
+  .max(64)
+  .refine((typed) => zoneNamed(typed) !== null, t('invalid.timeZone'))
+  // Only the capitals are put right: the system's own name may be an older one, such as Asia/Calcutta.
+  .overwrite((typed) => {
+    const name = zoneNamed(typed);
+    return name?.toLowerCase() === typed.toLowerCase() ? name : typed;
+  });
 
 export const DEFAULT_SETTINGS = { pressureUnit: 'kPa', minTreadMm: 1.6, advisoryTreadMm: 3 } as const;
 

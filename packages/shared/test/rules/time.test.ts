@@ -9,6 +9,7 @@ import {
   formatAge,
   lastDayOf,
   monthSpan,
+  timeZoneSchema,
   utcOffsetMinutes,
 } from '../../src';
 import { MONDAY, NOW, TUESDAY, assess } from '../support/receipts';
@@ -95,4 +96,9 @@ describe('zones', () => {
         ]);
       }
   });
+});
+
+it('a time zone typed in any case is stored under its proper name', () => {
+  expect(timeZoneSchema.parse(' europe/london ')).toBe('Europe/London');
+  expect(timeZoneSchema.parse('Asia/Kolkata')).toBe('Asia/Kolkata');
 });

@@ -4,10 +4,10 @@ import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Labelled } from '../../components/Labelled';
 import { Row } from '../../components/Layout';
-import { DoNotDrive } from '../../components/Pill';
+import { DoNotDrive } from '../../components/DoNotDrive';
 import { Text } from '../../components/Text';
 import { VehiclePicker } from '../../components/VehiclePicker';
-import { useIsGrounded, useUnresolvedOn } from '../../hooks/defects';
+import { useUnresolvedOn } from '../../hooks/defects';
 import { useLive, useRecord } from '../../hooks/live';
 import { useWorkspace } from '../../providers/workspace';
 import type { DefectDraft } from '../../sync/drafts';
@@ -54,7 +54,6 @@ export function VehicleChoice({ draft, error, onChange }: Props): ReactElement {
   const { vehicleId, positionCode, inspectionId } = draft;
   const recent = useLive(recentVehicles).find(({ id }) => id === vehicleId);
   const vehicle = useRecord(vehicles, vehicleId) ?? recent;
-  const isGrounded = useIsGrounded(vehicleId ?? '');
   return (
     <Labelled label={t('app.defects.form.vehicle')} error={error}>
       {vehicleId === null ? (
@@ -64,7 +63,7 @@ export function VehicleChoice({ draft, error, onChange }: Props): ReactElement {
           <Row>
             <Row wrap grow>
               <Text variant="title">{vehicle?.registration ?? '…'}</Text>
-              {isGrounded && <DoNotDrive />}
+              <DoNotDrive vehicleId={vehicleId} />
             </Row>
             {inspectionId === null && (
               <Button

@@ -16,13 +16,7 @@ interface Props {
 }
 
 /** Opens the defect form, filled in from the reading. Once the defect is raised, it opens that. */
-export function DefectToggle({
-  draft,
-  checked,
-}: {
-  draft: InspectionDraft;
-  checked: CheckedReading;
-}): ReactElement {
+export function DefectToggle({ draft, checked, onDoubt }: Props): ReactElement {
   const navigation = useNavigation();
   const { defects, drafts } = useWorkspace();
   const { positionCode, photoIds } = checked.input;

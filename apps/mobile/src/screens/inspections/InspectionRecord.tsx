@@ -15,6 +15,7 @@ import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Card, Fact } from '../../components/Card';
 import { DeliveryPill } from '../../components/Delivery';
+import { DoNotDrive } from '../../components/DoNotDrive';
 import { Row } from '../../components/Layout';
 import { Lookup } from '../../components/Lookup';
 import { PhotoStrip } from '../../components/PhotoStrip';
@@ -77,6 +78,7 @@ function Summary({
           {(isJustSaved || !isSent) && (
             <DeliveryPill delivery={isSent ? 'sent' : (queued?.state ?? 'waiting')} />
           )}
+          <DoNotDrive vehicleId={inspection.vehicleId} />
           <Text tone="neutral">{measuredSummary(inspection.readings)}</Text>
         </Row>
         <Fact label={t('app.inspection.inspector')} value={inspection.inspectorName} />

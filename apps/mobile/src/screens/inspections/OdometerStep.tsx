@@ -1,6 +1,8 @@
 import { formatCount, readOdometer, t } from '@fleet-tyres/shared';
 import { useState, type ReactElement } from 'react';
+import { DoNotDrive } from '../../components/DoNotDrive';
 import { Field } from '../../components/Field';
+import { Row } from '../../components/Layout';
 import { Question } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useRecord } from '../../hooks/live';
@@ -25,9 +27,10 @@ export function OdometerStep({ editor }: StepProps): ReactElement {
     <StepScreen
       editor={editor}
       subject={
-        <Text variant="title" style={{ flex: 1 }}>
-          {t('app.inspection.odometerLabel')}
-        </Text>
+        <Row wrap grow>
+          <Text variant="title">{t('app.inspection.odometerLabel')}</Text>
+          <DoNotDrive vehicleId={draft.vehicleId} />
+        </Row>
       }
       next={{ label: t('app.inspection.next'), onPress: next }}
     >

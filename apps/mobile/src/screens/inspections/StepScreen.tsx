@@ -12,14 +12,14 @@ import { checkReading } from '../../forms/reading-draft';
 import type { DraftEditor } from '../../hooks/draft';
 import { useMe } from '../../hooks/live';
 import type { InspectionDraft } from '../../sync/drafts';
-import { GUTTER, usePalette } from '../../theme';
+import { GUTTER, useIsTextLarge, usePalette } from '../../theme';
 
 export interface StepProps {
   editor: DraftEditor<InspectionDraft>;
 }
 
 interface Props extends StepProps {
-  /** What this step is about. It never scrolls away. */
+  /** What this step is about. It is pinned, unless large text would then leave no room for the fields. */
   subject: ReactNode;
   next: { label: string; onPress: () => void; isBusy?: boolean; disabled?: boolean };
   /** Stands above the buttons, where it can grow without moving the field being typed in. */
@@ -32,6 +32,7 @@ export function StepScreen({ editor, subject, next, remark, problem, children }:
   const { draft, change, error } = editor;
   // A photo that is still being shrunk belongs to this step, so the step waits for it.
   const { layoutCode, readings, step, isAwaitingPhoto } = draft;
+  const isTextLarge = useIsTextLarge();
   const palette = usePalette();
   const { organisation } = useMe();
   const [isJumping, setIsJumping] = useState(false);
@@ -46,6 +47,20 @@ export function StepScreen({ editor, subject, next, remark, problem, children }:
     setIsJumping(false);
     void change({ step: indexOf(code) + 1 });
   };
+
+  const heading = (
+    <Row style={!isTextLarge && styles.pinned}>
+      {subject}
+      <Touchable
+        aria-label={t('app.inspection.jump')}
+        disabled={isAwaitingPhoto}
+        onPress={() => setIsJumping(true)}
+        style={styles.map}
+      >
+        <TyreDrawing {...diagram} width={56} />
+      </Touchable>
+    </Row>
+  );
 
   return (
     <Screen
@@ -70,17 +85,7 @@ export function StepScreen({ editor, subject, next, remark, problem, children }:
       }
     >
       <View style={{ backgroundColor: palette.card }}>
-        <Row style={styles.pinned}>
-          {subject}
-          <Touchable
-            aria-label={t('app.inspection.jump')}
-            disabled={isAwaitingPhoto}
-            onPress={() => setIsJumping(true)}
-            style={styles.map}
-          >
-            <TyreDrawing {...diagram} width={56} />
-          </Touchable>
-        </Row>
+        {!isTextLarge && heading}
         <View
           style={[
             styles.progress,
@@ -88,7 +93,10 @@ export function StepScreen({ editor, subject, next, remark, problem, children }:
           ]}
         />
       </View>
-      <Body>{children}</Body>
+      <Body>
+        {isTextLarge && heading}
+        {children}
+      </Body>
       {isJumping && (
         <Sheet title={t('app.inspection.jump')} onClose={() => setIsJumping(false)}>
           <TyreDiagram {...diagram} onPress={jumpTo} />

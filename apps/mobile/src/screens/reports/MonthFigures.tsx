@@ -12,7 +12,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card, Fact, Heading } from '../../components/Card';
-import { Column } from '../../components/Layout';
+import { DoNotDrive } from '../../components/DoNotDrive';
+import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { Bars } from './Bars';
@@ -32,9 +33,12 @@ function Overlooked({ vehicles }: { vehicles: MonthReport['overlooked'] }): Reac
           key={vehicle.vehicleId}
           onPress={() => navigation.navigate('VehicleDetail', { id: vehicle.vehicleId })}
         >
-          <Text variant="strong" tone="brand">
-            {vehicle.registration}
-          </Text>
+          <Row wrap>
+            <Text variant="strong" tone="brand">
+              {vehicle.registration}
+            </Text>
+            <DoNotDrive vehicleId={vehicle.vehicleId} />
+          </Row>
           <Text variant="small" tone="neutral">
             {overlookedReasons(vehicle)}
           </Text>

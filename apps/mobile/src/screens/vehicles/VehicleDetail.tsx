@@ -5,13 +5,14 @@ import { Button } from '../../components/Button';
 import { Card, Fact, Heading } from '../../components/Card';
 import { DefectCard } from '../../components/DefectCard';
 import { Row } from '../../components/Layout';
-import { DoNotDrive, Pill } from '../../components/Pill';
+import { DoNotDrive } from '../../components/DoNotDrive';
+import { Pill } from '../../components/Pill';
 import { Body, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TyreDiagram, type TyreMark } from '../../components/TyreDiagram';
 import { WithVehicle } from '../../components/WithVehicle';
 import { inspectionDraftFor } from '../../forms/inspection-draft';
-import { useIsGrounded, useUnresolvedOn } from '../../hooks/defects';
+import { useUnresolvedOn } from '../../hooks/defects';
 import { useLive, useMay, useSelected } from '../../hooks/live';
 import { useNextSchedule } from '../../hooks/schedules';
 import type { ScreenProps } from '../../navigation/routes';
@@ -61,7 +62,6 @@ function Details({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const depot = useLive(useWorkspace().depots).find((each) => each.id === vehicle.depotId);
   const defects = useUnresolvedOn(id);
   const next = useNextSchedule(id);
-  const isGrounded = useIsGrounded(id);
   const mayEdit = useMay('updateVehicle') && !vehicle.archived;
   const markOf = (code: string): TyreMark => {
     const tyre = vehicle.tyres.find(({ positionCode }) => positionCode === code);
@@ -85,7 +85,7 @@ function Details({ vehicle }: { vehicle: Vehicle }): ReactElement {
       <Body>
         <Card>
           <Row wrap>
-            {isGrounded && <DoNotDrive />}
+            <DoNotDrive vehicleId={id} />
             {vehicle.archived && <Pill label={t('app.vehicles.archived')} tone="neutral" />}
             <Text tone="neutral">{[describeVehicle(vehicle), depot?.name].filter(Boolean).join(' · ')}</Text>
           </Row>

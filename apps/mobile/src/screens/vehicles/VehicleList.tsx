@@ -7,12 +7,12 @@ import { Choices } from '../../components/Choices';
 import { SearchField } from '../../components/Field';
 import { Row } from '../../components/Layout';
 import { List } from '../../components/List';
-import { DoNotDrive, ReadingPill } from '../../components/Pill';
+import { DoNotDrive } from '../../components/DoNotDrive';
+import { ReadingPill } from '../../components/Pill';
 import { Placeholder } from '../../components/Placeholder';
 import { ReportButton } from '../../components/ReportButton';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useIsGrounded } from '../../hooks/defects';
 import { useLive, useMay } from '../../hooks/live';
 import { useVehicleSearch } from '../../hooks/vehicles';
 import { useWorkspace } from '../../providers/workspace';
@@ -20,13 +20,12 @@ import { describeVehicle } from './describe-vehicle';
 
 const VehicleCard = memo(function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const navigation = useNavigation();
-  const isGrounded = useIsGrounded(vehicle.id);
   const last = vehicle.lastInspection;
   return (
     <Card onPress={() => navigation.navigate('VehicleDetail', { id: vehicle.id })} style={{ gap: 4 }}>
       <Row wrap style={{ justifyContent: 'space-between' }}>
         <Text variant="heading">{vehicle.registration}</Text>
-        {isGrounded ? <DoNotDrive /> : last && <ReadingPill status={last.worstStatus} />}
+        <DoNotDrive vehicleId={vehicle.id}>{last && <ReadingPill status={last.worstStatus} />}</DoNotDrive>
       </Row>
       <Text tone="neutral">{describeVehicle(vehicle)}</Text>
       <Text variant="small" tone="neutral">
@@ -83,7 +82,7 @@ export function VehicleList(): ReactElement {
       action={
         useMay('addVehicle') && (
           <IconButton
-            icon="add"
+            icon="add-circle"
             label={t('app.vehicles.add')}
             onPress={() => navigation.navigate('VehicleForm', {})}
           />
