@@ -13,7 +13,15 @@
         height: 100%;
         margin: 0;
       }
+      html {
+        background: gray;
+      }
       body {
+        /* A phone's width on a desktop. The containment keeps sheets inside it too. */
+        max-width: 480px;
+        margin: 0 auto;
+        contain: layout;
+        background: Canvas;
         overflow: hidden;
       }
       #root {

@@ -19,6 +19,7 @@ interface DefectListState {
 export function useDefectList({ statuses, severities, text }: DefectFilters): DefectListState {
   const { defects, api } = useWorkspace();
   const { user } = useMe();
+  const reportedBy = user.role === 'inspector' ? user.id : undefined;
   const held = useLive(defects);
   const fleet = useFleet();
   const vehicles = useMemo(() => (text.trim() ? fleet.matches(text) : []), [fleet, text]);
@@ -30,6 +31,7 @@ export function useDefectList({ statuses, severities, text }: DefectFilters): De
     status: closed.join(),
     severity: severities.join() || undefined,
     vehicleId: vehicles.length === 1 ? vehicles[0]?.id : undefined,
+    reportedBy,
     limit: PAGE,
   };
   const { data, fetchNextPage, isFetching, isError, hasNextPage } = useInfiniteQuery({
@@ -43,9 +45,9 @@ export function useDefectList({ statuses, severities, text }: DefectFilters): De
   const listed = useMemo(() => {
     const older = (data?.pages ?? []).flatMap((page) => page.items).filter(({ id }) => !defects.find(id));
     return [...held, ...older.map(asSent)]
-      .filter((defect) => user.role !== 'inspector' || isReportedBy(defect, user.id))
+      .filter((defect) => !reportedBy || isReportedBy(defect, reportedBy))
       .sort(byListOrder);
-  }, [held, data, defects, user]);
+  }, [held, data, defects, reportedBy]);
   const items = useMemo(
     () => listed.filter(defectMatcher({ statuses, severities, text }, new Set(vehicles.map(({ id }) => id)))),
     [listed, statuses, severities, text, vehicles],

@@ -1,21 +1,20 @@
 import {
   byQueueOrder,
-  groundsVehicle,
+  groundedVehicles,
   isUnresolved,
+  oncePer,
   possibleDuplicates,
   type Defect,
 } from '@fleet-tyres/shared';
 import { useMemo } from 'react';
 import { useWorkspace } from '../providers/workspace';
 import type { LocalDefect } from '../sync/contract';
-import { oncePer, useLive, useSelected } from './live';
+import { useLive, useSelected } from './live';
 
 type Defects = readonly LocalDefect[];
 
 const queueOf = oncePer((defects: Defects) => defects.filter(isUnresolved).sort(byQueueOrder));
-const groundedOf = oncePer(
-  (defects: Defects) => new Set(defects.filter(groundsVehicle).map(({ vehicleId }) => vehicleId)),
-);
+const groundedOf = oncePer(groundedVehicles);
 const duplicatesOf = oncePer((defects: Defects) => possibleDuplicates(defects));
 
 /** Unresolved defects, in queue order. */

@@ -27,13 +27,3 @@ export const useMe = (): Me => useLive(useWorkspace().me);
 
 /** Whether to offer something: the server would accept that call from this user. */
 export const useMay = (call: CallName): boolean => roleMayCall(useMe().user.role, call);
-
-/** Works something out once for each version of a list, however many components ask. */
-export function oncePer<List extends object, Result>(derive: (list: List) => Result): (list: List) => Result {
-  const results = new WeakMap<List, Result>();
-  return (list) => {
-    const result = results.get(list) ?? derive(list);
-    results.set(list, result);
-    return result;
-  };
-}

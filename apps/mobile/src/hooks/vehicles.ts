@@ -1,7 +1,7 @@
-import { indexVehicles, type Vehicle, type VehicleSearch } from '@fleet-tyres/shared';
+import { indexVehicles, oncePer, type Vehicle, type VehicleSearch } from '@fleet-tyres/shared';
 import { useEffect, useMemo, useState } from 'react';
 import { useWorkspace } from '../providers/workspace';
-import { oncePer, useIsLoading, useLive, useMe } from './live';
+import { useIsLoading, useLive, useMe } from './live';
 
 const SIMILAR_AFTER_MS = 300;
 const SUGGESTIONS = 6;

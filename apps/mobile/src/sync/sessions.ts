@@ -1,6 +1,5 @@
-import { codeEntrySchema, type Me, type Session } from '@fleet-tyres/shared';
+import { checked, codeEntrySchema, type Me, type Session } from '@fleet-tyres/shared';
 import { z } from 'zod';
-import { checked } from './actions/checks';
 import { countUnsentOnPhone } from './actions/stranded';
 import type { SessionState, Sessions } from './contract';
 import { createVariable } from './live';

@@ -13,6 +13,7 @@ export const domain = {
   photosToArrive_other: '{{count}} photos still to arrive',
   clockWasWrong: 'The phone’s clock was wrong. It said {{original}}.',
   notApplied: 'Arrived too late, so it changed nothing',
+  rejectIsFinal: 'A rejected defect cannot be reopened.',
   unreachable: "Can't reach the server",
   noAccess: 'Ask your administrator for access',
   role: { inspector: 'Inspector', maintenance: 'Maintenance', manager: 'Manager' },

@@ -68,7 +68,6 @@ export const portal = {
     photoMissing: 'Photo not available',
     acknowledgeAndResolve: 'Acknowledge and resolve',
     noteLabel: { resolve: 'Repair note', reject: 'Reason', reopen: 'Note (optional)', note: 'Note' },
-    rejectIsFinal: 'A rejected defect cannot be reopened.',
     photoLabel: 'Photo (optional)',
     choosePhoto: 'Choose a photo',
     removePhoto: 'Remove photo',

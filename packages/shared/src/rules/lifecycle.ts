@@ -31,6 +31,18 @@ const fitsStatus = (action: DefectAction, status: DefectStatus): boolean =>
 export const availableActions = (role: Role, status: DefectStatus): DefectAction[] =>
   DEFECT_ACTIONS.filter((action) => roleMayTake(role, action) && fitsStatus(action, status));
 
+/** There is no open → resolved, so resolving an open defect takes an acknowledge first. */
+export function acknowledgeBefore(event: EventInput, { status }: Pick<Defect, 'status'>): EventInput | null {
+  if (event.action !== 'resolve' || status !== 'open') return null;
+  return {
+    ...event,
+    id: derivedId(event.id, 'acknowledge'),
+    action: 'acknowledge',
+    note: null,
+    photoIds: [],
+  };
+}
+
 type EventFields = Pick<DefectEvent, 'id' | 'at' | 'action' | 'revision' | 'photoIds'> & Partial<DefectEvent>;
 
 export function newEvent(fields: EventFields, { author, receivedAt }: Receipt): DefectEvent {

@@ -16,6 +16,10 @@ export const isUrgent = ({ severity }: Pick<Defect, 'severity'>): boolean =>
 export const groundsVehicle = (defect: Pick<Defect, 'status' | 'severity'>): boolean =>
   defect.severity === 'critical' && isUnresolved(defect);
 
+/** The ids of the vehicles that must not be driven. */
+export const groundedVehicles = (defects: readonly Defect[]): Set<string> =>
+  new Set(defects.filter(groundsVehicle).map(({ vehicleId }) => vehicleId));
+
 /** Orders by code unit, which suits ids, dates and UTC times, and is far quicker than a collator. */
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 

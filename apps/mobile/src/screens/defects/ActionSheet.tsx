@@ -98,6 +98,7 @@ export function ActionSheet({ opened, defect, onClose }: Props): ReactElement {
       <Field
         multiline
         label={t(`app.defects.noteLabel.${action}`)}
+        hint={action === 'reject' ? t('rejectIsFinal') : undefined}
         value={note}
         error={hasTried ? checked.error?.issues[0]?.message : undefined}
         onChangeText={(text) => void change({ note: text })}

@@ -1,10 +1,16 @@
-import { isUnresolved, roleMayCall, scheduleBatchSchema, type ScheduleInput } from '@fleet-tyres/shared';
+import {
+  checked,
+  isUnresolved,
+  roleMayCall,
+  scheduleBatchSchema,
+  type ScheduleInput,
+} from '@fleet-tyres/shared';
 import type { Preferences, Workspace } from '../contract';
 import type { Core } from '../core';
 import { capture, toItems } from '../outbox/parcels';
 import { inBatches } from '../tasks';
 import type { RecordViews } from '../views/records';
-import { assertAllowed, checked } from './checks';
+import { assertAllowed } from './checks';
 
 /** Half the API's limit, and about 100 kB as a request and as a stored value. */
 const SCHEDULES_PER_ITEM = 500;

@@ -1,6 +1,7 @@
 import {
+  acknowledgeBefore,
+  checked,
   defectInputSchema,
-  derivedId,
   eventInputSchema,
   inspectionInputSchema,
   refusal,
@@ -12,7 +13,7 @@ import type { Workspace } from '../contract';
 import type { Core } from '../core';
 import { capture, eventParcel } from '../outbox/parcels';
 import type { RecordViews } from '../views/records';
-import { assertAllowed, checked } from './checks';
+import { assertAllowed } from './checks';
 
 const MAX_RECENT_VEHICLES = 8;
 
@@ -61,15 +62,11 @@ export function createReportActions(
       if (defect.automatic && defect.delivery !== 'sent') {
         throw refusal('invalid', t('outbox.awaitsInspection'));
       }
-      const id = derivedId(input.id, 'acknowledge');
-      const isAcknowledgedToo = input.action === 'resolve' && defect.status === 'open';
-      const first = isAcknowledgedToo
-        ? [{ ...input, id, action: 'acknowledge' as const, note: null, photoIds: [] }]
-        : [];
+      const first = acknowledgeBefore(input, defect);
       await capture(
         core,
         input.id,
-        [...first, input].map((event) => eventParcel(event, defect)),
+        (first ? [first, input] : [input]).map((event) => eventParcel(event, defect)),
       );
     },
 

@@ -1,7 +1,9 @@
 /** All unsent changes to one vehicle are one capture, under the vehicle's id. */
 import {
+  checked,
   refusal,
   registrationKey,
+  registrationUsed,
   roleMayCall,
   t,
   vehicleInputSchema,
@@ -12,7 +14,7 @@ import type { Core } from '../core';
 import { UNTRIED, kindOf, type OutboxItem, type Parcel } from '../kinds';
 import { toItems } from '../outbox/parcels';
 import type { RecordViews } from '../views/records';
-import { assertAllowed, checked } from './checks';
+import { assertAllowed } from './checks';
 
 /** Corrects the refused change where it stands. Those behind it never left the phone, and `input` includes them. */
 function corrected(items: readonly OutboxItem[], input: VehicleInput): OutboxItem[] | null {
@@ -51,9 +53,7 @@ export function createVehicleActions(
     const isTaken = vehicles
       .get()
       .some((other) => other.id !== id && registrationKey(other.registration) === key);
-    if (!isTaken) return;
-    const message = t('invalid.registrationUsed');
-    throw refusal('registration_used', message, { fields: { registration: message } });
+    if (isTaken) throw registrationUsed();
   }
 
   function changeOf(input: VehicleInput): Parcel {

@@ -54,7 +54,7 @@ export function StepDialog({ action, defect, onClose }: Props): ReactNode {
           count={{ show: true, max: LIMITS.noteLength, strategy: countCharacters }}
         />
       </Form.Item>
-      {action === 'reject' && <p>{t('portal.defects.rejectIsFinal')}</p>}
+      {action === 'reject' && <p>{t('rejectIsFinal')}</p>}
       {(action === 'resolve' || action === 'note') && (
         <Form.Item name="photo" label={t('portal.defects.photoLabel')}>
           <PhotoField />

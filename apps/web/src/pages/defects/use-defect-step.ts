@@ -1,4 +1,4 @@
-import { derivedId, t, type Defect, type DefectAction } from '@fleet-tyres/shared';
+import { acknowledgeBefore, t, type Defect, type DefectAction, type EventInput } from '@fleet-tyres/shared';
 import { useQueryClient } from '@tanstack/react-query';
 import { App } from 'antd';
 import { api } from '../../api/session';
@@ -18,14 +18,12 @@ export function useDefectStep(): (step: Step) => Promise<void> {
   const cache = useQueryClient();
   const { message, modal } = App.useApp();
 
-  return async ({ defect, ...event }) => {
-    const send = (fields: Omit<Step, 'defect'>): Promise<Defect> =>
-      api.addDefectEvent({
-        params: { id: defect.id },
-        body: { ...fields, at: new Date().toISOString(), revision: defect.revision },
-      });
-    if (event.action === 'resolve' && defect.status === 'open')
-      await send({ id: derivedId(event.id, 'acknowledge'), action: 'acknowledge' });
+  return async ({ defect, photoIds = [], ...fields }) => {
+    const send = (body: EventInput): Promise<Defect> =>
+      api.addDefectEvent({ params: { id: defect.id }, body });
+    const event = { ...fields, photoIds, at: new Date().toISOString(), revision: defect.revision };
+    const first = acknowledgeBefore(event, defect);
+    if (first) await send(first);
     const now = await send(event);
     cache.setQueryData(['defect', now.id], now);
 
