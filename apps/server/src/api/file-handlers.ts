@@ -3,13 +3,12 @@ import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { MultipartFile } from '@fastify/multipart';
-import { idParamsSchema, refusal, t } from '@fleet-tyres/shared';
+import { checked, idParamsSchema, refusal, t } from '@fleet-tyres/shared';
 import type { FastifyRequest } from 'fastify';
 import { withPartFile } from '../photos/files';
 import { exportDefects } from '../services/defect-export';
 import { addPhoto, locatePhoto } from '../services/photos';
 import { invalidField } from '../services/refusals';
-import { checked } from './checks';
 import type { Handlers } from './handler';
 
 /** Writes the form's file to the path, and returns the form's id. */

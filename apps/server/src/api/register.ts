@@ -1,8 +1,9 @@
+import { checked } from '@fleet-tyres/shared';
 import type { FastifyInstance } from 'fastify';
 import type { Backend } from '../services/backend';
 import { Created } from '../services/change';
 import type { Admit } from './access';
-import { checked, checkedPath } from './checks';
+import { checkedPath } from './checks';
 import { HANDLERS } from './handlers';
 import { ROUTES, type Route, type RouteName } from './routes';
 

@@ -2,6 +2,7 @@ import {
   believableTime,
   refusal,
   registrationKey,
+  registrationUsed,
   t,
   vehicleFrom,
   type Vehicle,
@@ -36,8 +37,7 @@ export async function claimRegistration(
   const key = registrationKey(registration);
   const holder = await holderOfRegistration(db, orgId, key);
   if (holder === null || holder === id) return key;
-  const message = t('invalid.registrationUsed');
-  throw refusal('registration_used', message, { fields: { registration: message } });
+  throw registrationUsed();
 }
 
 async function checkEntry(change: Change, input: VehicleInput, current?: Vehicle) {

@@ -122,14 +122,16 @@ describe('a tyre that was not accessible', () => {
   });
 });
 
-it('names as worst the reading with the worst status, and then the least tread', () => {
+it('names as worst the reading with the worst status, then a cut or bulge, then the least tread', () => {
   const { readings } = assess([
     tread(1.6),
     { tags: ['cut'] },
     { pressureKpa: 0, ...tread(4) },
     SKIPPED,
+    { pressureKpa: 0 },
   ]).inspection;
-  expect(worstReading(readings)).toBe(readings[2]);
+  expect(worstReading(readings)).toBe(readings[1]);
+  expect(worstReading(readings.filter((reading) => reading !== readings[1]))).toBe(readings[2]);
 });
 
 describe('against whole-number arithmetic', () => {
