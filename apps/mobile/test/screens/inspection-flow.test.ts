@@ -8,12 +8,15 @@ import {
   controls,
   enterTreads,
   fact,
+  fill,
   fleet,
   happens,
   headings,
+  holdPreparation,
   launchAs,
   page,
   passTyres,
+  pressReturn,
   restart,
   startInspection,
   stored,
@@ -77,6 +80,19 @@ it('never waits for a location', async () => {
 
   expect(fact('Location')).toBe('no location');
   expect(stored().inspections).toHaveLength(1);
+});
+
+it('stays on a tyre until its photo is ready', async () => {
+  await startInspection();
+  await enterTreads('8');
+  await fill('Pressure (kPa)', '800');
+  const finishPreparing = holdPreparation();
+  await tap('Take photo');
+  await pressReturn();
+  expect(control('Next')).toBeDisabled();
+
+  await finishPreparing();
+  expect(words()).toEqual(expect.arrayContaining(['A1-LO', 'Photos (1 of 2)']));
 });
 
 describe('leaving early', () => {

@@ -5,6 +5,7 @@ import {
   addVehicle,
   alerts,
   card,
+  control,
   controls,
   field,
   fill,
@@ -12,6 +13,7 @@ import {
   goOffline,
   goOnline,
   history,
+  holdPreparation,
   launchAs,
   nextPull,
   page,
@@ -66,7 +68,11 @@ it.each([
 
 it('acknowledges and resolves in one go, with a suggested note and a photo', async () => {
   await openAs(fleet.fitter);
-  await tap('Acknowledge and resolve', 'Valve replaced', 'Take photo', 'Mark as resolved');
+  const finishPreparing = holdPreparation();
+  await tap('Acknowledge and resolve', 'Valve replaced', 'Take photo');
+  expect(control('Mark as resolved')).toBeDisabled();
+  await finishPreparing();
+  await tap('Mark as resolved');
 
   expect(actionsOnServer()).toEqual(['raise', 'acknowledge', 'resolve']);
   expect(stored().defects).toMatchObject([{ repairNote: 'Valve replaced', photoIds: [] }]);

@@ -19,7 +19,7 @@ import {
 
 it('shows the month’s defects, time to resolve and ESG figures, and steps back a month', async () => {
   const vehicle = addVehicle('AB12CDE', { layoutCode: '2-2' });
-  await resolveDefect(await addDefect(vehicle, { raisedAt: `${day(-2)}T11:00:00Z` }));
+  await resolveDefect(await addDefect(vehicle, { raisedAt: `${day(-2)}T10:00:00Z` }));
   await addInspection(vehicle, {
     tyres: { 'A1-LO': { pressureKpa: 700 }, 'A1-RO': { pressureKpa: 640 }, 'A2-LO': { removed: true } },
   });

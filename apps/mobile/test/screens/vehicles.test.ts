@@ -60,7 +60,7 @@ describe('the list', () => {
 it('shows each tyre’s last reading, a repair since, and the last and next inspections', async () => {
   const vehicle = addVehicle('AB12CDE', { layoutCode: '2-2' });
   await addInspection(vehicle, {
-    finishedAt: `${day(-1)}T11:00:00Z`,
+    finishedAt: `${day(-1)}T10:00:00Z`,
     tyres: {
       'A1-LO': { treadMm: [1.2, 2, 2.1] },
       'A1-RO': { pressureKpa: 700 },

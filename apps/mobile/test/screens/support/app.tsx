@@ -19,6 +19,9 @@ jest.mock('../../../src/storage/platform', () => {
 
 const PULL_EVERY_MS = 30_000;
 
+// In development React records a stack for every element, and Jest makes each 100 frames deep.
+Error.stackTraceLimit = 8;
+
 let running = null;
 let complaints = [];
 
@@ -33,6 +36,8 @@ afterEach(async () => {
   const said = complaints.flatMap((spy) => spy.mock.calls);
   for (const spy of complaints) spy.mockRestore();
   jest.clearAllTimers();
+  // React Native's mocks remember their calls, and through them every screen that was drawn.
+  jest.clearAllMocks();
   expect(said).toEqual([]);
 });
 

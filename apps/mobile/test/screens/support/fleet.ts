@@ -4,7 +4,7 @@ import { addDays } from '@fleet-tyres/shared';
 import { createStandIn } from '@fleet-tyres/shared/stand-in';
 
 /** A Wednesday in the middle of a month, and the same date in most time zones. */
-export const START = '2027-03-17T11:00:00Z';
+export const START = '2027-03-17T10:00:00Z';
 
 export const day = (fromToday = 0) => addDays(START.slice(0, 10), fromToday);
 

@@ -12,7 +12,7 @@ export async function countTaps(job: () => Promise<void>) {
   return taps - before;
 }
 
-export async function tapOn(element) {
+async function tapOn(element) {
   expect(element).toBeEnabled();
   taps += 1;
   fireEvent.press(element);
