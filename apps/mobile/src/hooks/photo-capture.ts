@@ -14,13 +14,13 @@ export interface PhotoSlots {
   onChange: (change: { photoIds?: string[]; isAwaitingPhoto?: boolean }) => Promise<void>;
 }
 
-interface PhotoCapture {
+interface PhotoAdder {
   add: (source: PhotoSource) => void;
   isBusy: boolean;
   problem: string | null;
 }
 
-export function usePhotoCapture({ ids, max, isAwaitingPhoto, onChange }: PhotoSlots): PhotoCapture {
+export function usePhotoCapture({ ids, max, isAwaitingPhoto, onChange }: PhotoSlots): PhotoAdder {
   const workspace = useWorkspace();
   const { run, isBusy, error } = useAttempt(t('app.photos.unreadable'));
   const [denial, setDenial] = useState<string | null>(null);

@@ -67,7 +67,7 @@ export type Notice = { id: string; message: string } & (
   | { kind: 'unreadableRecord' }
 );
 
-interface SyncStatus {
+interface SendingStatus {
   /** This user's unconfirmed items: the badge. */
   unsent: number;
   failed: number;
@@ -116,7 +116,7 @@ export interface Workspace {
   recentVehicles: Live<readonly Pick<Vehicle, 'id' | 'registration'>[]>;
   outbox: Live<readonly OutboxEntry[]>;
   notices: Live<readonly Notice[]>;
-  status: Live<SyncStatus>;
+  status: Live<SendingStatus>;
   stranded: Live<readonly StrandedWork[]>;
   /** Small per-user settings. */
   preferences: Live<Preferences>;

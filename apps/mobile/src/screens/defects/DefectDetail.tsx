@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Card, Fact } from '../../components/Card';
-import { DefectPills } from '../../components/DefectCard';
+import { DefectPills } from '../../components/DefectTile';
 import { needsTelling } from '../../components/Delivery';
 import { Column, Row } from '../../components/Layout';
 import { Lookup } from '../../components/Lookup';

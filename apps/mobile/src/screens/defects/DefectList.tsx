@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Choices, toggled } from '../../components/Choices';
-import { DefectCard } from '../../components/DefectCard';
+import { DefectTile } from '../../components/DefectTile';
 import { SearchField } from '../../components/Field';
 import { List } from '../../components/List';
 import { Placeholder } from '../../components/Placeholder';
@@ -63,7 +63,7 @@ export function DefectList({ route }: BottomTabScreenProps<TabRoutes, 'Defects'>
             />
           </>
         }
-        render={(defect) => <DefectCard defect={defect} />}
+        render={(defect) => <DefectTile defect={defect} />}
         empty={
           <Placeholder
             icon={isFiltered ? 'search' : 'checkmark-done'}

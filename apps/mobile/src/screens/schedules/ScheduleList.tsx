@@ -2,7 +2,7 @@ import { t } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
 import { List } from '../../components/List';
 import { Placeholder } from '../../components/Placeholder';
-import { ScheduleCard } from '../../components/ScheduleCard';
+import { DueTile } from '../../components/DueTile';
 import { Screen } from '../../components/Screen';
 import { useIsLoading, useLive } from '../../hooks/live';
 import { useDueSchedules } from '../../hooks/schedules';
@@ -19,7 +19,7 @@ export function ScheduleList({ route, navigation }: ScreenProps<'ScheduleList'>)
         items={useDueSchedules(view)}
         isLoading={useIsLoading(workspace.schedules)}
         render={(schedule) => (
-          <ScheduleCard
+          <DueTile
             schedule={schedule}
             assigneeName={users.find(({ id }) => id === schedule.assigneeId)?.name ?? t('formerUser')}
             onPress={() => navigation.navigate('VehicleDetail', { id: schedule.vehicleId })}

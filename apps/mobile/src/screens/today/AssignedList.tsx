@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Heading } from '../../components/Card';
 import { List } from '../../components/List';
 import { Placeholder } from '../../components/Placeholder';
-import { ScheduleCard } from '../../components/ScheduleCard';
+import { DueTile } from '../../components/DueTile';
 import { useIsLoading } from '../../hooks/live';
 import { useAssignedSchedules } from '../../hooks/schedules';
 import { useWorkspace } from '../../providers/workspace';
@@ -23,7 +23,7 @@ export function AssignedList({ above, below }: { above: ReactNode; below?: React
         </>
       }
       render={(schedule) => (
-        <ScheduleCard
+        <DueTile
           schedule={schedule}
           onPress={() =>
             navigation.navigate('Inspection', { vehicleId: schedule.vehicleId, scheduleId: schedule.id })

@@ -12,7 +12,7 @@ import { routeOfDraft } from '../../navigation/routes';
 import { useWorkspace } from '../../providers/workspace';
 import type { Draft, InspectionDraft } from '../../sync/drafts';
 
-function InspectionProgress({ draft }: { draft: InspectionDraft }): ReactElement {
+function TyresDone({ draft }: { draft: InspectionDraft }): ReactElement {
   const { organisation } = useMe();
   const unreported = countUnreported(draft, organisation, useLive(useWorkspace().defects));
   const done = draft.readings.filter((reading) => !checkReading(reading, organisation).problem).length;
@@ -43,7 +43,7 @@ function DraftCard({ draft }: { draft: Draft }): ReactElement {
         <Text variant="heading">{[what, registration].filter(Boolean).join(' · ')}</Text>
       </Row>
       {draft.kind === 'inspection' ? (
-        <InspectionProgress draft={draft} />
+        <TyresDone draft={draft} />
       ) : (
         <Text tone="neutral">{t('app.today.draftNotSent')}</Text>
       )}

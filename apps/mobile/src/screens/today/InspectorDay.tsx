@@ -1,7 +1,7 @@
 import { compareText, isReportedBy, t } from '@fleet-tyres/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { Heading } from '../../components/Card';
-import { DefectCard } from '../../components/DefectCard';
+import { DefectTile } from '../../components/DefectTile';
 import { useLive, useMe } from '../../hooks/live';
 import { useWorkspace } from '../../providers/workspace';
 import { AssignedList } from './AssignedList';
@@ -19,7 +19,7 @@ function LatestReports(): ReactElement | null {
     <>
       <Heading>{t('app.today.latestReports')}</Heading>
       {latest.map((defect) => (
-        <DefectCard key={defect.id} defect={defect} />
+        <DefectTile key={defect.id} defect={defect} />
       ))}
     </>
   );

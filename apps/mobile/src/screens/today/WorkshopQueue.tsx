@@ -1,7 +1,7 @@
 import { t } from '@fleet-tyres/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { Heading } from '../../components/Card';
-import { DefectCard } from '../../components/DefectCard';
+import { DefectTile } from '../../components/DefectTile';
 import { List } from '../../components/List';
 import { Placeholder } from '../../components/Placeholder';
 import { useQueue } from '../../hooks/defects';
@@ -23,7 +23,7 @@ export function WorkshopQueue({ children }: { children: ReactNode }): ReactEleme
         </>
       }
       render={(defect) => (
-        <DefectCard
+        <DefectTile
           defect={defect}
           isNew={defect.status === 'open' && seenDefects[defect.id] !== defect.revision}
         />

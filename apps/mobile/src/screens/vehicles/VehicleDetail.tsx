@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card, Fact, Heading } from '../../components/Card';
-import { DefectCard } from '../../components/DefectCard';
+import { DefectTile } from '../../components/DefectTile';
 import { Row } from '../../components/Layout';
 import { DoNotDrive } from '../../components/DoNotDrive';
 import { Pill } from '../../components/Pill';
@@ -107,7 +107,7 @@ function Details({ vehicle }: { vehicle: Vehicle }): ReactElement {
         <Heading>{t('app.today.openDefects')}</Heading>
         {defects.length === 0 && <Text tone="neutral">{t('app.vehicles.detail.noOpenDefects')}</Text>}
         {defects.map((defect) => (
-          <DefectCard key={defect.id} defect={defect} />
+          <DefectTile key={defect.id} defect={defect} />
         ))}
         <PastInspections vehicle={vehicle} />
       </Body>

@@ -15,7 +15,7 @@ interface Props {
   onPress: () => void;
 }
 
-export function ScheduleCard({ schedule, assigneeName, onPress }: Props): ReactElement {
+export function DueTile({ schedule, assigneeName, onPress }: Props): ReactElement {
   const palette = usePalette();
   const today = useToday();
   const due =

@@ -42,7 +42,7 @@ const EVENT_BEHIND = {
   rejected: 'reject',
 } as const;
 
-export function DefectCard({ defect, isNew }: { defect: LocalDefect; isNew?: boolean }): ReactElement {
+export function DefectTile({ defect, isNew }: { defect: LocalDefect; isNew?: boolean }): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const [photoId] = allPhotoIds(defect);
