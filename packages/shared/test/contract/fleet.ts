@@ -112,3 +112,6 @@ export const editOf = (vehicle, changes = {}) => ({
   ...at(vehicle),
   body: { ...vehicle, baseUpdatedAt: vehicle.updatedAt, updatedAt: new Date().toISOString(), ...changes },
 });
+
+/** A record without the one field that changes by itself: a mail worker sets an e-mail schedule's last result. */
+export const settled = ({ lastResult, ...record }) => record;

@@ -1,13 +1,10 @@
 import { expect, it } from 'vitest';
 import { defectInput, eventInput, inspectionInput, jpeg, newId, vehicleInput } from '../support/samples';
 import { emailScheduleInput, everyCall, outcomesOf, recordsOf } from './every-call';
-import { at, editOf, ids, newEmail, newFleet, refusalOf, type Target } from './fleet';
+import { at, editOf, ids, newEmail, newFleet, refusalOf, settled, type Target } from './fleet';
 
 const LISTS = `listUsers listDepots vehicleFeed scheduleFeed searchSchedules listInspections defectFeed
   searchDefects listEmailSchedules listDeletionRequests`.split(/\s+/);
-
-// A running mail worker changes an e-mail schedule's last result by itself.
-const settled = ({ lastResult, ...record }) => record;
 
 const everything = async (manager) =>
   Promise.all(LISTS.map(async (name) => (await manager[name]({ query: {} })).items.map(settled)));

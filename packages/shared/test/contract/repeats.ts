@@ -9,7 +9,7 @@ import {
   vehicleInput,
 } from '../support/samples';
 import { emailScheduleInput } from './every-call';
-import { at, newEmail, newFleet, type Target } from './fleet';
+import { at, newEmail, newFleet, settled, type Target } from './fleet';
 
 /** Sends eight at once. All must succeed with one and the same record, which is returned. */
 async function eightAtOnce(send: () => Promise<unknown>) {
@@ -36,11 +36,12 @@ export function repeats(target: () => Target): void {
     const fleet = await newFleet(target());
     const { manager } = fleet;
     const body = bodyFor(fleet);
-    const record = await eightAtOnce(() => manager[create]({ body }));
-    expect(await manager[create]({ body: { ...body, ...changes, id: body.id.toUpperCase() } })).toEqual(
-      record,
-    );
-    expect((await manager[list]({ query: {} })).items.filter(({ id }) => id === body.id)).toEqual([record]);
+    const post = (content) => manager[create]({ body: content }).then(settled);
+    const record = await eightAtOnce(() => post(body));
+    expect(await post({ ...body, ...changes, id: body.id.toUpperCase() })).toEqual(record);
+    expect(
+      (await manager[list]({ query: {} })).items.filter(({ id }) => id === body.id).map(settled),
+    ).toEqual([record]);
   });
 
   it('stores a batch of schedules, an event and a photo once', async () => {
