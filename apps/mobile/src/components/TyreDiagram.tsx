@@ -153,5 +153,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   code: { fontSize: 12 },
-  flag: { position: 'absolute', top: -7, right: -3, padding: 4, borderRadius: RADIUS.pill },
+  flag: { position: 'absolute', top: -9, right: -3, padding: 3, borderRadius: RADIUS.pill },
 });

@@ -86,6 +86,17 @@ it('shows each tyre’s last reading, a repair since, and the last and next insp
   expect(alerts()).toEqual(['Repaired on 17 Mar 2027, since this reading.']);
 });
 
+it('flags a tyre that read well but has a defect open since', async () => {
+  const vehicle = await addVehicle();
+  await addInspection(vehicle);
+  await addDefect(vehicle, { positionCode: 'A1-LO', severity: 'critical', description: 'Bulge' });
+  await launchAs(fleet.inspector);
+  await openVehicle();
+
+  await tap('A1-LO, Axle 1, left outer, OK, has an open defect');
+  expect(alerts()).toEqual(['Critical defect open: Bulge']);
+});
+
 describe('a manager', () => {
   it('is told what is wrong with a new vehicle, beside each field', async () => {
     await launchAs(fleet.manager);

@@ -230,6 +230,7 @@ export const app = {
       pastInspections: 'Past inspections',
       noInspections: 'No inspections yet.',
       olderNeedConnection: 'Other inspections need a connection.',
+      openOnTyre: '{{severity}} defect open: {{what}}',
       readOn: 'Read on',
       repaired: 'Repaired on {{date}}, since this reading.',
       repairedMark: 'repaired since',

@@ -8,6 +8,7 @@ import { Column, Row } from '../../components/Layout';
 import { ReadingPill } from '../../components/Pill';
 import { ReadingFigures } from '../../components/ReadingFigures';
 import { Sheet } from '../../components/Sheet';
+import { useUnresolvedOn } from '../../hooks/defects';
 
 interface Props {
   vehicle: Vehicle;
@@ -15,10 +16,11 @@ interface Props {
   onClose: () => void;
 }
 
-/** One tyre's last reading. */
+/** One tyre's last reading, under its open defects: those may be newer and worse. */
 export function TyreSheet({ vehicle, positionCode, onClose }: Props): ReactElement {
   const navigation = useNavigation();
   const tyre = vehicle.tyres.find((each) => each.positionCode === positionCode);
+  const defects = useUnresolvedOn(vehicle.id).filter((defect) => defect.positionCode === positionCode);
   const raise = (): void => {
     onClose();
     navigation.navigate('DefectForm', { seed: { vehicleId: vehicle.id, positionCode } });
@@ -29,6 +31,15 @@ export function TyreSheet({ vehicle, positionCode, onClose }: Props): ReactEleme
       onClose={onClose}
       footer={<Button icon="warning" label={t('app.vehicles.detail.raiseDefect')} onPress={raise} />}
     >
+      {defects.map(({ id, severity, description, category }) => (
+        <Callout
+          key={id}
+          message={t('app.vehicles.detail.openOnTyre', {
+            severity: t(`severity.${severity}`),
+            what: description || t(`category.${category}`),
+          })}
+        />
+      ))}
       <Row>
         <ReadingPill status={tyre?.status ?? null} />
       </Row>
