@@ -23,9 +23,11 @@ test('a report made with no signal survives a reload, and arrives with both phot
   await phone.sees('Saved');
 
   // The page itself must load, as an installed app would, while the API stays out of reach.
+  // The old page goes first, because a request that it starts while closing can slip past the block.
+  await phone.page.goto('about:blank');
   await context.route(isApi, (route) => route.abort());
   await context.setOffline(false);
-  await phone.page.reload();
+  await phone.page.goto('/app/');
   await phone.sees('Will send when online');
   await phone.sees('Not sent yet. Tell the workshop.');
   await phone.badge(3);
@@ -33,6 +35,7 @@ test('a report made with no signal survives a reload, and arrives with both phot
   expect(await defectsOf(fleet)).toEqual([]);
 
   await context.setOffline(true);
+  await phone.page.waitForFunction(() => !navigator.onLine);
   await context.unroute(isApi);
   await context.setOffline(false);
   await phone.badge(0);
