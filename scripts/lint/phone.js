@@ -17,7 +17,7 @@ const IMPORTS = [
   {
     regex: '^react-native$',
     importNames: ['Text', 'TextInput'],
-    only: 'components/{Text,Field}.tsx',
+    only: 'components/controls/{Text,Field}.tsx',
     message: 'Use the themed Text and Field, which carry the font.',
   },
   {

@@ -3,12 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Placeholder } from './components/Placeholder';
+import { Placeholder } from './components/controls/Placeholder';
 import { serverAddress } from './device/server-address';
 import { claimRecords } from './device/window';
 import { SessionGate } from './navigation/SessionGate';
 import { SessionsContext } from './providers/workspace';
-import { Doorway } from './screens/auth/Doorway';
+import { SignInLayout } from './screens/auth/SignInLayout';
 import { createPlatform } from './storage/platform';
 import type { Sessions } from './sync/contract';
 import { createSessions } from './sync/sessions';
@@ -39,13 +39,13 @@ export function App(): ReactElement {
         <SessionGate />
       </SessionsContext>
     ) : (
-      <Doorway>
+      <SignInLayout>
         <Placeholder
           icon="alert-circle-outline"
           title={t(`app.start.${obstacle}`)}
           help={t(`app.start.${obstacle}Help`)}
         />
-      </Doorway>
+      </SignInLayout>
     );
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: usePalette().page }}>

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import type { Fix } from '../sync/drafts';
+import type { Coordinates } from '../sync/drafts';
 import type { LocationPermission } from './contract';
 
 const PATIENCE_MS = 10_000;
@@ -25,7 +25,7 @@ export const locationPermission = (): Promise<LocationPermission> =>
 export const askForLocation = (): Promise<LocationPermission> =>
   outcomeOf(Location.requestForegroundPermissionsAsync());
 
-async function readPosition(): Promise<Fix | null> {
+async function readPosition(): Promise<Coordinates | null> {
   if ((await locationPermission()) !== 'granted') return null;
   const { coords, timestamp } = await Location.getCurrentPositionAsync(OPTIONS);
   if (Date.now() - timestamp > MAX_AGE_MS) return null;
@@ -35,7 +35,7 @@ async function readPosition(): Promise<Fix | null> {
 }
 
 /** Where the phone is now. Never prompts or rejects, and gives up after 10 s, as the library never does. */
-export function takeFix(): Promise<Fix | null> {
+export function readLocation(): Promise<Coordinates | null> {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), PATIENCE_MS);
     void readPosition()

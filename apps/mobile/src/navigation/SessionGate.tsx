@@ -1,13 +1,13 @@
 import { t } from '@fleet-tyres/shared';
 import { useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
-import { Placeholder, Spinner } from '../components/Placeholder';
-import { useAppLock } from '../hooks/app-lock';
-import { useLive } from '../hooks/live';
+import { Placeholder, Spinner } from '../components/controls/Placeholder';
+import { useAppLock } from '../hooks/useAppLock';
+import { useLive } from '../hooks/useLive';
 import { LockContext } from '../providers/lock';
 import { UserProviders } from '../providers/UserProviders';
 import { useSessions } from '../providers/workspace';
-import { Doorway } from '../screens/auth/Doorway';
+import { SignInLayout } from '../screens/auth/SignInLayout';
 import { Lock } from '../screens/auth/Lock';
 import { SignIn } from '../screens/auth/SignIn';
 import { AppStack } from './AppStack';
@@ -40,7 +40,7 @@ export function SessionGate(): ReactElement {
     );
   }
   return (
-    <Doorway>
+    <SignInLayout>
       {state.kind === 'starting' && <Spinner />}
       {state.kind === 'signedOut' && (
         <SignIn lastEmail={state.lastEmail} unsentOnPhone={state.unsentOnPhone} />
@@ -53,6 +53,6 @@ export function SessionGate(): ReactElement {
           onRetry={() => void sessions.start()}
         />
       )}
-    </Doorway>
+    </SignInLayout>
   );
 }

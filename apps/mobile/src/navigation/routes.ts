@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DefectSeed } from '../forms/defect-draft';
 import type { DefectFilters } from '../forms/defect-filter';
-import type { DueView } from '../hooks/schedules';
+import type { DueView } from '../hooks/useSchedules';
 import type { Draft } from '../sync/drafts';
 
 export type TabRoutes = {

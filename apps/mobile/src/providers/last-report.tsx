@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useSelected } from '../hooks/live';
+import { useSelected } from '../hooks/useLive';
 import { useWorkspace } from './workspace';
 
 const GLANCE_MS = 6000;

@@ -61,7 +61,7 @@ export interface OutboxEntry {
 
 export type Notice = { id: string; message: string } & (
   | { kind: 'vehicleConflict'; vehicleId: string }
-  /** Stays until `saveVehicle` changes the registration, or `useExistingVehicle` is called. */
+  /** Stays until `saveVehicle` changes the registration, or `switchToExistingVehicle` is called. */
   | { kind: 'registrationClash'; vehicleId: string; existingVehicleId: string | null }
   | { kind: 'tooLate'; defectId: string }
   | { kind: 'unreadableRecord' }
@@ -160,7 +160,7 @@ export interface Workspace {
   discard: (outboxId: string) => Promise<void>;
   dismissNotice: (id: string) => Promise<void>;
   /** Moves the records held behind a refused new vehicle to the one that has its registration. */
-  useExistingVehicle: (refusedVehicleId: string, existingVehicleId: string) => Promise<void>;
+  switchToExistingVehicle: (refusedVehicleId: string, existingVehicleId: string) => Promise<void>;
   adoptDefects: (fromUserId: string) => Promise<void>;
 }
 

@@ -4,7 +4,7 @@ import { countUnsentOnPhone } from './actions/stranded';
 import type { SessionState, Sessions } from './contract';
 import { createVariable } from './live';
 import type { Platform, Tokens } from './platform';
-import { LAST_EMAIL_KEY, SIGNED_IN_KEY, keysUnder, userKey } from './store/keys';
+import { REMEMBERED_ADDRESS_KEY, SIGNED_IN_KEY, keysUnder, userKey } from './store/keys';
 import { clockOffset, profileSchema, type Profile } from './store/personal';
 import { readSlot } from './store/slot';
 import { createLane, ignore } from './tasks';
@@ -30,7 +30,7 @@ export function createSessions(platform: Platform): Sessions {
   }
 
   async function showSignedOut(): Promise<void> {
-    const lastEmail = (await readSlot(store, LAST_EMAIL_KEY, z.string())) ?? '';
+    const lastEmail = (await readSlot(store, REMEMBERED_ADDRESS_KEY, z.string())) ?? '';
     state.set({ kind: 'signedOut', lastEmail, unsentOnPhone: await writes(() => countUnsentOnPhone(store)) });
   }
 
@@ -76,7 +76,7 @@ export function createSessions(platform: Platform): Sessions {
     close();
     try {
       await writes(() => storeProfile(me, clockOffsetMs));
-      await store.setItem(LAST_EMAIL_KEY, JSON.stringify(email));
+      await store.setItem(REMEMBERED_ADDRESS_KEY, JSON.stringify(email));
       await store.setItem(SIGNED_IN_KEY, JSON.stringify(me.user.id));
       if (previous && previous.id !== me.user.id) await forgetTokens(previous.id);
     } finally {

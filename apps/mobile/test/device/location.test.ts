@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { askForLocation, locationPermission, takeFix } from '../../src/device/location';
+import { askForLocation, locationPermission, readLocation } from '../../src/device/location';
 import { phone } from '../support/phone';
 
 describe('the permission', () => {
@@ -17,7 +17,7 @@ describe('the permission', () => {
 
   test.each(['undetermined', 'denied'])('is not asked for by a fix while it is %s', async (permission) => {
     phone.location.permission = permission;
-    expect(await takeFix()).toBeNull();
+    expect(await readLocation()).toBeNull();
     expect(phone.location).toMatchObject({ prompts: 0, requests: [] });
   });
 });
@@ -30,7 +30,7 @@ describe('a fix', () => {
   afterEach(() => jest.useRealTimers());
 
   test('uses GPS, opens no settings dialog and keeps its accuracy', async () => {
-    expect(await takeFix()).toEqual({ lat: 52.4862, lng: -1.8904, accuracyM: 8 });
+    expect(await readLocation()).toEqual({ lat: 52.4862, lng: -1.8904, accuracyM: 8 });
     expect(phone.location.requests).toEqual([
       { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false, maximumAge: 0 },
     ]);
@@ -39,7 +39,7 @@ describe('a fix', () => {
   test('is given up after 10 s', async () => {
     phone.location.signal = 'hangs';
     const settled = jest.fn();
-    void takeFix().then(settled);
+    void readLocation().then(settled);
     await jest.advanceTimersByTimeAsync(9_999);
     expect(settled).not.toHaveBeenCalled();
     await jest.advanceTimersByTimeAsync(1);
@@ -52,11 +52,11 @@ describe('a fix', () => {
     ['iOS marks the position as not valid', { coords: { latitude: 0, longitude: 0, accuracy: -1 } }],
   ])('is absent when %s', async (_, trouble) => {
     Object.assign(phone.location, trouble);
-    expect(await takeFix()).toBeNull();
+    expect(await readLocation()).toBeNull();
   });
 
   test('is kept when its accuracy is unknown', async () => {
     phone.location.coords.accuracy = null;
-    expect(await takeFix()).toMatchObject({ lat: 52.4862, accuracyM: null });
+    expect(await readLocation()).toMatchObject({ lat: 52.4862, accuracyM: null });
   });
 });

@@ -72,7 +72,8 @@ async function everyoneReturns(world, then) {
     for (const user of world.usersOf(phone)) {
       await phone.signIn(user);
       for (const { kind, vehicleId, existingVehicleId } of phone.app.notices.get()) {
-        if (kind === 'registrationClash') await phone.app.useExistingVehicle(vehicleId, existingVehicleId);
+        if (kind === 'registrationClash')
+          await phone.app.switchToExistingVehicle(vehicleId, existingVehicleId);
       }
       await phone.sync();
       await then(phone, user);

@@ -76,7 +76,7 @@ describe('a vehicle made offline whose registration was taken meanwhile', () => 
       await offline.app.saveDraft(defectDraft(fleet.newId(), { vehicleId: made.id }));
     });
     expect(yard.stored().schedules).toMatchObject([{ vehicleId: yard.vehicle.id }]);
-    await phone.app.useExistingVehicle(vehicle.id, existing.id);
+    await phone.app.switchToExistingVehicle(vehicle.id, existing.id);
     await settle();
 
     const moved = { vehicleId: existing.id };

@@ -1,8 +1,6 @@
 import { Migrator } from 'kysely';
 import type { Queries } from './database';
-import * as first from './migrations/0001-first';
-
-const MIGRATIONS = { '0001-first': first };
+import { MIGRATIONS } from './migrations';
 
 export async function migrate(db: Queries): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { createTransport } from 'nodemailer';
 import type { QueuedMail } from '../db/queries/mail';
 import { timeOf, type Backend } from '../services/backend';
-import type { Content } from './compose';
+import type { Content } from './letters/content';
 
 const DEFAULT_SENDER = 'Fleet Tyres <fleet-tyres@localhost>';
 

@@ -1,7 +1,7 @@
 import { t } from '@fleet-tyres/shared';
 import { Alert, Button, Skeleton } from 'antd';
 import { useState, type ReactNode } from 'react';
-import type { Live } from '../hooks/use-records';
+import type { Live } from '../hooks/useRecords';
 
 type Attempt = Omit<Live<unknown>, 'data'>;
 

@@ -1,7 +1,7 @@
 import { t } from '@fleet-tyres/shared';
 import { Alert, App, Form, Modal } from 'antd';
 import type { ReactNode } from 'react';
-import { useCheckedForm, type CheckedFormOptions } from '../hooks/use-checked-form';
+import { useCheckedForm, type CheckedFormOptions } from '../hooks/useCheckedForm';
 
 interface Props<Values, Checked> extends CheckedFormOptions<Values, Checked> {
   title: string;

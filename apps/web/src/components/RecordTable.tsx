@@ -2,7 +2,7 @@ import { t } from '@fleet-tyres/shared';
 import { Button, Table } from 'antd';
 import type { MouseEvent, ReactNode, TdHTMLAttributes } from 'react';
 import { useNavigate, type To } from 'react-router';
-import type { LiveList } from '../hooks/use-records';
+import type { LiveList } from '../hooks/useRecords';
 import { Fetched } from './Fetched';
 
 export interface Column<Item> {

@@ -2,7 +2,7 @@ import { indexVehicles, t, type Vehicle } from '@fleet-tyres/shared';
 import { DatePicker, Select, type SelectProps } from 'antd';
 import dayjs from 'dayjs';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useDepots, useVehicles } from '../hooks/use-records';
+import { useDepots, useVehicles } from '../hooks/useRecords';
 
 export function DepotPicker<Value>({
   activeOnly,

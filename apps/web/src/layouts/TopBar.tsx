@@ -4,8 +4,8 @@ import { Button, Drawer, Popover } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { Link, NavLink } from 'react-router';
 import { signOut } from '../api/session';
-import { useMe } from '../hooks/use-me';
-import { useTask } from '../hooks/use-task';
+import { useMe } from '../hooks/useMe';
+import { useTask } from '../hooks/useTask';
 import mark from '../mark.svg';
 
 function AccountCard(): ReactNode {

@@ -6,8 +6,8 @@ import { Link } from 'react-router';
 import { api } from '../api/session';
 import { Fetched } from '../components/Fetched';
 import { Figure } from '../components/Figure';
-import { useMe } from '../hooks/use-me';
-import { useDeletionRequests, usePages } from '../hooks/use-records';
+import { useMe } from '../hooks/useMe';
+import { useDeletionRequests, usePages } from '../hooks/useRecords';
 import { TitledPage, TitledPart } from '../layouts/Titled';
 import { DefectRows } from './defects/DefectRows';
 

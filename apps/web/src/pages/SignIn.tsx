@@ -2,7 +2,7 @@ import { codeEntrySchema, codeRequestSchema, isRefusal, refusal, t } from '@flee
 import { Alert, Button, Form, Input } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { api, signIn } from '../api/session';
-import { useCheckedForm } from '../hooks/use-checked-form';
+import { useCheckedForm } from '../hooks/useCheckedForm';
 
 function AddressStep({ email, onSent }: { email: string; onSent: (email: string) => void }): ReactNode {
   const { props, isSaving, failure } = useCheckedForm({

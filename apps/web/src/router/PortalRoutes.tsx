@@ -3,7 +3,7 @@ import { Result, Skeleton } from 'antd';
 import { Suspense, lazy, type ComponentType, type ReactNode } from 'react';
 import { Link, Route, Routes, useLocation } from 'react-router';
 import { CrashGuard } from '../components/CrashGuard';
-import { useMe } from '../hooks/use-me';
+import { useMe } from '../hooks/useMe';
 import { TopBar } from '../layouts/TopBar';
 
 interface Destination {

@@ -3,8 +3,8 @@ import { useState, useSyncExternalStore, type PropsWithChildren, type ReactNode 
 import { SLOW_REFRESH_MS, createCache } from '../api/cache';
 import { api, currentStanding, resumeSession, watchStanding } from '../api/session';
 import { Pending } from '../components/Fetched';
-import { MeContext } from '../hooks/use-me';
-import { Doorstep } from '../layouts/Doorstep';
+import { MeContext } from '../hooks/useMe';
+import { SignInLayout } from '../layouts/SignInLayout';
 import { SignIn } from '../pages/SignIn';
 
 function OwnCache({ children }: PropsWithChildren): ReactNode {
@@ -16,9 +16,9 @@ function Member({ children }: PropsWithChildren): ReactNode {
   const me = useQuery({ queryKey: ['me'], queryFn: () => api.me(), refetchInterval: SLOW_REFRESH_MS });
   if (me.data) return <MeContext value={me.data}>{children}</MeContext>;
   return (
-    <Doorstep>
+    <SignInLayout>
       <Pending error={me.error} refetch={me.refetch} />
-    </Doorstep>
+    </SignInLayout>
   );
 }
 
@@ -35,13 +35,13 @@ export function SessionGate({ children }: PropsWithChildren): ReactNode {
   }
   return (
     <OwnCache key="nobody">
-      <Doorstep>
+      <SignInLayout>
         {standing.kind === 'signedOut' ? (
           <SignIn />
         ) : (
           <Pending error={standing.kind === 'unreachable' ? standing.error : null} refetch={resumeSession} />
         )}
-      </Doorstep>
+      </SignInLayout>
     </OwnCache>
   );
 }

@@ -1,14 +1,5 @@
 import { createInstance } from 'i18next';
-import { app } from './app';
-import { cli } from './cli';
-import { domain } from './domain';
-import { invalid } from './invalid';
-import { outbox } from './outbox';
-import { portal } from './portal';
-import { report } from './report';
-import { server } from './server';
-
-const english = { ...domain, invalid, app, cli, outbox, portal, report, server };
+import { english } from './english';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,32 +1,8 @@
 import type { Defect } from '../types/defect';
 import type { Inspection, Reading } from '../types/inspection';
-import type { TyreState, Vehicle, VehicleInput } from '../types/vehicle';
+import type { TyreState } from '../types/tyre';
+import type { Vehicle } from '../types/vehicle';
 import { statusRank } from './grading';
-
-/** The vehicle after a manager's entry. `current` is absent for a new one. */
-export function vehicleFrom(input: VehicleInput, orgId: string, current?: Vehicle): Vehicle {
-  const { id, depotId, registration, type, layoutCode, positions, updatedAt } = input;
-  const history = current ?? {
-    archived: false,
-    tyres: [],
-    lastInspection: null,
-    odometerKm: null,
-    odometerAt: null,
-  };
-  const fleetNumber = input.fleetNumber || null;
-  return {
-    ...history,
-    id,
-    orgId,
-    depotId,
-    registration,
-    fleetNumber,
-    type,
-    layoutCode,
-    positions,
-    updatedAt,
-  };
-}
 
 /** In either order of arrival, a look with no tread measured can make a colour worse, never better. */
 function supersedes(reading: Reading, readAt: string, known: TyreState | undefined): boolean {

@@ -3,7 +3,8 @@ import { t } from '../i18n';
 import { axleOf, axlesOf } from '../rules/positions';
 import { registrationKey, tidyRegistration } from '../rules/registration';
 import { idSchema, textSchema, timeInputSchema, timeSchema } from './common';
-import { positionCodeSchema, readingStatusSchema, tagSchema, targetPressureSchema } from './measures';
+import { positionCodeSchema, readingStatusSchema, targetPressureSchema } from './measures';
+import { tyreStateSchema } from './tyre';
 
 export const VEHICLE_TYPES = ['tractor', 'trailer', 'rigid', 'van', 'bus'] as const;
 const vehicleTypeSchema = z.enum(VEHICLE_TYPES);
@@ -43,20 +44,6 @@ export type VehicleInput = z.infer<typeof vehicleInputSchema>;
 
 export const vehicleEditSchema = vehicleInputSchema.safeExtend({ baseUpdatedAt: timeInputSchema });
 export type VehicleEdit = z.infer<typeof vehicleEditSchema>;
-
-/** A tyre's last measured reading. */
-const tyreStateSchema = z.object({
-  positionCode: z.string(),
-  inspectionId: z.string(),
-  readAt: z.string(),
-  status: readingStatusSchema,
-  treadMm: z.tuple([z.number(), z.number(), z.number()]).nullable(),
-  pressureKpa: z.number().nullable(),
-  tags: z.array(tagSchema),
-  /** When a defect on this tyre was last resolved, if that was after the reading. */
-  repairedAt: z.string().nullable(),
-});
-export type TyreState = z.infer<typeof tyreStateSchema>;
 
 export const vehicleSchema = z.object({
   id: idSchema,

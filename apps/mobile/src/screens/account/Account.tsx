@@ -1,14 +1,14 @@
 import { t } from '@fleet-tyres/shared';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Card, Fact } from '../../components/Card';
-import { Body, Screen } from '../../components/Screen';
-import { Question } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { useAttempt } from '../../hooks/attempt';
-import { useLive, useMe } from '../../hooks/live';
-import { useSignOut } from '../../hooks/sign-out';
+import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/controls/Callout';
+import { Card, Fact } from '../../components/controls/Card';
+import { Body, Screen } from '../../components/controls/Screen';
+import { Question } from '../../components/controls/Sheet';
+import { Text } from '../../components/controls/Text';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useLive, useMe } from '../../hooks/useLive';
+import { useSignOut } from '../../hooks/useSignOut';
 import { useWorkspace } from '../../providers/workspace';
 import { PhoneSettings } from './PhoneSettings';
 

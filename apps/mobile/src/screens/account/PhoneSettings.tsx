@@ -2,15 +2,15 @@ import { t } from '@fleet-tyres/shared';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Card, Fact } from '../../components/Card';
-import { Text } from '../../components/Text';
-import { Toggle } from '../../components/Toggle';
+import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/controls/Callout';
+import { Card, Fact } from '../../components/controls/Card';
+import { Text } from '../../components/controls/Text';
+import { Toggle } from '../../components/controls/Toggle';
 import { canLock, unlock } from '../../device/biometrics';
 import { askForLocation, locationPermission } from '../../device/location';
-import { useAttempt } from '../../hooks/attempt';
-import { useLive } from '../../hooks/live';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useLive } from '../../hooks/useLive';
 import { useWorkspace } from '../../providers/workspace';
 
 export function PhoneSettings(): ReactElement {

@@ -1,10 +1,10 @@
 import { t } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Field } from '../../components/Field';
-import { Text } from '../../components/Text';
-import { useSignIn } from '../../hooks/sign-in';
+import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/controls/Callout';
+import { Field } from '../../components/controls/Field';
+import { Text } from '../../components/controls/Text';
+import { useSignIn } from '../../hooks/useSignIn';
 
 interface Props {
   lastEmail: string;

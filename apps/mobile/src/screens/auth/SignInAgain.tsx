@@ -1,7 +1,7 @@
 import { t } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
-import { Body, Screen } from '../../components/Screen';
-import { useMe } from '../../hooks/live';
+import { Body, Screen } from '../../components/controls/Screen';
+import { useMe } from '../../hooks/useLive';
 import type { ScreenProps } from '../../navigation/routes';
 import { SignIn } from './SignIn';
 

@@ -1,16 +1,16 @@
 import { LIMITS, eventFieldsSchema, t, type Defect, type DefectAction } from '@fleet-tyres/shared';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Chip } from '../../components/Chip';
-import { Field } from '../../components/Field';
-import { Row } from '../../components/Layout';
-import { PhotoInput } from '../../components/PhotoInput';
-import { Sheet } from '../../components/Sheet';
+import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/controls/Callout';
+import { Chip } from '../../components/controls/Chip';
+import { Field } from '../../components/controls/Field';
+import { Row } from '../../components/controls/Layout';
+import { PhotoInput } from '../../components/fleet/PhotoInput';
+import { Sheet } from '../../components/controls/Sheet';
 import { savedFeedback } from '../../device/haptics';
-import { useAttempt } from '../../hooks/attempt';
-import { useUnresolvedOn } from '../../hooks/defects';
-import { useDraft } from '../../hooks/draft';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useUnresolvedOn } from '../../hooks/useDefects';
+import { useDraft } from '../../hooks/useDraft';
 import { useWorkspace } from '../../providers/workspace';
 import type { ActionDraft } from '../../sync/drafts';
 

@@ -1,12 +1,12 @@
 import { availableActions, t, type DefectAction } from '@fleet-tyres/shared';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/controls/Callout';
+import { Row } from '../../components/controls/Layout';
+import { Text } from '../../components/controls/Text';
 import { savedFeedback } from '../../device/haptics';
-import { useAttempt } from '../../hooks/attempt';
-import { useMe } from '../../hooks/live';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useMe } from '../../hooks/useLive';
 import { useWorkspace } from '../../providers/workspace';
 import type { LocalDefect } from '../../sync/contract';
 import type { ActionDraft } from '../../sync/drafts';

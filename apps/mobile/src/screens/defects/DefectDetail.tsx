@@ -1,18 +1,18 @@
 import { lastApplied, positionName, referenceOf, t } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Card, Fact } from '../../components/Card';
-import { DefectPills } from '../../components/DefectTile';
-import { needsTelling } from '../../components/Delivery';
-import { Column, Row } from '../../components/Layout';
-import { Lookup } from '../../components/Lookup';
-import { PhotoStrip } from '../../components/PhotoStrip';
-import { Body, Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useOpenedDefect } from '../../hooks/defect-detail';
-import { useRecord } from '../../hooks/live';
+import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/controls/Callout';
+import { Card, Fact } from '../../components/controls/Card';
+import { DefectPills } from '../../components/fleet/DefectTile';
+import { needsTelling } from '../../components/fleet/Delivery';
+import { Column, Row } from '../../components/controls/Layout';
+import { Lookup } from '../../components/controls/Lookup';
+import { PhotoStrip } from '../../components/fleet/PhotoStrip';
+import { Body, Screen } from '../../components/controls/Screen';
+import { Text } from '../../components/controls/Text';
+import { useOpenedDefect } from '../../hooks/useOpenedDefect';
+import { useRecord } from '../../hooks/useLive';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWorkspace } from '../../providers/workspace';
 import type { LocalDefect } from '../../sync/contract';
@@ -47,7 +47,7 @@ function Report({ defect }: { defect: LocalDefect }): ReactElement {
           {t('photosToArrive', { count: pendingPhotoIds.length })}
         </Text>
       )}
-      <Fact label={t('app.defects.form.category')} value={t(`category.${defect.category}`)} />
+      <Fact label={t('app.defectForm.category')} value={t(`category.${defect.category}`)} />
       <Row wrap>
         <Button
           grow

@@ -8,19 +8,19 @@ import {
   t,
 } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Card } from '../../components/Card';
-import { Choices } from '../../components/Choices';
-import { Field } from '../../components/Field';
-import { Labelled } from '../../components/Labelled';
-import { PhotoInput } from '../../components/PhotoInput';
-import { Body, Screen } from '../../components/Screen';
-import { Question } from '../../components/Sheet';
-import { TyreDiagram } from '../../components/TyreDiagram';
+import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/controls/Callout';
+import { Card } from '../../components/controls/Card';
+import { Choices } from '../../components/controls/Choices';
+import { Field } from '../../components/controls/Field';
+import { Labelled } from '../../components/controls/Labelled';
+import { PhotoInput } from '../../components/fleet/PhotoInput';
+import { Body, Screen } from '../../components/controls/Screen';
+import { Question } from '../../components/controls/Sheet';
+import { TyreDiagram } from '../../components/fleet/TyreDiagram';
 import { COMMON_FAULTS, commonFaultOf, withCommonFault } from '../../forms/defect-draft';
-import { useDefectForm } from '../../hooks/defect-form';
-import { useRecord } from '../../hooks/live';
+import { useDefectForm } from '../../hooks/useDefectForm';
+import { useRecord } from '../../hooks/useLive';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWorkspace } from '../../providers/workspace';
 import { VehicleChoice } from './VehicleChoice';
@@ -50,12 +50,12 @@ export function DefectForm({ route }: ScreenProps<'DefectForm'>): ReactElement {
           <Callout
             message={
               form.storageError ??
-              (firstError?.message && t('app.defects.form.notReady', { reason: firstError.message }))
+              (firstError?.message && t('app.defectForm.notReady', { reason: firstError.message }))
             }
           />
           <Button
             icon="send"
-            label={t('app.defects.form.send')}
+            label={t('app.defectForm.send')}
             isBusy={form.isSending || draft.isAwaitingPhoto}
             onPress={form.send}
           />
@@ -69,7 +69,7 @@ export function DefectForm({ route }: ScreenProps<'DefectForm'>): ReactElement {
           onChange={(vehicleId) => change({ vehicleId, positionCode: null })}
         />
         <Choices
-          label={t('app.defects.form.fault')}
+          label={t('app.defectForm.fault')}
           isGrid
           options={FAULT_OPTIONS}
           chosen={commonFaultOf(draft)}
@@ -77,7 +77,7 @@ export function DefectForm({ route }: ScreenProps<'DefectForm'>): ReactElement {
         />
         {vehicle && (
           <Labelled
-            label={t('app.defects.form.tyre')}
+            label={t('app.defectForm.tyre')}
             hint={positionCode ? `${positionCode} · ${positionName(positionCode)}` : undefined}
           >
             <Card>
@@ -96,14 +96,14 @@ export function DefectForm({ route }: ScreenProps<'DefectForm'>): ReactElement {
           onChange={form.change}
         />
         <Choices
-          label={t('app.defects.form.severity')}
+          label={t('app.defectForm.severity')}
           options={SEVERITY_OPTIONS}
           chosen={severity}
           error={errors.severity?.message}
           onPress={(value) => change({ severity: value })}
         />
         <Choices
-          label={t('app.defects.form.category')}
+          label={t('app.defectForm.category')}
           isGrid
           options={CATEGORY_OPTIONS}
           chosen={category}
@@ -112,7 +112,7 @@ export function DefectForm({ route }: ScreenProps<'DefectForm'>): ReactElement {
         />
         <Field
           multiline
-          label={t('app.defects.form.description')}
+          label={t('app.defectForm.description')}
           hint={`${countCharacters(draft.description)}/${LIMITS.noteLength}`}
           value={draft.description}
           error={errors.description?.message}

@@ -1,12 +1,12 @@
 import { formatTime, t, type DefectEvent, type Tone } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Heading } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
-import { Column, Row } from '../../components/Layout';
-import { PhotoStrip } from '../../components/PhotoStrip';
-import { Pill } from '../../components/Pill';
-import { Text } from '../../components/Text';
+import { Card, Heading } from '../../components/controls/Card';
+import { Icon, type IconName } from '../../components/controls/Icon';
+import { Column, Row } from '../../components/controls/Layout';
+import { PhotoStrip } from '../../components/fleet/PhotoStrip';
+import { Pill } from '../../components/controls/Pill';
+import { Text } from '../../components/controls/Text';
 import type { LocalDefect } from '../../sync/contract';
 import { usePalette } from '../../theme';
 

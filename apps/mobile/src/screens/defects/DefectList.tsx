@@ -1,19 +1,19 @@
 import { DEFECT_STATUSES, SEVERITIES, TONE_OF, t } from '@fleet-tyres/shared';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Choices, toggled } from '../../components/Choices';
-import { DefectTile } from '../../components/DefectTile';
-import { SearchField } from '../../components/Field';
-import { List } from '../../components/List';
-import { Placeholder } from '../../components/Placeholder';
-import { ReportButton } from '../../components/ReportButton';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/controls/Callout';
+import { Choices, toggled } from '../../components/controls/Choices';
+import { DefectTile } from '../../components/fleet/DefectTile';
+import { SearchField } from '../../components/controls/Field';
+import { List } from '../../components/controls/List';
+import { Placeholder } from '../../components/controls/Placeholder';
+import { ReportButton } from '../../components/fleet/ReportButton';
+import { Screen } from '../../components/controls/Screen';
+import { Text } from '../../components/controls/Text';
 import type { DefectFilters } from '../../forms/defect-filter';
-import { useDefectList } from '../../hooks/defect-list';
-import { useIsLoading } from '../../hooks/live';
+import { useDefectList } from '../../hooks/useDefectList';
+import { useIsLoading } from '../../hooks/useLive';
 import type { TabRoutes } from '../../navigation/routes';
 import { useWorkspace } from '../../providers/workspace';
 
@@ -56,7 +56,7 @@ export function DefectList({ route }: BottomTabScreenProps<TabRoutes, 'Defects'>
             />
             <Choices
               isFilter
-              label={t('app.defects.form.severity')}
+              label={t('app.defectForm.severity')}
               options={SEVERITY_OPTIONS}
               chosen={severities}
               onPress={(severity) => change({ severities: toggled(severities, severity) })}

@@ -1,14 +1,14 @@
 import { t } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Labelled } from '../../components/Labelled';
-import { Row } from '../../components/Layout';
-import { DoNotDrive } from '../../components/DoNotDrive';
-import { Text } from '../../components/Text';
-import { VehiclePicker } from '../../components/VehiclePicker';
-import { useUnresolvedOn } from '../../hooks/defects';
-import { useLive, useRecord } from '../../hooks/live';
+import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/controls/Callout';
+import { Labelled } from '../../components/controls/Labelled';
+import { Row } from '../../components/controls/Layout';
+import { DoNotDrive } from '../../components/fleet/DoNotDrive';
+import { Text } from '../../components/controls/Text';
+import { VehiclePicker } from '../../components/fleet/VehiclePicker';
+import { useUnresolvedOn } from '../../hooks/useDefects';
+import { useLive, useRecord } from '../../hooks/useLive';
 import { useWorkspace } from '../../providers/workspace';
 import type { DefectDraft } from '../../sync/drafts';
 
@@ -24,7 +24,7 @@ function AlreadyOpen({
   );
   if (open.length === 0) return null;
   return (
-    <Callout tone="caution" message={t('app.defects.form.alreadyOpen')}>
+    <Callout tone="caution" message={t('app.defectForm.alreadyOpen')}>
       {open.slice(0, MOST_SHOWN).map((defect) => (
         <Text key={defect.id} variant="small" numberOfLines={1}>
           {[
@@ -37,7 +37,7 @@ function AlreadyOpen({
         </Text>
       ))}
       {open.length > MOST_SHOWN && (
-        <Text variant="small">{t('app.defects.form.more', { count: open.length - MOST_SHOWN })}</Text>
+        <Text variant="small">{t('app.defectForm.more', { count: open.length - MOST_SHOWN })}</Text>
       )}
     </Callout>
   );
@@ -55,7 +55,7 @@ export function VehicleChoice({ draft, error, onChange }: Props): ReactElement {
   const recent = useLive(recentVehicles).find(({ id }) => id === vehicleId);
   const vehicle = useRecord(vehicles, vehicleId) ?? recent;
   return (
-    <Labelled label={t('app.defects.form.vehicle')} error={error}>
+    <Labelled label={t('app.defectForm.vehicle')} error={error}>
       {vehicleId === null ? (
         <VehiclePicker onPick={onChange} />
       ) : (
@@ -68,7 +68,7 @@ export function VehicleChoice({ draft, error, onChange }: Props): ReactElement {
             {inspectionId === null && (
               <Button
                 kind="outline"
-                label={t('app.defects.form.changeVehicle')}
+                label={t('app.defectForm.changeVehicle')}
                 onPress={() => onChange(null)}
               />
             )}

@@ -1,10 +1,10 @@
 import { faultOf, t } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Toggle } from '../../components/Toggle';
+import { Toggle } from '../../components/controls/Toggle';
 import { defectRaisedIn } from '../../forms/inspection-draft';
 import type { CheckedReading } from '../../forms/reading-draft';
-import { useSelected } from '../../hooks/live';
+import { useSelected } from '../../hooks/useLive';
 import { useWorkspace } from '../../providers/workspace';
 import type { InspectionDraft } from '../../sync/drafts';
 

@@ -1,10 +1,10 @@
 import type { Vehicle } from '@fleet-tyres/shared';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { WithVehicle } from '../../components/WithVehicle';
-import { askForLocation, takeFix } from '../../device/location';
+import { WithVehicle } from '../../components/fleet/WithVehicle';
+import { askForLocation, readLocation } from '../../device/location';
 import { hasEntries, inspectionDraftFor, newInspectionDraft } from '../../forms/inspection-draft';
-import { useDraft } from '../../hooks/draft';
-import { useLeaveGuard } from '../../hooks/leave-guard';
+import { useDraft } from '../../hooks/useDraft';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWorkspace } from '../../providers/workspace';
 import type { InspectionDraft } from '../../sync/drafts';
@@ -20,7 +20,7 @@ function Steps({ open, isNew }: { open: () => InspectionDraft; isNew: boolean })
   const guard = useLeaveGuard(hasEntries(draft));
 
   const locate = useEffectEvent(async () => {
-    const fix = isNew && (await askForLocation()) === 'granted' ? await takeFix() : null;
+    const fix = isNew && (await askForLocation()) === 'granted' ? await readLocation() : null;
     if (fix) await change({ fix });
   });
   const dropIfEmpty = useEffectEvent(() => {

@@ -1,11 +1,11 @@
 import { t } from '@fleet-tyres/shared';
 import { useState, type ReactElement } from 'react';
-import { Callout } from '../../components/Callout';
-import { Question } from '../../components/Sheet';
+import { Callout } from '../../components/controls/Callout';
+import { Question } from '../../components/controls/Sheet';
 import { countUnreported } from '../../forms/inspection-draft';
-import { useAttempt } from '../../hooks/attempt';
-import type { LeaveGuard } from '../../hooks/leave-guard';
-import { useLive, useMe } from '../../hooks/live';
+import { useAttempt } from '../../hooks/useAttempt';
+import type { LeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLive, useMe } from '../../hooks/useLive';
 import { useWorkspace } from '../../providers/workspace';
 import type { InspectionDraft } from '../../sync/drafts';
 

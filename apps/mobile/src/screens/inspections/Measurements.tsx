@@ -1,12 +1,12 @@
 import { formatPressure, pressureUnitSchema, t } from '@fleet-tyres/shared';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
-import { Field, type FieldHandle } from '../../components/Field';
-import { Labelled } from '../../components/Labelled';
-import { Column, Row } from '../../components/Layout';
-import { Toggle } from '../../components/Toggle';
+import { Card } from '../../components/controls/Card';
+import { Chip } from '../../components/controls/Chip';
+import { Field, type FieldHandle } from '../../components/controls/Field';
+import { Labelled } from '../../components/controls/Labelled';
+import { Column, Row } from '../../components/controls/Layout';
+import { Toggle } from '../../components/controls/Toggle';
 import { isWholeTread, pressureShownIn, type CheckedReading } from '../../forms/reading-draft';
 import type { InspectionDraft, ReadingDraft } from '../../sync/drafts';
 import { FONT } from '../../theme';

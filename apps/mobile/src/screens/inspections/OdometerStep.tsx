@@ -1,11 +1,11 @@
 import { formatCount, readOdometer, t } from '@fleet-tyres/shared';
 import { useState, type ReactElement } from 'react';
-import { DoNotDrive } from '../../components/DoNotDrive';
-import { Field } from '../../components/Field';
-import { Row } from '../../components/Layout';
-import { Question } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { useRecord } from '../../hooks/live';
+import { DoNotDrive } from '../../components/fleet/DoNotDrive';
+import { Field } from '../../components/controls/Field';
+import { Row } from '../../components/controls/Layout';
+import { Question } from '../../components/controls/Sheet';
+import { Text } from '../../components/controls/Text';
+import { useRecord } from '../../hooks/useLive';
 import { useWorkspace } from '../../providers/workspace';
 import { isUnconfirmedDrop } from '../../forms/inspection-draft';
 import { StepScreen, type StepProps } from './StepScreen';

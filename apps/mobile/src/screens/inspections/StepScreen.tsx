@@ -1,16 +1,16 @@
 import { t } from '@fleet-tyres/shared';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Row } from '../../components/Layout';
-import { Body, Screen } from '../../components/Screen';
-import { Sheet } from '../../components/Sheet';
-import { Touchable } from '../../components/Touchable';
-import { TyreDiagram, TyreDrawing, type TyreMark } from '../../components/TyreDiagram';
+import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/controls/Callout';
+import { Row } from '../../components/controls/Layout';
+import { Body, Screen } from '../../components/controls/Screen';
+import { Sheet } from '../../components/controls/Sheet';
+import { Touchable } from '../../components/controls/Touchable';
+import { TyreDiagram, TyreDrawing, type TyreMark } from '../../components/fleet/TyreDiagram';
 import { checkReading } from '../../forms/reading-draft';
-import type { DraftEditor } from '../../hooks/draft';
-import { useMe } from '../../hooks/live';
+import type { DraftEditor } from '../../hooks/useDraft';
+import { useMe } from '../../hooks/useLive';
 import type { InspectionDraft } from '../../sync/drafts';
 import { GUTTER, useIsTextLarge, usePalette } from '../../theme';
 

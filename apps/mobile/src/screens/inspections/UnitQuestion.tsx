@@ -1,6 +1,6 @@
 import { formatPressure, t, type PressureUnit } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
-import { Question } from '../../components/Sheet';
+import { Question } from '../../components/controls/Sheet';
 import { retypedIn } from '../../forms/reading-draft';
 import type { ReadingDraft } from '../../sync/drafts';
 import type { EditReading } from './Measurements';

@@ -1,15 +1,15 @@
 import { formatAge, t } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { List } from '../../components/List';
-import { Notices } from '../../components/Notices';
-import { Placeholder } from '../../components/Placeholder';
-import { Screen } from '../../components/Screen';
-import { StrandedWork } from '../../components/StrandedWork';
-import { Text } from '../../components/Text';
-import { useAttempt } from '../../hooks/attempt';
-import { useLive } from '../../hooks/live';
-import { useNow } from '../../hooks/time';
+import { Button } from '../../components/controls/Button';
+import { List } from '../../components/controls/List';
+import { Notices } from '../../components/fleet/Notices';
+import { Placeholder } from '../../components/controls/Placeholder';
+import { Screen } from '../../components/controls/Screen';
+import { StrandedWork } from '../../components/fleet/StrandedWork';
+import { Text } from '../../components/controls/Text';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useLive } from '../../hooks/useLive';
+import { useNow } from '../../hooks/useNow';
 import { useWorkspace } from '../../providers/workspace';
 import { OutboxCard } from './OutboxCard';
 

@@ -1,15 +1,15 @@
 import { formatAge, t } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Card } from '../../components/Card';
-import { DELIVERY_LOOK } from '../../components/Delivery';
-import { Row } from '../../components/Layout';
-import { Pill } from '../../components/Pill';
-import { Question } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { useAttempt } from '../../hooks/attempt';
+import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/controls/Callout';
+import { Card } from '../../components/controls/Card';
+import { DELIVERY_LOOK } from '../../components/fleet/Delivery';
+import { Row } from '../../components/controls/Layout';
+import { Pill } from '../../components/controls/Pill';
+import { Question } from '../../components/controls/Sheet';
+import { Text } from '../../components/controls/Text';
+import { useAttempt } from '../../hooks/useAttempt';
 import { useWorkspace } from '../../providers/workspace';
 import type { OutboxEntry } from '../../sync/contract';
 

@@ -1,8 +1,8 @@
 import type { Tone } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
 import Svg, { Rect } from 'react-native-svg';
-import { Fact } from '../../components/Card';
-import { Column } from '../../components/Layout';
+import { Fact } from '../../components/controls/Card';
+import { Column } from '../../components/controls/Layout';
 import { usePalette } from '../../theme';
 
 const HEIGHT = 12;

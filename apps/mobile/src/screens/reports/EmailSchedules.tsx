@@ -1,9 +1,9 @@
 import { t } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
-import { Card, Fact, Heading } from '../../components/Card';
-import { Lookup } from '../../components/Lookup';
-import { Text } from '../../components/Text';
-import { useEmailSchedules } from '../../hooks/reports';
+import { Card, Fact, Heading } from '../../components/controls/Card';
+import { Lookup } from '../../components/controls/Lookup';
+import { Text } from '../../components/controls/Text';
+import { useEmailSchedules } from '../../hooks/useMonthReport';
 
 export function EmailSchedules(): ReactElement {
   const { data: schedules, error, refetch } = useEmailSchedules();

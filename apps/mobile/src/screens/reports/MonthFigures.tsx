@@ -10,12 +10,12 @@ import {
 } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Card, Fact, Heading } from '../../components/Card';
-import { DoNotDrive } from '../../components/DoNotDrive';
-import { Column, Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Button } from '../../components/controls/Button';
+import { Card, Fact, Heading } from '../../components/controls/Card';
+import { DoNotDrive } from '../../components/fleet/DoNotDrive';
+import { Column, Row } from '../../components/controls/Layout';
+import { Text } from '../../components/controls/Text';
+import { Touchable } from '../../components/controls/Touchable';
 import { Bars } from './Bars';
 
 const FIRST_OVERLOOKED = 5;

@@ -1,15 +1,15 @@
 import { addMonths, formatMonth, monthOf, monthReportHtml, t, type MonthReport } from '@fleet-tyres/shared';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Card } from '../../components/Card';
-import { Lookup } from '../../components/Lookup';
-import { Body, Screen } from '../../components/Screen';
-import { Stepper } from '../../components/Stepper';
+import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/controls/Callout';
+import { Card } from '../../components/controls/Card';
+import { Lookup } from '../../components/controls/Lookup';
+import { Body, Screen } from '../../components/controls/Screen';
+import { Stepper } from '../../components/controls/Stepper';
 import { sharePdf } from '../../device/print';
-import { useAttempt } from '../../hooks/attempt';
-import { useMonthReport } from '../../hooks/reports';
-import { useToday } from '../../hooks/time';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useMonthReport } from '../../hooks/useMonthReport';
+import { useToday } from '../../hooks/useNow';
 import { EmailSchedules } from './EmailSchedules';
 import { MonthFigures } from './MonthFigures';
 

@@ -1,11 +1,11 @@
 import { t } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
-import { List } from '../../components/List';
-import { Placeholder } from '../../components/Placeholder';
-import { DueTile } from '../../components/DueTile';
-import { Screen } from '../../components/Screen';
-import { useIsLoading, useLive } from '../../hooks/live';
-import { useDueSchedules } from '../../hooks/schedules';
+import { List } from '../../components/controls/List';
+import { Placeholder } from '../../components/controls/Placeholder';
+import { DueTile } from '../../components/fleet/DueTile';
+import { Screen } from '../../components/controls/Screen';
+import { useIsLoading, useLive } from '../../hooks/useLive';
+import { useDueSchedules } from '../../hooks/useSchedules';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWorkspace } from '../../providers/workspace';
 

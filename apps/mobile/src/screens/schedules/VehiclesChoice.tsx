@@ -1,14 +1,14 @@
 import { t } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { toggled } from '../../components/Choices';
-import { Labelled } from '../../components/Labelled';
-import { Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { VehiclePicker } from '../../components/VehiclePicker';
-import { useLive } from '../../hooks/live';
-import { useFleet } from '../../hooks/vehicles';
+import { Button } from '../../components/controls/Button';
+import { Chip } from '../../components/controls/Chip';
+import { toggled } from '../../components/controls/Choices';
+import { Labelled } from '../../components/controls/Labelled';
+import { Row } from '../../components/controls/Layout';
+import { Text } from '../../components/controls/Text';
+import { VehiclePicker } from '../../components/fleet/VehiclePicker';
+import { useLive } from '../../hooks/useLive';
+import { useFleet } from '../../hooks/useVehicles';
 import { useWorkspace } from '../../providers/workspace';
 
 const MOST_NAMED = 6;

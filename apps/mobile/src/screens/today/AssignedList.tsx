@@ -1,12 +1,12 @@
 import { t } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Heading } from '../../components/Card';
-import { List } from '../../components/List';
-import { Placeholder } from '../../components/Placeholder';
-import { DueTile } from '../../components/DueTile';
-import { useIsLoading } from '../../hooks/live';
-import { useAssignedSchedules } from '../../hooks/schedules';
+import { Heading } from '../../components/controls/Card';
+import { List } from '../../components/controls/List';
+import { Placeholder } from '../../components/controls/Placeholder';
+import { DueTile } from '../../components/fleet/DueTile';
+import { useIsLoading } from '../../hooks/useLive';
+import { useAssignedSchedules } from '../../hooks/useSchedules';
 import { useWorkspace } from '../../providers/workspace';
 
 /** The user's own inspections that are due, between whatever else their day shows. */

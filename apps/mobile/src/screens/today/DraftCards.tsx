@@ -1,13 +1,13 @@
 import { t } from '@fleet-tyres/shared';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Card } from '../../components/Card';
-import { Row } from '../../components/Layout';
-import { Pill } from '../../components/Pill';
-import { Text } from '../../components/Text';
+import { Card } from '../../components/controls/Card';
+import { Row } from '../../components/controls/Layout';
+import { Pill } from '../../components/controls/Pill';
+import { Text } from '../../components/controls/Text';
 import { countUnreported } from '../../forms/inspection-draft';
 import { checkReading } from '../../forms/reading-draft';
-import { useLive, useMe, useRecord } from '../../hooks/live';
+import { useLive, useMe, useRecord } from '../../hooks/useLive';
 import { routeOfDraft } from '../../navigation/routes';
 import { useWorkspace } from '../../providers/workspace';
 import type { Draft, InspectionDraft } from '../../sync/drafts';

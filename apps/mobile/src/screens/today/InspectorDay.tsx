@@ -1,8 +1,8 @@
 import { compareText, isReportedBy, t } from '@fleet-tyres/shared';
 import type { ReactElement, ReactNode } from 'react';
-import { Heading } from '../../components/Card';
-import { DefectTile } from '../../components/DefectTile';
-import { useLive, useMe } from '../../hooks/live';
+import { Heading } from '../../components/controls/Card';
+import { DefectTile } from '../../components/fleet/DefectTile';
+import { useLive, useMe } from '../../hooks/useLive';
 import { useWorkspace } from '../../providers/workspace';
 import { AssignedList } from './AssignedList';
 

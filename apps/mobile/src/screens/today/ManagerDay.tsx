@@ -2,13 +2,13 @@ import { SEVERITIES, TONE_OF, UNRESOLVED, countBySeverity, t, type Tone } from '
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card, Heading } from '../../components/Card';
-import { Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { useQueue } from '../../hooks/defects';
-import { useIsLoading } from '../../hooks/live';
-import { useDueSchedules, type DueView } from '../../hooks/schedules';
+import { Button } from '../../components/controls/Button';
+import { Card, Heading } from '../../components/controls/Card';
+import { Row } from '../../components/controls/Layout';
+import { Text } from '../../components/controls/Text';
+import { useQueue } from '../../hooks/useDefects';
+import { useIsLoading } from '../../hooks/useLive';
+import { useDueSchedules, type DueView } from '../../hooks/useSchedules';
 import { useWorkspace } from '../../providers/workspace';
 import { AssignedList } from './AssignedList';
 

@@ -2,10 +2,10 @@ import { t } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useLive } from '../../hooks/live';
+import { Icon } from '../../components/controls/Icon';
+import { Text } from '../../components/controls/Text';
+import { Touchable } from '../../components/controls/Touchable';
+import { useLive } from '../../hooks/useLive';
 import { useWorkspace } from '../../providers/workspace';
 import { RADIUS, usePalette } from '../../theme';
 

@@ -1,10 +1,10 @@
 import { t } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
-import { Notices } from '../../components/Notices';
-import { ReportButton } from '../../components/ReportButton';
-import { Screen } from '../../components/Screen';
-import { StrandedWork } from '../../components/StrandedWork';
-import { useMe } from '../../hooks/live';
+import { Notices } from '../../components/fleet/Notices';
+import { ReportButton } from '../../components/fleet/ReportButton';
+import { Screen } from '../../components/controls/Screen';
+import { StrandedWork } from '../../components/fleet/StrandedWork';
+import { useMe } from '../../hooks/useLive';
 import { DraftCards } from './DraftCards';
 import { InspectorDay } from './InspectorDay';
 import { ManagerDay } from './ManagerDay';

@@ -1,11 +1,11 @@
 import { t } from '@fleet-tyres/shared';
 import type { ReactElement, ReactNode } from 'react';
-import { Heading } from '../../components/Card';
-import { DefectTile } from '../../components/DefectTile';
-import { List } from '../../components/List';
-import { Placeholder } from '../../components/Placeholder';
-import { useQueue } from '../../hooks/defects';
-import { useIsLoading, useLive } from '../../hooks/live';
+import { Heading } from '../../components/controls/Card';
+import { DefectTile } from '../../components/fleet/DefectTile';
+import { List } from '../../components/controls/List';
+import { Placeholder } from '../../components/controls/Placeholder';
+import { useQueue } from '../../hooks/useDefects';
+import { useIsLoading, useLive } from '../../hooks/useLive';
 import { useWorkspace } from '../../providers/workspace';
 
 export function WorkshopQueue({ children }: { children: ReactNode }): ReactElement {

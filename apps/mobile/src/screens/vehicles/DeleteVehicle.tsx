@@ -1,9 +1,9 @@
 import { t, type Vehicle } from '@fleet-tyres/shared';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Question } from '../../components/Sheet';
-import { useAttempt } from '../../hooks/attempt';
+import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/controls/Callout';
+import { Question } from '../../components/controls/Sheet';
+import { useAttempt } from '../../hooks/useAttempt';
 import { useWorkspace } from '../../providers/workspace';
 
 export function DeleteVehicle({

@@ -1,11 +1,11 @@
 import { LAYOUT_CODES, layoutName, t } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Labelled } from '../../components/Labelled';
-import { Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { TyreDrawing } from '../../components/TyreDiagram';
+import { Labelled } from '../../components/controls/Labelled';
+import { Row } from '../../components/controls/Layout';
+import { Text } from '../../components/controls/Text';
+import { Touchable } from '../../components/controls/Touchable';
+import { TyreDrawing } from '../../components/fleet/TyreDiagram';
 import { tapFeedback } from '../../device/haptics';
 import { RADIUS, usePalette } from '../../theme';
 

@@ -1,13 +1,13 @@
 import { formatTime, measuredSummary, t, type Vehicle } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Card, Heading } from '../../components/Card';
-import { Row } from '../../components/Layout';
-import { ReadingPill } from '../../components/Pill';
-import { Spinner } from '../../components/Placeholder';
-import { Text } from '../../components/Text';
-import { usePastInspections } from '../../hooks/inspections';
+import { Button } from '../../components/controls/Button';
+import { Card, Heading } from '../../components/controls/Card';
+import { Row } from '../../components/controls/Layout';
+import { ReadingPill } from '../../components/controls/Pill';
+import { Spinner } from '../../components/controls/Placeholder';
+import { Text } from '../../components/controls/Text';
+import { usePastInspections } from '../../hooks/useInspections';
 
 export function PastInspections({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const navigation = useNavigation();

@@ -1,14 +1,14 @@
 import { formatDate, positionName, t, type Vehicle } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Fact } from '../../components/Card';
-import { Column, Row } from '../../components/Layout';
-import { ReadingPill } from '../../components/Pill';
-import { ReadingFigures } from '../../components/ReadingFigures';
-import { Sheet } from '../../components/Sheet';
-import { useUnresolvedOn } from '../../hooks/defects';
+import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/controls/Callout';
+import { Fact } from '../../components/controls/Card';
+import { Column, Row } from '../../components/controls/Layout';
+import { ReadingPill } from '../../components/controls/Pill';
+import { ReadingFigures } from '../../components/fleet/ReadingFigures';
+import { Sheet } from '../../components/controls/Sheet';
+import { useUnresolvedOn } from '../../hooks/useDefects';
 
 interface Props {
   vehicle: Vehicle;

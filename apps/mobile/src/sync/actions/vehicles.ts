@@ -43,7 +43,7 @@ export function applyQueuedCorrections({ queue, work }: Core): void {
 export function createVehicleActions(
   core: Core,
   { vehicles }: RecordViews,
-): Pick<Workspace, 'saveVehicle' | 'removeVehicle' | 'useExistingVehicle'> {
+): Pick<Workspace, 'saveVehicle' | 'removeVehicle' | 'switchToExistingVehicle'> {
   const { caches, queue, work, personal, platform, me } = core;
 
   const isRefusedAsNew = (id: string): boolean => queue.provider(`vehicle/${id}`)?.item.state === 'refused';
@@ -100,7 +100,7 @@ export function createVehicleActions(
     },
 
     /** The refused vehicle goes last, so that after a kill its notice is still there to finish the job. */
-    async useExistingVehicle(refusedId, existingId) {
+    async switchToExistingVehicle(refusedId, existingId) {
       await caches.vehicles.load();
       const existing = caches.vehicles.find(existingId);
       if (!existing) throw refusal('not_found', t('invalid.vehicle'));

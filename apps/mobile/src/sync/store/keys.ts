@@ -2,7 +2,7 @@
 const FORMAT = 'v1';
 
 export const SIGNED_IN_KEY = `${FORMAT}/signed-in`;
-export const LAST_EMAIL_KEY = `${FORMAT}/last-email`;
+export const REMEMBERED_ADDRESS_KEY = `${FORMAT}/last-email`;
 
 type Area = 'profile' | 'preferences' | 'recent' | 'notices' | 'work/' | 'aside/' | 'cache/';
 

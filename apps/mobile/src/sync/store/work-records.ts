@@ -2,7 +2,7 @@ import { derivedId, t } from '@fleet-tyres/shared';
 import { z } from 'zod';
 import { outboxItemSchema } from '../kinds';
 import type { KeyValueStore } from '../platform';
-import { draftSchema } from './draft-schema';
+import { draftSchema } from '../drafts';
 import { keysUnder, userKey } from './keys';
 import type { Personal } from './personal';
 import { readRecords, type Read } from './read';

@@ -1,11 +1,10 @@
 import type { Records } from '../contract';
-import type { Draft } from '../drafts';
+import { photosOfDraft, type Draft } from '../drafts';
 import type { OutboxItem } from '../kinds';
 import { createSignal, derive, hasSameItems } from '../live';
 import type { Queue } from '../outbox/queue';
 import type { PhotoFiles } from '../platform';
 import { coalesce, ignore } from '../tasks';
-import { photosOfDraft } from './draft-schema';
 import { keysUnder, userKey } from './keys';
 import type { Personal } from './personal';
 import type { Disk } from './slot';

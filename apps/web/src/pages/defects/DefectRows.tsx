@@ -4,9 +4,9 @@ import { Link, useLocation, type To } from 'react-router';
 import { Pill } from '../../components/Pill';
 import { Plate } from '../../components/Plate';
 import { RecordTable } from '../../components/RecordTable';
-import { useMe } from '../../hooks/use-me';
-import type { LiveList } from '../../hooks/use-records';
-import { useWorkshop } from '../../hooks/use-workshop';
+import { useMe } from '../../hooks/useMe';
+import type { LiveList } from '../../hooks/useRecords';
+import { useWorkshop } from '../../hooks/useWorkshop';
 import { DefectMarks } from './DefectMarks';
 
 export function DefectRows({ list, empty }: { list: LiveList<Defect>; empty: string }): ReactNode {

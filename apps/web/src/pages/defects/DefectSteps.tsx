@@ -1,10 +1,10 @@
 import { availableActions, derivedId, t, type Defect } from '@fleet-tyres/shared';
 import { Button } from 'antd';
 import { useState, type ReactNode } from 'react';
-import { useMe } from '../../hooks/use-me';
-import { useTask } from '../../hooks/use-task';
+import { useMe } from '../../hooks/useMe';
+import { useTask } from '../../hooks/useTask';
 import { StepDialog, stepName, type WrittenAction } from './StepDialog';
-import { useDefectStep } from './use-defect-step';
+import { useDefectStep } from './useDefectStep';
 
 export function DefectSteps({ defect }: { defect: Defect }): ReactNode {
   const { user } = useMe();

@@ -12,7 +12,7 @@ import { v4 } from 'uuid';
 import { api } from '../../api/session';
 import { FormDialog } from '../../components/FormDialog';
 import { PhotoField, type ChosenPhoto } from './PhotoField';
-import { useDefectStep } from './use-defect-step';
+import { useDefectStep } from './useDefectStep';
 
 export type WrittenAction = Exclude<DefectAction, 'acknowledge'>;
 

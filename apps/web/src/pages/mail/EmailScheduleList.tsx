@@ -9,7 +9,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Pill } from '../../components/Pill';
 import { RecordTable } from '../../components/RecordTable';
 import { RowAction } from '../../components/RowAction';
-import { useWholeList } from '../../hooks/use-records';
+import { useWholeList } from '../../hooks/useRecords';
 import { TitledPage } from '../../layouts/Titled';
 import { EmailScheduleDialog } from './EmailScheduleDialog';
 

@@ -5,7 +5,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Pill } from '../../components/Pill';
 import { RecordTable } from '../../components/RecordTable';
 import { RowAction } from '../../components/RowAction';
-import { useDeletionRequests } from '../../hooks/use-records';
+import { useDeletionRequests } from '../../hooks/useRecords';
 
 export function DeletionRequests(): ReactNode {
   const requests = useDeletionRequests();

@@ -8,7 +8,7 @@ import { FormDialog } from '../../components/FormDialog';
 import { Pill } from '../../components/Pill';
 import { RecordTable } from '../../components/RecordTable';
 import { RowAction } from '../../components/RowAction';
-import { useDepots } from '../../hooks/use-records';
+import { useDepots } from '../../hooks/useRecords';
 
 function DepotDialog({ depot, onClose }: { depot?: Depot; onClose: () => void }): ReactNode {
   const [id] = useState(() => depot?.id ?? v4());

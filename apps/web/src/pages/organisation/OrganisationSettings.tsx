@@ -2,8 +2,8 @@ import { organisationInputSchema, pressureUnitSchema, t } from '@fleet-tyres/sha
 import { Alert, App, Button, Form, Input, Radio, Select } from 'antd';
 import type { ReactNode } from 'react';
 import { api } from '../../api/session';
-import { typedNumber, useCheckedForm } from '../../hooks/use-checked-form';
-import { useMe } from '../../hooks/use-me';
+import { typedNumber, useCheckedForm } from '../../hooks/useCheckedForm';
+import { useMe } from '../../hooks/useMe';
 
 const ZONES = ['UTC', ...Intl.supportedValuesOf('timeZone').filter((zone) => zone !== 'UTC')].map(
   (value) => ({

@@ -6,7 +6,7 @@ import { api } from '../../api/session';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { RecordTable } from '../../components/RecordTable';
 import { RowAction } from '../../components/RowAction';
-import { useDepots, usePeople } from '../../hooks/use-records';
+import { useDepots, usePeople } from '../../hooks/useRecords';
 import { PersonDialog } from './PersonDialog';
 
 export function People(): ReactNode {

@@ -5,9 +5,9 @@ import { Button } from 'antd';
 import type { ReactNode } from 'react';
 import { Fetched } from '../../components/Fetched';
 import { MonthPicker } from '../../components/pickers';
-import { useFilters } from '../../hooks/use-filters';
-import { useMe } from '../../hooks/use-me';
-import { useMonthReport } from '../../hooks/use-records';
+import { useFilters } from '../../hooks/useFilters';
+import { useMe } from '../../hooks/useMe';
+import { useMonthReport } from '../../hooks/useRecords';
 import { TitledPage } from '../../layouts/Titled';
 import { MonthFigures } from './MonthFigures';
 

@@ -15,7 +15,7 @@ import { Figure } from '../../components/Figure';
 import { Pager } from '../../components/Pager';
 import { Plate } from '../../components/Plate';
 import { Rows } from '../../components/RecordTable';
-import { useWorkshop } from '../../hooks/use-workshop';
+import { useWorkshop } from '../../hooks/useWorkshop';
 import { TitledPart } from '../../layouts/Titled';
 import { CountChart } from './CountChart';
 

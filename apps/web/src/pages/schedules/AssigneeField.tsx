@@ -1,7 +1,7 @@
 import { roleMayCall, t } from '@fleet-tyres/shared';
 import { Form, Select } from 'antd';
 import type { ReactNode } from 'react';
-import { usePeople } from '../../hooks/use-records';
+import { usePeople } from '../../hooks/useRecords';
 
 export function AssigneeField(): ReactNode {
   const { data, error } = usePeople();

@@ -6,9 +6,9 @@ import { z } from 'zod';
 import { api } from '../../api/session';
 import { FormDialog } from '../../components/FormDialog';
 import { DepotPicker, VehiclePicker } from '../../components/pickers';
-import { typedNumber } from '../../hooks/use-checked-form';
-import { useMe } from '../../hooks/use-me';
-import { useVehicles } from '../../hooks/use-records';
+import { typedNumber } from '../../hooks/useCheckedForm';
+import { useMe } from '../../hooks/useMe';
+import { useVehicles } from '../../hooks/useRecords';
 import { AssigneeField } from './AssigneeField';
 
 const planSchema = z.object({

@@ -7,9 +7,9 @@ import { Pill } from '../../components/Pill';
 import { Plate } from '../../components/Plate';
 import { RecordTable, type Column } from '../../components/RecordTable';
 import { RowAction } from '../../components/RowAction';
-import { useMe } from '../../hooks/use-me';
-import { usePeople, type LiveList } from '../../hooks/use-records';
-import { useWorkshop } from '../../hooks/use-workshop';
+import { useMe } from '../../hooks/useMe';
+import { usePeople, type LiveList } from '../../hooks/useRecords';
+import { useWorkshop } from '../../hooks/useWorkshop';
 import { AssigneeField } from './AssigneeField';
 
 const cancellingMeans = (schedule: Schedule, today: string): string =>

@@ -15,7 +15,7 @@ import { Facts } from '../../components/Facts';
 import { Photos } from '../../components/Photos';
 import { ReadingPill } from '../../components/Pill';
 import { Listing } from '../../components/RecordTable';
-import { usePages } from '../../hooks/use-records';
+import { usePages } from '../../hooks/useRecords';
 import { ReadingRows } from './ReadingRows';
 
 const PAGE_SIZE = 10;

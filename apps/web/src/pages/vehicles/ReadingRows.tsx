@@ -2,7 +2,7 @@ import { formatPressure, formatTreads, positionName, t, type Reading } from '@fl
 import type { ReactNode } from 'react';
 import { ReadingPill } from '../../components/Pill';
 import { Rows } from '../../components/RecordTable';
-import { useMe } from '../../hooks/use-me';
+import { useMe } from '../../hooks/useMe';
 
 interface Row extends Partial<Pick<Reading, 'treadMm' | 'pressureKpa' | 'targetKpa' | 'status'>> {
   /** The position's code. */

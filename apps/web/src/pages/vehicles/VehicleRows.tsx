@@ -4,8 +4,8 @@ import { useLocation, type To } from 'react-router';
 import { Pill } from '../../components/Pill';
 import { Plate } from '../../components/Plate';
 import { Rows } from '../../components/RecordTable';
-import { useDepots } from '../../hooks/use-records';
-import { useWorkshop } from '../../hooks/use-workshop';
+import { useDepots } from '../../hooks/useRecords';
+import { useWorkshop } from '../../hooks/useWorkshop';
 import { tyresByAxle } from './tyres';
 
 function TyreCounts({ vehicle }: { vehicle: Vehicle }): ReactNode {

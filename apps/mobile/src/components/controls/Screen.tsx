@@ -1,0 +1,77 @@
+import { t } from '@fleet-tyres/shared';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, MAIN_BUTTON, usePalette } from '../../theme';
+import { Banners } from '../fleet/Banners';
+import { IconButton } from './Button';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  /** A tab has no way back, and the tab bar keeps it clear of the home bar. */
+  isTab?: boolean;
+  /** Beside the title. */
+  action?: ReactNode;
+  /** In place of the title bar. */
+  masthead?: ReactNode;
+  /** Stays in reach above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ title, isTab = false, action, masthead, footer, children }: Props): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const bar = { backgroundColor: palette.card, borderColor: palette.line };
+  const bottomInset = isTab ? 0 : insets.bottom;
+  return (
+    <View style={[styles.fill, { backgroundColor: palette.page }]}>
+      {masthead ?? (
+        <Row gap={0} style={[styles.header, bar, { paddingTop: insets.top + 4 }, isTab && styles.tabHeader]}>
+          {!isTab && (
+            <IconButton icon="arrow-back" label={t('app.back')} onPress={() => navigation.goBack()} />
+          )}
+          <Text
+            variant={isTab ? 'title' : 'heading'}
+            role="heading"
+            aria-level={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.fill}
+          >
+            {title}
+          </Text>
+          {action}
+        </Row>
+      )}
+      <Banners isTab={isTab} />
+      <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>{children}</View>
+      {footer && <Column style={[styles.footer, bar, { paddingBottom: bottomInset + 10 }]}>{footer}</Column>}
+    </View>
+  );
+}
+
+/** A screen's scrolling content. */
+export function Body({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactElement {
+  return (
+    <ScrollView
+      ref={ref}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.body}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { minHeight: MAIN_BUTTON, paddingHorizontal: 4, paddingBottom: 4, borderBottomWidth: 1 },
+  tabHeader: { paddingLeft: GUTTER },
+  footer: { paddingHorizontal: GUTTER, paddingTop: 10, borderTopWidth: 1 },
+  body: { gap: GUTTER, padding: GUTTER },
+});

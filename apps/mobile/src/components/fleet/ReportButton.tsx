@@ -1,0 +1,29 @@
+import { t } from '@fleet-tyres/shared';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GUTTER, RADIUS, SHADOW } from '../../theme';
+import { Button } from '../controls/Button';
+
+export function ReportButton(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Button
+      icon="warning"
+      label={t('app.defects.report')}
+      onPress={() => navigation.navigate('DefectForm', {})}
+      style={styles.floating}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  floating: {
+    position: 'absolute',
+    right: GUTTER,
+    bottom: GUTTER,
+    paddingHorizontal: 20,
+    borderRadius: RADIUS.pill,
+    boxShadow: SHADOW.floating,
+  },
+});

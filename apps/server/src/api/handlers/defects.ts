@@ -1,0 +1,16 @@
+import { Readable } from 'node:stream';
+import { exportDefects } from '../../services/defect-export';
+import { addDefect, addDefectEvent, getDefect, searchDefects } from '../../services/defects';
+import type { Handlers } from '../handler';
+
+export const defectHandlers = {
+  addDefect: (caller, { body }) => addDefect(caller, body),
+  addDefectEvent: (caller, { params, body }) => addDefectEvent(caller, params.id, body),
+  searchDefects: (caller, { query }) => searchDefects(caller, query),
+  getDefect: (caller, { params }) => getDefect(caller, params.id),
+  async downloadDefectsCsv(caller, { query, reply }) {
+    const chunks = await exportDefects(caller, query);
+    reply.type('text/csv; charset=utf-8').header('content-disposition', 'attachment; filename="defects.csv"');
+    return Readable.from(chunks, { objectMode: false });
+  },
+} satisfies Partial<Handlers>;

@@ -1,0 +1,9 @@
+import { addSchedules, callOffSchedule, reassignSchedule, searchSchedules } from '../../services/schedules';
+import type { Handlers } from '../handler';
+
+export const scheduleHandlers = {
+  searchSchedules: (caller, { query }) => searchSchedules(caller, query),
+  addSchedules: (caller, { body }) => addSchedules(caller, body.items),
+  reassignSchedule: (caller, { params, body }) => reassignSchedule(caller, params.id, body.assigneeId),
+  cancelSchedule: (caller, { params }) => callOffSchedule(caller, params.id),
+} satisfies Partial<Handlers>;

@@ -1,0 +1,5 @@
+import type { Owned } from './columns';
+
+export interface PhotoTables {
+  photos: Owned & { remoteKey: string };
+}

@@ -1,0 +1,1 @@
+export type Content = { subject: string } & ({ text: string } | { html: string });

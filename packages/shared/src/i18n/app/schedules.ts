@@ -1,0 +1,22 @@
+export const schedules = {
+  schedules: {
+    title: 'Schedule inspection',
+    chosen_one: '{{count}} vehicle: {{names}}',
+    chosen_other: '{{count}} vehicles: {{names}}',
+    wholeDepot: 'All in {{depot}}',
+    clear: 'Clear',
+    dueDate: 'Due date',
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    inAWeek: 'In a week',
+    inFourWeeks: 'In 4 weeks',
+    earlier: 'A day earlier',
+    later: 'A day later',
+    assignee: 'Assignee',
+    repeat: 'Repeat interval in days (optional)',
+    due: 'Due {{date}}',
+    dueToday: 'Due today',
+    none: { overdue: 'Nothing is overdue', dueThisWeek: 'Nothing scheduled' },
+    emptyHelp: 'Schedule inspections from Today, or from a vehicle.',
+  },
+} as const;

@@ -1,0 +1,19 @@
+import { app } from './app';
+import { cli } from './cli';
+import { domain } from './domain';
+import { invalid } from './invalid';
+import { outbox } from './outbox';
+import { portal } from './portal';
+import { report } from './report';
+import { server } from './server';
+
+export const english = {
+  ...domain,
+  app,
+  cli,
+  invalid,
+  outbox,
+  portal,
+  report,
+  server,
+};

@@ -1,0 +1,46 @@
+export const organisation = {
+  organisation: { title: 'Organisation' },
+  people: {
+    title: 'People',
+    add: 'Add person',
+    editTitle: 'Edit {{name}}',
+    added: '{{name}} can now sign in with {{email}}',
+    empty: 'Nobody has been added yet.',
+    depotsHint: 'Where they work. Everyone can still see every depot.',
+    roleHint:
+      'Inspectors inspect and report. Maintenance acknowledges and resolves defects. Managers run the fleet and see its reports.',
+    remove: 'Remove',
+    removeTitle: 'Remove {{name}}?',
+    removeDetail: 'They lose access at once. Their inspections and defects stay.',
+  },
+  depots: {
+    title: 'Depots',
+    add: 'Add depot',
+    editTitle: 'Edit depot',
+    empty: 'No depots yet. Add one for your vehicles.',
+    active: 'Active',
+    inactive: 'Inactive',
+  },
+  settings: {
+    title: 'Settings',
+    name: 'Organisation name',
+    minTread: 'Minimum tread (mm)',
+    minTreadHint: 'A reading below this fails and raises a defect.',
+    advisoryTread: 'Advisory tread (mm)',
+    advisoryTreadHint: 'A reading below this is advisory. Past readings keep their status.',
+    pressureUnit: 'Pressure unit',
+    timeZone: 'Time zone',
+    timeZoneHint: 'Due dates, months and scheduled e-mails go by it.',
+  },
+  deletions: {
+    title: 'Deletion requests',
+    empty: 'No requests. People ask for their data to be deleted under Account in the app.',
+    requested: 'Requested',
+    status: { pending: 'Pending', done: 'Done' },
+    complete: 'Complete',
+    confirmTitle: 'Erase the personal data of {{name}}?',
+    confirmDetail:
+      'This erases their name, e-mail address, sessions and locations, and cannot be undone. Their inspections and defects stay, as safety records, under “Former user”.',
+    confirm: 'Erase data',
+  },
+} as const;
