@@ -1,5 +1,5 @@
 /** The sync engine on the phone's own adapters, from the camera to the server. */
-import { createStandIn } from '@fleet-tyres/shared/stand-in';
+import { createStandIn } from '@fleet-tyres/server/stand-in';
 import { pickPhotos } from '../../src/device/photos';
 import { createPlatform } from '../../src/storage/platform';
 import { createSessions } from '../../src/sync/sessions';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createStandIn } from '@fleet-tyres/shared/stand-in';
+import { createStandIn } from '@fleet-tyres/server/stand-in';
 import { newInspectionDraft } from '../../src/forms/inspection-draft';
 
 const backend = createStandIn();

@@ -2,8 +2,8 @@ import { existsSync, mkdirSync, readdirSync, renameSync, truncateSync, writeFile
 import { join } from 'node:path';
 import { allPages } from '@fleet-tyres/shared';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { ids, newFleet } from '../../../../packages/shared/test/contract/fleet';
-import { jpeg, newId, tread } from '../../../../packages/shared/test/support/samples';
+import { ids, newFleet } from '../contract/fleet';
+import { jpeg, newId, tread } from '@fleet-tyres/shared/test-samples';
 import { runCommand } from '../../src/cli/commands';
 import { PATIENTLY, SLOW, fleetTyres, newFolder, startProcess } from './support/command';
 import { targetOf } from './support/installation';

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { DEFECT_STATUSES, ROLES, SEVERITIES, addMonths, monthOf } from '@fleet-tyres/shared';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
-import { defectInput } from '../../../../packages/shared/test/support/samples';
+import { defectInput } from '@fleet-tyres/shared/test-samples';
 import { PATIENTLY, SLOW, fleetTyres, newFolder, startProcess } from './support/command';
 
 const DATA_DIR = newFolder();

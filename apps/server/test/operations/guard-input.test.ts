@@ -1,7 +1,7 @@
 /** Whatever is sent to any route, the answer is never a 5xx, and a refusal is in our own shape. */
 import fc from 'fast-check';
 import { beforeAll, expect, it } from 'vitest';
-import { jpeg, newId } from '../../../../packages/shared/test/support/samples';
+import { jpeg, newId } from '@fleet-tyres/shared/test-samples';
 import { ROUTES } from '../../src/api/routes';
 import { pathsIn, startApi, withValueAt } from './support/requests';
 

@@ -4,7 +4,7 @@ import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { LIMITS } from '@fleet-tyres/shared';
 import { beforeAll, expect, it } from 'vitest';
-import { defectInput, jpeg, newId } from '../../../../packages/shared/test/support/samples';
+import { defectInput, jpeg, newId } from '@fleet-tyres/shared/test-samples';
 import { startApi } from './support/requests';
 
 let api;

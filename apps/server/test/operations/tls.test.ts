@@ -1,8 +1,8 @@
 import { Agent } from 'node:https';
 import { createHttpClient } from '@fleet-tyres/shared';
 import { beforeAll, expect, it } from 'vitest';
-import { describeContract } from '@fleet-tyres/shared/contract';
-import { refusalOf } from '../../../../packages/shared/test/contract/fleet';
+import { describeContract } from '../contract/index';
+import { refusalOf } from '../contract/fleet';
 import { newCertificate } from './support/certificate';
 import { SLOW, startProcess } from './support/command';
 import { newSettings, targetOf } from './support/installation';

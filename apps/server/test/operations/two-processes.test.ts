@@ -1,7 +1,7 @@
 /** Two servers on one database and one photo folder, with requests taking turns between them. */
 import { beforeAll, describe, expect, it, vi } from 'vitest';
-import { describeContract } from '@fleet-tyres/shared/contract';
-import { ids, newFleet, statusOf } from '../../../../packages/shared/test/contract/fleet';
+import { describeContract } from '../contract/index';
+import { ids, newFleet, statusOf } from '../contract/fleet';
 import { PATIENTLY, SLOW, startProcess } from './support/command';
 import { newSettings, targetOf } from './support/installation';
 import { startMailServer } from './support/mail-server';

@@ -3,7 +3,7 @@ import { createServer, type RequestListener } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { allPages, createHttpClient, vehicleFrom } from '../../src';
-import { refusalOf } from '../contract/fleet';
+import { refusalOf } from '../support/samples';
 import { jpeg, newId, vehicleInput } from '../support/samples';
 
 async function clientOf(listener: RequestListener, accessToken = () => 'token') {

@@ -1,3 +1,4 @@
+import { ApiError } from '../../src/api/errors';
 /** Valid, healthy inputs. A test overrides only what it is about. */
 import { randomUUID } from 'node:crypto';
 import { positionsFor } from '../../src';
@@ -77,3 +78,10 @@ const GREY_SQUARE =
   '/9j/2wBDABsSFBcUERsXFhceHBsgKEIrKCUlKFE6PTBCYFVlZF9VXVtqeJmBanGQc1tdhbWGkJ6jq62rZ4C8ybqmx5moq6T/2wBDARweHigjKE4rK06kbl1upKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKT/wAARCAAIAAgDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAX/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFAEBAAAAAAAAAAAAAAAAAAAAAP/EABQRAQAAAAAAAAAAAAAAAAAAAAD/2gAMAwEAAhEDEQA/AJoAP//Z';
 
 export const jpeg = (): Blob => new Blob([Buffer.from(GREY_SQUARE, 'base64')], { type: 'image/jpeg' });
+
+/** The status, code, message and details of the refusal that a call must end in. */
+export async function refusalOf(call: Promise<unknown>) {
+  const outcome = await call.catch((error) => error);
+  if (!(outcome instanceof ApiError)) throw new Error(`Expected a refusal, got ${JSON.stringify(outcome)}`);
+  return { ...outcome.problem, message: outcome.message };
+}

@@ -1,7 +1,7 @@
 /** A sample organisation on the stand-in, and shortcuts for what other people have already done in it. */
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@fleet-tyres/shared';
-import { createStandIn } from '@fleet-tyres/shared/stand-in';
+import { createStandIn } from '@fleet-tyres/server/stand-in';
 
 /** A Wednesday in the middle of a month, and the same date in most time zones. */
 export const START = '2027-03-17T10:00:00Z';

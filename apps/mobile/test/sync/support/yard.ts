@@ -1,6 +1,6 @@
 /** A fleet, its server and its phones, on one clock that the test moves. */
 import { derivedId, positionsFor, type User, type Vehicle } from '@fleet-tyres/shared';
-import { createStandIn } from '@fleet-tyres/shared/stand-in';
+import { createStandIn } from '@fleet-tyres/server/stand-in';
 import type { Workspace } from '../../../src/sync/contract';
 import { createSessions } from '../../../src/sync/sessions';
 import { createManualClock, settle } from './manual-clock';

@@ -1,7 +1,7 @@
 /** Raw requests, for what the typed client would not send. */
 import { createHttpClient } from '@fleet-tyres/shared';
-import { everyCall, recordsOf } from '../../../../../packages/shared/test/contract/every-call';
-import { newFleet } from '../../../../../packages/shared/test/contract/fleet';
+import { everyCall, recordsOf } from '../../contract/every-call';
+import { newFleet } from '../../contract/fleet';
 import { ROUTES } from '../../../src/api/routes';
 import { startServer } from '../../support/server';
 import { atEnd } from './command';

@@ -7,7 +7,7 @@ import {
   newId,
   tread,
   vehicleInput,
-} from '../support/samples';
+} from '@fleet-tyres/shared/test-samples';
 import { emailScheduleInput } from './every-call';
 import { at, newEmail, newFleet, settled, type Target } from './fleet';
 

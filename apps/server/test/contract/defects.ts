@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { allPages, referenceOf } from '../../src';
-import { hoursAgo, newId, tread } from '../support/samples';
+import { allPages, referenceOf } from '@fleet-tyres/shared';
+import { hoursAgo, newId, tread } from '@fleet-tyres/shared/test-samples';
 import { at, ids, newFleet, refusalOf, statusOf, type Target } from './fleet';
 
 export function defects(target: () => Target): void {

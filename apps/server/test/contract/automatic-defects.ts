@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { derivedId, timesSeen } from '../../src';
-import { hoursAgo, newId, tread } from '../support/samples';
+import { derivedId, timesSeen } from '@fleet-tyres/shared';
+import { hoursAgo, newId, tread } from '@fleet-tyres/shared/test-samples';
 import { at, newFleet, type Target } from './fleet';
 
 const BULGE = { tags: ['bulge'] };

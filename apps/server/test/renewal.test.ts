@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { withRenewal } from '../../src';
-import { createStandIn } from '../../src/api/stand-in';
-import { refusalOf } from '../contract/fleet';
+import { withRenewal } from '@fleet-tyres/shared';
+import { createStandIn } from './stand-in';
+import { refusalOf } from './contract/fleet';
 
 function signedIn() {
   const backend = createStandIn();

@@ -1,5 +1,12 @@
-import { ApiError, addDays, addMonths, dayInZone, monthOf, type ApiClient, type Connect } from '../../src';
-import { defectInput, eventInput, inspectionInput, newId, vehicleInput } from '../support/samples';
+import { addDays, addMonths, dayInZone, monthOf, type ApiClient, type Connect } from '@fleet-tyres/shared';
+import {
+  defectInput,
+  eventInput,
+  inspectionInput,
+  newId,
+  refusalOf,
+  vehicleInput,
+} from '@fleet-tyres/shared/test-samples';
 
 /** A backend under test. The suite makes organisations of its own, so it need not be empty. */
 export interface Target {
@@ -16,12 +23,7 @@ export interface Target {
 
 export const newEmail = (): string => `${newId()}@example.com`;
 
-/** The status, code, message and details of the refusal that a call must end in. */
-export async function refusalOf(call: Promise<unknown>) {
-  const outcome = await call.catch((error) => error);
-  if (!(outcome instanceof ApiError)) throw new Error(`Expected a refusal, got ${JSON.stringify(outcome)}`);
-  return { ...outcome.problem, message: outcome.message };
-}
+export { refusalOf };
 
 export const statusOf = async (call: Promise<unknown>): Promise<number> => (await refusalOf(call)).status;
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { CALLS } from '../../src';
+import { CALLS } from '@fleet-tyres/shared';
 import { everyCall, outcomesOf, recordsOf } from './every-call';
 import { at, ids, newFleet, statusOf, type Target } from './fleet';
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { allPages } from '../../src';
-import { SKIPPED, hoursAgo, newId, tread } from '../support/samples';
+import { allPages } from '@fleet-tyres/shared';
+import { SKIPPED, hoursAgo, newId, tread } from '@fleet-tyres/shared/test-samples';
 import { SETTINGS } from './every-call';
 import { at, ids, newFleet, refusalOf, type Target } from './fleet';
 

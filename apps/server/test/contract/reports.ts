@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { addDays, addMonths, lastDayOf, monthOf } from '../../src';
-import { tread } from '../support/samples';
+import { addDays, addMonths, lastDayOf, monthOf } from '@fleet-tyres/shared';
+import { tread } from '@fleet-tyres/shared/test-samples';
 import { at, newFleet, statusOf, type Target } from './fleet';
 
 export function reports(target: () => Target): void {

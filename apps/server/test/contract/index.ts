@@ -18,7 +18,6 @@ import { signingIn } from './signing-in';
 import { vehicles } from './vehicles';
 
 export { describeAgeing } from './ageing';
-export { describeAgreement } from './agreement';
 
 const TOPICS = {
   'signing in': signingIn,

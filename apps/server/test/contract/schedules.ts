@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { addDays, endOfWeek, monthOf } from '../../src';
-import { newId } from '../support/samples';
+import { addDays, endOfWeek, monthOf } from '@fleet-tyres/shared';
+import { newId } from '@fleet-tyres/shared/test-samples';
 import { at, ids, newFleet, refusalOf, statusOf, type Target } from './fleet';
 
 export function schedules(target: () => Target): void {

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { monthOf } from '../../src';
-import { newId, tread } from '../support/samples';
+import { monthOf } from '@fleet-tyres/shared';
+import { newId, tread } from '@fleet-tyres/shared/test-samples';
 import { follow } from './feeds';
 import { at, newFleet, statusOf, type Target } from './fleet';
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { positionsFor } from '../../src';
-import { hoursAgo, newId, vehicleInput } from '../support/samples';
+import { positionsFor } from '@fleet-tyres/shared';
+import { hoursAgo, newId, vehicleInput } from '@fleet-tyres/shared/test-samples';
 import { at, editOf, newFleet, refusalOf, statusOf, type Target } from './fleet';
 
 const CLASH = { status: 422, code: 'registration_used', message: 'Registration already used' };

@@ -1,4 +1,11 @@
-import { defectInput, eventInput, inspectionInput, jpeg, newId, vehicleInput } from '../support/samples';
+import {
+  defectInput,
+  eventInput,
+  inspectionInput,
+  jpeg,
+  newId,
+  vehicleInput,
+} from '@fleet-tyres/shared/test-samples';
 import { at, editOf, newEmail, type Fleet } from './fleet';
 
 export const SETTINGS = {

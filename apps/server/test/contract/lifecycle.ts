@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { hoursAgo, newId, tread } from '../support/samples';
+import { hoursAgo, newId, tread } from '@fleet-tyres/shared/test-samples';
 import { at, newFleet, refusalOf, type Target } from './fleet';
 
 const history = ({ events }): string[] =>

@@ -1,5 +1,12 @@
 import { expect, it } from 'vitest';
-import { defectInput, eventInput, inspectionInput, jpeg, newId, vehicleInput } from '../support/samples';
+import {
+  defectInput,
+  eventInput,
+  inspectionInput,
+  jpeg,
+  newId,
+  vehicleInput,
+} from '@fleet-tyres/shared/test-samples';
 import { emailScheduleInput, everyCall, outcomesOf, recordsOf } from './every-call';
 import { at, editOf, ids, newEmail, newFleet, refusalOf, settled, type Target } from './fleet';
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { allPages } from '../../src';
-import { jpeg, newId } from '../support/samples';
+import { allPages } from '@fleet-tyres/shared';
+import { jpeg, newId } from '@fleet-tyres/shared/test-samples';
 import { at, editOf, ids, newFleet, refusalOf, statusOf, type Target } from './fleet';
 
 /** Each call of the result gives what has changed since the one before, following every page. */

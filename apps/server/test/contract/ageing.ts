@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, it } from 'vitest';
-import { monthOf } from '../../src';
+import { monthOf } from '@fleet-tyres/shared';
 import { follow } from './feeds';
 import { at, ids, newFleet, signIn, statusOf, type Target } from './fleet';
 

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { createStandIn } from '../../src/api/stand-in';
-import { editOf, ids, refusalOf } from '../contract/fleet';
-import { defectInput, inspectionInput, jpeg, newId, tread } from '../support/samples';
+import { createStandIn } from './stand-in';
+import { editOf, ids, refusalOf } from './contract/fleet';
+import { defectInput, inspectionInput, jpeg, newId, tread } from '@fleet-tyres/shared/test-samples';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { jpeg, newId } from '../support/samples';
+import { jpeg, newId } from '@fleet-tyres/shared/test-samples';
 import { newFleet, refusalOf, statusOf, type Target } from './fleet';
 
 export function photos(target: () => Target): void {
