@@ -55,7 +55,13 @@ async function erase(change: Change, person: UserRow): Promise<void> {
     await eraseMentions(change, person.email);
     await eraseRecipient(db, orgId, person.email);
   }
-  await changeUser(change, person, { name: t('formerUser'), email: null, depotIds: '[]', removed: 1 });
+  await changeUser(change, person, {
+    name: t('formerUser'),
+    email: null,
+    phone: null,
+    depotIds: '[]',
+    removed: 1,
+  });
 }
 
 /** Erases the person. Their inspections and defects stay, under "Former user". */

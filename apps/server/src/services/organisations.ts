@@ -39,7 +39,7 @@ export function createOrganisation(
     await insertDepot(db, { id: depotId, orgId, name: t('server.firstDepot'), active: 1 });
     const depotIds = JSON.stringify([depotId]);
     const manager = { id: managerId, orgId, name: managerName, email: managerEmail, depotIds };
-    await insertUser(db, { ...manager, role: 'manager', removed: 0 });
+    await insertUser(db, { ...manager, phone: null, role: 'manager', removed: 0 });
     return { orgId, depotId, managerId };
   });
 }

@@ -67,6 +67,7 @@ export const addUser = (caller: Caller, input: CallArguments<'addUser'>['body'])
       orgId,
       name,
       email,
+      phone: input.phone ?? null,
       role,
       depotIds: JSON.stringify(input.depotIds),
       removed: 0 as const,
@@ -85,13 +86,13 @@ export const addUser = (caller: Caller, input: CallArguments<'addUser'>['body'])
 export const updateUser = (
   caller: Caller,
   id: string,
-  { name, role, depotIds }: CallArguments<'updateUser'>['body'],
+  { name, phone, role, depotIds }: CallArguments<'updateUser'>['body'],
 ): Promise<User> =>
   writeAs(caller, async (change) => {
     const person = await requireMember(change, id);
     await requireStored(change, 'depots', depotIds);
     if (role !== 'manager') await keepAManager(change, id);
-    return changeUser(change, person, { name, role, depotIds: JSON.stringify(depotIds) });
+    return changeUser(change, person, { name, phone, role, depotIds: JSON.stringify(depotIds) });
   });
 
 /** The row stays, for the history that names the person, and so that they are told whom to ask. */

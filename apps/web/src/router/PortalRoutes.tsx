@@ -1,4 +1,4 @@
-import { t, type CallName } from '@fleet-tyres/shared';
+import { showTimesIn, t, type CallName } from '@fleet-tyres/shared';
 import { Result, Skeleton } from 'antd';
 import { Suspense, lazy, type ComponentType, type ReactNode } from 'react';
 import { Link, Route, Routes, useLocation } from 'react-router';
@@ -32,7 +32,9 @@ const deadEnd = (title: string): ReactNode => (
 );
 
 export function PortalRoutes(): ReactNode {
-  const { may } = useMe();
+  const { may, organisation } = useMe();
+  // Set before the pages are drawn, so that their times agree with the days that reports count by.
+  showTimesIn(organisation.timeZone);
   const [, section] = useLocation().pathname.split('/');
   return (
     <>

@@ -3,6 +3,7 @@ import { cli } from './cli';
 import { domain } from './domain';
 import { invalid } from './invalid';
 import { outbox } from './outbox';
+import { people } from './people';
 import { portal } from './portal';
 import { report } from './report';
 import { server } from './server';
@@ -13,6 +14,7 @@ export const english = {
   cli,
   invalid,
   outbox,
+  people,
   portal,
   report,
   server,

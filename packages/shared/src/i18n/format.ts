@@ -1,10 +1,31 @@
 import dayjs from 'dayjs';
+import { utcOffsetMinutes } from '../rules/zones';
 import { t } from './index';
 
-export const formatDate = (dateOrTime: string): string => dayjs(dateOrTime).format('D MMM YYYY');
+let shownZone: string | null = null;
 
-/** In the reader's own time zone. */
-export const formatTime = (time: string | number): string => dayjs(time).format('D MMM YYYY, HH:mm');
+/** From now on times are shown in this zone. With null, as at the start, they are in the device's own. */
+export function showTimesIn(timeZone: string | null): void {
+  shownZone = timeZone;
+}
+
+/** What a clock in the zone reads at that time, as YYYY-MM-DDTHH:mm. */
+function clockAt(time: string | number, timeZone: string | null): string {
+  if (timeZone === null) return dayjs(time).format('YYYY-MM-DDTHH:mm');
+  const ms = new Date(time).getTime();
+  return new Date(ms + utcOffsetMinutes(timeZone, ms) * 60_000).toISOString().slice(0, 16);
+}
+
+/** A plain date is the same in every zone. The server, which has many organisations, names the zone. */
+export function formatDate(dateOrTime: string, timeZone = shownZone): string {
+  const date = dateOrTime.includes('T') ? clockAt(dateOrTime, timeZone).slice(0, 10) : dateOrTime;
+  return dayjs(date).format('D MMM YYYY');
+}
+
+export function formatTime(time: string | number, timeZone = shownZone): string {
+  const clock = clockAt(time, timeZone);
+  return `${formatDate(clock.slice(0, 10))}, ${clock.slice(11)}`;
+}
 
 export const formatMonth = (ym: string): string => dayjs(`${ym}-01`).format('MMMM YYYY');
 

@@ -53,12 +53,30 @@ export const organisationInputSchema = z
     error: t('invalid.treadLimits'),
   });
 
+/** Kept as it was written, since every country groups its digits differently. Blank is none. */
+const phoneSchema = z
+  .string(t('people.phone'))
+  .max(40, { abort: true, error: t('people.phone') })
+  // A number copied from a contacts app often carries invisible direction marks and typographic dashes.
+  .overwrite((typed) =>
+    typed
+      .replace(/[\u200e\u200f\u202a-\u202e]/g, '')
+      .replace(/[\u2010-\u2015]/g, '-')
+      .replace(/\s+/g, ' ')
+      .trim(),
+  )
+  .regex(/^(\(?\+?([ ()./-]*\d){3,20}\)?)?$/, t('people.phone'))
+  .nullable()
+  .overwrite((phone) => phone || null);
+
 export const userSchema = z.object({
   id: idSchema,
   orgId: idSchema,
   name: z.string(),
   /** Other people's addresses are shown only to managers. */
   email: z.string().nullish(),
+  /** Every colleague can see it, so that they can ring. */
+  phone: z.string().nullish(),
   role: roleSchema,
   depotIds: z.array(idSchema),
 });
@@ -71,6 +89,7 @@ export const userInputSchema = z.object({
   id: idSchema.nullish(),
   name: nameSchema,
   email: emailSchema,
+  phone: phoneSchema.optional(),
   role: roleSchema,
   depotIds: idListSchema(200),
 });

@@ -5,11 +5,12 @@ import { fromJson, type Tables } from '../tables';
 
 export type UserRow = Tables['users'];
 
-export const userOf = ({ id, orgId, name, email, role, depotIds }: UserRow): User => ({
+export const userOf = ({ id, orgId, name, email, phone, role, depotIds }: UserRow): User => ({
   id,
   orgId,
   name,
   email,
+  phone,
   role,
   depotIds: fromJson(depotIds),
 });

@@ -5,6 +5,7 @@ interface UserRow extends Owned {
   name: string;
   /** Null once the person is erased, or the address has gone to another organisation. */
   email: string | null;
+  phone: string | null;
   role: Role;
   depotIds: Ids;
   removed: Flag;
