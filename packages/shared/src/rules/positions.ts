@@ -41,8 +41,17 @@ export function layoutName(layoutCode: string): string {
   return t('layout', { axles: axles.length, tyres: axles.flat().length });
 }
 
-export const positionName = (code: string): string =>
-  t('position.name', { axle: axleOf(code), place: t(`position.${placeOf(code)}`) });
+/** "Axle 2, left inner". Given the layout, a tyre with no twin is only "left" or "right". */
+export function positionName(code: string, layoutCode?: string | null): string {
+  const axle = axleOf(code);
+  const place = placeOf(code);
+  const isSingle = layoutCode?.split('-')[axle - 1] === '2' && (place === 'LO' || place === 'RO');
+  return t('position.name', { axle, place: t(isSingle ? `position.single.${place}` : `position.${place}`) });
+}
+
+/** "A2-LI · Axle 2, left inner". */
+export const positionLabel = (code: string, layoutCode?: string | null): string =>
+  `${code} · ${positionName(code, layoutCode)}`;
 
 /** Down the left side and back up the right, the outer tyre of a twin first. */
 export function inWalkOrder<Item extends { code: string }>(positions: readonly Item[]): Item[] {

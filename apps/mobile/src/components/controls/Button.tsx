@@ -56,12 +56,13 @@ export function Button({
 interface IconButtonProps extends Pick<Props, 'label' | 'onPress' | 'disabled'> {
   icon: IconName;
   color?: string;
+  isRepeatable?: boolean;
 }
 
-export function IconButton({ label, icon, color, disabled, onPress }: IconButtonProps): ReactElement {
+export function IconButton({ label, icon, color, onPress, ...props }: IconButtonProps): ReactElement {
   const palette = usePalette();
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.centred}>
+    <Touchable {...props} aria-label={label} onPress={() => onPress()} style={styles.centred}>
       <Icon name={icon} color={color ?? palette.brand.ink} size={28} />
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { FONT, RADIUS, TARGET, usePalette } from '../../theme';
+import { FIELD_TAPS } from './field-taps';
 import { Icon } from './Icon';
 import { Labelled } from './Labelled';
 
@@ -24,6 +25,7 @@ function Input({ label, error, isInvalid, style, ...props }: Omit<Props, 'hint'>
       placeholderTextColor={palette.quietWords}
       // An iOS number pad has no return key without this.
       returnKeyType={props.multiline ? undefined : 'done'}
+      {...FIELD_TAPS}
       {...props}
       style={[
         styles.input,

@@ -1,6 +1,14 @@
 import { t } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  createContext,
+  createElement,
+  use,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, MAIN_BUTTON, usePalette } from '../../theme';
@@ -8,6 +16,9 @@ import { Banners } from '../fleet/Banners';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+
+/** What the app shows under every screen's title. */
+export const BannersContext = createContext<ComponentType<{ isTab: boolean }>>(Banners);
 
 interface Props {
   title: string;
@@ -47,7 +58,7 @@ export function Screen({ title, isTab = false, action, masthead, footer, childre
           {action}
         </Row>
       )}
-      <Banners isTab={isTab} />
+      {createElement(use(BannersContext), { isTab })}
       <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>{children}</View>
       {footer && <Column style={[styles.footer, bar, { paddingBottom: bottomInset + 10 }]}>{footer}</Column>}
     </View>

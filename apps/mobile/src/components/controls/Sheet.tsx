@@ -7,6 +7,7 @@ import { FIXED, GUTTER, RADIUS, usePalette } from '../../theme';
 import { Button, IconButton } from './Button';
 import { Heading } from './Card';
 import { Column, Row } from './Layout';
+import { firstTapOnly } from './second-tap';
 import { Text } from './Text';
 
 interface Props {
@@ -33,7 +34,7 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactElement
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + GUTTER }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <Pressable aria-hidden tabIndex={-1} onPress={firstTapOnly(() => onClose())} style={styles.outside} />
         <View
           style={[styles.sheet, { backgroundColor: palette.card, paddingBottom: insets.bottom + GUTTER }]}
         >

@@ -14,11 +14,17 @@ interface Props {
 export function Stepper({ value, backLabel, forwardLabel, isAtEnd, onStep }: Props): ReactElement {
   return (
     <Row>
-      <IconButton icon="chevron-back" label={backLabel} onPress={() => onStep(-1)} />
+      <IconButton isRepeatable icon="chevron-back" label={backLabel} onPress={() => onStep(-1)} />
       <Text variant="heading" aria-live="polite" style={{ flex: 1, textAlign: 'center' }}>
         {value}
       </Text>
-      <IconButton icon="chevron-forward" label={forwardLabel} disabled={isAtEnd} onPress={() => onStep(1)} />
+      <IconButton
+        isRepeatable
+        icon="chevron-forward"
+        label={forwardLabel}
+        disabled={isAtEnd}
+        onPress={() => onStep(1)}
+      />
     </Row>
   );
 }

@@ -1,17 +1,21 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TARGET } from '../../theme';
+import { firstTapOnly } from './second-tap';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Quick taps on it each count, as on a stepper. */
+  isRepeatable?: boolean;
 }
 
-/** Everything that can be tapped: big enough for a glove, with a role, and it shows the press. */
-export function Touchable({ style, role = 'button', ...props }: Props): ReactElement {
+/** Everything that can be tapped: it fits a glove, has a role, shows the press and ignores a second tap. */
+export function Touchable({ style, role = 'button', onPress, isRepeatable, ...props }: Props): ReactElement {
   return (
     <Pressable
       {...props}
       role={role}
+      onPress={onPress && firstTapOnly(onPress, isRepeatable)}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -50,6 +50,7 @@ export function PhotoViewer({ ids, awaitedIds, index, onShow }: Props): ReactEle
         </Zoomable>
         <Row style={styles.bar}>
           <IconButton
+            isRepeatable
             icon="chevron-back"
             label={t('app.photos.previous')}
             color={color}
@@ -57,6 +58,7 @@ export function PhotoViewer({ ids, awaitedIds, index, onShow }: Props): ReactEle
             onPress={() => step(-1)}
           />
           <IconButton
+            isRepeatable
             icon="chevron-forward"
             label={t('app.photos.next')}
             color={color}

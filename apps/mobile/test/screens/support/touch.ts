@@ -12,12 +12,24 @@ export async function countTaps(job: () => Promise<void>) {
   return taps - before;
 }
 
+/** Touches have a clock of their own, so that the pause between two taps runs none of the app's timers. */
+let touchedAt = 0;
+
+async function touch(element, { afterMs = 1000, pageY = 300 } = {}) {
+  touchedAt += afterMs;
+  fireEvent.press(element, { nativeEvent: { pageX: 100, pageY, timestamp: touchedAt } });
+  await settle();
+}
+
 async function tapOn(element) {
   expect(element).toBeEnabled();
   taps += 1;
-  fireEvent.press(element);
-  await settle();
+  await touch(element);
 }
+
+/** The finger lands again, on whatever is now where it last tapped. Another `pageY` is another place. */
+export const tapAgain = (name: string | RegExp, options = {}) =>
+  touch(control(name), { afterMs: 150, ...options });
 
 /** Taps each in turn. */
 export async function tap(...names: (string | RegExp)[]) {

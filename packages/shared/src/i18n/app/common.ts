@@ -14,6 +14,10 @@ export const common = {
   notSaved: 'Not saved. The phone could not store it. Free some space and try again.',
   draftNotSaved: 'The phone could not store this draft. Free some space, and keep this screen open.',
   needsConnection: 'This needs a connection.',
+  crash: {
+    title: 'This screen could not be shown',
+    help: 'Your drafts and unsent reports are still on the phone, and sending goes on.',
+  },
   tab: { Today: 'Today', Vehicles: 'Vehicles', Defects: 'Defects', Reports: 'Reports', Account: 'Account' },
   banner: {
     offline: 'Offline. Last sync {{age}}.',
