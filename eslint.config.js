@@ -58,7 +58,7 @@ export default defineConfig(
   },
   {
     // Jest loads its configuration and its mocks with require().
-    files: ['apps/mobile/{*,plugins/*}.js', 'apps/mobile/test/**/*.{js,ts,tsx}'],
+    files: ['apps/mobile/{*,plugins/*}.js', 'apps/mobile/test/**/*.{js,ts,tsx}', '**/*.cjs'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

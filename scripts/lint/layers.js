@@ -8,12 +8,6 @@ const VIEWS = ['apps/mobile/src/{screens,components,navigation,forms}/**'];
 export const layerImports = [
   {
     files: ['{apps,packages}/*/src/**'],
-    except: ['packages/shared/src/api/stand-in/**'],
-    regex: '(^|/)stand-in(/|$)',
-    message: 'The stand-in is for tests and benchmarks, and stays out of what is shipped.',
-  },
-  {
-    files: ['{apps,packages}/*/src/**'],
     regex: `^@fleet-tyres/(mobile|web|server|e2e)|${folders('src', 'test', 'bench')}`,
     message: 'Source imports its own package and @fleet-tyres/shared, and no other app or test.',
   },

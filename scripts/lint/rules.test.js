@@ -24,7 +24,7 @@ const CASES = [
   ["import 'node:fs';", SHARED, SERVICE],
   ["import '@fleet-tyres/server';", SHARED],
   ["import '../../../mobile/src/sync';", SERVICE, 'apps/server/test/sample.ts'],
-  ["import '@fleet-tyres/shared/stand-in';", SCREEN, 'apps/mobile/test/sample.ts'],
+  ["import '@fleet-tyres/server/stand-in';", SCREEN, 'apps/mobile/test/sample.ts'],
   ["import '../db/open';", 'apps/server/src/api/sample.ts', SERVICE],
   ["import '../api/routes';", SERVICE, 'apps/server/src/cli/sample.ts'],
   ["import 'react';", phone('sync/sample.ts'), SCREEN],

@@ -1,1 +1,99 @@
-export * from '@fleet-tyres/shared/stand-in';
+/**
+ * The backend for tests of a client: the real server on in-memory SQLite, behind a fault injector.
+ *
+ * The server has a thread of its own, and each call blocks until it has answered. So it needs none of the
+ * timers that a test has faked, and keeps the built-ins that the phone's tests take away.
+ */
+import { ApiError, createHttpClient, refusal, t, type ApiClient } from '@fleet-tyres/shared';
+import type { Link, StandIn } from './controls';
+import { Faults, carry, type Attempt, type Clock, type MethodName } from './faults';
+
+export type { Link, StandIn } from './controls';
+export type { Fault } from './faults';
+
+// Node's own loader, so that one thread serves all the test files that a Jest process runs.
+const load = process.getBuiltinModule('node:module').createRequire(`${process.cwd()}/`);
+const askThread = load('@fleet-tyres/server/stand-in-thread');
+
+const METHOD_NAMES = Object.keys(createHttpClient({ baseUrl: '', accessToken: () => null })) as MethodName[];
+
+const systemClock: Clock = { now: () => Date.now(), after: (ms, task) => setTimeout(task, ms) };
+
+const clientOf = (call: (name: MethodName, input) => Promise<unknown>) =>
+  Object.fromEntries(METHOD_NAMES.map((name) => [name, (input) => call(name, input)])) as ApiClient;
+
+let latest: object;
+
+/** Empties the server, and cuts off the stand-in that was made before. */
+export function createStandIn({ clock = systemClock }: { clock?: Clock } = {}): StandIn {
+  const faults = (latest = new Faults());
+  const everyCall: Attempt[] = [];
+  const holders = new Map<string | null, string>();
+
+  function ask(operation: string, ...args: unknown[]) {
+    if (latest !== faults) throw new ApiError({ kind: 'network' });
+    const { json, bytes } = askThread(JSON.stringify([clock.now(), operation, args]));
+    const { result, problem, message } = JSON.parse(json);
+    if (problem) throw new ApiError(problem, message);
+    if (result?.accessToken) holders.set(result.accessToken, result.user.id);
+    return bytes ?? result;
+  }
+
+  function deliver(sender: object, name: MethodName, input) {
+    const reply = ask('call', sender, name, input);
+    input?.onProgress?.(1);
+    return reply;
+  }
+
+  const conflictOver = (input) =>
+    refusal('conflict', t('server.vehicleChanged'), {
+      current: ask('findVehicle', (input?.params ?? input?.body)?.id),
+    });
+
+  function link(): Link {
+    const calls: Attempt[] = [];
+    const self: Link = {
+      calls,
+      inject: (fault, filter) => faults.inject(self, fault, filter),
+      clearFaults: () => faults.clear(self),
+      connect: (accessToken) =>
+        clientOf((name, input) => {
+          const token = accessToken();
+          const attempt = { name, input, userId: holders.get(token) ?? null };
+          calls.push(attempt);
+          everyCall.push(attempt);
+          return carry(faults.take(self, attempt), {
+            name,
+            clock,
+            deliver: () => deliver({ token }, name, input),
+            conflict: () => conflictOver(input),
+          });
+        }),
+    };
+    return self;
+  }
+
+  ask('empty');
+  return {
+    link,
+    connect: link().connect,
+    calls: everyCall,
+    inject: (fault, filter) => faults.inject(null, fault, filter),
+    clearFaults: () => faults.clear(null),
+
+    addOrganisation: (options = {}) => ask('addOrganisation', options),
+    addUser: (orgId, user) => ask('addUser', orgId, user),
+    addDepot: (orgId, name) => ask('addDepot', orgId, name),
+    addVehicle: (orgId, vehicle) => ask('addVehicle', orgId, vehicle),
+    stored: (orgId) => ask('stored', orgId),
+
+    codeFor: (email) => ask('codeFor', email),
+    sessionFor: (user) => ask('sessionFor', user.id),
+    clientFor: (user) => clientOf(async (name, input) => deliver({ userId: user.id }, name, input)),
+    expireAccessTokens: (userId) => ask('endTokens', ['access'], userId),
+    revokeSessions: (userId) => ask('endTokens', ['access', 'refresh'], userId),
+
+    snapshot: () => ask('snapshot'),
+    restore: (snapshot) => ask('restore', snapshot),
+  };
+}

@@ -1,11 +1,19 @@
-import type { Session } from '../../types/auth';
-import type { Defect } from '../../types/defect';
-import type { Inspection } from '../../types/inspection';
-import type { DeletionRequest, Depot, Organisation, Role, User } from '../../types/people';
-import type { Schedule } from '../../types/schedule';
-import type { Vehicle, VehicleInput } from '../../types/vehicle';
-import type { ApiClient, Connect } from '../client';
-import type { Alert, Database } from './database';
+import type {
+  ApiClient,
+  Connect,
+  Defect,
+  DeletionRequest,
+  Depot,
+  Inspection,
+  Organisation,
+  Role,
+  Schedule,
+  Session,
+  Severity,
+  User,
+  Vehicle,
+  VehicleInput,
+} from '@fleet-tyres/shared';
 import type { Attempt, Fault, FaultFilter } from './faults';
 
 export type Member = User & { email: string };
@@ -29,13 +37,16 @@ interface Stored {
   deletionRequests: DeletionRequest[];
   photoIds: string[];
   /** One for each alert e-mail that fell due. */
-  alerts: Alert[];
+  alerts: { defectId: string; severity: Severity; recipients: string[] }[];
 }
+
+/** Every table's rows. */
+type Snapshot = Record<string, object[]>;
 
 type SampleVehicle = Pick<VehicleInput, 'registration'> &
   Partial<Omit<VehicleInput, 'positions'>> & { targetKpa?: number };
 
-/** An in-memory backend for tests. Its own faults and `calls` cover every link. */
+/** The real server, in memory. Its own faults and `calls` cover every link. */
 export interface StandIn extends Link {
   link(): Link;
 
@@ -50,7 +61,6 @@ export interface StandIn extends Link {
   addVehicle(orgId: string, vehicle: SampleVehicle): Vehicle;
   stored(orgId: string): Stored;
 
-  /** The address's live sign-in code, or a new one. */
   codeFor(email: string): string;
   sessionFor(user: Pick<User, 'id'>): Session;
   /** A client that never needs to sign in, and that no fault touches. */
@@ -59,7 +69,7 @@ export interface StandIn extends Link {
   expireAccessTokens(userId?: string): void;
   revokeSessions(userId?: string): void;
 
-  snapshot(): Database;
+  snapshot(): Snapshot;
   /** Starts a new epoch, as restoring a backup does. Sessions are left as they are. */
-  restore(snapshot: Database): void;
+  restore(snapshot: Snapshot): void;
 }

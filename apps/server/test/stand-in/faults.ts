@@ -1,7 +1,6 @@
-import { LIMITS } from '../../limits';
-import { ApiError, type ApiProblem } from '../errors';
-import type { MethodName } from './dispatch';
-import { unauthorised } from './refusals';
+import { ApiError, LIMITS, refusal, t, type ApiClient, type ApiProblem } from '@fleet-tyres/shared';
+
+export type MethodName = keyof ApiClient;
 
 export interface Clock {
   now(): number;
@@ -86,7 +85,7 @@ export async function carry(
     case 'network':
       throw new ApiError({ kind: 'network' });
     case 'unauthorised':
-      throw unauthorised();
+      throw refusal('unauthorised', t('server.unauthorised'));
     case 'conflict':
       throw conflict();
     case 'problem':

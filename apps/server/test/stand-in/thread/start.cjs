@@ -1,0 +1,3 @@
+const { createSyncFn } = require('synckit');
+
+module.exports = createSyncFn(require.resolve('./bundle.cjs'), { timeout: 120_000 });
