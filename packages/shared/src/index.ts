@@ -31,6 +31,7 @@ export * from './rules/vehicle-search';
 export * from './rules/vehicle-state';
 export * from './rules/zones';
 export * from './types/auth';
+export * from './types/change';
 export * from './types/common';
 export * from './types/defect';
 export * from './types/inspection';

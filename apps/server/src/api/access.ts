@@ -20,7 +20,8 @@ export async function setUpAccess(app: FastifyInstance, backend: Backend, perMin
   const count = app.createRateLimit({
     max: perMinute,
     timeWindow: 60_000,
-    keyGenerator: ({ user }) => user?.id ?? '',
+    // With the hour in the key, a minute that began under a wrong clock is left behind when that is put right.
+    keyGenerator: ({ user }) => `${user?.id} ${Math.floor(Date.now() / 3_600_000)}`,
   });
 
   return (roles) => async (request) => {

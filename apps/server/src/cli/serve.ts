@@ -1,15 +1,8 @@
-import { BlockList, isIPv6 } from 'node:net';
 import { t } from '@fleet-tyres/shared';
+import { isLoopback } from '../loopback';
 import { dataPaths } from '../services/backend';
 import { readSettings, type Environment, type Settings } from '../settings';
 import { listen } from './listen';
-
-const LOOPBACK = new BlockList();
-LOOPBACK.addSubnet('127.0.0.0', 8);
-LOOPBACK.addAddress('::1', 'ipv6');
-
-const isLoopback = (host: string): boolean =>
-  host === 'localhost' || LOOPBACK.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
 
 /** Plain HTTP stays on this machine, unless a proxy has been declared to encrypt it. */
 export const mayListen = ({ host, tls, trustProxy }: Settings): boolean =>

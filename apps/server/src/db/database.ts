@@ -12,7 +12,10 @@ export type Work<Result> = (db: Queries) => Promise<Result>;
 export interface Database {
   /** Runs the work against one snapshot. */
   read<Result>(work: Work<Result>): Promise<Result>;
-  /** Runs the work whole or not at all, and settles only once the outcome is on disk. */
-  write<Result>(work: Work<Result>): Promise<Result>;
+  /**
+   * Runs the work whole or not at all, and settles only once the outcome is on disk. `lock` names the row
+   * that the work locks first, so that writes which would wait for each other can share a commit.
+   */
+  write<Result>(work: Work<Result>, lock?: string): Promise<Result>;
   close: () => Promise<void>;
 }

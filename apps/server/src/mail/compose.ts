@@ -1,26 +1,18 @@
-import { t } from '@fleet-tyres/shared';
 import type { QueuedMail } from '../db/queries/mail';
 import type { Backend } from '../services/backend';
-import { CODE_MINUTES, codeForMail } from '../services/sign-in';
 import { alertLetter } from './letters/alert';
 import type { Content } from './letters/content';
 import { reportLetter } from './letters/report';
+import { codeLetter, invitationLetter } from './letters/sign-in';
 
 /** What a queued mail says now. Null when there is no longer any reason to send it. */
-export async function compose(
-  backend: Backend,
-  { id, orgId, topic, recipients }: QueuedMail,
-): Promise<Content | null> {
-  const [recipient] = recipients;
-  if (!recipient) return null;
+export function compose(backend: Backend, mail: QueuedMail): Promise<Content | null> {
+  const { orgId, topic } = mail;
   switch (topic.kind) {
-    case 'code': {
-      const code = await codeForMail(backend, id, topic.userId);
-      if (!code) return null;
-      backend.options.onCode?.(recipient, code);
-      const text = t('server.mail.codeBody', { code, minutes: CODE_MINUTES });
-      return { subject: t('server.mail.codeSubject'), text };
-    }
+    case 'code':
+      return codeLetter(backend, { ...mail, topic });
+    case 'invitation':
+      return invitationLetter(backend, { ...mail, topic });
     case 'alert':
       return alertLetter(backend, topic);
     case 'report':

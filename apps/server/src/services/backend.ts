@@ -52,3 +52,6 @@ export async function openBackend(options: BackendOptions): Promise<Backend> {
 }
 
 export const timeOf = (ms: number): string => new Date(ms).toISOString();
+
+/** How far the clocks of two servers may differ. A time further ahead was stamped by a wrong clock. */
+export const CLOCK_SKEW_MS = 5 * 60_000;

@@ -1,9 +1,9 @@
 import { DAY_MS, type Session, type User } from '@fleet-tyres/shared';
 import type { Queries } from '../db/database';
-import { deleteCodeMail } from '../db/queries/mail';
+import { deleteCodesAndDevices, updateCode } from '../db/queries/codes';
+import { deleteSignInMail } from '../db/queries/mail';
 import { lockSignIn } from '../db/queries/organisations';
 import {
-  deleteCode,
   deleteSuperseded,
   deleteTokens,
   findAccessHolder,
@@ -27,7 +27,7 @@ export const writeSignIn = <Result>(
   backend.db.write(async (db) => {
     await lockSignIn(db);
     return work(db, backend.now());
-  });
+  }, 'sign-in');
 
 export async function grantTokens(
   db: Queries,
@@ -70,13 +70,16 @@ export const refreshSession = (backend: Backend, refreshToken: string): Promise<
 export const signOut = (backend: Backend, refreshToken: string): Promise<typeof OK> =>
   writeSignIn(backend, async (db) => {
     const token = await findRefreshToken(db, digestOf(refreshToken));
-    if (token) await deleteTokens(db, 'sessionId', token.sessionId);
+    if (!token) return OK;
+    await deleteTokens(db, 'sessionId', token.sessionId);
+    // The code that opened the session could otherwise be repeated on this device.
+    await updateCode(db, token.sessionId, { device: null });
     return OK;
   });
 
 export async function endSessionsOf(db: Queries, userId: string): Promise<void> {
   await lockSignIn(db);
   await deleteTokens(db, 'userId', userId);
-  await deleteCode(db, userId);
-  await deleteCodeMail(db, userId);
+  await deleteCodesAndDevices(db, userId);
+  await deleteSignInMail(db, userId);
 }

@@ -1,18 +1,21 @@
 /** Counted in the database, so that the limits hold across processes and restarts. */
-import { DAY_MS, refusal, t } from '@fleet-tyres/shared';
+import { DAY_MS, refusal, t, type ApiError } from '@fleet-tyres/shared';
 import type { Queries } from '../db/database';
 import { insertAttempts, nthLatestAttempt } from '../db/queries/sign-in';
-import { timeOf } from './backend';
+import { CLOCK_SKEW_MS, timeOf } from './backend';
 import { digestOf } from './secrets';
 
 const QUARTER_HOUR_MS = 15 * 60_000;
 
+const MAILS_TO_ONE_ADDRESS = [
+  { max: 5, withinMs: QUARTER_HOUR_MS },
+  { max: 20, withinMs: DAY_MS },
+];
+
 // A whole depot signs in from one network address when a shift starts, so those limits are wide.
 const SIGN_IN_LIMITS = {
-  codesForAddress: [
-    { max: 5, withinMs: QUARTER_HOUR_MS },
-    { max: 20, withinMs: DAY_MS },
-  ],
+  codesForAddress: MAILS_TO_ONE_ADDRESS,
+  invitationsToAddress: MAILS_TO_ONE_ADDRESS,
   codesFromNetwork: [{ max: 600, withinMs: QUARTER_HOUR_MS }],
   wrongCodesFromNetwork: [{ max: 600, withinMs: QUARTER_HOUR_MS }],
 };
@@ -27,18 +30,22 @@ export interface Counter {
 
 const nameOf = ({ limit, subject }: Counter): string => digestOf(`${limit} ${subject}`);
 
-export async function refusePastLimits(db: Queries, counters: Counter[], nowMs: number): Promise<void> {
-  let retryAfterMs = 0;
+/** Milliseconds until every counter allows another attempt. Attempts stamped by a clock that ran ahead do not count. */
+export async function waitFor(db: Queries, counters: Counter[], nowMs: number): Promise<number> {
+  let waitMs = 0;
   for (const counter of counters) {
     for (const { max, withinMs } of SIGN_IN_LIMITS[counter.limit]) {
-      const oldest = await nthLatestAttempt(db, nameOf(counter), max);
-      if (oldest) retryAfterMs = Math.max(retryAfterMs, Date.parse(oldest) + withinMs - nowMs);
+      const oldest = await nthLatestAttempt(db, nameOf(counter), max, timeOf(nowMs + CLOCK_SKEW_MS));
+      if (oldest) waitMs = Math.max(waitMs, Date.parse(oldest) + withinMs - nowMs);
     }
   }
-  if (retryAfterMs === 0) return;
-  const message = t('server.tooManyCodes', { count: Math.ceil(retryAfterMs / 60_000) });
-  throw refusal('rate_limited', message, { retryAfterMs });
+  return waitMs;
 }
+
+export const tooMany = (what: 'Codes' | 'Invitations', retryAfterMs: number): ApiError =>
+  refusal('rate_limited', t(`server.tooMany${what}`, { count: Math.ceil(retryAfterMs / 60_000) }), {
+    retryAfterMs,
+  });
 
 export const countAttempt = (db: Queries, counters: Counter[], nowMs: number): Promise<void> =>
   insertAttempts(db, counters.map(nameOf), timeOf(nowMs));

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { positionsFor, type Role } from '@fleet-tyres/shared';
 import { onTestFinished } from 'vitest';
+import { deleteMailTo } from '../../src/db/queries/mail';
 import { startServer, type TestServer } from './server';
 
 export const MINUTE = 60_000;
@@ -75,6 +76,8 @@ export async function addFleet(server: TestServer, timeZone?: string) {
   async function addPerson(role: Role, name: string, depotIds = [depotId]) {
     const email = `${role}-${randomUUID()}@example.com`;
     await manager.api.addUser({ body: { name, email, role, depotIds } });
+    // Their invitation would be in the way of every test that reads the inbox.
+    await server.backend.db.write((db) => deleteMailTo(db, orgId, email));
     return person(email);
   }
   const inspector = await addPerson('inspector', 'Sample Inspector');

@@ -1,10 +1,10 @@
 import type { AddressInfo } from 'node:net';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
-import { deliverNext } from '../../src/mail/delivery';
+import { deliverNext, findDueQueues } from '../../src/mail/delivery';
+import { TIMED_MAIL } from '../../src/mail/timed';
 import { senderFor } from '../../src/mail/transport';
 import { openBackend, type Backend } from '../../src/services/backend';
-import { queueDueReports } from '../../src/services/email-schedules';
 
 export interface ReceivedMail {
   to: string[];
@@ -66,9 +66,9 @@ export async function startMailServer() {
 
 /** What the worker does in one round, without its timer. */
 export async function sendDueMail(backend: Backend) {
-  await queueDueReports(backend);
+  for (const job of TIMED_MAIL) await job(backend);
   const send = senderFor(backend);
-  while (await deliverNext(backend, send));
+  for (const queue of await findDueQueues(backend)) while (await deliverNext(backend, send, queue));
 }
 
 /** Runs a round in what stands for another process, or this one after a restart. */

@@ -3,10 +3,16 @@ import { t } from '../i18n';
 import { emailSchema, idSchema } from './common';
 import { userSchema } from './people';
 
-export const codeRequestSchema = z.object({ email: emailSchema });
-
-export const codeEntrySchema = z.object({
+export const codeRequestSchema = z.object({
   email: emailSchema,
+  /**
+   * A random secret that a device makes once and keeps. It lets that device repeat a right code whose reply
+   * was lost. Once a person has signed in on the device, nobody else can use up its codes or its tries.
+   */
+  deviceKey: z.string().min(20).max(200).nullish(),
+});
+
+export const codeEntrySchema = codeRequestSchema.extend({
   code: z
     .string(t('invalid.code'))
     .overwrite((code) => code.replace(/[\s-]/g, ''))

@@ -1,6 +1,7 @@
 import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { PortalSession, Session } from '@fleet-tyres/shared';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { inviteAgain } from '../../services/invitations';
 import { REFRESH_MS, refreshSession, signOut } from '../../services/sessions';
 import { requestCode, verifyCode } from '../../services/sign-in';
 import type { Handlers } from '../handler';
@@ -23,7 +24,7 @@ function keepInCookie(reply: FastifyReply, { refreshToken, ...session }: Session
 }
 
 export const authHandlers = {
-  requestCode: (backend, { body, request }) => requestCode(backend, body.email, request.ip),
+  requestCode: (backend, { body, request }) => requestCode(backend, body, request.ip),
   verifyCode: (backend, { body, request }) => verifyCode(backend, body, request.ip),
   refresh: (backend, { body }) => refreshSession(backend, body.refreshToken),
   signOut: (backend, { body }) => signOut(backend, body.refreshToken),
@@ -35,4 +36,5 @@ export const authHandlers = {
     reply.clearCookie(COOKIE, cookieOptions(request));
     return signOut(backend, cookieOf(request));
   },
+  sendInvitation: (caller, { params }) => inviteAgain(caller, params.id),
 } satisfies Partial<Handlers>;

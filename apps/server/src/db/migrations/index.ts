@@ -1,7 +1,9 @@
 import * as first from './0001-first';
 import * as peopleAndSeries from './0004-people-and-series';
+import * as signInAndMail from './0005-sign-in-and-mail';
 
 export const MIGRATIONS = {
   '0001-first': first,
   '0004-people-and-series': peopleAndSeries,
+  '0005-sign-in-and-mail': signInAndMail,
 };

@@ -42,6 +42,16 @@ export const feedHead = (db: Queries, orgId: string): Promise<{ epoch: string; s
     .where('id', '=', orgId)
     .executeTakeFirstOrThrow();
 
+export const feedHeads = (
+  db: Queries,
+  orgIds: readonly string[],
+): Promise<{ id: string; epoch: string; seq: number }[]> =>
+  db
+    .selectFrom(['installation', 'organisations'])
+    .select(['id', 'epoch', 'seq'])
+    .where('id', 'in', orgIds)
+    .execute();
+
 export async function replaceEpoch(db: Queries): Promise<void> {
   await db.updateTable('installation').set({ epoch: randomUUID() }).execute();
 }

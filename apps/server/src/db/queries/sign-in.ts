@@ -4,7 +4,6 @@ import type { Tables } from '../tables';
 import type { UserRow } from './users';
 
 type TokenRow = Tables['tokens'];
-type CodeRow = Tables['sign_in_codes'];
 
 const accessHolders = prepared((db, { hash, now }: { hash: string; now: string }) =>
   db
@@ -52,27 +51,18 @@ export async function deleteTokens(db: Queries, by: 'sessionId' | 'userId', id: 
   await db.deleteFrom('tokens').where(by, '=', id).execute();
 }
 
-export const findCode = (db: Queries, userId: string): Promise<CodeRow | undefined> =>
-  db.selectFrom('sign_in_codes').selectAll().where('userId', '=', userId).executeTakeFirst();
-
-export async function saveCode(db: Queries, { userId, ...fields }: CodeRow): Promise<void> {
-  await db
-    .insertInto('sign_in_codes')
-    .values({ userId, ...fields })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet(fields))
-    .execute();
-}
-
-export async function deleteCode(db: Queries, userId: string): Promise<void> {
-  await db.deleteFrom('sign_in_codes').where('userId', '=', userId).execute();
-}
-
-/** The time of a counter's nth latest attempt. */
-export async function nthLatestAttempt(db: Queries, counter: string, nth: number): Promise<string | null> {
+/** The time of a counter's nth latest attempt, of those stamped no later than `until`. */
+export async function nthLatestAttempt(
+  db: Queries,
+  counter: string,
+  nth: number,
+  until: string,
+): Promise<string | null> {
   const attempt = await db
     .selectFrom('sign_in_attempts')
     .select('at')
     .where('counter', '=', counter)
+    .where('at', '<=', until)
     .orderBy('at', 'desc')
     .limit(1)
     .offset(nth - 1)
@@ -89,6 +79,6 @@ export async function insertAttempts(db: Queries, counters: readonly string[], a
 
 export async function deleteExpired(db: Queries, now: string, oldestAttempt: string): Promise<void> {
   await db.deleteFrom('tokens').where('expiresAt', '<=', now).execute();
-  await db.deleteFrom('sign_in_codes').where('expiresAt', '<=', now).execute();
+  await db.deleteFrom('codes').where('expiresAt', '<=', now).execute();
   await db.deleteFrom('sign_in_attempts').where('at', '<', oldestAttempt).execute();
 }

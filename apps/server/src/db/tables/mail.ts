@@ -1,18 +1,24 @@
-import type { Json } from './columns';
+import type { Json, Owned } from './columns';
 import type { AlertTopic } from './defects';
 import type { ReportTopic } from './schedules';
 
-/** What a mail is about. Its text is written when it is sent, so the queue holds no code and no name. */
-export type Topic = { kind: 'code'; userId: string } | AlertTopic | ReportTopic;
+export interface SignInTopic {
+  kind: 'code' | 'invitation';
+  userId: string;
+  /** Set when the code was asked for on a device that the person has signed in on before. */
+  device?: string | null;
+}
 
-interface MailRow {
-  id: string;
-  orgId: string;
-  /** Sign-in codes are 0, and go first. */
+/** What a mail is about. Its text is written when it is sent, so the queue holds no code and no name. */
+export type Topic = SignInTopic | AlertTopic | ReportTopic;
+
+interface MailRow extends Owned {
+  /** Sign-in codes are 0, alerts 1 and reports 2. None waits for another. */
   priority: number;
   topic: Json<Topic>;
-  recipients: Json<string[]>;
+  recipient: string;
   attempts: number;
+  queuedAt: string;
   dueAt: string;
 }
 

@@ -1,3 +1,5 @@
+import type { Flag } from './columns';
+
 interface TokenRow {
   hash: string;
   kind: 'access' | 'refresh';
@@ -8,9 +10,25 @@ interface TokenRow {
   expiresAt: string;
 }
 
+interface CodeRow {
+  /** Also the id of the session that the code opens. */
+  id: string;
+  userId: string;
+  hash: string;
+  /** 1 when it came from the operator or a manager, and not from the sign-in screen. */
+  granted: Flag;
+  /** Wrong tries from anywhere. */
+  tries: number;
+  /** The digest of the one device key that has tries of its own. */
+  device: string | null;
+  deviceTries: number;
+  expiresAt: string;
+}
+
 export interface SignInTables {
   tokens: TokenRow;
-  /** `hash` is null from the request until the mail is written. */
-  sign_in_codes: { userId: string; hash: string | null; tries: number; expiresAt: string };
+  codes: CodeRow;
+  /** The devices that a person has signed in on. */
+  known_devices: { userId: string; device: string };
   sign_in_attempts: { counter: string; at: string };
 }

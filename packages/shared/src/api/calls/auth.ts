@@ -6,7 +6,7 @@ import {
   sessionSchema,
 } from '../../types/auth';
 import { okSchema } from '../../types/transport';
-import { type Call } from './call';
+import { MANAGER, params, type Call } from './call';
 
 // prettier-ignore
 export const authCalls = {
@@ -17,4 +17,5 @@ export const authCalls = {
   portalVerifyCode: { route: 'POST /auth/portal/verify', roles: null, body: codeEntrySchema, reply: portalSessionSchema },
   portalRefresh: { route: 'POST /auth/portal/refresh', roles: null, reply: portalSessionSchema },
   portalSignOut: { route: 'POST /auth/portal/sign-out', roles: null, reply: okSchema },
+  sendInvitation: { route: 'POST /users/:id/invitation', roles: MANAGER, params, reply: okSchema },
 } as const satisfies Record<string, Call>;
