@@ -1,27 +1,35 @@
 import {
   believableTime,
+  checked,
+  differingFields,
   refusal,
   registrationKey,
   registrationUsed,
   t,
   vehicleFrom,
+  vehicleInputSchema,
   type Vehicle,
   type VehicleEdit,
+  type VehicleField,
   type VehicleInput,
 } from '@fleet-tyres/shared';
 import {
   columnsOf,
   findVehicle,
   holderOfRegistration,
-  insertVehicle,
+  insertVehicles,
   republishRecordsOf,
   updateVehicleRow,
   vehicleOf,
   type StoredVehicle,
+  type VehicleRow,
 } from '../db/queries/vehicles';
 import { Created, dayOf, readAs, writeAs, type Caller, type Change, type Scope, type Stored } from './change';
 import { invalidField, notFound, owned, refuseForeign, requireStored } from './refusals';
 import { digestOf } from './secrets';
+
+/** What defects and schedules show of their vehicle. */
+const SHOWN_ON_RECORDS: VehicleField[] = ['registration', 'fleetNumber', 'depotId', 'layoutCode'];
 
 export async function liveVehicle(scope: Scope, id: string): Promise<StoredVehicle> {
   const row = owned(scope, await findVehicle(scope.db, id));
@@ -44,14 +52,25 @@ async function checkEntry(change: Change, input: VehicleInput, current?: Vehicle
   await requireStored(change, 'depots', [input.depotId]);
   const updatedAt = believableTime(input.updatedAt, change.at).at;
   const vehicle = vehicleFrom({ ...input, updatedAt }, change.orgId, current);
-  const columns = {
-    ...columnsOf(vehicle),
-    registrationKey: await claimRegistration(change, input),
-    claimedAt: input.updatedAt,
-    seq: change.seq,
-  };
-  return { vehicle, columns };
+  const claims = { registrationKey: await claimRegistration(change, input), claimedAt: input.updatedAt };
+  return { vehicle, claims };
 }
+
+export const newVehicleRow = (
+  change: Change,
+  vehicle: Vehicle,
+  addedOn = dayOf(change, vehicle.updatedAt),
+): VehicleRow => ({
+  ...columnsOf(vehicle),
+  registrationKey: registrationKey(vehicle.registration),
+  claimedAt: vehicle.updatedAt,
+  lastEdit: null,
+  addedOn,
+  archivedOn: null,
+  absences: '[]',
+  deleted: 0,
+  seq: change.seq,
+});
 
 export const getVehicle = (caller: Caller, id: string): Promise<Vehicle> =>
   readAs(caller, async (scope) => vehicleOf(await liveVehicle(scope, id)));
@@ -60,32 +79,40 @@ export const addVehicle = (caller: Caller, input: VehicleInput): Promise<Stored<
   writeAs(caller, async (change) => {
     const known = await findVehicle(change.db, input.id);
     if (known) return vehicleOf(owned(change, known));
-    const { vehicle, columns } = await checkEntry(change, input);
-    const service = { addedOn: dayOf(change, vehicle.updatedAt), archivedOn: null, absences: '[]' };
-    await insertVehicle(change.db, { ...columns, ...service, lastEdit: null, deleted: 0 });
+    const { vehicle, claims } = await checkEntry(change, input);
+    await insertVehicles(change.db, [{ ...newVehicleRow(change, vehicle), ...claims }]);
     return new Created(vehicle);
   });
 
 export const updateVehicle = (
   caller: Caller,
   id: string,
-  { baseUpdatedAt, ...input }: VehicleEdit,
+  { baseUpdatedAt, ...edit }: VehicleEdit,
 ): Promise<Vehicle> =>
   writeAs(caller, async (change) => {
     const row = await liveVehicle(change, id);
-    if (input.id !== id) {
-      await refuseForeign(change, 'vehicles', [input.id]);
+    if (edit.id && edit.id !== id) {
+      await refuseForeign(change, 'vehicles', [edit.id]);
       throw invalidField('id', t('server.idMismatch'));
     }
     const current = vehicleOf(row);
-    const lastEdit = digestOf(JSON.stringify(input));
+    const lastEdit = digestOf(JSON.stringify(edit));
     if (lastEdit === row.lastEdit) return current;
     // A phone with a wrong clock bases its next edit on the time that it sent, not the one that was kept.
     if (baseUpdatedAt !== row.updatedAt && baseUpdatedAt !== row.claimedAt)
       throw refusal('conflict', t('server.vehicleChanged'), { current });
 
-    const { vehicle, columns } = await checkEntry(change, input, current);
-    await updateVehicleRow(change.db, id, { ...columns, lastEdit });
-    if (vehicle.registration !== current.registration) await republishRecordsOf(change.db, id, change.seq);
+    const input = checked(vehicleInputSchema, { ...current, ...edit });
+    const { vehicle, claims } = await checkEntry(change, input, current);
+    await updateVehicleRow(change.db, id, {
+      ...columnsOf(vehicle),
+      ...claims,
+      lastEdit,
+      // Reports count a vehicle from the day that it joined the fleet.
+      ...(current.unlisted && { addedOn: dayOf(change) }),
+      seq: change.seq,
+    });
+    if (differingFields(current, vehicle).some((field) => SHOWN_ON_RECORDS.includes(field)))
+      await republishRecordsOf(change.db, id, change.seq);
     return vehicle;
   });

@@ -1,8 +1,9 @@
 import { t } from '../i18n';
 import type { Category } from '../types/defect';
-import type { ReadingInput } from '../types/inspection';
+import type { Inspection, Reading, ReadingInput } from '../types/inspection';
 import { READING_STATUSES, type ReadingStatus, type Tag } from '../types/measures';
 import type { Organisation } from '../types/people';
+import { believableTime } from './clock';
 import { formatPressure, formatTreads, roundTo } from './units';
 
 export type GradingSettings = Pick<Organisation, 'minTreadMm' | 'advisoryTreadMm' | 'pressureUnit'>;
@@ -12,6 +13,8 @@ export type Measurement = Pick<ReadingInput, 'pressureKpa' | 'targetKpa' | 'tags
 };
 
 export interface Cause {
+  /** What is wrong, without the figures, so that two sightings of one fault compare equal. */
+  kind: Tag | 'tread' | 'pressure';
   status: Exclude<ReadingStatus, 'ok'>;
   category: Category;
   text: string;
@@ -24,7 +27,7 @@ export interface Grade {
   causes: Cause[];
 }
 
-const TAG_CAUSES: Partial<Record<Tag, Omit<Cause, 'text'>>> = {
+const TAG_CAUSES: Partial<Record<Tag, Omit<Cause, 'kind' | 'text'>>> = {
   cut: { status: 'fail', category: 'damage' },
   bulge: { status: 'fail', category: 'damage' },
   'irregular wear': { status: 'advisory', category: 'tread' },
@@ -52,7 +55,7 @@ function treadCauses({ treadMm }: Measurement, settings: GradingSettings): Cause
   const limit = status === 'fail' ? settings.minTreadMm : settings.advisoryTreadMm;
   if (!isBelow(limit)) return [];
   const text = t(`cause.${status}`, { tread: formatTreads(treadMm), limit: limit.toFixed(1) });
-  return [{ status, category: 'tread', text }];
+  return [{ kind: 'tread', status, category: 'tread', text }];
 }
 
 function pressureCauses({ pressureKpa, targetKpa }: Measurement, { pressureUnit }: GradingSettings): Cause[] {
@@ -63,7 +66,14 @@ function pressureCauses({ pressureKpa, targetKpa }: Measurement, { pressureUnit 
     percent: roundTo((Math.abs(pressureKpa - targetKpa) / targetKpa) * 100, 1),
     target: formatPressure(targetKpa, pressureUnit),
   });
-  return [{ status: isLowBy(pressureKpa, targetKpa, 20) ? 'fail' : 'advisory', category: 'pressure', text }];
+  return [
+    {
+      kind: 'pressure',
+      status: isLowBy(pressureKpa, targetKpa, 20) ? 'fail' : 'advisory',
+      category: 'pressure',
+      text,
+    },
+  ];
 }
 
 export const statusRank = (status: ReadingStatus | null): number =>
@@ -72,12 +82,38 @@ export const statusRank = (status: ReadingStatus | null): number =>
 export function gradeReading(reading: Measurement, settings: GradingSettings): Grade {
   const tagCauses = reading.tags.flatMap((tag) => {
     const cause = TAG_CAUSES[tag];
-    return cause ? [{ ...cause, text: t(`tag.${tag}`) }] : [];
+    return cause ? [{ ...cause, kind: tag, text: t(`tag.${tag}`) }] : [];
   });
   const causes = [...tagCauses, ...treadCauses(reading, settings), ...pressureCauses(reading, settings)].sort(
     (a, b) => statusRank(b.status) - statusRank(a.status),
   );
   return { status: causes[0]?.status ?? (reading.treadMm ? 'ok' : null), causes };
+}
+
+const removedTread = ({ removed, removedTreadMm, treadMm }: ReadingInput): number | null =>
+  removed ? (removedTreadMm ?? (treadMm ? Math.min(...treadMm) : null)) : null;
+
+/** The reading as it is stored, before a failed one is given its defect. */
+export function gradedReading(
+  input: ReadingInput,
+  { status, causes }: Grade,
+  { id, finishedAt }: Pick<Inspection, 'id' | 'finishedAt'>,
+): Reading {
+  // A tyre is never read after its inspection ended, whatever the phone's clock said.
+  const readAt =
+    input.readAt && input.readAt <= finishedAt ? believableTime(input.readAt, finishedAt).at : null;
+  return {
+    ...input,
+    inspectionId: id,
+    treadMm: input.treadMm ?? null,
+    pressureKpa: input.pressureKpa ?? null,
+    rings: input.rings?.filter(({ photoId }) => input.photoIds.includes(photoId)) ?? [],
+    removedTreadMm: removedTread(input),
+    readAt,
+    status,
+    reasons: causes.map(({ text }) => text),
+    defectId: null,
+  };
 }
 
 type Graded = { status: ReadingStatus | null; treadMm: readonly number[] | null; tags?: readonly Tag[] };

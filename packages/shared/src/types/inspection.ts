@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { t } from '../i18n';
 import { LIMITS } from '../limits';
 import { coordinateFields, idListSchema, idSchema, isDistinct, timeInputSchema, timeSchema } from './common';
+import { listSchema } from './list';
 import {
   odometerSchema,
   positionCodeSchema,
@@ -12,6 +13,10 @@ import {
   treadSchema,
   treadsSchema,
 } from './measures';
+import { ringListSchema, ringSchema } from './ring';
+
+/** Room for every tag, and for repeats of them. */
+const MOST_TAGS = 50;
 
 const readingInputSchema = z
   .object({
@@ -20,13 +25,14 @@ const readingInputSchema = z
     treadMm: treadsSchema.nullish(),
     pressureKpa: pressureSchema.nullish(),
     targetKpa: targetPressureSchema,
-    tags: z
-      .array(tagSchema)
+    tags: listSchema(tagSchema, MOST_TAGS)
       .overwrite((tags) => [...new Set(tags)])
       .default([]),
     photoIds: idListSchema(LIMITS.photosPerReading),
+    rings: ringListSchema(LIMITS.photosPerReading).nullish(),
     removed: z.boolean().default(false),
     removedTreadMm: treadSchema.nullish(),
+    readAt: timeInputSchema.nullish(),
   })
   .refine(({ treadMm, tags }) => Boolean(treadMm) || tags.includes('not accessible'), {
     path: ['treadMm'],
@@ -43,10 +49,8 @@ export const inspectionInputSchema = z.object({
   odometerKm: odometerSchema.nullish(),
   ...coordinateFields,
   accuracyM: z.number().min(0).nullish(),
-  readings: z
-    .array(readingInputSchema)
-    .min(1, t('invalid.required'))
-    .max(LIMITS.readingsPerInspection, t('invalid.tooMany', { max: LIMITS.readingsPerInspection }))
+  readings: listSchema(readingInputSchema, LIMITS.readingsPerInspection)
+    .refine((readings) => readings.length > 0, t('invalid.required'))
     .refine((readings) => isDistinct(readings.map(({ positionCode }) => positionCode)), t('invalid.repeated'))
     .refine((readings) => isDistinct(readings.map(({ id }) => id)), t('invalid.repeated')),
 });
@@ -61,8 +65,11 @@ const readingSchema = z.object({
   targetKpa: z.number(),
   tags: z.array(tagSchema),
   photoIds: z.array(idSchema),
+  rings: z.array(ringSchema).default([]),
   removed: z.boolean(),
   removedTreadMm: z.number().nullable(),
+  /** When this tyre was read. Where that is not known, the inspection's `finishedAt` stands for it. */
+  readAt: timeSchema.nullable().default(null),
   status: readingStatusSchema.nullable(),
   /** Why it has that status, in words, under the limits of its day. */
   reasons: z.array(z.string()),

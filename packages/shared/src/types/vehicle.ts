@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { t } from '../i18n';
+import { LIMITS } from '../limits';
 import { axleOf, axlesOf } from '../rules/positions';
 import { registrationKey, tidyRegistration } from '../rules/registration';
 import { idSchema, textSchema, timeInputSchema, timeSchema } from './common';
+import { listSchema } from './list';
 import { positionCodeSchema, readingStatusSchema, targetPressureSchema } from './measures';
 import { tyreStateSchema } from './tyre';
 
@@ -10,7 +12,7 @@ export const VEHICLE_TYPES = ['tractor', 'trailer', 'rigid', 'van', 'bus'] as co
 const vehicleTypeSchema = z.enum(VEHICLE_TYPES);
 export type VehicleType = z.infer<typeof vehicleTypeSchema>;
 
-const registrationSchema = z
+export const registrationSchema = z
   .string(t('invalid.registrationLength'))
   .overwrite(tidyRegistration)
   .max(24, { abort: true, error: t('invalid.registrationLength') })
@@ -29,20 +31,29 @@ export const vehicleFieldsSchema = z.object({
   layoutCode: z.string().regex(/^[24](-[24]){0,8}$/, { abort: true, error: t('invalid.layout') }),
 });
 
-export const vehicleInputSchema = vehicleFieldsSchema
-  .extend({ id: idSchema, positions: z.array(positionSchema).max(36), updatedAt: timeInputSchema })
-  .refine(
-    ({ layoutCode, positions }) =>
-      positions.every(({ code, axle }) => axle === axleOf(code)) &&
-      positions
-        .map(({ code }) => code)
-        .sort()
-        .join() === axlesOf(layoutCode).flat().sort().join(),
-    { path: ['positions'], error: t('invalid.positions') },
-  );
+const enteredSchema = vehicleFieldsSchema.extend({
+  positions: listSchema(positionSchema, LIMITS.readingsPerInspection),
+});
+export type VehicleFields = z.infer<typeof enteredSchema>;
+export type VehicleField = keyof VehicleFields;
+/** Saving, comparing and merging all go by this list, so none of them can forget a field. */
+export const VEHICLE_FIELDS = enteredSchema.keyof().options;
+
+export const vehicleInputSchema = enteredSchema.extend({ id: idSchema, updatedAt: timeInputSchema }).refine(
+  ({ layoutCode, positions }) =>
+    positions.every(({ code, axle }) => axle === axleOf(code)) &&
+    positions
+      .map(({ code }) => code)
+      .sort()
+      .join() === axlesOf(layoutCode).flat().sort().join(),
+  { path: ['positions'], error: t('invalid.positions') },
+);
 export type VehicleInput = z.infer<typeof vehicleInputSchema>;
 
-export const vehicleEditSchema = vehicleInputSchema.safeExtend({ baseUpdatedAt: timeInputSchema });
+/** A field that is left out is kept. */
+export const vehicleEditSchema = enteredSchema
+  .partial()
+  .extend({ id: idSchema.optional(), updatedAt: timeInputSchema, baseUpdatedAt: timeInputSchema });
 export type VehicleEdit = z.infer<typeof vehicleEditSchema>;
 
 export const vehicleSchema = z.object({
@@ -55,6 +66,8 @@ export const vehicleSchema = z.object({
   layoutCode: z.string(),
   positions: z.array(z.object({ code: z.string(), axle: z.number(), targetKpa: z.number() })),
   archived: z.boolean(),
+  /** Made for a report on an unknown registration, and not yet completed by a manager. */
+  unlisted: z.boolean().default(false),
   updatedAt: timeSchema,
   tyres: z.array(tyreStateSchema),
   lastInspection: z

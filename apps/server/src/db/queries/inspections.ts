@@ -18,6 +18,7 @@ const readingOf = ({ orgId: _owner, ordinal: _place, ...row }: Tables['readings'
   treadMm: row.treadMm === null ? null : fromJson(row.treadMm),
   tags: fromJson(row.tags),
   photoIds: fromJson(row.photoIds),
+  rings: fromJson(row.rings),
   removed: row.removed === 1,
   reasons: fromJson(row.reasons),
 });
@@ -76,6 +77,7 @@ export async function insertInspection(db: Queries, orgId: string, inspection: I
     treadMm: reading.treadMm && JSON.stringify(reading.treadMm),
     tags: JSON.stringify(reading.tags),
     photoIds: JSON.stringify(reading.photoIds),
+    rings: JSON.stringify(reading.rings),
     removed: flag(reading.removed),
     reasons: JSON.stringify(reading.reasons),
   }));

@@ -1,10 +1,11 @@
-import type { ReadingStatus, Vehicle } from '@fleet-tyres/shared';
+import { vehicleSchema, type ReadingStatus, type Vehicle } from '@fleet-tyres/shared';
+import { pick } from 'es-toolkit';
 import type { Queries } from '../database';
 import { prepared } from '../prepared';
-import { fromJson, type Tables } from '../tables';
+import { flag, fromJson, type Tables } from '../tables';
 import { past, type PageRange } from './keyset';
 
-type VehicleRow = Tables['vehicles'];
+export type VehicleRow = Tables['vehicles'];
 
 /** A vehicle's row with its last inspection, whose fields are null when it has none. */
 export type StoredVehicle = VehicleRow & {
@@ -14,7 +15,17 @@ export type StoredVehicle = VehicleRow & {
   worstStatus: ReadingStatus | null;
 };
 
-const HEADER = ['id', 'orgId', 'depotId', 'registration', 'archivedOn', 'deleted'] as const;
+const HEADER = [
+  'id',
+  'orgId',
+  'depotId',
+  'registration',
+  'fleetNumber',
+  'layoutCode',
+  'archivedOn',
+  'unlisted',
+  'deleted',
+] as const;
 export type VehicleHeader = Pick<VehicleRow, (typeof HEADER)[number]>;
 
 function lastInspectionOf(row: StoredVehicle): Vehicle['lastInspection'] {
@@ -24,39 +35,28 @@ function lastInspectionOf(row: StoredVehicle): Vehicle['lastInspection'] {
     : null;
 }
 
+/** The fields that are stored as they are shown. */
+const PLAIN_FIELDS = vehicleSchema
+  .omit({ positions: true, archived: true, unlisted: true, tyres: true, lastInspection: true })
+  .keyof().options;
+
 export const vehicleOf = (row: StoredVehicle): Vehicle => ({
-  id: row.id,
-  orgId: row.orgId,
-  depotId: row.depotId,
-  registration: row.registration,
-  fleetNumber: row.fleetNumber,
-  type: row.type,
-  layoutCode: row.layoutCode,
+  ...pick(row, PLAIN_FIELDS),
   positions: fromJson(row.positions),
   archived: row.archivedOn !== null,
-  updatedAt: row.updatedAt,
+  unlisted: row.unlisted === 1,
   tyres: fromJson(row.tyres),
   lastInspection: lastInspectionOf(row),
-  odometerKm: row.odometerKm,
-  odometerAt: row.odometerAt,
 });
 
 type ShownColumns = Pick<VehicleRow, Extract<keyof VehicleRow, keyof Vehicle> | 'lastInspectionId'>;
 
 export const columnsOf = (vehicle: Vehicle): ShownColumns => ({
-  id: vehicle.id,
-  orgId: vehicle.orgId,
-  depotId: vehicle.depotId,
-  registration: vehicle.registration,
-  fleetNumber: vehicle.fleetNumber,
-  type: vehicle.type,
-  layoutCode: vehicle.layoutCode,
+  ...pick(vehicle, PLAIN_FIELDS),
   positions: JSON.stringify(vehicle.positions),
-  updatedAt: vehicle.updatedAt,
+  unlisted: flag(vehicle.unlisted),
   tyres: JSON.stringify(vehicle.tyres),
   lastInspectionId: vehicle.lastInspection?.id ?? null,
-  odometerKm: vehicle.odometerKm,
-  odometerAt: vehicle.odometerAt,
 });
 
 const vehicles = (db: Queries) =>
@@ -96,8 +96,8 @@ export async function holderOfRegistration(db: Queries, orgId: string, key: stri
   return holder?.id ?? null;
 }
 
-export async function insertVehicle(db: Queries, row: VehicleRow): Promise<void> {
-  await db.insertInto('vehicles').values(row).execute();
+export async function insertVehicles(db: Queries, rows: VehicleRow[]): Promise<void> {
+  await db.insertInto('vehicles').values(rows).execute();
 }
 
 export async function updateVehicleRow(

@@ -1,7 +1,10 @@
 import type { Vehicle } from '@fleet-tyres/shared';
 import type { Flag, Json } from './columns';
 
-interface VehicleRow extends Omit<Vehicle, 'positions' | 'archived' | 'tyres' | 'lastInspection'> {
+interface VehicleRow extends Omit<
+  Vehicle,
+  'positions' | 'archived' | 'unlisted' | 'tyres' | 'lastInspection'
+> {
   /** Null while the vehicle does not hold its registration, because it was deleted. */
   registrationKey: string | null;
   positions: Json<Vehicle['positions']>;
@@ -15,6 +18,7 @@ interface VehicleRow extends Omit<Vehicle, 'positions' | 'archived' | 'tyres' | 
   archivedOn: string | null;
   /** Earlier spells in the archive. */
   absences: Json<{ from: string; to: string }[]>;
+  unlisted: Flag;
   deleted: Flag;
   seq: number;
 }
