@@ -14,6 +14,7 @@ export * from './print/report-rows';
 export * from './rules/automatic-defect';
 export * from './rules/capture';
 export * from './rules/clock';
+export * from './rules/contacts';
 export * from './rules/days';
 export * from './rules/grading';
 export * from './rules/ids';

@@ -12,6 +12,15 @@ export const defects = {
     new: 'New',
     by: '{{action}} by {{name}}',
     timesSeen: '×{{count}}',
+    call: 'Call {{name}} on {{phone}}',
+    cannotCall: 'This device cannot make calls. Dial the number on a phone.',
+    arrival: {
+      title: '{{severity}} defect on {{vehicle}}',
+      more: 'And {{count}} more',
+      open: 'Open new defect',
+    },
+    moreNotices_one: '{{count}} more notice',
+    moreNotices_other: '{{count}} more notices',
     detail: {
       title: 'Defect {{reference}}',
       missing: 'This defect is not on the phone',
