@@ -7,6 +7,10 @@ export function tapFeedback(): void {
   Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch(ignore);
 }
 
+export function alertFeedback(): void {
+  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning).catch(ignore);
+}
+
 export function savedFeedback(): void {
   Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(ignore);
 }

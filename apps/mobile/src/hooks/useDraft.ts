@@ -1,5 +1,5 @@
 import { t } from '@fleet-tyres/shared';
-import { useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useWorkspace } from '../providers/workspace';
 import type { Draft } from '../sync/drafts';
 
@@ -12,32 +12,53 @@ export interface DraftEditor<Form> {
   error: string | null;
 }
 
-/** Stores drafts, and says so when the phone cannot. `store` never rejects. */
-export function useDraftStore(): { store: (draft: Draft) => Promise<void>; error: string | null } {
+/**
+ * A form's state, stored as a draft on every change. A photo or a location can arrive after the form was
+ * left, or even opened again, and is then added to the stored draft if there still is one.
+ */
+export function useDraft<Form extends Draft>(open: () => Form): DraftEditor<Form> {
   const workspace = useWorkspace();
   const [error, setError] = useState<string | null>(null);
-  const store = (draft: Draft): Promise<void> =>
-    workspace.saveDraft(draft).then(
-      () => setError(null),
-      () => setError(t('app.draftNotSaved')),
-    );
-  return { store, error };
-}
-
-/** A form's state, stored as a draft on every change. */
-export function useDraft<Form extends Draft>(open: () => Form): DraftEditor<Form> {
-  const { store, error } = useDraftStore();
-  const [draft, setDraft] = useState(open);
-  // A photo or a location can arrive long after the render that asked for it.
-  const latest = useRef(draft);
-
-  const change = (changes: DraftChange<Form>): Promise<void> => {
-    latest.current = {
-      ...latest.current,
-      ...(typeof changes === 'function' ? changes(latest.current) : changes),
+  const [draft, setDraft] = useState((): Form => {
+    const opened = open();
+    return {
+      ...opened,
+      isOpen: true,
+      startedAt: opened.startedAt ?? new Date(workspace.now()).toISOString(),
     };
-    setDraft(latest.current);
-    return store(latest.current);
-  };
+  });
+  const { id } = draft;
+  const shown = useRef(draft);
+  const isLeft = useRef(false);
+  const findStored = useCallback(() => workspace.drafts.find(id) as Form | undefined, [workspace, id]);
+
+  const change = useCallback(
+    async (changes: DraftChange<Form>): Promise<void> => {
+      const before = isLeft.current ? findStored() : shown.current;
+      if (!before) return;
+      const after = { ...before, ...(typeof changes === 'function' ? changes(before) : changes) };
+      setDraft((shown.current = after));
+      await workspace.saveDraft(after).then(
+        () => setError(null),
+        () => setError(t('app.draftNotSaved')),
+      );
+    },
+    [workspace, findStored],
+  );
+
+  useEffect(() => {
+    isLeft.current = false;
+    if (findStored()) void change((kept) => ({ ...kept, isOpen: true }));
+    const stopWatching = workspace.drafts.subscribe(() => {
+      const stored = findStored();
+      if (stored && stored !== shown.current) setDraft((shown.current = stored));
+    });
+    return () => {
+      stopWatching();
+      isLeft.current = true;
+      void change((left) => ({ ...left, isOpen: false }));
+    };
+  }, [workspace, findStored, change]);
+
   return { draft, change, error };
 }

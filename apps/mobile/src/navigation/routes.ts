@@ -31,13 +31,25 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Rout
 
 type RouteTo<Name extends keyof Routes> = Name extends unknown ? { name: Name; params: Routes[Name] } : never;
 
+type DraftRoute = RouteTo<'DefectForm' | 'DefectDetail' | 'Inspection'>;
+
 /** The screen on which a draft is resumed. */
-export function routeOfDraft(draft: Draft): RouteTo<'DefectForm' | 'DefectDetail' | 'Inspection'> {
+export function routeOfDraft(draft: Draft): DraftRoute {
   if (draft.kind === 'defect') return { name: 'DefectForm', params: { draftId: draft.id } };
   if (draft.kind === 'action')
     return { name: 'DefectDetail', params: { id: draft.defectId, draftId: draft.id } };
   return { name: 'Inspection', params: { vehicleId: draft.vehicleId } };
 }
+
+/**
+ * The forms that the user was in when the app ended, to be stacked above the tabs. An inspection lies under
+ * a report that was raised from it. Drafts that the user kept wait on Today.
+ */
+export const resumedRoutes = (drafts: readonly Draft[]): DraftRoute[] =>
+  drafts
+    .filter(({ isOpen, isAwaitingPhoto }) => isAwaitingPhoto || isOpen)
+    .sort((a, b) => Number(b.kind === 'inspection') - Number(a.kind === 'inspection'))
+    .map(routeOfDraft);
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its routes from here

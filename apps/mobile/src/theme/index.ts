@@ -1,7 +1,15 @@
 import { PALETTES, type Palette } from '@fleet-tyres/shared';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { atom } from 'nanostores';
+import { useSyncExternalStore } from 'react';
+import { Appearance, useWindowDimensions } from 'react-native';
 
-export const useIsDark = (): boolean => useColorScheme() === 'dark';
+// Every piece of text reads this. In a browser, `useColorScheme` subscribes again on each render.
+const isDark = atom(Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) => isDark.set(colorScheme === 'dark'));
+const watchScheme = (listener: () => void): (() => void) => isDark.listen(listener);
+const readIsDark = (): boolean => isDark.get();
+
+export const useIsDark = (): boolean => useSyncExternalStore(watchScheme, readIsDark);
 
 export const usePalette = (): Palette => PALETTES[useIsDark() ? 'dark' : 'light'];
 

@@ -1,15 +1,15 @@
-import { savedFeedback, tapFeedback } from '../../src/device/haptics';
+import { alertFeedback, savedFeedback, tapFeedback } from '../../src/device/haptics';
 import { phone } from '../support/phone';
 
-test('a choice is a light tap, and a save a success', () => {
-  tapFeedback();
-  savedFeedback();
-  expect(phone.haptics.felt).toEqual(['light', 'success']);
+const giveEach = () => [tapFeedback, savedFeedback, alertFeedback].forEach((give) => give());
+
+test('a choice is a light tap, a save a success, and an alert a warning', () => {
+  giveEach();
+  expect(phone.haptics.felt).toEqual(['light', 'success', 'warning']);
 });
 
-test('a phone with no motor does nothing', () => {
+test('on a phone with no motor, every refusal is handled', () => {
   phone.haptics.hasMotor = false;
-  tapFeedback();
-  savedFeedback();
-  expect(phone.haptics.felt).toEqual([]);
+  giveEach();
+  expect(phone.haptics).toMatchObject({ refused: 3, unhandled: 0 });
 });

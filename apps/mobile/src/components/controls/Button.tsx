@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { FIXED, MAIN_BUTTON, RADIUS, usePalette } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { memoControl } from './memo-control';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,7 +20,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
+export const Button = memoControl(function Button({
   label,
   kind = 'main',
   tone = 'brand',
@@ -51,7 +52,7 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 interface IconButtonProps extends Pick<Props, 'label' | 'onPress' | 'disabled'> {
   icon: IconName;
@@ -59,14 +60,20 @@ interface IconButtonProps extends Pick<Props, 'label' | 'onPress' | 'disabled'> 
   isRepeatable?: boolean;
 }
 
-export function IconButton({ label, icon, color, onPress, ...props }: IconButtonProps): ReactElement {
+export const IconButton = memoControl(function IconButton({
+  label,
+  icon,
+  color,
+  onPress,
+  ...props
+}: IconButtonProps): ReactElement {
   const palette = usePalette();
   return (
     <Touchable {...props} aria-label={label} onPress={() => onPress()} style={styles.centred}>
       <Icon name={icon} color={color ?? palette.brand.ink} size={28} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

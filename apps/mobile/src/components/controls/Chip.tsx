@@ -3,11 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { tapFeedback } from '../../device/haptics';
 import { RADIUS, usePalette } from '../../theme';
+import { memoControl } from './memo-control';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
+  /** A second, smaller line. */
+  detail?: string | null;
   onPress: () => void;
   /** One of several, any of several, or a shortcut with no state. */
   role?: 'radio' | 'checkbox' | 'button';
@@ -17,8 +20,9 @@ interface Props {
   isThird?: boolean;
 }
 
-export function Chip({
+export const Chip = memoControl(function Chip({
   label,
+  detail,
   onPress,
   role = 'button',
   isChosen = false,
@@ -32,6 +36,7 @@ export function Chip({
     <Touchable
       role={role}
       aria-label={label}
+      accessibilityHint={detail ?? undefined}
       aria-checked={role === 'button' ? undefined : isChosen}
       onPress={() => {
         tapFeedback();
@@ -46,9 +51,14 @@ export function Chip({
       <Text variant="strong" tone={tone} color={isChosen ? palette.onInk : undefined} style={styles.label}>
         {label}
       </Text>
+      {detail ? (
+        <Text variant="small" tone="neutral" color={isChosen ? palette.onInk : undefined}>
+          {detail}
+        </Text>
+      ) : null}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

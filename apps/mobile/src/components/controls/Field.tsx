@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { FONT, RADIUS, TARGET, usePalette } from '../../theme';
 import { FIELD_TAPS } from './field-taps';
@@ -43,9 +43,21 @@ function Input({ label, error, isInvalid, style, ...props }: Omit<Props, 'hint'>
 }
 
 export function Field({ hint, ...props }: Props): ReactElement {
+  // iOS can leave a field of several lines under the keyboard.
+  const [isActive, setIsActive] = useState(false);
   return (
-    <Labelled label={props.label} hint={hint} error={props.error}>
-      <Input {...props} />
+    <Labelled label={props.label} hint={hint} error={props.error} isActive={isActive}>
+      <Input
+        {...props}
+        onFocus={(event) => {
+          if (props.multiline) setIsActive(true);
+          props.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          if (props.multiline) setIsActive(false);
+          props.onBlur?.(event);
+        }}
+      />
     </Labelled>
   );
 }

@@ -1,10 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
 /** Decoration: whatever holds an icon carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   color,
   size = 22,
@@ -14,4 +14,4 @@ export function Icon({
   size?: number;
 }): ReactElement {
   return <Ionicons name={name} color={color} size={size} aria-hidden />;
-}
+});

@@ -1,18 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Column } from './Layout';
+import { useKeptInView } from './ScrollArea';
 import { Text } from './Text';
 
 interface Props {
   label: string;
   hint?: string;
   error?: string;
+  /** It is being typed in, so it must stay clear of the keyboard. */
+  isActive?: boolean;
   children: ReactNode;
 }
 
-/** A form control with its label above, and its hint or error below. */
-export function Labelled({ label, hint, error, children }: Props): ReactElement {
+/** A form control with its label above, and its hint or error below. An error scrolls it into view. */
+export function Labelled({ label, hint, error, isActive, children }: Props): ReactElement {
+  const ref = useKeptInView(error ?? isActive);
   return (
-    <Column gap={6}>
+    <Column ref={ref} collapsable={false} gap={6}>
       <Text variant="label" tone="neutral">
         {label}
       </Text>

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 interface Props extends ViewProps {
   gap?: number;
   /** Takes the room that its neighbours leave. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Column({ gap = 8, grow, style, ...props }: Props): ReactElement {

@@ -1,5 +1,5 @@
 import { TONE_OF, t, type ReadingStatus, type Tone } from '@fleet-tyres/shared';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, usePalette } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -13,7 +13,7 @@ interface Props {
   isFilled?: boolean;
 }
 
-export function Pill({ label, tone, icon, isFilled }: Props): ReactElement {
+export const Pill = memo(function Pill({ label, tone, icon, isFilled }: Props): ReactElement {
   const palette = usePalette();
   const { ink, tint } = palette[tone];
   const color = isFilled ? palette.onInk : ink;
@@ -25,7 +25,7 @@ export function Pill({ label, tone, icon, isFilled }: Props): ReactElement {
       </Text>
     </Row>
   );
-}
+});
 
 export const READING_ICONS: Record<ReadingStatus, IconName> = {
   ok: 'checkmark',

@@ -7,14 +7,14 @@ import {
   type ComponentType,
   type ReactElement,
   type ReactNode,
-  type Ref,
 } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, MAIN_BUTTON, usePalette } from '../../theme';
 import { Banners } from '../fleet/Banners';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 
 /** What the app shows under every screen's title. */
@@ -66,16 +66,11 @@ export function Screen({ title, isTab = false, action, masthead, footer, childre
 }
 
 /** A screen's scrolling content. */
-export function Body({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactElement {
+export function Body({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView
-      ref={ref}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.body}
-    >
+    <ScrollArea tabIndex={0} contentStyle={styles.body}>
       {children}
-    </ScrollView>
+    </ScrollArea>
   );
 }
 

@@ -1,12 +1,13 @@
 import { t, type Tone } from '@fleet-tyres/shared';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsLocked } from '../../providers/lock';
 import { FIXED, GUTTER, RADIUS, usePalette } from '../../theme';
 import { Button, IconButton } from './Button';
 import { Heading } from './Card';
 import { Column, Row } from './Layout';
+import { OutsideScrollArea, ScrollArea } from './ScrollArea';
 import { firstTapOnly } from './second-tap';
 import { Text } from './Text';
 
@@ -44,10 +45,12 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactElement
             </Column>
             <IconButton icon="close" label={t('app.close')} color={palette.quietWords} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-          {footer && <Column style={styles.footer}>{footer}</Column>}
+          <ScrollArea contentStyle={styles.content}>{children}</ScrollArea>
+          {footer && (
+            <Column style={styles.footer}>
+              <OutsideScrollArea>{footer}</OutsideScrollArea>
+            </Column>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>

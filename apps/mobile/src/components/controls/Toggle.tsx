@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tapFeedback } from '../../device/haptics';
 import { RADIUS, usePalette } from '../../theme';
+import { memoControl } from './memo-control';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,8 +12,11 @@ interface Props {
   onChange: (isOn: boolean) => void;
 }
 
-/** A switch whose whole row is the target: the system's own is too small for a glove. */
-export function Toggle({ label, isOn, onChange }: Props): ReactElement {
+const SwitchRow = memoControl(function SwitchRow({
+  label,
+  isOn,
+  onPress,
+}: Omit<Props, 'onChange'> & { onPress: () => void }): ReactElement {
   const palette = usePalette();
   return (
     <Touchable
@@ -21,7 +25,7 @@ export function Toggle({ label, isOn, onChange }: Props): ReactElement {
       aria-checked={isOn}
       onPress={() => {
         tapFeedback();
-        onChange(!isOn);
+        onPress();
       }}
       style={styles.row}
     >
@@ -37,6 +41,11 @@ export function Toggle({ label, isOn, onChange }: Props): ReactElement {
       </View>
     </Touchable>
   );
+});
+
+/** A switch whose whole row is the target: the system's own is too small for a glove. */
+export function Toggle({ label, isOn, onChange }: Props): ReactElement {
+  return <SwitchRow label={label} isOn={isOn} onPress={() => onChange(!isOn)} />;
 }
 
 const styles = StyleSheet.create({
