@@ -31,6 +31,11 @@ export const layerImports = [
     regex: folders('screens'),
     message: 'Screens import components and hooks, never the other way.',
   },
+  {
+    files: ['apps/mobile/src/components/controls/**'],
+    regex: folders('fleet'),
+    message: 'The general controls know nothing of tyres.',
+  },
   { files: VIEWS, regex: folders('storage'), message: 'Screens reach storage through hooks.' },
   {
     files: VIEWS,

@@ -54,15 +54,25 @@ export class Faults {
     this.injected = this.injected.filter((entry) => link !== null && entry.link !== link);
   }
 
-  /** The oldest fault that strikes this call. */
-  take(link: object, attempt: Attempt): Fault | undefined {
+  private oldestFor(link: object, attempt: Attempt): Injected | undefined {
     this.injected = this.injected.filter(({ times }) => times > 0);
-    const entry = this.injected.find(
+    return this.injected.find(
       (each) =>
         (each.link ?? link) === link &&
         (each.calls?.includes(attempt.name) ?? true) &&
         (each.when?.(attempt) ?? true),
     );
+  }
+
+  /** Whether the link has gone down under a call that is in flight. */
+  cutsOff(link: object, attempt: Attempt): boolean {
+    const entry = this.oldestFor(link, attempt);
+    return entry?.fault.kind === 'network' && entry.times === Infinity;
+  }
+
+  /** The fault that strikes this call. */
+  take(link: object, attempt: Attempt): Fault | undefined {
+    const entry = this.oldestFor(link, attempt);
     if (entry) entry.times -= 1;
     return entry?.fault;
   }

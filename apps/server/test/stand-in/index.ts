@@ -4,7 +4,7 @@
  * The server has a thread of its own, and each call blocks until it has answered. So it needs none of the
  * timers that a test has faked, and keeps the built-ins that the phone's tests take away.
  */
-import { ApiError, createHttpClient, refusal, t, type ApiClient } from '@fleet-tyres/shared';
+import { ApiError, CALLS, createHttpClient, refusal, t, type ApiClient } from '@fleet-tyres/shared';
 import type { Link, StandIn } from './controls';
 import { Faults, carry, type Attempt, type Clock, type MethodName } from './faults';
 
@@ -22,6 +22,8 @@ const systemClock: Clock = { now: () => Date.now(), after: (ms, task) => setTime
 const clientOf = (call: (name: MethodName, input) => Promise<unknown>) =>
   Object.fromEntries(METHOD_NAMES.map((name) => [name, (input) => call(name, input)])) as ApiClient;
 
+const HOLD_MS = 15_000;
+
 let latest: object;
 
 /** Empties the server, and cuts off the stand-in that was made before. */
@@ -29,6 +31,8 @@ export function createStandIn({ clock = systemClock }: { clock?: Clock } = {}): 
   const faults = (latest = new Faults());
   const everyCall: Attempt[] = [];
   const holders = new Map<string | null, string>();
+
+  const held = new Set<() => void>();
 
   function ask(operation: string, ...args: unknown[]) {
     if (latest !== faults) throw new ApiError({ kind: 'network' });
@@ -42,7 +46,29 @@ export function createStandIn({ clock = systemClock }: { clock?: Clock } = {}): 
   function deliver(sender: object, name: MethodName, input) {
     const reply = ask('call', sender, name, input);
     input?.onProgress?.(1);
+    if (!CALLS[name]?.route.startsWith('GET')) for (const wake of held) wake();
     return reply;
+  }
+
+  /** The thread cannot hold a request, so this one is held here, and asked again after each write. */
+  async function holdUntilChange(token: string | null, { query }, isCutOff: () => boolean) {
+    const look = () => deliver({ token }, 'waitForChange', { query: { ...query, wait: 0 } });
+    let reply = look();
+    let isOver = query.wait === 0;
+    let wake = () => {};
+    const listener = () => wake();
+    clock.after(HOLD_MS, () => ((isOver = true), wake()));
+    held.add(listener);
+    try {
+      while (!reply.changed && !isOver) {
+        await new Promise<void>((resolve) => (wake = resolve));
+        if (isCutOff()) throw new ApiError({ kind: 'network' });
+        reply = look();
+      }
+      return reply;
+    } finally {
+      held.delete(listener);
+    }
   }
 
   const conflictOver = (input) =>
@@ -65,7 +91,10 @@ export function createStandIn({ clock = systemClock }: { clock?: Clock } = {}): 
           return carry(faults.take(self, attempt), {
             name,
             clock,
-            deliver: () => deliver({ token }, name, input),
+            deliver: () =>
+              name === 'waitForChange'
+                ? holdUntilChange(token, input, () => faults.cutsOff(self, attempt))
+                : deliver({ token }, name, input),
             conflict: () => conflictOver(input),
           });
         }),
