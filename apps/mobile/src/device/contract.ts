@@ -3,7 +3,10 @@
 export type PhotoSource = 'camera' | 'library';
 
 export type PickedPhotos =
-  /** Upright JPEGs of the right size, still in the cache. None if the user cancelled. */
-  { outcome: 'picked'; uris: string[] } | { outcome: 'denied' };
+  /** Originals for `preparePhoto`. None if the user cancelled, and in a browser maybe more than the limit. */
+  | { outcome: 'picked'; uris: string[] }
+  | { outcome: 'denied' }
+  /** The picker will not open again until the app is restarted. */
+  | { outcome: 'stuck' };
 
 export type LocationPermission = 'granted' | 'denied' | 'undetermined';

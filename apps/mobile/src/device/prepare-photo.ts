@@ -1,13 +1,20 @@
-import { LIMITS, shrinkTo } from '@fleet-tyres/shared';
+import { LIMITS, UnreadablePhoto, shrinkTo } from '@fleet-tyres/shared';
+import { attempt } from 'es-toolkit';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
-/** Makes an upright JPEG in the cache. A small photo is encoded again too, which drops its GPS tags. */
+/**
+ * Makes an upright JPEG in the cache, and deletes the picker's original, which has GPS tags. A small photo
+ * is encoded again too, to drop them.
+ */
 export async function preparePhoto(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   let upright: ImageRef | undefined;
   let shrunk: ImageRef | undefined;
   try {
-    upright = await context.renderAsync();
+    upright = await context.renderAsync().catch((cause: unknown) => {
+      throw new UnreadablePhoto('notAPicture', cause);
+    });
     const side = shrinkTo(upright);
     if (side) shrunk = await context.resize(side).renderAsync();
     const saved = await (shrunk ?? upright).saveAsync({
@@ -19,5 +26,6 @@ export async function preparePhoto(uri: string): Promise<string> {
     context.release();
     upright?.release();
     shrunk?.release();
+    attempt(() => new File(uri).delete());
   }
 }

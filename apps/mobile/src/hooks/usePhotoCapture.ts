@@ -1,14 +1,17 @@
-import { t } from '@fleet-tyres/shared';
+import { describePhotoProblem, t } from '@fleet-tyres/shared';
+import pLimit from 'p-limit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { PhotoSource } from '../device/contract';
-import { pickPhotos, recoverPendingPhoto } from '../device/photos';
+import { pickPhotos, recoverPhotos } from '../device/photos';
+import { preparePhoto } from '../device/prepare-photo';
+import { isPickerOpen } from '../providers/lock';
 import { useWorkspace } from '../providers/workspace';
 import { useAttempt } from './useAttempt';
 
 export interface PhotoSlots {
   ids: readonly string[];
   max: number;
-  /** The draft's flag. If it is set when the form opens, the app was ended with the camera open. */
+  /** The draft's flag. If it is set when the form opens, the form was ended before its photos came. */
   isAwaitingPhoto: boolean;
   /** Resolves once the draft is stored. */
   onChange: (change: { photoIds?: string[]; isAwaitingPhoto?: boolean }) => Promise<void>;
@@ -20,33 +23,67 @@ interface PhotoAdder {
   problem: string | null;
 }
 
+/** An open photo takes about 48 MB, so they go one at a time, also those of a form that has been left. */
+const preparing = pLimit(1);
+
 export function usePhotoCapture({ ids, max, isAwaitingPhoto, onChange }: PhotoSlots): PhotoAdder {
   const workspace = useWorkspace();
-  const { run, isBusy, error } = useAttempt(t('app.photos.unreadable'));
-  const [denial, setDenial] = useState<string | null>(null);
+  const { run, isBusy, error } = useAttempt(t('app.photos.notOpened'));
+  const [problem, setProblem] = useState<string | null>(null);
+  const room = max - ids.length;
 
-  async function attach(getUris: () => Promise<string[]>): Promise<void> {
-    const photoIds = [...ids];
-    try {
-      for (const uri of (await getUris()).slice(0, max - ids.length))
-        photoIds.push(await workspace.keepPhoto(uri));
-    } finally {
-      await onChange({ isAwaitingPhoto: false, ...(photoIds.length > ids.length && { photoIds }) });
+  /** Each photo joins the draft as soon as it is ready, so a bad one or an interruption loses no other. */
+  async function attach(originals: string[]): Promise<void> {
+    const added: string[] = [];
+    let reason: string = t('app.photos.noRoom', { max });
+    for (const original of originals.slice(0, room)) {
+      try {
+        added.push(await workspace.keepPhoto(await preparePhoto(original)));
+        await onChange({ photoIds: [...ids, ...added] });
+      } catch (cause) {
+        reason = describePhotoProblem(cause);
+      }
     }
+    const total = originals.length;
+    const count = total - added.length;
+    if (count > 0) setProblem(total === 1 ? reason : t('app.photos.someNotAdded', { count, total, reason }));
   }
 
   async function pick(source: PhotoSource): Promise<string[]> {
-    await onChange({ isAwaitingPhoto: true });
-    const picked = await pickPhotos(source, max - ids.length);
+    const picked = await pickPhotos(source, room);
     if (picked.outcome === 'picked') return picked.uris;
-    setDenial(t(source === 'camera' ? 'app.photos.cameraDenied' : 'app.photos.libraryDenied'));
-    return source === 'camera' ? pick('library') : [];
+    setProblem(t(picked.outcome === 'stuck' ? 'app.photos.stuck' : `app.photos.${source}Denied`));
+    return picked.outcome === 'denied' && source === 'camera' ? pick('library') : [];
   }
 
-  const recover = useEffectEvent(() => {
-    if (isAwaitingPhoto) run(() => attach(() => recoverPendingPhoto().then((uri) => (uri ? [uri] : []))));
-  });
-  useEffect(() => recover(), []);
+  async function add(source: PhotoSource): Promise<void> {
+    setProblem(null);
+    // Behind any other form's photos, whose originals the picker would clear.
+    await preparing(() => onChange({ isAwaitingPhoto: true }));
+    isPickerOpen.set(true);
+    const originals = await pick(source).finally(() => isPickerOpen.set(false));
+    await preparing(() => attach(originals));
+  }
 
-  return { add: (source) => run(() => attach(() => pick(source))), isBusy, problem: error ?? denial };
+  function recover(): Promise<void> {
+    const areStillComing = preparing.activeCount > 0;
+    return preparing(async () => {
+      if (areStillComing) return;
+      const originals = await recoverPhotos(room);
+      if (originals.length === 0 && room > 0) setProblem(t('app.photos.interrupted'));
+      await attach(originals);
+    });
+  }
+
+  const runAwaited = (work: () => Promise<void>): void =>
+    run(() => work().finally(() => onChange({ isAwaitingPhoto: false })));
+
+  const onOpen = useEffectEvent(() => isAwaitingPhoto && runAwaited(recover));
+  useEffect(() => {
+    onOpen();
+    // A picker whose activity was recreated never answers, and must not hold the lock open.
+    return () => isPickerOpen.set(false);
+  }, []);
+
+  return { add: (source) => runAwaited(() => add(source)), isBusy, problem: error ?? problem };
 }

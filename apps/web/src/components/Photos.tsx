@@ -1,4 +1,4 @@
-import { t } from '@fleet-tyres/shared';
+import { t, type Ring } from '@fleet-tyres/shared';
 import { useQueries } from '@tanstack/react-query';
 import { Image, Skeleton } from 'antd';
 import { useState, type ReactNode } from 'react';
@@ -6,13 +6,20 @@ import { photoQuery } from '../api/photos';
 
 const THUMB_PX = 88;
 
+interface Props {
+  ids: string[];
+  pendingIds?: string[];
+  rings?: readonly Ring[];
+}
+
 /** Thumbnails that open a viewer. The full photos are fetched only then. */
-export function Photos({ ids, pendingIds = [] }: { ids: string[]; pendingIds?: string[] }): ReactNode {
+export function Photos({ ids, pendingIds = [], rings = [] }: Props): ReactNode {
   const [isViewing, setViewing] = useState(false);
   const arrived = ids.filter((id) => !pendingIds.includes(id));
-  const thumbs = useQueries({ queries: arrived.map((id) => photoQuery(id, 'thumb')) });
+  const ringOf = (id: string | undefined): Ring | undefined => rings.find(({ photoId }) => photoId === id);
+  const thumbs = useQueries({ queries: arrived.map((id) => photoQuery(id, 'thumb', ringOf(id))) });
   const fulls = useQueries({
-    queries: arrived.map((id) => ({ ...photoQuery(id, 'full'), enabled: isViewing })),
+    queries: arrived.map((id) => ({ ...photoQuery(id, 'full', ringOf(id)), enabled: isViewing })),
   });
   if (ids.length === 0) return null;
 
@@ -35,6 +42,8 @@ export function Photos({ ids, pendingIds = [] }: { ids: string[]; pendingIds?: s
               alt={t('report.record.photo', { number: index + 1 })}
               width={THUMB_PX}
               height={THUMB_PX}
+              // Cropping could cut the ring off.
+              style={ringOf(key) && { objectFit: 'contain' }}
               preview={{ src: fulls[index]?.data ?? data }}
             />
           );

@@ -4,6 +4,7 @@ import { domain } from './domain';
 import { invalid } from './invalid';
 import { outbox } from './outbox';
 import { people } from './people';
+import { photoProblem } from './photo-problem';
 import { portal } from './portal';
 import { report } from './report';
 import { server } from './server';
@@ -15,6 +16,7 @@ export const english = {
   invalid,
   outbox,
   people,
+  photoProblem,
   portal,
   report,
   server,

@@ -12,9 +12,11 @@ interface Props {
   children: ReactNode;
   /** A sideways swipe while not zoomed: 1 for the next, -1 for the previous. */
   onSwipe: (by: number) => void;
+  /** Taps go to the content, so only a pinch zooms. */
+  isContentTappable?: boolean;
 }
 
-export function Zoomable({ children, onSwipe }: Props): ReactElement {
+export function Zoomable({ children, onSwipe, isContentTappable = false }: Props): ReactElement {
   const { width, height } = useWindowDimensions();
   const zoom = useSharedValue(1);
   const x = useSharedValue(0);
@@ -42,6 +44,7 @@ export function Zoomable({ children, onSwipe }: Props): ReactElement {
       settle(zoom.get());
     });
   const doubleTap = Gesture.Tap()
+    .enabled(!isContentTappable)
     .numberOfTaps(2)
     .maxDistance(20)
     .onEnd(() => {
@@ -64,5 +67,5 @@ export function Zoomable({ children, onSwipe }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   window: { flex: 1, overflow: 'hidden' },
-  content: { flex: 1, pointerEvents: 'none' },
+  content: { flex: 1 },
 });

@@ -1,7 +1,8 @@
-import { t, type PhotoSize } from '@fleet-tyres/shared';
+import { ringCircles, t, type PhotoSize, type Ring, type Size } from '@fleet-tyres/shared';
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
 import { usePhotoSource } from '../../hooks/usePhotoSource';
 import { RADIUS, usePalette } from '../../theme';
 import { Icon } from '../controls/Icon';
@@ -14,11 +15,14 @@ interface Props {
   size: PhotoSize;
   /** The server is still waiting for it. */
   isAwaited?: boolean;
+  ring?: Ring;
+  onLoad?: (picture: Size) => void;
 }
 
-export function Photo({ id, size, isAwaited = false }: Props): ReactElement {
+export function Photo({ id, size, isAwaited = false, ring, onLoad }: Props): ReactElement {
   const palette = usePalette();
   const { source, isUnavailable, onError } = usePhotoSource(id, size, isAwaited);
+  const [picture, setPicture] = useState<Size | null>(null);
   const isThumb = size === 'thumb';
   return (
     <View
@@ -31,10 +35,24 @@ export function Photo({ id, size, isAwaited = false }: Props): ReactElement {
         <Image
           source={source}
           onError={onError}
-          contentFit={isThumb ? 'cover' : 'contain'}
+          onLoad={({ source: loaded }) => {
+            setPicture(loaded);
+            onLoad?.(loaded);
+          }}
+          // Cropping could cut the ring off.
+          contentFit={isThumb && !ring ? 'cover' : 'contain'}
           accessibilityLabel={t('app.photos.photo')}
           style={StyleSheet.absoluteFill}
         />
+      )}
+      {source && ring && picture && (
+        <View accessible role="img" aria-label={t('app.photos.ring')} style={StyleSheet.absoluteFill}>
+          <Svg width="100%" height="100%" viewBox={`0 0 ${picture.width} ${picture.height}`}>
+            {ringCircles(ring, picture).map((circle) => (
+              <Circle key={circle.stroke} fill="none" {...circle} />
+            ))}
+          </Svg>
+        </View>
       )}
       {isUnavailable && (
         <Icon
@@ -53,7 +71,7 @@ export function Photo({ id, size, isAwaited = false }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', pointerEvents: 'none' },
   thumb: { width: THUMBNAIL, height: THUMBNAIL, borderRadius: RADIUS.card },
   full: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { t } from '@fleet-tyres/shared';
+import { t, type Ring } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePhotoCapture, type PhotoSlots } from '../../hooks/usePhotoCapture';
@@ -10,17 +10,32 @@ import { Row } from '../controls/Layout';
 import { THUMBNAIL } from './Photo';
 import { PhotoStrip } from './PhotoStrip';
 
-export function PhotoInput(slots: PhotoSlots): ReactElement {
+interface Props extends PhotoSlots {
+  /** Given where the photos can be ringed. */
+  rings?: readonly Ring[];
+  onChange: (change: Parameters<PhotoSlots['onChange']>[0] & { rings?: Ring[] }) => Promise<void>;
+}
+
+export function PhotoInput(slots: Props): ReactElement {
   const palette = usePalette();
   const { add, isBusy, problem } = usePhotoCapture(slots);
-  const { ids, max, onChange } = slots;
+  const { ids, max, rings, onChange } = slots;
+  const remove = (removed: string): void =>
+    void onChange({
+      photoIds: ids.filter((id) => id !== removed),
+      ...(rings && { rings: rings.filter(({ photoId }) => photoId !== removed) }),
+    });
+  const isUnringed = ids.length > 0 && rings?.length === 0;
   return (
-    <Labelled label={t('app.photos.title', { used: ids.length, max })}>
+    <Labelled
+      label={t('app.photos.title', { used: ids.length, max })}
+      hint={isUnringed ? t('app.photos.ringHint') : undefined}
+    >
       <PhotoStrip
         ids={ids}
-        onRemove={
-          isBusy ? undefined : (removed) => void onChange({ photoIds: ids.filter((id) => id !== removed) })
-        }
+        rings={rings}
+        onRings={rings && ((changed) => void onChange({ rings: changed }))}
+        onRemove={isBusy ? undefined : remove}
       />
       {ids.length < max && (
         <Row wrap>

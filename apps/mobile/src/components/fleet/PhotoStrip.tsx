@@ -1,4 +1,4 @@
-import { t } from '@fleet-tyres/shared';
+import { t, type Ring } from '@fleet-tyres/shared';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../controls/Button';
 import { Column, Row } from '../controls/Layout';
@@ -9,11 +9,20 @@ import { Touchable } from '../controls/Touchable';
 interface Props {
   ids: readonly string[];
   awaitedIds?: readonly string[];
+  rings?: readonly Ring[];
+  /** Given where the user may ring the damage. */
+  onRings?: (rings: Ring[]) => void;
   onRemove?: (id: string) => void;
 }
 
 /** Thumbnails that open the viewer. */
-export function PhotoStrip({ ids, awaitedIds = [], onRemove }: Props): ReactElement | null {
+export function PhotoStrip({
+  ids,
+  awaitedIds = [],
+  rings = [],
+  onRings,
+  onRemove,
+}: Props): ReactElement | null {
   const [shown, setShown] = useState<number | null>(null);
   if (ids.length === 0) return null;
   return (
@@ -24,7 +33,12 @@ export function PhotoStrip({ ids, awaitedIds = [], onRemove }: Props): ReactElem
             aria-label={t('app.photos.open', { number: index + 1, total: ids.length })}
             onPress={() => setShown(index)}
           >
-            <Photo id={id} size="thumb" isAwaited={awaitedIds.includes(id)} />
+            <Photo
+              id={id}
+              size="thumb"
+              ring={rings.find(({ photoId }) => photoId === id)}
+              isAwaited={awaitedIds.includes(id)}
+            />
           </Touchable>
           {onRemove && (
             <IconButton
@@ -35,7 +49,16 @@ export function PhotoStrip({ ids, awaitedIds = [], onRemove }: Props): ReactElem
           )}
         </Column>
       ))}
-      {shown !== null && <PhotoViewer ids={ids} awaitedIds={awaitedIds} index={shown} onShow={setShown} />}
+      {shown !== null && (
+        <PhotoViewer
+          ids={ids}
+          awaitedIds={awaitedIds}
+          rings={rings}
+          onRings={onRings}
+          index={shown}
+          onShow={setShown}
+        />
+      )}
     </Row>
   );
 }

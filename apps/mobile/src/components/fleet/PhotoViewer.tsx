@@ -1,31 +1,38 @@
-import { t } from '@fleet-tyres/shared';
+import { t, type Ring } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsLocked } from '../../providers/lock';
-import { FIXED, GUTTER } from '../../theme';
-import { IconButton } from '../controls/Button';
+import { FIXED, GUTTER, usePalette } from '../../theme';
+import { Button, IconButton } from '../controls/Button';
 import { Row } from '../controls/Layout';
 import { Photo } from './Photo';
+import { PhotoRinger } from './PhotoRinger';
 import { Text } from '../controls/Text';
 import { Zoomable } from '../controls/Zoomable';
 
 interface Props {
   ids: readonly string[];
   awaitedIds: readonly string[];
+  rings: readonly Ring[];
+  /** Given where a tap rings the damage. */
+  onRings?: (rings: Ring[]) => void;
   index: number;
   /** Null closes the viewer. */
   onShow: (index: number | null) => void;
 }
 
-export function PhotoViewer({ ids, awaitedIds, index, onShow }: Props): ReactElement {
+export function PhotoViewer({ ids, awaitedIds, rings, onRings, index, onShow }: Props): ReactElement {
+  const palette = usePalette();
   const insets = useSafeAreaInsets();
   const id = ids[index] ?? '';
   const title = t('app.photos.open', { number: index + 1, total: ids.length });
   const step = (by: number): void => {
     if (ids[index + by]) onShow(index + by);
   };
+  const ring = rings.find(({ photoId }) => photoId === id);
+  const otherRings = rings.filter((other) => other !== ring);
   const color = FIXED.onViewer;
   return (
     <Modal
@@ -40,13 +47,17 @@ export function PhotoViewer({ ids, awaitedIds, index, onShow }: Props): ReactEle
         style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
         <Row style={[styles.bar, styles.top]}>
-          <Text variant="strong" color={color}>
-            {title}
+          <Text variant="strong" color={color} aria-live="polite">
+            {onRings ? `${title}. ${t(ring ? 'app.photos.ringMoveHelp' : 'app.photos.ringHelp')}` : title}
           </Text>
           <IconButton icon="close" label={t('app.close')} color={color} onPress={() => onShow(null)} />
         </Row>
-        <Zoomable key={id} onSwipe={step}>
-          <Photo id={id} size="full" isAwaited={awaitedIds.includes(id)} />
+        <Zoomable key={id} onSwipe={step} isContentTappable={onRings !== undefined}>
+          {onRings ? (
+            <PhotoRinger id={id} ring={ring} onRing={(placed) => onRings([...otherRings, placed])} />
+          ) : (
+            <Photo id={id} size="full" ring={ring} isAwaited={awaitedIds.includes(id)} />
+          )}
         </Zoomable>
         <Row style={styles.bar}>
           <IconButton
@@ -66,6 +77,18 @@ export function PhotoViewer({ ids, awaitedIds, index, onShow }: Props): ReactEle
             onPress={() => step(1)}
           />
         </Row>
+        {onRings && (
+          <Row wrap style={[styles.footer, { backgroundColor: palette.card }]}>
+            <Button
+              grow
+              kind="outline"
+              label={t('app.photos.removeRing')}
+              disabled={!ring}
+              onPress={() => onRings(otherRings)}
+            />
+            <Button grow label={t('app.done')} onPress={() => onShow(null)} />
+          </Row>
+        )}
       </GestureHandlerRootView>
     </Modal>
   );
@@ -74,5 +97,6 @@ export function PhotoViewer({ ids, awaitedIds, index, onShow }: Props): ReactEle
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: FIXED.viewer },
   bar: { justifyContent: 'space-between', padding: 4 },
+  footer: { paddingHorizontal: GUTTER, paddingVertical: 10 },
   top: { paddingLeft: GUTTER },
 });

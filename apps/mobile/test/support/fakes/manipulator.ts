@@ -1,4 +1,4 @@
-/** expo-image-manipulator. Like the real one, it enlarges and distorts if it is asked to. */
+/** expo-image-manipulator. Like the real one, it saves only pixels, and enlarges or distorts if asked to. */
 import { files } from './file-system';
 
 const fresh = () => ({

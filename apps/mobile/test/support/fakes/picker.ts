@@ -1,33 +1,65 @@
-/** expo-image-picker. It hands over cache files that still have their GPS tags. */
+/** expo-image-picker, after its ImagePickerModule.kt. It hands over cache files that have GPS tags. */
 import { codedError } from './coded-error';
 import { files } from './file-system';
 import { ask, newPermission } from './permission';
+
+const FOLDER = 'file:///cache/ImagePicker';
+const CANCELLED = { canceled: true, assets: null };
 
 const fresh = () => ({
   /** The sizes that the user will pick each time. None means that they cancel, and null is not an image. */
   photos: [{ width: 3000, height: 4000 }],
   isMissing: false,
   opened: 0,
+  /** The user stays in it until this resolves. */
+  until: null,
 });
 
-export const camera = {
+const freshCamera = () => ({
   ...fresh(),
   ...newPermission(),
-  /** Android ends the app while the camera is open: the call never settles, and the result waits. */
+  /**
+   * What Android does while the camera is open, after which the call never settles. `true` is an orderly
+   * shutdown, which keeps the result. "kill" leaves only the camera's file. "recreate" keeps the result and
+   * the process, in which the picker still counts as open.
+   */
   endsApp: false,
   pendingResult: null,
-  reset: () => Object.assign(camera, fresh(), newPermission(), { endsApp: false, pendingResult: null }),
-};
+  isPickerOpen: false,
+});
+
+export const camera = { ...freshCamera(), reset: () => Object.assign(camera, freshCamera()) };
 
 export const library = { ...fresh(), reset: () => Object.assign(library, fresh()) };
 
-function pick(source, limit) {
+function write(content) {
+  if (files.isFull) throw new Error('No space left on device');
+  const uri = `${FOLDER}/${++files.made}.heic`;
+  files.folders.add(FOLDER);
+  files.contents.set(uri, content);
+  return { uri };
+}
+
+const originalOf = (size) => size && { ...size, format: 'heic', hasGps: true };
+
+async function pick(source, limit) {
   if (source.isMissing) throw codedError('ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT');
+  if (camera.isPickerOpen) return CANCELLED;
   source.opened += 1;
-  const assets = source.photos
-    .slice(0, limit)
-    .map((size) => ({ uri: files.addToCache(size && { ...size, format: 'heic', hasGps: true }, 'heic') }));
-  return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+  await source.until;
+  const assets = source.photos.slice(0, limit).map((size) => write(originalOf(size)));
+  if (assets.length > 0) return { canceled: false, assets };
+  // A person takes a moment to cancel.
+  jest.setSystemTime(Date.now() + 2000);
+  return CANCELLED;
+}
+
+async function loseTheApp(how) {
+  // The camera's own file is made, empty, before the camera opens.
+  write(camera.photos.length > 0 ? originalOf(camera.photos[0]) : '');
+  const pendingResult = how === 'kill' || camera.photos.length === 0 ? null : await pick(camera, 1);
+  Object.assign(camera, { endsApp: false, pendingResult, isPickerOpen: how === 'recreate' });
+  return new Promise(() => undefined);
 }
 
 export const pickerModule = {
@@ -35,12 +67,9 @@ export const pickerModule = {
   requestCameraPermissionsAsync: async () => ask(camera),
   async launchCameraAsync() {
     if (camera.permission !== 'granted') throw codedError('ERR_MISSING_CAMERA_PERMISSION');
-    const result = pick(camera, 1);
-    if (!camera.endsApp) return result;
-    Object.assign(camera, { endsApp: false, pendingResult: result });
-    return new Promise(() => undefined);
+    return camera.endsApp ? loseTheApp(camera.endsApp) : pick(camera, 1);
   },
-  launchImageLibraryAsync: async ({ allowsMultipleSelection, selectionLimit }) =>
+  launchImageLibraryAsync: ({ allowsMultipleSelection, selectionLimit }) =>
     pick(library, allowsMultipleSelection ? selectionLimit || Infinity : 1),
   async getPendingResultAsync() {
     const result = camera.pendingResult;

@@ -1,9 +1,10 @@
 import { CameraOutlined } from '@ant-design/icons';
-import { t } from '@fleet-tyres/shared';
+import { describePhotoProblem, t } from '@fleet-tyres/shared';
+import { shrinkInBrowser } from '@fleet-tyres/shared/browser-photo';
 import { Button, Upload } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { v4 } from 'uuid';
-import { asJpeg, dataUrlOf } from '../../api/photos';
+import { dataUrlOf } from '../../api/photos';
 
 export interface ChosenPhoto {
   id: string;
@@ -21,13 +22,13 @@ export function PhotoField({ value, onChange }: Props): ReactNode {
   const [preview, setPreview] = useState<{ url?: string; problem?: string }>({});
 
   function choose(original: File): false {
-    const file = asJpeg(original);
+    const file = shrinkInBrowser(original);
     setPreview({});
     onChange?.({ id: v4(), file });
     file.then(dataUrlOf).then(
       (url) => setPreview({ url }),
-      () => {
-        setPreview({ problem: t('portal.defects.notAPhoto') });
+      (error: unknown) => {
+        setPreview({ problem: describePhotoProblem(error) });
         onChange?.(null);
       },
     );
