@@ -1,119 +1,89 @@
-import type { Category, Defect, Severity } from '../types/defect';
-import type { Inspection, InspectionInput, Reading, ReadingInput } from '../types/inspection';
+import type { Defect } from '../types/defect';
+import type { Inspection, InspectionInput, Reading } from '../types/inspection';
 import type { Receipt, VehicleRef } from './capture';
 import { believableTime } from './clock';
-import { gradeReading, worstReading, type Grade, type GradingSettings } from './grading';
+import { newEvent, raiseDefect, withEvidence } from './defect-history';
+import { failureOf, isNewsTo, linkedDefect, type Failure } from './failed-reading';
+import { gradeReading, gradedReading, worstReading, type GradingSettings } from './grading';
 import { derivedId } from './ids';
-import { newEvent, raiseDefect } from './lifecycle';
-import { byQueueOrder, isUnresolved, isUrgent, severityRank } from './queue';
-
-export interface Fault {
-  category: Category;
-  severity: Severity;
-  description: string;
-}
-
-/** The defect that a grade amounts to. Only a failure raises it without being asked. */
-export function faultOf({ status, causes }: Grade): Fault | null {
-  const deciding = causes.filter((cause) => cause.status === status);
-  if (!deciding[0]) return null;
-  const { category } = deciding[0];
-  const severity = status !== 'fail' ? 'medium' : category === 'damage' ? 'critical' : 'high';
-  return { category, severity, description: `${deciding.map(({ text }) => text).join('. ')}.` };
-}
 
 /** What one failed reading did. */
 export interface Finding {
   outcome: 'raised' | 'linked';
   /** The defect as it now stands. */
   defect: Defect;
-  /** It is new, or has just risen to high or critical, so the workshop is told. */
-  alerts: boolean;
 }
 
 export interface InspectionContext extends Receipt {
   vehicle: VehicleRef;
   settings: GradingSettings;
-  /** The vehicle's unresolved defects, and those raised from or resolved after this inspection. */
+  /** The vehicle's unresolved defects, and those raised from this inspection or resolved since its first reading. */
   defects: readonly Defect[];
 }
 
 type Header = Omit<Inspection, 'readings' | 'worstStatus'>;
 
-function linkedDefect(fault: Fault, onTyre: Defect[], inspection: Header): Defect | undefined {
-  const isFromHere = (defect: Defect): boolean => defect.inspectionId === inspection.id;
-  const isSameKind = (defect: Defect): boolean => defect.category === fault.category;
-  const wasRepairedSince = (defect: Defect): boolean =>
-    defect.resolvedAt !== null &&
-    severityRank(defect.severity) >= severityRank(fault.severity) &&
-    (isFromHere(defect) || defect.resolvedAt > inspection.finishedAt);
-
-  const unresolved = onTyre.filter(isUnresolved);
-  return (
-    unresolved.filter(isFromHere).find(isSameKind) ??
-    unresolved.find(isFromHere) ??
-    unresolved.find(isSameKind) ??
-    onTyre.filter(isSameKind).find(wasRepairedSince)
-  );
-}
-
 function findingFor(
-  fault: Fault,
-  reading: ReadingInput,
+  failure: Failure,
+  reading: Reading,
   inspection: Header,
   context: InspectionContext,
 ): Finding {
-  const { positionCode, photoIds } = reading;
-  const id = derivedId(inspection.id, positionCode);
-  const onTyre = context.defects
-    .filter((defect) => defect.vehicleId === inspection.vehicleId && defect.positionCode === positionCode)
-    .sort(byQueueOrder);
+  const { positionCode, photoIds, rings } = reading;
+  const { id: inspectionId, lat, lng } = inspection;
+  const { category, severity, description, causes } = failure;
+  const id = derivedId(inspectionId, positionCode);
   const eventId = derivedId(id, 'seen_again');
+  const onVehicle = context.defects.filter(({ vehicleId }) => vehicleId === inspection.vehicleId);
 
   // A phone can pull the server's result before it hears that its own post arrived.
-  const recorded = onTyre.find(
+  const recorded = onVehicle.find(
     (defect) => defect.id === id || defect.events.some((event) => event.id === eventId),
   );
-  if (recorded) return { outcome: recorded.id === id ? 'raised' : 'linked', defect: recorded, alerts: false };
+  if (recorded) return { outcome: recorded.id === id ? 'raised' : 'linked', defect: recorded };
 
-  const { vehicleId, lat, lng } = inspection;
-  const at = inspection.originalFinishedAt ?? inspection.finishedAt;
-  const linked = linkedDefect(fault, onTyre, inspection);
+  const raisedAt = inspection.originalFinishedAt ?? inspection.finishedAt;
+  const linked = linkedDefect(
+    failure,
+    onVehicle.filter((defect) => defect.positionCode === positionCode),
+  );
   if (!linked) {
     const input = {
-      ...fault,
       id,
-      vehicleId,
-      inspectionId: inspection.id,
+      inspectionId,
       positionCode,
+      category,
+      severity,
+      description,
       photoIds,
-      raisedAt: at,
+      rings,
+      raisedAt,
       lat,
       lng,
     };
     return {
       outcome: 'raised',
-      defect: { ...raiseDefect(input, context.vehicle, context), automatic: true },
-      alerts: true,
+      defect: { ...raiseDefect(input, context.vehicle, context), automatic: true, causes },
     };
   }
 
+  const at = failure.readAt ?? raisedAt;
   const sighting = newEvent(
     {
       id: eventId,
       at,
       action: 'seen_again',
       revision: linked.revision,
-      note: fault.description,
+      note: description,
       photoIds,
-      inspectionId: inspection.id,
+      inspectionId,
     },
     context,
   );
-  const rises = isUnresolved(linked) && severityRank(fault.severity) > severityRank(linked.severity);
-  const risen = rises ? { severity: fault.severity, revision: linked.revision + 1 } : {};
-  const defect = { ...linked, ...risen, events: [...linked.events, sighting] };
-  return { outcome: 'linked', defect, alerts: rises && isUrgent(defect) };
+  return {
+    outcome: 'linked',
+    defect: withEvidence(linked, sighting, { severity, causes, rings, isNews: isNewsTo(linked, failure) }),
+  };
 }
 
 function headerOf(input: InspectionInput, { vehicle, author, receivedAt }: InspectionContext): Header {
@@ -139,9 +109,6 @@ function headerOf(input: InspectionInput, { vehicle, author, receivedAt }: Inspe
   };
 }
 
-const removedTread = ({ removed, removedTreadMm, treadMm }: ReadingInput): number | null =>
-  removed ? (removedTreadMm ?? (treadMm ? Math.min(...treadMm) : null)) : null;
-
 /**
  * Grades an inspection and gives each failed reading its defect. The phone runs it at Finish and the
  * server on arrival. Ids are derived, so both name the same defects.
@@ -152,21 +119,18 @@ export function assessInspection(
 ): { inspection: Inspection; findings: Finding[] } {
   const header = headerOf(input, context);
   const findings: Finding[] = [];
-  const readings = input.readings.map((reading): Reading => {
-    const grade = gradeReading(reading, context.settings);
-    const fault = grade.status === 'fail' ? faultOf(grade) : null;
-    const finding = fault && findingFor(fault, reading, header, context);
-    if (finding) findings.push(finding);
-    return {
-      ...reading,
+  const readings = input.readings.map((entered): Reading => {
+    const grade = gradeReading(entered, context.settings);
+    const reading = gradedReading(entered, grade, header);
+    const failure = failureOf(grade, {
       inspectionId: input.id,
-      treadMm: reading.treadMm ?? null,
-      pressureKpa: reading.pressureKpa ?? null,
-      removedTreadMm: removedTread(reading),
-      status: grade.status,
-      reasons: grade.causes.map(({ text }) => text),
-      defectId: finding?.defect.id ?? null,
-    };
+      readAt: reading.readAt,
+      finishedAt: header.finishedAt,
+    });
+    if (!failure) return reading;
+    const finding = findingFor(failure, reading, header, context);
+    findings.push(finding);
+    return { ...reading, defectId: finding.defect.id };
   });
   return {
     inspection: { ...header, worstStatus: worstReading(readings)?.status ?? null, readings },

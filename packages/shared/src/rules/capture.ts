@@ -1,3 +1,4 @@
+import type { Defect } from '../types/defect';
 import type { Author } from '../types/people';
 import type { Vehicle } from '../types/vehicle';
 
@@ -7,4 +8,19 @@ export interface Receipt {
   receivedAt: string;
 }
 
-export type VehicleRef = Pick<Vehicle, 'id' | 'orgId' | 'registration'>;
+type VehicleDetails = Pick<Defect, 'fleetNumber' | 'depotId' | 'depotName' | 'layoutCode'>;
+
+/** A phone may know no more of a vehicle than its registration. */
+export type VehicleRef = Pick<Vehicle, 'id' | 'orgId' | 'registration'> & Partial<VehicleDetails>;
+
+/** What a defect carries of its vehicle. */
+export const vehicleFieldsOf = (
+  vehicle: VehicleRef,
+): VehicleDetails & Pick<Defect, 'vehicleId' | 'registration'> => ({
+  vehicleId: vehicle.id,
+  registration: vehicle.registration,
+  fleetNumber: vehicle.fleetNumber ?? null,
+  depotId: vehicle.depotId ?? null,
+  depotName: vehicle.depotName ?? null,
+  layoutCode: vehicle.layoutCode ?? null,
+});

@@ -1,127 +1,73 @@
+/** Who may do what to a defect, and when. */
 import {
   DEFECT_ACTIONS,
+  DEFECT_STATUSES,
   type Defect,
   type DefectAction,
-  type DefectEvent,
-  type DefectInput,
   type DefectStatus,
-  type EventInput,
 } from '../types/defect';
-import type { Role } from '../types/people';
-import type { Receipt, VehicleRef } from './capture';
-import { believableTime } from './clock';
-import { derivedId, referenceOf } from './ids';
+import type { EventInput } from '../types/defect-input';
+import { ROLES, type Role, type User } from '../types/people';
+import { changesOf, mayCorrect } from './amendment';
+import { derivedId } from './ids';
+import { UNRESOLVED, groundsVehicle } from './queue';
 
-const TRANSITIONS: Record<
-  Exclude<DefectAction, 'note'>,
-  { by: Role; from: DefectStatus[]; to: DefectStatus }
-> = {
-  acknowledge: { by: 'maintenance', from: ['open'], to: 'acknowledged' },
-  resolve: { by: 'maintenance', from: ['acknowledged'], to: 'resolved' },
-  reopen: { by: 'maintenance', from: ['resolved'], to: 'open' },
-  reject: { by: 'manager', from: ['open', 'acknowledged'], to: 'rejected' },
+const ALLOWED: Record<DefectAction, { by: readonly Role[]; from: readonly DefectStatus[] }> = {
+  acknowledge: { by: ['maintenance'], from: ['open'] },
+  resolve: { by: ['maintenance'], from: ['acknowledged'] },
+  reopen: { by: ['maintenance'], from: ['resolved'] },
+  reject: { by: ['manager'], from: UNRESOLVED },
+  assign: { by: ['maintenance', 'manager'], from: UNRESOLVED },
+  wait: { by: ['maintenance', 'manager'], from: UNRESOLVED },
+  amend: { by: ROLES, from: UNRESOLVED },
+  note: { by: ROLES, from: DEFECT_STATUSES },
 };
 
-export const roleMayTake = (role: Role, action: DefectAction): boolean =>
-  action === 'note' || TRANSITIONS[action].by === role;
+export const roleMayTake = (role: Role, action: DefectAction): boolean => ALLOWED[action].by.includes(role);
 
-const fitsStatus = (action: DefectAction, status: DefectStatus): boolean =>
-  action === 'note' || TRANSITIONS[action].from.includes(status);
+export const fitsStatus = (action: DefectAction, status: DefectStatus): boolean =>
+  ALLOWED[action].from.includes(status);
 
 export const availableActions = (role: Role, status: DefectStatus): DefectAction[] =>
-  DEFECT_ACTIONS.filter((action) => roleMayTake(role, action) && fitsStatus(action, status));
+  (['acknowledge', 'resolve', 'reopen', 'reject', 'note'] as const).filter(
+    (action) => roleMayTake(role, action) && fitsStatus(action, status),
+  );
+
+/** What to offer this user. Someone who can only raise the severity is not offered that on a critical defect. */
+export const actionsFor = (user: Pick<User, 'id' | 'role'>, defect: Defect): DefectAction[] =>
+  DEFECT_ACTIONS.filter(
+    (action) =>
+      roleMayTake(user.role, action) &&
+      fitsStatus(action, defect.status) &&
+      (action !== 'amend' || defect.severity !== 'critical' || mayCorrect(user, defect)),
+  );
+
+/** Whether an action's form offers photos. */
+export const takesPhotos = (action: DefectAction): boolean => action === 'resolve' || action === 'note';
 
 /** There is no open → resolved, so resolving an open defect takes an acknowledge first. */
 export function acknowledgeBefore(event: EventInput, { status }: Pick<Defect, 'status'>): EventInput | null {
   if (event.action !== 'resolve' || status !== 'open') return null;
+  const { at, revision, seenEventId } = event;
   return {
-    ...event,
     id: derivedId(event.id, 'acknowledge'),
     action: 'acknowledge',
+    at,
+    revision,
+    seenEventId,
     note: null,
     photoIds: [],
   };
 }
 
-type EventFields = Pick<DefectEvent, 'id' | 'at' | 'action' | 'revision' | 'photoIds'> & Partial<DefectEvent>;
-
-export function newEvent(fields: EventFields, { author, receivedAt }: Receipt): DefectEvent {
-  const { at, original } = believableTime(fields.at, receivedAt);
-  return {
-    id: fields.id,
-    at,
-    originalAt: original,
-    userId: author.id,
-    userName: author.name,
-    action: fields.action,
-    note: fields.note || null,
-    photoIds: fields.photoIds,
-    revision: fields.revision,
-    applied: fields.applied ?? true,
-    inspectionId: fields.inspectionId ?? null,
-  };
-}
-
-/** A new defect. Whoever stores it fills in `pendingPhotoIds`. */
-export function raiseDefect(input: DefectInput, vehicle: VehicleRef, receipt: Receipt): Defect {
-  const raise = newEvent(
-    { id: derivedId(input.id, 'raise'), at: input.raisedAt, action: 'raise', revision: 0, photoIds: [] },
-    receipt,
-  );
-  return {
-    id: input.id,
-    orgId: vehicle.orgId,
-    reference: referenceOf(input.id),
-    vehicleId: vehicle.id,
-    registration: vehicle.registration,
-    inspectionId: input.inspectionId ?? null,
-    automatic: false,
-    positionCode: input.positionCode ?? null,
-    category: input.category,
-    severity: input.severity,
-    description: input.description ?? '',
-    photoIds: input.photoIds,
-    pendingPhotoIds: [],
-    status: 'open',
-    revision: 0,
-    raisedBy: receipt.author.id,
-    raisedAt: raise.at,
-    lat: input.lat ?? null,
-    lng: input.lng ?? null,
-    resolvedBy: null,
-    resolvedAt: null,
-    repairNote: null,
-    events: [raise],
-  };
-}
-
-/**
- * Adds an event to the history. One that no longer fits the defect's status or revision is kept with
- * `applied: false`, so a stale resolve never closes a defect that was reopened or got worse. An id
- * that is already in the history returns the same object.
- */
-export function applyEvent(defect: Defect, input: EventInput, receipt: Receipt): Defect {
-  if (defect.events.some(({ id }) => id === input.id)) return defect;
-  const { action } = input;
-  const applied =
-    action === 'note' || (input.revision === defect.revision && fitsStatus(action, defect.status));
-  const event = newEvent({ ...input, applied }, receipt);
-  const next = { ...defect, events: [...defect.events, event] };
-  if (!applied || action === 'note') return next;
-
-  const status = TRANSITIONS[action].to;
-  if (action === 'resolve') {
-    return { ...next, status, resolvedBy: event.userId, resolvedAt: event.at, repairNote: event.note };
-  }
-  if (action === 'reopen') {
-    return {
-      ...next,
-      status,
-      revision: defect.revision + 1,
-      resolvedBy: null,
-      resolvedAt: null,
-      repairNote: null,
-    };
-  }
-  return { ...next, status };
+/** The action would lift "Do not drive" with no repair, so its author is asked first. */
+export function liftsWithoutRepair(
+  defect: Defect,
+  { action, changes, duplicateOf, repair }: Pick<EventInput, 'action' | 'changes' | 'duplicateOf' | 'repair'>,
+  defects: readonly Defect[],
+): boolean {
+  const groundsIt = (each: Defect): boolean => each.vehicleId === defect.vehicleId && groundsVehicle(each);
+  if (!groundsIt(defect) || defects.some((other) => other.id !== defect.id && groundsIt(other))) return false;
+  if (action === 'amend') return !groundsIt({ ...defect, ...changesOf(changes ?? {}) });
+  return action === 'reject' ? !duplicateOf : action === 'resolve' && repair?.outcome === 'no_fault';
 }

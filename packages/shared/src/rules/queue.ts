@@ -9,9 +9,18 @@ export const isUnresolved = ({ status }: Pick<Defect, 'status'>): boolean => UNR
 
 export const severityRank = (severity: Severity): number => SEVERITIES.indexOf(severity);
 
+export const isWorse = (severity: Severity, than: Severity): boolean =>
+  severityRank(severity) > severityRank(than);
+
+export const worseSeverity = (a: Severity, b: Severity): Severity => (isWorse(b, a) ? b : a);
+
 /** High and critical defects alert the workshop. */
 export const isUrgent = ({ severity }: Pick<Defect, 'severity'>): boolean =>
   severityRank(severity) >= severityRank('high');
+
+/** The defect is high or critical, and is new or has just risen. */
+export const callsForAlert = (defect: Defect, before: Pick<Defect, 'severity'> | undefined): boolean =>
+  isUnresolved(defect) && isUrgent(defect) && (!before || isWorse(defect.severity, before.severity));
 
 export const groundsVehicle = (defect: Pick<Defect, 'status' | 'severity'>): boolean =>
   defect.severity === 'critical' && isUnresolved(defect);

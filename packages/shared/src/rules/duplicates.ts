@@ -1,0 +1,71 @@
+/** Two reports of one fault. Rejecting one moves all that it says to the other. */
+import type { Defect, DefectCause, DefectEvent } from '../types/defect';
+import type { EventInput } from '../types/defect-input';
+import type { Receipt } from './capture';
+import { defectSummary, faultsNamedBy, reportedWords } from './causes';
+import { newEvent, withEvidence } from './defect-history';
+import { derivedId } from './ids';
+import { allPhotoIds, byQueueOrder, isUnresolved, isWorse } from './queue';
+
+/** The defects that this one can be a duplicate of: those on its tyre first, then in queue order. */
+export function possibleOriginals<Item extends Defect>(defect: Defect, defects: readonly Item[]): Item[] {
+  const isElsewhere = ({ positionCode }: Item): number => Number(positionCode !== defect.positionCode);
+  return defects
+    .filter((other) => other.id !== defect.id && other.vehicleId === defect.vehicleId && isUnresolved(other))
+    .sort((a, b) => isElsewhere(a) - isElsewhere(b) || byQueueOrder(a, b));
+}
+
+/** A client that sends no `seenEventId` may be too old for `duplicateOf`. It gives the reference in its reason. */
+export function originalNamedBy(
+  input: EventInput,
+  defect: Defect,
+  defects: readonly Defect[],
+): string | undefined {
+  if (input.duplicateOf || input.seenEventId) return input.duplicateOf ?? undefined;
+  const isNamed = ({ id, vehicleId, reference }: Defect): boolean =>
+    id !== defect.id && vehicleId === defect.vehicleId && Boolean(input.note?.includes(reference));
+  return defects.find(isNamed)?.id;
+}
+
+function causesBroughtBy(duplicate: Defect, original: Defect): DefectCause[] {
+  const { causes, positionCode, raisedAt } = duplicate;
+  const text = causes.length > 0 ? reportedWords(duplicate).join('. ') : defectSummary(duplicate);
+  // A severity that a cause brought is not the report's, or "Missing valve cap" could rank with "Bulge".
+  const severity = causes.every((cause) => isWorse(duplicate.severity, cause.severity))
+    ? duplicate.severity
+    : 'low';
+  const fault = faultsNamedBy({ ...duplicate, causes: [] }).find(
+    (named) => !causes.some((cause) => cause.fault === named),
+  );
+  const all = [...causes, ...(text ? [{ fault: fault ?? null, severity, text, at: raisedAt }] : [])];
+  if (!positionCode || positionCode === original.positionCode) return all;
+  // These were reported on another tyre, so they say which, and name no fault of this one.
+  return all.map((cause) => ({ ...cause, fault: null, text: `${cause.text} (${positionCode})` }));
+}
+
+export function takeInDuplicate(
+  original: Defect,
+  duplicate: Defect,
+  rejection: DefectEvent,
+  receipt: Receipt,
+): Defect {
+  const merged = newEvent(
+    {
+      id: derivedId(rejection.id, 'merged'),
+      at: rejection.originalAt ?? rejection.at,
+      action: 'merged',
+      revision: original.revision,
+      note: defectSummary(duplicate),
+      photoIds: allPhotoIds(duplicate),
+      relatedDefectId: duplicate.id,
+    },
+    receipt,
+  );
+  const { severity, rings } = duplicate;
+  return withEvidence(original, merged, {
+    severity,
+    rings,
+    causes: causesBroughtBy(duplicate, original),
+    isNews: true,
+  });
+}
