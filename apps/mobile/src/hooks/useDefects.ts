@@ -13,7 +13,7 @@ import { useLive, useSelected } from './useLive';
 
 type Defects = readonly LocalDefect[];
 
-const queueOf = oncePer((defects: Defects) => defects.filter(isUnresolved).sort(byQueueOrder));
+export const queueOf = oncePer((defects: Defects) => defects.filter(isUnresolved).sort(byQueueOrder));
 const groundedOf = oncePer(groundedVehicles);
 const duplicatesOf = oncePer((defects: Defects) => possibleDuplicates(defects));
 

@@ -3,7 +3,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/controls/Icon';
+import { TabButton } from '../components/controls/TabButton';
 import { useMay } from '../hooks/useLive';
+import { useNewWorkCount } from '../hooks/useNewWork';
 import { Account } from '../screens/account/Account';
 import { DefectList } from '../screens/defects/DefectList';
 import { MonthSummary } from '../screens/reports/MonthSummary';
@@ -26,6 +28,7 @@ export function RoleTabs(): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const hasReports = useMay('monthReport');
+  const newWork = useNewWorkCount();
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
@@ -35,6 +38,12 @@ export function RoleTabs(): ReactElement {
         tabBarIcon: ({ color, focused }) => (
           <Icon name={focused ? ICONS[route.name] : `${ICONS[route.name]}-outline`} color={color} size={24} />
         ),
+        tabBarButton: (props) => <TabButton {...props} />,
+        tabBarBadgeStyle: {
+          fontFamily: FONT.bold,
+          color: palette.onInk,
+          backgroundColor: palette.danger.ink,
+        },
         tabBarActiveTintColor: palette.brand.ink,
         tabBarInactiveTintColor: palette.quietWords,
         tabBarHideOnKeyboard: true,
@@ -44,7 +53,7 @@ export function RoleTabs(): ReactElement {
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
       })}
     >
-      <Tab.Screen name="Today" component={Today} />
+      <Tab.Screen name="Today" component={Today} options={{ tabBarBadge: newWork || undefined }} />
       <Tab.Screen name="Vehicles" component={VehicleList} />
       <Tab.Screen name="Defects" component={DefectList} />
       {hasReports && <Tab.Screen name="Reports" component={MonthSummary} />}

@@ -9,43 +9,31 @@ import { Button } from '../controls/Button';
 import { Callout } from '../controls/Callout';
 import { Row } from '../controls/Layout';
 
-function NoticeCard({ notice }: { notice: Notice }): ReactElement {
+function ClashCard({ notice }: { notice: Extract<Notice, { kind: 'registrationClash' }> }): ReactElement {
   const workspace = useWorkspace();
   const navigation = useNavigation();
   const { run, error } = useAttempt();
+  const { vehicleId, existingVehicleId } = notice;
   const way = (label: string, onPress: () => void): ReactElement => (
     <Button grow kind="outline" tone="caution" label={label} onPress={onPress} />
   );
-  const existingId = notice.kind === 'registrationClash' ? notice.existingVehicleId : null;
   return (
     <Callout tone="caution" message={notice.message}>
       <Row wrap>
-        {notice.kind === 'tooLate' &&
-          way(t('app.outbox.openDefect'), () => navigation.navigate('DefectDetail', { id: notice.defectId }))}
-        {notice.kind === 'vehicleConflict' &&
-          way(t('app.outbox.openVehicle'), () =>
-            navigation.navigate('VehicleDetail', { id: notice.vehicleId }),
+        {way(t('app.outbox.changeRegistration'), () => navigation.navigate('VehicleForm', { id: vehicleId }))}
+        {existingVehicleId &&
+          way(t('app.outbox.useExisting'), () =>
+            run(() => workspace.switchToExistingVehicle(vehicleId, existingVehicleId)),
           )}
-        {notice.kind === 'registrationClash' ? (
-          <>
-            {way(t('app.outbox.changeRegistration'), () =>
-              navigation.navigate('VehicleForm', { id: notice.vehicleId }),
-            )}
-            {existingId &&
-              way(t('app.outbox.useExisting'), () =>
-                run(() => workspace.switchToExistingVehicle(notice.vehicleId, existingId)),
-              )}
-          </>
-        ) : (
-          way(t('app.dismiss'), () => run(() => workspace.dismissNotice(notice.id)))
-        )}
       </Row>
       <Callout message={error} />
     </Callout>
   );
 }
 
-/** What the user must know about their sent work, each with its way out. */
+/** The notices that stay until the user decides something. `Alerts` shows the others, on every screen. */
 export function Notices(): ReactElement[] {
-  return useLive(useWorkspace().notices).map((notice) => <NoticeCard key={notice.id} notice={notice} />);
+  return useLive(useWorkspace().notices)
+    .filter((notice) => notice.kind === 'registrationClash')
+    .map((notice) => <ClashCard key={notice.id} notice={notice} />);
 }
