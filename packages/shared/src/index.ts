@@ -12,6 +12,7 @@ export * from './print/defect-record';
 export * from './print/month-report';
 export * from './print/report-rows';
 export * from './rules/amendment';
+export * from './rules/app-link';
 export * from './rules/automatic-defect';
 export * from './rules/capture';
 export * from './rules/causes';
