@@ -33,6 +33,7 @@ export * from './rules/positions';
 export * from './rules/queue';
 export * from './rules/record-event';
 export * from './rules/registration';
+export * from './rules/removals';
 export * from './rules/repair';
 export * from './rules/report-figures';
 export * from './rules/ring-shape';

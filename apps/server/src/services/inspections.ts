@@ -6,15 +6,14 @@ import {
   type InspectionInput,
   type Page,
 } from '@fleet-tyres/shared';
-import { defectsBearingOn, saveDefect } from '../db/queries/defects';
+import { defectsBearingOn } from '../db/queries/defects';
 import { findInspection, insertInspection, pageOfInspections } from '../db/queries/inspections';
-import { alertWorkshop } from './alerts';
 import { Created, readAs, receiptOf, writeAs, type Caller, type Scope, type Stored } from './change';
+import { storeDefect, vehicleForDefect } from './defect-store';
 import { KEY_PART, pageBy, type Ordering } from './pages';
 import { notFound, refuseForeign, requireStored } from './refusals';
 import { settleSchedulesOf } from './schedules';
 import { refreshTyres } from './tyre-states';
-import { vehicleOfCapture } from './vehicle-archive';
 
 const NEWEST_FIRST: Ordering<Inspection> = {
   keyOf: ({ finishedAt, id }) => [finishedAt, id],
@@ -37,18 +36,21 @@ export const addInspection = (caller: Caller, input: InspectionInput): Promise<S
     const known = await findInspection(db, orgId, input.id);
     if (known) return known;
     await refuseForeignIds(change, input);
-    const vehicle = await vehicleOfCapture(change, input.vehicleId);
+    const vehicle = await vehicleForDefect(change, input.vehicleId);
 
     const finishedAt = believableTime(input.finishedAt, change.at).at;
-    const defects = await defectsBearingOn(db, { ...input, finishedAt });
+    const firstReadAt = input.readings.reduce(
+      (first, { readAt }) => (readAt && readAt < first ? readAt : first),
+      finishedAt,
+    );
+    const defects = await defectsBearingOn(db, { ...input, firstReadAt });
     const context = { ...receiptOf(caller, change), vehicle, settings, defects };
     const { inspection, findings } = assessInspection(input, context);
 
     await insertInspection(db, orgId, inspection);
-    for (const { defect, alerts } of findings) {
+    for (const { defect } of findings) {
       const before = defects.find(({ id }) => id === defect.id);
-      await saveDefect(db, defect, before, change);
-      if (alerts) await alertWorkshop(change, defect.id, vehicle.depotId);
+      await storeDefect(caller, change, defect, before);
     }
     await refreshTyres(change, vehicle.id, inspection);
     await settleSchedulesOf(change, inspection);

@@ -13,6 +13,6 @@ export async function refreshTyres(
   const { db, seq } = change;
   const current = vehicleOf(await liveVehicle(change, vehicleId));
   const inspected = inspection ? withInspection(current, inspection) : current;
-  const vehicle = withRepairs(inspected, await repairsOf(db, vehicleId));
+  const vehicle = withRepairs(inspected, await repairsOf(db, vehicleId), change.organisation);
   await updateVehicleRow(db, vehicleId, { ...columnsOf(vehicle), seq });
 }

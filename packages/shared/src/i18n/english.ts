@@ -1,5 +1,7 @@
+import { alertMail } from './alert-mail';
 import { app } from './app';
 import { cli } from './cli';
+import { defectField } from './defect-field';
 import { domain } from './domain';
 import { invalid } from './invalid';
 import { outbox } from './outbox';
@@ -11,8 +13,10 @@ import { server } from './server';
 
 export const english = {
   ...domain,
+  alertMail,
   app,
   cli,
+  defectField,
   invalid,
   outbox,
   people,

@@ -35,8 +35,6 @@ export const invalid = {
   assignee: 'Choose who will inspect',
   category: 'Choose a category',
   severity: 'Choose a severity',
-  ring: 'A ring’s x and y are fractions of the photo, from 0 to 1',
-  oneRing: 'A photo takes one ring',
   repairOutcome: 'Choose replaced, repaired or no fault found',
   dateCode: 'Enter the week and year as four digits, such as 2326',
   stillFails: 'These figures still fail, so they cannot resolve the defect',

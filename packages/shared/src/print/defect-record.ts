@@ -1,15 +1,24 @@
 import { t } from '../i18n';
-import { formatPlace, formatTime } from '../i18n/format';
-import { positionName } from '../rules/positions';
-import { allPhotoIds, groundsVehicle } from '../rules/queue';
+import { formatCount, formatDate, formatPlace, formatTime } from '../i18n/format';
+import { defectSummary } from '../rules/causes';
+import { tyreCondition } from '../rules/condition';
+import { eventFacts, eventTitle, repairFacts } from '../rules/event-words';
+import { positionLabel } from '../rules/positions';
+import { allPhotoIds, groundedVehicles } from '../rules/queue';
 import type { Defect, DefectEvent } from '../types/defect';
+import type { PressureUnit } from '../types/measures';
+import type { Vehicle } from '../types/vehicle';
 import { markup, type Markup } from './html';
 import { CELL, PAPER, columnHead, heading, quiet, sheet, table } from './sheet';
 
 export interface DefectRecord {
   defect: Defect;
   organisationName: string;
-  /** `blob:` or `data:` addresses by photo id. A photo that has none is left out. */
+  pressureUnit?: PressureUnit;
+  vehicle?: Vehicle;
+  /** Other unresolved defects, since one of them may keep this vehicle off the road. */
+  unresolved?: readonly Defect[];
+  /** `blob:` or `data:` addresses by photo id, each with its ring drawn in. A photo that has none is left out. */
   photoUrls: ReadonlyMap<string, string>;
 }
 
@@ -20,30 +29,49 @@ const fact = (label: string, value: string | null | false): Markup =>
 <td style="${CELL};white-space:pre-wrap">${value}</td></tr>\n`
   }`;
 
-function facts(defect: Defect): Markup {
-  const { positionCode } = defect;
+function odometerWords(vehicle: Vehicle | undefined): string | null {
+  if (vehicle?.odometerKm == null || !vehicle.odometerAt) return null;
+  return t('defectField.odometerValue', {
+    km: formatCount(vehicle.odometerKm),
+    date: formatDate(vehicle.odometerAt),
+  });
+}
+
+function facts({ defect, vehicle, unresolved = [], pressureUnit = 'kPa' }: DefectRecord): Markup {
+  const { positionCode, waitingFor, repair, repairNote } = defect;
+  const repairLines = new Set([...(repair ? repairFacts(repair, pressureUnit) : []), repairNote]);
   const raised = t('report.record.by', {
     time: formatTime(defect.raisedAt),
     name: defect.events[0]?.userName ?? '',
   });
   return table([
     fact(t('report.record.vehicle'), defect.registration),
+    fact(t('defectField.fleetNumber'), defect.fleetNumber),
+    fact(t('defectField.depot'), defect.depotName),
+    fact(t('defectField.odometer'), odometerWords(vehicle)),
     fact(
       t('report.record.tyre'),
-      positionCode ? `${positionCode} · ${positionName(positionCode)}` : t('report.record.wholeVehicle'),
+      positionCode ? positionLabel(positionCode, defect.layoutCode) : t('report.record.wholeVehicle'),
     ),
+    fact(t('report.record.description'), defectSummary(defect)),
     fact(t('report.record.category'), t(`category.${defect.category}`)),
     fact(t('report.record.severity'), t(`severity.${defect.severity}`)),
     fact(t('report.record.status'), t(`defectStatus.${defect.status}`)),
+    fact(t('defectField.holder'), defect.assigneeName),
+    fact(t('defectField.waiting'), waitingFor && t(`waitingFor.${waitingFor}`)),
     fact(t('report.record.raised'), defect.automatic ? `${raised} (${t('automatic')})` : raised),
     fact(t('report.record.location'), formatPlace(defect)),
-    fact(t('report.record.description'), defect.description),
-    fact(t('report.record.repairNote'), defect.repairNote),
+    fact(t('report.record.repairNote'), [...repairLines].join('\n')),
+    fact(
+      t('defectField.tyreNow'),
+      vehicle && positionCode ? tyreCondition(vehicle, positionCode, [defect, ...unresolved]).label : null,
+    ),
   ]);
 }
 
 /** The sheet numbers its photos, so that the history can say which belong to which event. */
-export function defectRecordHtml({ defect, organisationName, photoUrls }: DefectRecord): string {
+export function defectRecordHtml(record: DefectRecord): string {
+  const { defect, organisationName, photoUrls, unresolved = [], pressureUnit = 'kPa' } = record;
   const photoIds = allPhotoIds(defect).filter((id) => photoUrls.has(id));
   const photoName = (id: string): string => t('report.record.photo', { number: photoIds.indexOf(id) + 1 });
 
@@ -53,8 +81,9 @@ export function defectRecordHtml({ defect, organisationName, photoUrls }: Defect
     );
     return markup`<tr style="break-inside:avoid">
 <td style="${CELL};white-space:nowrap">${formatTime(event.at)}</td>
-<td style="${CELL}"><b>${t(`event.${event.action}`)}</b>${[
+<td style="${CELL}"><b>${eventTitle(event)}</b>${[
       !event.applied && quiet(t('notApplied')),
+      eventFacts(event, pressureUnit).map((line) => markup`<div>${line}</div>`),
       event.note && markup`<div style="white-space:pre-wrap">${event.note}</div>`,
       photos.length > 0 && quiet(photos.map(photoName).join(', ')),
       event.originalAt && quiet(t('clockWasWrong', { original: formatTime(event.originalAt) })),
@@ -64,9 +93,9 @@ export function defectRecordHtml({ defect, organisationName, photoUrls }: Defect
   };
 
   const body = [
-    groundsVehicle(defect) &&
+    groundedVehicles([defect, ...unresolved]).has(defect.vehicleId) &&
       markup`<p style="padding:8px 12px;font-weight:700;color:${PAPER.danger.ink};border:2px solid">${t('doNotDrive')}</p>`,
-    facts(defect),
+    facts(record),
     heading(t('report.record.history')),
     table([
       markup`<tr>${[

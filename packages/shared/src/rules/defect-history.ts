@@ -1,7 +1,8 @@
 /** How a defect starts, and how an event joins its history. */
 import { uniqBy } from 'es-toolkit';
+import { NIL } from 'uuid';
 import type { Defect, DefectCause, DefectEvent, Severity } from '../types/defect';
-import type { DefectInput } from '../types/defect-input';
+import type { DefectInput, EventInput } from '../types/defect-input';
 import type { Ring } from '../types/ring';
 import { vehicleFieldsOf, type Receipt, type VehicleRef } from './capture';
 import { joinCauses } from './causes';
@@ -103,4 +104,21 @@ export function raiseDefect(input: DefectInput, vehicle: VehicleRef, receipt: Re
     duplicateOf: null,
     events: [raise],
   };
+}
+
+/**
+ * The answer to an event on a defect that its author may not see. It has a defect's shape, which clients need
+ * to confirm the event, and holds nothing that they did not send.
+ */
+export function withheldDefect(defect: Defect, input: EventInput, receipt: Receipt): Defect {
+  const { id, at, action, revision, note, photoIds } = input;
+  const stored = defect.events.find((event) => event.id === id && event.userId === receipt.author.id);
+  const outcome = { applied: stored?.applied ?? true, relatedDefectId: stored?.relatedDefectId };
+  const event = newEvent({ id, at, action, revision, note, photoIds, ...outcome }, receipt);
+  const blank = raiseDefect(
+    { id: defect.id, category: 'other', severity: 'low', photoIds: [], raisedAt: event.at },
+    { id: NIL, orgId: defect.orgId, registration: '' },
+    receipt,
+  );
+  return { ...blank, status: 'resolved', raisedBy: NIL, events: [event], withheld: true };
 }

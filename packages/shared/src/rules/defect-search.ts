@@ -6,6 +6,14 @@ import { registrationKey } from './registration';
 export const searchKey = (text: string): string =>
   registrationKey(text).replaceAll('O', '0').replace(/[IL]/g, '1');
 
+type Named = Pick<Defect, 'reference' | 'registration' | 'fleetNumber'>;
+
+export const namesOf = ({ reference, registration, fleetNumber }: Named): (string | null)[] => [
+  reference,
+  registration,
+  fleetNumber,
+];
+
 /** How well the best of some names matches a search key. */
 export function matchOf(names: readonly (string | null)[], key: string): 'exact' | 'partial' | null {
   const keys = names.flatMap((name) => (name ? searchKey(name) : []));
@@ -14,15 +22,12 @@ export function matchOf(names: readonly (string | null)[], key: string): 'exact'
 }
 
 /** Those whose reference, registration or fleet number matches. Exact matches lead, and the order is otherwise kept. */
-export function matchDefects<Item extends Pick<Defect, 'reference' | 'registration' | 'fleetNumber'>>(
-  defects: readonly Item[],
-  text: string,
-): Item[] {
+export function matchDefects<Item extends Named>(defects: readonly Item[], text: string): Item[] {
   const key = searchKey(text);
   if (!key) return [...defects];
   const found = { exact: [] as Item[], partial: [] as Item[] };
   for (const defect of defects) {
-    const match = matchOf([defect.reference, defect.registration, defect.fleetNumber], key);
+    const match = matchOf(namesOf(defect), key);
     if (match) found[match].push(defect);
   }
   return [...found.exact, ...found.partial];

@@ -18,12 +18,24 @@ export const worseSeverity = (a: Severity, b: Severity): Severity => (isWorse(b,
 export const isUrgent = ({ severity }: Pick<Defect, 'severity'>): boolean =>
   severityRank(severity) >= severityRank('high');
 
-/** The defect is high or critical, and is new or has just risen. */
-export const callsForAlert = (defect: Defect, before: Pick<Defect, 'severity'> | undefined): boolean =>
-  isUnresolved(defect) && isUrgent(defect) && (!before || isWorse(defect.severity, before.severity));
-
 export const groundsVehicle = (defect: Pick<Defect, 'status' | 'severity'>): boolean =>
   defect.severity === 'critical' && isUnresolved(defect);
+
+/**
+ * A high or critical defect that is new, has risen or has moved to another vehicle. Also a critical one that
+ * is reopened, since people were last told that its vehicle could be driven.
+ */
+export function callsForAlert(defect: Defect, before: Defect | undefined): boolean {
+  if (!isUnresolved(defect) || !isUrgent(defect)) return false;
+  if (before?.vehicleId !== defect.vehicleId) return true;
+  return isWorse(defect.severity, before.severity) || (groundsVehicle(defect) && !groundsVehicle(before));
+}
+
+export const CHASE_MINUTES = 30;
+
+/** One that is still like this `CHASE_MINUTES` after its alert is mailed about once more. */
+export const needsChasing = ({ status, severity }: Defect): boolean =>
+  status === 'open' && severity === 'critical';
 
 /** The ids of the vehicles that must not be driven. */
 export const groundedVehicles = (defects: readonly Defect[]): Set<string> =>

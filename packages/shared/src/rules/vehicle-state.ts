@@ -19,7 +19,7 @@ function supersedes(reading: TyreFigures, known: TyreFigures | null | undefined)
 }
 
 const figuresOf = (tyre: TyreState): TyreFigures =>
-  pick(tyre, ['readAt', 'status', 'treadMm', 'pressureKpa', 'tags']);
+  pick(tyre, ['readAt', 'status', 'treadMm', 'pressureKpa', 'tags', 'removed']);
 
 function withReading(known: TyreState | undefined, read: TyreState): TyreState {
   if (!known?.refit || read.readAt >= known.readAt) return known && !supersedes(read, known) ? known : read;
@@ -35,9 +35,9 @@ function withReading(known: TyreState | undefined, read: TyreState): TyreState {
 export function withInspection<Item extends Vehicle>(vehicle: Item, inspection: Inspection): Item {
   const { id, finishedAt, inspectorId, inspectorName, worstStatus, odometerKm } = inspection;
   const tyres = new Map(vehicle.tyres.map((tyre) => [tyre.positionCode, tyre]));
-  for (const { positionCode, status, treadMm, pressureKpa, tags, readAt } of inspection.readings) {
+  for (const { positionCode, status, treadMm, pressureKpa, tags, removed, readAt } of inspection.readings) {
     if (!status) continue;
-    const figures = { readAt: readAt ?? finishedAt, status, treadMm, pressureKpa, tags };
+    const figures = { readAt: readAt ?? finishedAt, status, treadMm, pressureKpa, tags, removed };
     tyres.set(
       positionCode,
       withReading(tyres.get(positionCode), { positionCode, inspectionId: id, ...figures, repairedAt: null }),

@@ -9,6 +9,8 @@ const figuresSchema = z.object({
   treadMm: z.tuple([z.number(), z.number(), z.number()]).nullable(),
   pressureKpa: z.number().nullable(),
   tags: z.array(tagSchema),
+  /** The inspection marked the tyre as removed, so another is on now. */
+  removed: z.boolean().optional(),
 });
 export type TyreFigures = z.infer<typeof figuresSchema>;
 

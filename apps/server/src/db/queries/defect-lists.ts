@@ -7,7 +7,7 @@ import {
   type DefectStatus,
   type User,
 } from '@fleet-tyres/shared';
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import type { Queries } from '../database';
 import type { Tables } from '../tables';
 import { priorityOf } from './defect-rows';
@@ -56,19 +56,80 @@ export async function changedDefects(
 
 export const queueKeyOf = ({ severity, raisedAt, id }: Defect): Key => [priorityOf(severity), raisedAt, id];
 
+export const vehicleNames = (
+  db: Queries,
+  orgId: string,
+): Promise<Pick<Tables['vehicles'], 'id' | 'registration' | 'fleetNumber'>[]> =>
+  db
+    .selectFrom('vehicles')
+    .select(['id', 'registration', 'fleetNumber'])
+    .where('orgId', '=', orgId)
+    .execute();
+
+interface Search {
+  key: string;
+  match: 'exact' | 'partial';
+  /** The vehicles whose registration or fleet number matches in each way. */
+  vehicleIds: Record<Search['match'], string[]>;
+}
+
+export interface QueueFilter extends DefectFilter {
+  raisedFrom?: string;
+  raisedBefore?: string;
+  search?: Search;
+}
+
+/** `matchOf` as a condition. */
+function matches(eb: Conditions, { key, match, vehicleIds }: Search): Expression<SqlBool> {
+  // These ids come from the database, and there can be more of them than a query may have parameters.
+  const isOn = (ids: string[]) =>
+    eb.or(
+      ids.length > 0
+        ? [
+            eb(
+              'vehicleId',
+              'in',
+              ids.map((id) => sql.lit(id)),
+            ),
+          ]
+        : [],
+    );
+  // Any other character is in no reference, and may be a wildcard to `like`.
+  const hasReference = (pattern: string) =>
+    eb.or(/^[\dA-Z]+$/.test(key) ? [eb('referenceKey', 'like', pattern)] : []);
+  const isExact = eb.or([hasReference(key), isOn(vehicleIds.exact)]);
+  return match === 'exact'
+    ? isExact
+    : eb.and([eb.not(isExact), eb.or([hasReference(`%${key}%`), isOn(vehicleIds.partial)])]);
+}
+
 function headOfQueue(
   db: Queries,
   viewer: Viewer,
   status: DefectStatus,
-  filter: DefectFilter,
+  filter: QueueFilter,
   range: PageRange,
 ) {
-  const { severity, vehicleId, depotId, reportedBy: reporter } = filter;
+  const {
+    severity,
+    vehicleId,
+    depotId,
+    reportedBy: reporter,
+    assigneeId,
+    raisedFrom,
+    raisedBefore,
+    search,
+  } = filter;
   let query = db.selectFrom('defects').select(['priority', 'raisedAt', 'id']).where('status', '=', status);
   // Naming both would let SQLite walk the whole fleet's queue. The service has checked whose vehicle it is.
   query = vehicleId ? query.where('vehicleId', '=', vehicleId) : query.where('orgId', '=', viewer.orgId);
   if (severity?.length) query = query.where('priority', 'in', [...new Set(severity)].map(priorityOf));
   if (reporter) query = query.where((eb) => reportedBy(eb, reporter));
+  if (assigneeId === 'none') query = query.where('assigneeId', 'is', null);
+  else if (assigneeId) query = query.where('assigneeId', '=', assigneeId);
+  if (raisedFrom) query = query.where('raisedAt', '>=', raisedFrom);
+  if (raisedBefore) query = query.where('raisedAt', '<', raisedBefore);
+  if (search) query = query.where((eb) => matches(eb, search));
   if (depotId) {
     query = query.where((eb) =>
       eb.exists(
@@ -94,7 +155,7 @@ function headOfQueue(
 export async function pageOfQueue(
   db: Queries,
   viewer: Viewer,
-  filter: DefectFilter,
+  filter: QueueFilter,
   range: PageRange,
 ): Promise<Defect[]> {
   const heads = [];

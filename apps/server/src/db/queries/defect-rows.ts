@@ -2,110 +2,134 @@
 import {
   SEVERITIES,
   allPhotoIds,
-  isUnresolved,
   referenceOf,
+  searchKey,
   severityRank,
   type Defect,
   type DefectEvent,
   type Severity,
 } from '@fleet-tyres/shared';
+import { omit, pick } from 'es-toolkit';
 import { flag, fromJson, type Tables } from '../tables';
+import type { JoinedToDefect } from '../tables/defects';
 
-export type DefectRow = Tables['defects'] & { registration: string };
+export type DefectRow = Tables['defects'] & Pick<Defect, JoinedToDefect>;
 type EventRow = Tables['defect_events'];
+type AwaitedPhoto = Tables['awaited_photos'];
 
 export const priorityOf = (severity: Severity): number => SEVERITIES.length - 1 - severityRank(severity);
 export const severityOf = (priority: number): Severity => SEVERITIES.at(-1 - priority) ?? 'low';
 
-export const eventOf = (row: EventRow & { userName: string }): DefectEvent => ({
-  id: row.id,
-  at: row.at,
-  originalAt: row.originalAt,
-  userId: row.userId,
-  userName: row.userName,
-  action: row.action,
-  note: row.note,
-  photoIds: fromJson(row.photoIds),
-  revision: row.revision,
-  applied: row.applied === 1,
-  inspectionId: row.inspectionId,
-});
+// The fields that are stored as they are shown.
+const EVENT_FIELDS = [
+  'id',
+  'at',
+  'originalAt',
+  'userId',
+  'action',
+  'note',
+  'revision',
+  'inspectionId',
+] as const;
+const FIXED_FIELDS = [
+  'id',
+  'orgId',
+  'inspectionId',
+  'description',
+  'raisedBy',
+  'raisedAt',
+  'lat',
+  'lng',
+] as const;
+const CHANGING_FIELDS = [
+  'vehicleId',
+  'positionCode',
+  'category',
+  'fault',
+  'status',
+  'revision',
+  'assigneeId',
+  'waitingFor',
+  'resolvedBy',
+  'resolvedAt',
+  'repairNote',
+  'duplicateOf',
+] as const;
+const JOINED_FIELDS = [
+  'registration',
+  'fleetNumber',
+  'layoutCode',
+  'depotId',
+  'depotName',
+  'assigneeName',
+] as const;
+const SHOWN_FIELDS = [...FIXED_FIELDS, ...CHANGING_FIELDS, ...JOINED_FIELDS];
 
-export function defectOf(row: DefectRow, events: DefectEvent[], awaited: ReadonlySet<string>): Defect {
-  const photoIds = fromJson(row.photoIds);
+type NamedEventRow = EventRow & { userName: string; assigneeName: string | null };
+
+export function defectOf(
+  row: DefectRow,
+  history: readonly NamedEventRow[],
+  awaited: readonly AwaitedPhoto[],
+): Defect {
+  const isKept = (id: string): boolean =>
+    !awaited.some(({ photoId, withdrawn }) => withdrawn && photoId === id);
+  const photoIds = fromJson(row.photoIds).filter(isKept);
+  const events = history.map((event) => ({
+    ...pick(event, EVENT_FIELDS),
+    userName: event.userName,
+    photoIds: fromJson(event.photoIds).filter(isKept),
+    applied: event.applied === 1,
+    ...fromJson(event.details),
+    ...(event.action === 'assign' && pick(event, ['assigneeId', 'assigneeName'])),
+  }));
   return {
-    id: row.id,
-    orgId: row.orgId,
+    ...pick(row, SHOWN_FIELDS),
     reference: referenceOf(row.id),
-    vehicleId: row.vehicleId,
-    registration: row.registration,
-    inspectionId: row.inspectionId,
     automatic: row.automatic === 1,
-    positionCode: row.positionCode,
-    category: row.category,
     severity: severityOf(row.priority),
-    description: row.description,
+    causes: fromJson(row.causes),
     photoIds,
-    pendingPhotoIds: awaited.size ? allPhotoIds({ photoIds, events }).filter((id) => awaited.has(id)) : [],
-    status: row.status,
-    revision: row.revision,
-    raisedBy: row.raisedBy,
-    raisedAt: row.raisedAt,
-    lat: row.lat,
-    lng: row.lng,
-    resolvedBy: row.resolvedBy,
-    resolvedAt: row.resolvedAt,
-    repairNote: row.repairNote,
+    pendingPhotoIds: allPhotoIds({ photoIds, events }).filter((id) =>
+      awaited.some(({ photoId }) => photoId === id),
+    ),
+    rings: fromJson(row.rings).filter(({ photoId }) => isKept(photoId)),
+    repair: row.repair === null ? null : fromJson(row.repair),
     events,
   };
 }
 
-type Changing = 'priority' | 'status' | 'revision' | 'resolvedBy' | 'resolvedAt' | 'repairNote';
+type State = Pick<DefectRow, (typeof CHANGING_FIELDS)[number] | 'priority' | 'causes' | 'rings' | 'repair'>;
 
 /** The columns that a defect's history can change. */
-export const stateOf = (defect: Defect): Pick<DefectRow, Changing> => ({
+export const stateOf = (defect: Defect): State => ({
+  ...pick(defect, CHANGING_FIELDS),
   priority: priorityOf(defect.severity),
-  status: defect.status,
-  revision: defect.revision,
-  resolvedBy: defect.resolvedBy,
-  resolvedAt: defect.resolvedAt,
-  repairNote: defect.repairNote,
+  causes: JSON.stringify(defect.causes),
+  rings: JSON.stringify(defect.rings),
+  repair: defect.repair && JSON.stringify(defect.repair),
 });
 
-export const closingTime = (defect: Defect, receivedAt: string): string | null =>
-  isUnresolved(defect) ? null : receivedAt;
-
 export const newDefectRow = (defect: Defect, seq: number): Tables['defects'] => ({
-  id: defect.id,
-  orgId: defect.orgId,
-  vehicleId: defect.vehicleId,
-  inspectionId: defect.inspectionId,
-  automatic: flag(defect.automatic),
-  positionCode: defect.positionCode,
-  category: defect.category,
-  description: defect.description,
-  photoIds: JSON.stringify(defect.photoIds),
-  raisedBy: defect.raisedBy,
-  raisedAt: defect.raisedAt,
-  lat: defect.lat,
-  lng: defect.lng,
-  closedAt: null,
-  seq,
+  ...pick(defect, FIXED_FIELDS),
   ...stateOf(defect),
+  referenceKey: searchKey(defect.reference),
+  automatic: flag(defect.automatic),
+  photoIds: JSON.stringify(defect.photoIds),
+  closedAt: null,
+  chaseFrom: null,
+  seq,
 });
 
 export const eventRow = (defect: Defect, event: DefectEvent, ordinal: number): EventRow => ({
+  ...pick(event, EVENT_FIELDS),
   defectId: defect.id,
-  ordinal,
-  id: event.id,
   orgId: defect.orgId,
-  at: event.at,
-  originalAt: event.originalAt,
-  userId: event.userId,
-  action: event.action,
-  note: event.note,
+  ordinal,
   photoIds: JSON.stringify(event.photoIds),
-  revision: event.revision,
   applied: flag(event.applied),
-  inspectionId: event.inspectionId,
+  assigneeId: event.assigneeId ?? null,
+  details: JSON.stringify(
+    omit(event, [...EVENT_FIELDS, 'userName', 'photoIds', 'applied', 'assigneeId', 'assigneeName']),
+  ),
 });

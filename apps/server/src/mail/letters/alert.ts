@@ -1,37 +1,103 @@
-import { groundsVehicle, lastApplied, positionName, t, type Defect } from '@fleet-tyres/shared';
-import { findDefect } from '../../db/queries/defects';
+/** Plain text, so that whatever a user typed stays text. */
+import {
+  CHASE_MINUTES,
+  defectHeadline,
+  defectSummary,
+  eventFacts,
+  eventTitle,
+  formatPlace,
+  groundsVehicle,
+  needsChasing,
+  positionLabel,
+  t,
+  type Defect,
+  type DefectEvent,
+  type PressureUnit,
+  type VehicleRef,
+} from '@fleet-tyres/shared';
+import { isGrounded } from '../../db/queries/defect-alerts';
+import { findDefect, findVehicleRef } from '../../db/queries/defects';
+import { getOrganisation } from '../../db/queries/organisations';
 import type { AlertTopic } from '../../db/tables/defects';
 import type { Backend } from '../../services/backend';
 import type { Content } from './content';
 
-/** Plain text, so that whatever a user typed stays text. */
-function alertFor(defect: Defect, publicUrl: string | undefined): Content {
-  const { reference, registration, positionCode } = defect;
-  const severity = t(`severity.${defect.severity}`);
-  const category = t(`category.${defect.category}`);
-  const facts = [
-    [t('server.column.reference'), reference],
-    [t('server.column.registration'), registration],
-    [t('server.column.position'), positionCode && `${positionCode} (${positionName(positionCode)})`],
-    [t('server.column.category'), category],
-    [t('server.column.severity'), severity],
-    [t('server.column.status'), t(`defectStatus.${defect.status}`)],
-    [t('server.column.raisedBy'), defect.events[0]?.userName],
-    [t('server.column.description'), defect.description],
-    [t('event.seen_again'), lastApplied(defect, 'seen_again')?.note],
-  ];
-  const paragraphs = [
-    groundsVehicle(defect) && t('doNotDrive'),
-    facts.flatMap(([label, value]) => (value ? `${label}: ${value}` : [])).join('\n'),
-    publicUrl && t('server.mail.alertLink', { url: `${publicUrl}/portal/defects/${defect.id}` }),
-  ];
-  return {
-    subject: t('server.mail.alertSubject', { severity, registration, category, reference }),
-    text: paragraphs.filter(Boolean).join('\n\n'),
-  };
+const HEADLINE_LENGTH = 60;
+
+const vehicleName = ({
+  registration,
+  fleetNumber,
+}: Pick<VehicleRef, 'registration' | 'fleetNumber'>): string =>
+  fleetNumber ? t('alertMail.vehicle', { registration, fleetNumber }) : registration;
+
+function subjectOf(defect: Defect): string {
+  const letters = [...defectHeadline(defect).replace(/\s+/g, ' ')];
+  const headline = letters.slice(0, HEADLINE_LENGTH).join('') + (letters.length > HEADLINE_LENGTH ? '…' : '');
+  const about = { severity: t(`severity.${defect.severity}`), vehicle: vehicleName(defect) };
+  return `${t('alertMail.subject', about)}: ${headline} (${defect.reference})`;
 }
 
-export async function alertLetter(backend: Backend, topic: AlertTopic): Promise<Content | null> {
-  const defect = await backend.db.read((db) => findDefect(db, topic.defectId));
-  return defect ? alertFor(defect, backend.options.publicUrl) : null;
+function factsOf(defect: Defect): string {
+  const facts = {
+    description: defectSummary(defect),
+    reference: defect.reference,
+    registration: defect.registration,
+    fleetNumber: defect.fleetNumber,
+    depot: defect.depotName,
+    position: defect.positionCode && positionLabel(defect.positionCode, defect.layoutCode),
+    location: formatPlace(defect),
+    category: t(`category.${defect.category}`),
+    severity: t(`severity.${defect.severity}`),
+    status: t(`defectStatus.${defect.status}`),
+    holder: defect.assigneeName,
+    raisedBy: defect.events[0]?.userName,
+  };
+  const names = Object.keys(facts) as (keyof typeof facts)[];
+  return names
+    .flatMap((name) => (facts[name] ? `${t(`defectField.${name}`)}: ${facts[name]}` : []))
+    .join('\n');
 }
+
+const changedTheFault = ({ applied, action, worsened }: DefectEvent): boolean =>
+  applied && (worsened ?? ['amend', 'resolve', 'reopen', 'reject'].includes(action));
+
+function lastChangeOf({ events }: Defect, unit: PressureUnit): string | undefined {
+  const event = events.findLast(changedTheFault);
+  return (
+    event &&
+    [`${eventTitle(event)} (${event.userName})`, ...eventFacts(event, unit), event.note]
+      .filter(Boolean)
+      .join('\n')
+  );
+}
+
+/** A chase or a lifting that has stopped being true while it waited is not sent. */
+export const alertLetter = (
+  backend: Backend,
+  { defectId, isChase, liftedFrom }: AlertTopic,
+): Promise<Content | null> =>
+  backend.db.read(async (db) => {
+    const defect = await findDefect(db, defectId);
+    if (!defect || (isChase && !needsChasing(defect))) return null;
+    const { pressureUnit } = await getOrganisation(db, defect.orgId);
+    const { publicUrl } = backend.options;
+    const link = publicUrl && t('alertMail.link', { url: `${publicUrl}/portal/defects/${defect.id}` });
+    const letter = (subject: string, ...opening: (string | false)[]): Content => ({
+      subject,
+      text: [...opening, factsOf(defect), lastChangeOf(defect, pressureUnit), link]
+        .filter(Boolean)
+        .join('\n\n'),
+    });
+
+    if (isChase)
+      return letter(
+        `${t('alertMail.chaseSubject')} ${subjectOf(defect)}`,
+        t('doNotDrive'),
+        t('alertMail.chase', { minutes: CHASE_MINUTES }),
+      );
+    if (!liftedFrom) return letter(subjectOf(defect), groundsVehicle(defect) && t('doNotDrive'));
+    const lifted = await findVehicleRef(db, liftedFrom);
+    if (!lifted || (await isGrounded(db, liftedFrom))) return null;
+    const about = { vehicle: vehicleName(lifted), reference: defect.reference };
+    return letter(t('alertMail.liftedSubject', about), t('alertMail.lifted', about));
+  });
