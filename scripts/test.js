@@ -1,10 +1,11 @@
-/** Every check. `npm test -- lint server` runs only those named, and `--no-skips` makes a skip a failure. */
+/** Every check, side by side. `npm test -- lint server` runs only those named, and `--no-skips` makes a skip a failure. */
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { findPostgres, startPostgres } from './postgres.js';
-import { announce, fail, onPath, pnpm, run } from './shell.js';
-import { build, install } from './workspace.js';
+import { ROOT, fail, onPath } from './shell.js';
+import { install } from './workspace.js';
 
-const script = (folder, name, env) => pnpm(['--dir', folder, 'run', name], { env });
+const script = (folder, name) => `npm --silent --prefix ${folder} run ${name}`;
 
 const chromium =
   process.env.CHROMIUM_PATH ||
@@ -12,38 +13,37 @@ const chromium =
 const givenDatabase = process.env.TEST_DATABASE_URL;
 const postgres = findPostgres();
 
-async function testOnPostgres() {
-  const database = givenDatabase ? { url: givenDatabase } : await startPostgres(postgres);
-  try {
-    return script('apps/server', 'test', { TEST_DATABASE_URL: database.url });
-  } finally {
-    database.stop?.();
-  }
-}
-
+// The longest go first, so that none is left to run alone at the end.
 const CHECKS = [
-  { name: 'lint', check: () => pnpm(['exec', 'eslint', '--max-warnings=0', '.']) },
-  { name: 'format', check: () => pnpm(['exec', 'prettier', '--check', '.']) },
-  { name: 'unused', check: () => pnpm(['exec', 'knip']) },
-  { name: 'types', check: () => pnpm(['--recursive', '--if-present', '--no-bail', 'run', 'typecheck']) },
-  { name: 'lint-rules', check: () => run('node', ['--test', 'scripts/lint/rules.test.js']) },
-  { name: 'shared', check: () => script('packages/shared', 'test') },
-  { name: 'server', check: () => script('apps/server', 'test', { TEST_DATABASE_URL: undefined }) },
-  {
-    name: 'postgres',
-    check: testOnPostgres,
-    missing: !givenDatabase && !postgres && 'PostgreSQL was not found. Install it, or set TEST_DATABASE_URL.',
-  },
-  { name: 'mobile', check: () => script('apps/mobile', 'test') },
-  { name: 'native', check: () => script('apps/mobile', 'export:native') },
-  { name: 'build', check: () => (build(), true) },
   {
     name: 'browser',
-    check: () => (build(), script('e2e', 'test', { CHROMIUM_PATH: chromium })),
+    command: `node scripts/build.js && ${script('e2e', 'test')}`,
+    env: { CHROMIUM_PATH: chromium },
     missing:
       (!chromium && 'Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.') ||
       (!onPath('pdftotext') && 'pdftotext was not found. It comes with Poppler.'),
   },
+  { name: 'mobile', command: script('apps/mobile', 'test') },
+  {
+    name: 'postgres',
+    command: script('apps/server', 'test'),
+    env: { TEST_DATABASE_URL: givenDatabase },
+    missing: !givenDatabase && !postgres && 'PostgreSQL was not found. Install it, or set TEST_DATABASE_URL.',
+  },
+  { name: 'server', command: script('apps/server', 'test'), env: { TEST_DATABASE_URL: '' } },
+  { name: 'lint', command: 'npx eslint --max-warnings=0 .' },
+  { name: 'native', command: script('apps/mobile', 'export:native') },
+  { name: 'sync', command: script('apps/mobile', 'test:sync') },
+  {
+    name: 'types',
+    command: ['packages/shared', 'apps/server', 'apps/web', 'apps/mobile']
+      .map((folder) => script(folder, 'typecheck'))
+      .join(' && '),
+  },
+  { name: 'format', command: 'npx prettier --check .' },
+  { name: 'unused', command: 'npx knip' },
+  { name: 'lint-rules', command: 'node --test scripts/lint/rules.test.js' },
+  { name: 'shared', command: script('packages/shared', 'test') },
 ];
 
 const { values, positionals } = parseArgs({
@@ -54,25 +54,26 @@ const names = CHECKS.map(({ name }) => name);
 const unknown = positionals.find((name) => !names.includes(name));
 if (unknown) fail(`There is no check called "${unknown}". The checks are: ${names.join(', ')}.`);
 
-// Ctrl-C ends the running check, and this process must outlive it to stop PostgreSQL.
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => fail('Interrupted.'));
-
 install();
+const { concurrently } = await import('concurrently');
 
-const results = [];
-for (const { name, check, missing } of CHECKS) {
-  if (positionals.length > 0 && !positionals.includes(name)) continue;
-  if (missing) {
-    results.push({ name, outcome: values['no-skips'] ? 'failed' : 'skipped', detail: missing });
-    continue;
-  }
-  announce(`Checking: ${name}`);
-  const started = Date.now();
-  const outcome = (await check()) ? 'passed' : 'failed';
-  results.push({ name, outcome, detail: `${Math.round((Date.now() - started) / 1000)} s` });
-  // Lets a signal that came during the check be heard.
-  await new Promise((resolve) => setTimeout(resolve, 10));
-}
+const wanted = CHECKS.filter(({ name }) => positionals.length === 0 || positionals.includes(name));
+const runnable = wanted.filter(({ missing }) => !missing);
+const onPostgres = runnable.find(({ name }) => name === 'postgres');
+const database = onPostgres && !givenDatabase && (await startPostgres(postgres));
+if (database) onPostgres.env.TEST_DATABASE_URL = database.url;
+
+// Most checks have workers of their own, so fewer run at once than there are cores.
+const options = { cwd: ROOT, maxProcesses: Math.max(2, availableParallelism() - 1), padPrefix: true };
+const endings = runnable.length > 0 ? await concurrently(runnable, options).result.catch((all) => all) : [];
+if (database) database.stop();
+
+const results = wanted.map(({ name, missing }) => {
+  if (missing) return { name, outcome: values['no-skips'] ? 'failed' : 'skipped', detail: missing };
+  const { exitCode, timings } = endings.find(({ command }) => command.name === name) ?? {};
+  const detail = timings ? `${Math.round(timings.durationSeconds)} s` : 'not run';
+  return { name, outcome: exitCode === 0 ? 'passed' : 'failed', detail };
+});
 
 const count = (outcome) => results.filter((result) => result.outcome === outcome).length;
 console.log();
