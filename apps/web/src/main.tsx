@@ -3,7 +3,7 @@ import '@fontsource/nunito/600.css';
 import '@fontsource/nunito/700.css';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
-import { BrowserRouter } from 'react-router';
+import { RouterProvider, createBrowserRouter } from 'react-router';
 import { resumeSession } from './api/session';
 import { Appearance } from './providers/Appearance';
 import { PortalRoutes } from './router/PortalRoutes';
@@ -16,14 +16,18 @@ import './styles/stock.css';
 
 void resumeSession();
 
+const portal = (
+  <Appearance>
+    <SessionGate>
+      <PortalRoutes />
+    </SessionGate>
+  </Appearance>
+);
+// Only this kind of router lets a form hold up Back while it asks.
+const router = createBrowserRouter([{ path: '*', element: portal }], { basename: '/portal' });
+
 createRoot(document.getElementById('root') as HTMLElement).render(
   <StrictMode>
-    <BrowserRouter basename="/portal">
-      <Appearance>
-        <SessionGate>
-          <PortalRoutes />
-        </SessionGate>
-      </Appearance>
-    </BrowserRouter>
+    <RouterProvider router={router} />
   </StrictMode>,
 );

@@ -26,6 +26,7 @@ export function ConfirmDialog({
     <Modal
       open
       title={title}
+      mask={{ closable: false }}
       okText={confirm}
       cancelText={cancel}
       okButtonProps={{ danger: true }}

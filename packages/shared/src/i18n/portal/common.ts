@@ -5,6 +5,7 @@ export const common = {
   showMore: 'Show more',
   save: 'Save',
   saved: 'Saved',
+  maybeSaved: 'It may have been saved all the same. It is safe to save again.',
   cancel: 'Cancel',
   edit: 'Edit',
   print: 'Print',
