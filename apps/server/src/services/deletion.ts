@@ -1,19 +1,21 @@
 import { t, type DeletionRequest, type Page } from '@fleet-tyres/shared';
+import { compact } from 'es-toolkit';
 import {
   eraseCoordinates,
-  eraseRecipient,
   findDeletionRequest,
   insertDeletionRequest,
   markDeletionDone,
   pageOfDeletionRequests,
-  rewriteMentions,
+  rewriteTexts,
 } from '../db/queries/deletion';
 import { findUser, type UserRow } from '../db/queries/users';
-import { Created, readAs, writeAs, type Caller, type Change, type Stored } from './change';
+import { eraseSavedMail } from '../mail/saved';
+import { Created, OK, readAs, writeAs, type Caller, type Change, type Stored } from './change';
+import { mentionOf, type Mention } from './mentions';
 import { KEY_PART, pageBy, type Ordering, type PageQuery } from './pages';
 import { notFound, owned, storedIds } from './refusals';
 import { endSessionsOf } from './sessions';
-import { changeUser, keepAManager } from './users';
+import { changeUser, dismiss, keepAManager } from './users';
 
 const NEWEST_FIRST: Ordering<DeletionRequest> = {
   keyOf: ({ requestedAt, id }) => [requestedAt, id],
@@ -38,41 +40,44 @@ export const listDeletionRequests = (caller: Caller, query: PageQuery): Promise<
     pageBy(NEWEST_FIRST, query, (range) => pageOfDeletionRequests(db, orgId, range)),
   );
 
-/** Replaces the words where a note or description has them whole. */
-function eraseMentions(change: Change, words: string): Promise<void> {
-  const literal = words.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-  const mention = new RegExp(`(?<![\\p{L}\\p{N}])${literal}(?![\\p{L}\\p{N}])`, 'giu');
-  return rewriteMentions(change.db, change, words, (text) => text.replace(mention, t('formerUser')));
-}
+/** One word may be more than a name, as in "Mark on the sidewall", and the text is a safety record. */
+const mentionsOf = ({ name, email }: UserRow): Mention[] =>
+  compact([email, name.includes(' ') && name]).map(mentionOf);
 
-async function erase(change: Change, person: UserRow): Promise<void> {
+async function eraseRows(change: Change, caller: Caller, person: UserRow): Promise<void> {
   const { db, orgId } = change;
+  await keepAManager(change, person.id, t('people.deletionWaits'));
+  await dismiss(change, caller, person);
   await endSessionsOf(db, person.id);
   await eraseCoordinates(db, orgId, person.id);
-  // One word may be more than a name, as in "Mark on the sidewall", and the text is a safety record.
-  if (person.name.includes(' ')) await eraseMentions(change, person.name);
-  if (person.email) {
-    await eraseMentions(change, person.email);
-    await eraseRecipient(db, orgId, person.email);
-  }
-  await changeUser(change, person, {
-    name: t('formerUser'),
-    email: null,
-    phone: null,
-    depotIds: '[]',
-    removed: 1,
-  });
+  for (const { like, pattern } of mentionsOf(person))
+    await rewriteTexts(change, like, (text) => text.replace(pattern, t('formerUser')));
+  const blank = { name: t('formerUser'), email: null, phone: null, depotIds: '[]' };
+  await changeUser(change, person, { ...blank, erased: 1 });
+  await markDeletionDone(db, person.id);
 }
 
-/** Erases the person. Their inspections and defects stay, under "Former user". */
-export const completeDeletion = (caller: Caller, id: string): Promise<DeletionRequest> =>
-  writeAs(caller, async (change) => {
-    const { db, orgId } = change;
-    const request = await findDeletionRequest(db, orgId, 'id', id);
-    if (!request) throw notFound();
-    if (request.status === 'done') return request;
-    await keepAManager(change, request.userId);
-    await erase(change, owned(change, await findUser(db, 'id', request.userId)));
-    await markDeletionDone(db, id);
-    return { ...request, userName: t('formerUser'), status: 'done' };
+/** Erases a present or removed person. Their inspections and defects stay, under "Former user". */
+export async function eraseUser(caller: Caller, id: string): Promise<typeof OK> {
+  const before = await writeAs(caller, async (change) => {
+    const person = owned(change, await findUser(change.db, 'id', id));
+    if (!person.erased) await eraseRows(change, caller, person);
+    return person;
   });
+  if (!before.erased) {
+    // A saved mail is no safety record, so even a name of one word is enough to delete it.
+    const patterns = compact([before.name, before.email]).map((words) => mentionOf(words).pattern);
+    await eraseSavedMail(caller.backend, compact([before.email]), (text) =>
+      patterns.some((pattern) => text.search(pattern) >= 0),
+    );
+  }
+  await caller.backend.db.scrub();
+  return OK;
+}
+
+export async function completeDeletion(caller: Caller, id: string): Promise<DeletionRequest> {
+  const request = await readAs(caller, ({ db, orgId }) => findDeletionRequest(db, orgId, 'id', id));
+  if (!request) throw notFound();
+  await eraseUser(caller, request.userId);
+  return { ...request, userName: t('formerUser'), status: 'done' };
+}

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import {
   DEFAULT_SETTINGS,
+  checked,
+  organisationInputSchema,
   t,
   utcOffsetMinutes,
   type CallArguments,
@@ -61,6 +63,7 @@ export const updateOrganisation = (
 ): Promise<Organisation> =>
   writeAs(caller, async ({ db, organisation }) => {
     const changed = { ...organisation, ...settings };
+    checked(organisationInputSchema, changed);
     await saveOrganisation(db, changed);
     return organisationOf(changed, caller.backend.now());
   });

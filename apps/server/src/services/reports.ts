@@ -1,4 +1,5 @@
 import {
+  UNRESOLVED,
   addMonths,
   dayInZone,
   esgOf,
@@ -7,14 +8,15 @@ import {
   lastDayOf,
   monthReportOf,
   monthSpan,
+  type Esg,
   type MonthFacts,
   type MonthReport,
   type Overview,
 } from '@fleet-tyres/shared';
 import { getOrganisation } from '../db/queries/organisations';
 import {
+  countDefects,
   countOpenByDueDate,
-  countUnresolved,
   inspectedDuring,
   raisedDuring,
   readingsDuring,
@@ -25,13 +27,17 @@ import {
 } from '../db/queries/reports';
 import { fromJson } from '../db/tables';
 import type { Backend } from './backend';
-import { readAs, type Caller } from './change';
+import { readAs, type Caller, type Scope } from './change';
 
 /** A vehicle as it stood on a day. One that has since been restored was still archived then. */
 function asOn(day: string, { absences, ...vehicle }: ServiceRecord): MonthFacts['vehicles'][number] {
   const spells = fromJson(absences);
   const spell = spells.find(({ from, to }) => from <= day && day < to);
   return spell ? { ...vehicle, archivedOn: spell.from } : vehicle;
+}
+
+async function esgDuring({ db, orgId }: Scope, span: { from: string; to: string }): Promise<Esg> {
+  return esgOf(await readingsDuring(db, orgId, span), []);
 }
 
 /** The one report that the app, the portal and the e-mail all show. */
@@ -49,8 +55,8 @@ export const monthReport = (backend: Backend, orgId: string, ym: string): Promis
       inspectedVehicleIds: await inspectedDuring(db, orgId, span),
       raised: await raisedDuring(db, orgId, span),
       resolved: await resolvedDuring(db, orgId, span),
-      esg: esgOf(await readingsDuring(db, orgId, span)),
-      previousEsg: esgOf(await readingsDuring(db, orgId, monthSpan(addMonths(ym, -1), timeZone))),
+      esg: await esgDuring({ db, orgId }, span),
+      previousEsg: await esgDuring({ db, orgId }, monthSpan(addMonths(ym, -1), timeZone)),
     });
   });
 
@@ -58,6 +64,7 @@ export const overview = (caller: Caller): Promise<Overview> =>
   readAs(caller, async ({ db, orgId }) => {
     const today = dayInZone(caller.backend.now(), (await getOrganisation(db, orgId)).timeZone);
     const open = await countOpenByDueDate(db, orgId);
+    const { high, critical } = await countDefects(db, orgId, ['open']);
     const countWhere = (test: typeof isOverdue): number =>
       open.reduce(
         (sum, { dueDate, count }) => sum + (test({ status: 'open', dueDate }, today) ? count : 0),
@@ -67,6 +74,7 @@ export const overview = (caller: Caller): Promise<Overview> =>
       today,
       overdue: countWhere(isOverdue),
       dueThisWeek: countWhere(isDueThisWeek),
-      unresolvedBySeverity: await countUnresolved(db, orgId),
+      unresolvedBySeverity: await countDefects(db, orgId, UNRESOLVED),
+      urgentOpen: high + critical,
     };
   });

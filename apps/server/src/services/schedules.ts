@@ -1,11 +1,11 @@
 import {
   addDays,
+  alreadyCovers,
   cancelSchedule,
   dayInZone,
   endOfWeek,
   lastDayOf,
   openSchedule,
-  roleMayCall,
   settleSchedules,
   t,
   type CallArguments,
@@ -15,44 +15,39 @@ import {
   type ScheduleInput,
   type ScheduleView,
 } from '@fleet-tyres/shared';
+import { groupBy, keyBy, partition } from 'es-toolkit';
 import { getOrganisation } from '../db/queries/organisations';
 import {
   findSchedules,
-  insertSchedules,
   openSchedulesOf,
   pageOfSchedules,
-  updateSchedule,
+  saveSchedules,
+  schedulesOpenAfter,
   type ScheduleFilter,
 } from '../db/queries/schedules';
-import { Created, dayOf, readAs, writeAs, type Caller, type Change, type Scope, type Stored } from './change';
+import { Created, dayOf, readAs, writeAs, type Caller, type Change, type Stored } from './change';
+import { requireInspector } from './members';
 import { KEY_PART, pageBy, type Ordering } from './pages';
-import { invalidField, notFound, requireStored, storedIds } from './refusals';
-import { requireMember } from './users';
+import { invalidField, requireStored, storedIds } from './refusals';
 import { vehicleOfCapture } from './vehicle-archive';
 
 const BY_DUE_DATE: Ordering<Schedule> = {
-  keyOf: ({ dueDate, id }) => [dueDate, id],
-  parts: [KEY_PART.time, KEY_PART.id],
+  keyOf: ({ dueDate, registration, id }) => [dueDate, registration, id],
+  parts: [KEY_PART.time, /^\P{Cc}+$/u, KEY_PART.id],
 };
 
-async function checkAssignee(scope: Scope, id: string): Promise<void> {
-  const { role } = await requireMember(scope, id);
-  if (!roleMayCall(role, 'addInspection')) throw invalidField('assigneeId', t('server.assigneeRole'));
-}
-
-async function getSchedule(scope: Scope, id: string): Promise<Schedule> {
-  const [schedule] = await findSchedules(scope.db, [...(await storedIds(scope, 'schedules', [id]))]);
-  if (!schedule) throw notFound();
-  return schedule;
-}
-
 /** One for a vehicle that was archived while the phone was offline is kept, as called off in time. */
-async function newSchedule(change: Change, input: ScheduleInput): Promise<Schedule> {
+async function newSchedule(change: Change, input: ScheduleInput, open: Schedule[]): Promise<Schedule> {
   const { registration, archivedOn } = await vehicleOfCapture(change, input.vehicleId);
   const schedule = openSchedule(input, registration);
-  if (archivedOn === null) return schedule;
   const today = dayOf(change);
-  return cancelSchedule(schedule, 'archived', input.dueDate < today ? input.dueDate : today);
+  if (archivedOn !== null)
+    return cancelSchedule(schedule, 'archived', input.dueDate < today ? input.dueDate : today);
+  const original = open.find((other) => alreadyCovers(other, input));
+  // It is answered under its own id, since that is how a phone knows that its request arrived.
+  return original
+    ? { ...schedule, status: 'cancelled', closedOn: today, duplicateOf: original.id }
+    : schedule;
 }
 
 export const addSchedules = (
@@ -60,47 +55,74 @@ export const addSchedules = (
   inputs: ScheduleInput[],
 ): Promise<Stored<{ items: Schedule[] }>> =>
   writeAs(caller, async (change) => {
+    const { db } = change;
     const ids = inputs.map(({ id }) => id);
     const stored = await storedIds(change, 'schedules', ids);
     const fresh = inputs.filter(({ id }) => !stored.has(id));
-    for (const id of new Set(fresh.map(({ assigneeId }) => assigneeId))) await checkAssignee(change, id);
-    const added: Schedule[] = [];
-    for (const input of fresh) added.push(await newSchedule(change, input));
-    await insertSchedules(change.db, added, change);
+    for (const id of new Set(fresh.map(({ assigneeId }) => assigneeId))) await requireInspector(change, id);
 
-    const all = [...added, ...(await findSchedules(change.db, [...stored]))];
-    const byId = new Map(all.map((schedule) => [schedule.id, schedule]));
-    const reply = { items: ids.flatMap((id) => byId.get(id) ?? []) };
+    const answers = keyBy(await findSchedules(db, [...stored]), ({ id }) => id);
+    const added: Schedule[] = [];
+    for (const [vehicleId, own] of Object.entries(groupBy(fresh, (input) => input.vehicleId))) {
+      const open = await openSchedulesOf(db, vehicleId);
+      for (const input of own) {
+        const schedule = await newSchedule(change, input, open);
+        answers[input.id] = schedule;
+        if (schedule.duplicateOf) continue;
+        open.push(schedule);
+        added.push(schedule);
+      }
+    }
+    await saveSchedules(db, added, change, dayOf(change));
+    const reply = { items: ids.flatMap((id) => answers[id] ?? []) };
     return added.length > 0 ? new Created(reply) : reply;
   });
 
-export const reassignSchedule = (caller: Caller, id: string, assigneeId: string): Promise<Schedule> =>
-  writeAs(caller, async (change) => {
-    const schedule = { ...(await getSchedule(change, id)), assigneeId };
-    await checkAssignee(change, assigneeId);
-    if (schedule.status !== 'open') throw invalidField('status', t('server.scheduleClosed'));
-    await updateSchedule(change.db, schedule, change);
-    return schedule;
-  });
-
-export const callOffSchedule = (caller: Caller, id: string): Promise<Schedule> =>
-  writeAs(caller, async (change) => {
-    const schedule = await getSchedule(change, id);
-    if (schedule.status === 'cancelled') return schedule;
-    if (schedule.status !== 'open') throw invalidField('status', t('server.scheduleClosed'));
-    const cancelled = cancelSchedule(schedule, 'manager', dayOf(change));
-    await updateSchedule(change.db, cancelled, change);
-    return cancelled;
-  });
-
-export async function settleSchedulesOf(
+/** Edits those that are still open. Answers with them all, so that the caller sees which were not. */
+async function editOpen(
   change: Change,
-  { id, vehicleId, finishedAt }: Inspection,
-): Promise<void> {
-  const open = await openSchedulesOf(change.db, vehicleId);
-  const { closed, repeats } = settleSchedules(open, id, dayOf(change, finishedAt));
-  for (const schedule of closed) await updateSchedule(change.db, schedule, change);
-  await insertSchedules(change.db, repeats, change);
+  ids: string[],
+  edit: (schedule: Schedule) => Schedule,
+): Promise<{ items: Schedule[] }> {
+  await requireStored(change, 'schedules', ids);
+  const [open, closed] = partition(await findSchedules(change.db, ids), ({ status }) => status === 'open');
+  const edited = open.map(edit);
+  await saveSchedules(change.db, edited, change);
+  return { items: [...edited, ...closed] };
+}
+
+export const reassignSchedules = (
+  caller: Caller,
+  ids: string[],
+  assigneeId: string,
+): Promise<{ items: Schedule[] }> =>
+  writeAs(caller, async (change) => {
+    await requireInspector(change, assigneeId);
+    return editOpen(change, ids, (schedule) => ({ ...schedule, assigneeId }));
+  });
+
+export const callOffSchedules = (caller: Caller, ids: string[]): Promise<{ items: Schedule[] }> =>
+  writeAs(caller, (change) =>
+    editOpen(change, ids, (schedule) => cancelSchedule(schedule, 'manager', dayOf(change))),
+  );
+
+/** The one schedule of an edit, which is refused unless it left that status. */
+function onlyOne({ items: [schedule] }: { items: Schedule[] }, status: Schedule['status']): Schedule {
+  if (schedule?.status !== status || schedule.cancelReason === 'missed')
+    throw invalidField('status', t('server.scheduleClosed'));
+  return schedule;
+}
+
+export const reassignSchedule = async (caller: Caller, id: string, assigneeId: string): Promise<Schedule> =>
+  onlyOne(await reassignSchedules(caller, [id], assigneeId), 'open');
+
+export const callOffSchedule = async (caller: Caller, id: string): Promise<Schedule> =>
+  onlyOne(await callOffSchedules(caller, [id]), 'cancelled');
+
+export async function settleSchedulesOf(change: Change, inspection: Inspection): Promise<void> {
+  const day = dayOf(change, inspection.finishedAt);
+  const schedules = await schedulesOpenAfter(change.db, { vehicleId: inspection.vehicleId, day });
+  await saveSchedules(change.db, settleSchedules(schedules, inspection, day), change);
 }
 
 function filterOf(view: ScheduleView | undefined, today: string): ScheduleFilter {
@@ -111,13 +133,20 @@ function filterOf(view: ScheduleView | undefined, today: string): ScheduleFilter
 
 export const searchSchedules = (
   caller: Caller,
-  { view, ym, vehicleId, ...query }: CallArguments<'searchSchedules'>['query'],
+  { view, ym, vehicleId, assigneeId, depotId, ...query }: CallArguments<'searchSchedules'>['query'],
 ): Promise<Page<Schedule>> =>
   readAs(caller, async (scope) => {
     const { db, orgId } = scope;
     await requireStored(scope, 'vehicles', [vehicleId]);
+    await requireStored(scope, 'users', [assigneeId]);
+    await requireStored(scope, 'depots', [depotId]);
     const { timeZone } = await getOrganisation(db, orgId);
-    const filter = { ...filterOf(view, dayInZone(caller.backend.now(), timeZone)), vehicleId };
+    const filter = {
+      ...filterOf(view, dayInZone(caller.backend.now(), timeZone)),
+      vehicleId,
+      assigneeId,
+      depotId,
+    };
     if (ym) filter.due.push({ from: `${ym}-01`, to: lastDayOf(ym) });
     return pageBy(BY_DUE_DATE, query, (range) => pageOfSchedules(db, orgId, filter, range));
   });

@@ -5,6 +5,9 @@ export const report = {
   soFar: 'The month so far, as of {{date}}',
   compliance: 'Compliance',
   contractAdherence: 'Contract adherence',
+  complianceInFull: 'Compliance (contract adherence)',
+  dueSoFar: 'Due so far',
+  dueSoFarNote: '{{completed}} of {{scheduled}} due by {{date}}',
   inspections: 'Inspections',
   completedOfScheduled: '{{completed}} of {{scheduled}} scheduled inspections completed',
   nothingDue: 'No inspections were due',
@@ -27,7 +30,7 @@ export const report = {
     regrooved: 'Regrooved tyres',
     underInflated: 'Under-inflated readings',
     underInflatedNote: '{{low}} of {{total}} with a pressure were more than 10% below target',
-    fuelWaste: 'Fuel waste (estimate)',
+    fuelWaste: 'Fuel waste, summed (estimate)',
     fuelWasteNote_one:
       'An estimate summed over {{count}} under-inflated reading: 1% more fuel for each 10% below target',
     fuelWasteNote_other:

@@ -5,7 +5,7 @@ import { addMonths } from '../rules/days';
 import { SEVERITIES } from '../types/defect';
 import type { MonthReport } from '../types/report';
 import { markup, type Markup } from './html';
-import { completionSummary, esgRows, overlookedReasons, reportPeriod } from './report-rows';
+import { completionSummary, dueSoFarFigure, esgRows, overlookedReasons, reportPeriod } from './report-rows';
 import { CELL, PAPER, columnHead, heading, quiet, sheet, table } from './sheet';
 
 const FIGURE = 'text-align:right;white-space:nowrap';
@@ -68,8 +68,10 @@ function overlookedTable({ overlooked }: MonthReport): Markup {
 
 /** The app's PDF, the portal's printout and the e-mail's body. It loads nothing. */
 export function monthReportHtml(report: MonthReport): string {
+  const soFar = dueSoFarFigure(report);
   const body = [
     headline(t('report.compliance'), formatFigure(report.compliancePct, '%'), t('report.contractAdherence')),
+    soFar && headline(soFar.label, soFar.value, soFar.note),
     headline(t('report.defectsRaised'), report.defectsRaised),
     headline(t('report.defectsResolved'), report.defectsResolved),
     headline(

@@ -32,14 +32,14 @@ export function esgRows({ esg, previousEsg }: MonthReport): EsgRow[] {
       t('report.esg.underInflatedNote', { low: esg.underInflatedReadings, total: esg.pressureReadings }),
     ),
     row(
-      t('report.esg.fuelWaste'),
-      (figures) => formatFigure(figures.fuelWastePct, '%'),
-      t('report.esg.fuelWasteNote', { count: esg.underInflatedReadings }),
-    ),
-    row(
       t('report.esg.fuelWastePerTyre'),
       (figures) => formatFigure(figures.fuelWastePerTyrePct, '%'),
       t('report.esg.fuelWastePerTyreNote'),
+    ),
+    row(
+      t('report.esg.fuelWaste'),
+      (figures) => formatFigure(figures.fuelWastePct, '%'),
+      t('report.esg.fuelWasteNote', { count: esg.underInflatedReadings }),
     ),
   ];
 }
@@ -47,6 +47,17 @@ export function esgRows({ esg, previousEsg }: MonthReport): EsgRow[] {
 /** "3 of 4 scheduled inspections completed". */
 export const completionSummary = ({ completed, scheduled }: MonthReport): string =>
   scheduled === 0 ? t('report.nothingDue') : t('report.completedOfScheduled', { completed, scheduled });
+
+/** "2 of 2 due by 7 Jan 2027". Null once the month is over. */
+export const dueSoFarFigure = ({
+  dueSoFar,
+  asOf,
+}: MonthReport): { label: string; value: string; note: string } | null =>
+  dueSoFar && {
+    label: t('report.dueSoFar'),
+    value: formatFigure(dueSoFar.compliancePct, '%'),
+    note: t('report.dueSoFarNote', { ...dueSoFar, date: formatDate(asOf) }),
+  };
 
 /** Says up to which day the figures run, and whether the month is over. */
 export const reportPeriod = ({ ym, asOf }: MonthReport): string =>

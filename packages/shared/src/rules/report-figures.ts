@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import type { Defect } from '../types/defect';
 import type { Reading } from '../types/inspection';
 import type { Esg, MonthReport } from '../types/report';
@@ -5,16 +6,21 @@ import type { Schedule } from '../types/schedule';
 import { addDays, lastDayOf, monthOf } from './days';
 import { isUnderInflated } from './grading';
 import { compareText, countBySeverity } from './queue';
-import { SCHEDULE_WINDOW_DAYS } from './schedules';
+import { SCHEDULE_WINDOW_DAYS, datesBetween } from './series';
 import { roundTo } from './units';
 
 const EARLY_REMOVAL_MM = 3;
 const HOUR_MS = 3_600_000;
 
-export type EsgReading = Pick<Reading, 'positionCode' | 'pressureKpa' | 'targetKpa' | 'removedTreadMm'> & {
+export type EsgReading = Pick<Reading, 'positionCode' | 'pressureKpa' | 'targetKpa'> & {
   vehicleId: string;
   regrooved: boolean;
 };
+
+type ScheduleFacts = Pick<
+  Schedule,
+  'vehicleId' | 'dueDate' | 'repeatDays' | 'status' | 'cancelReason' | 'closedOn' | 'missedUntil'
+> & { madeOn: string | null };
 
 /** What a month's report is worked out from. Days and "the month" are those of the organisation's zone. */
 export interface MonthFacts {
@@ -23,10 +29,10 @@ export interface MonthFacts {
   organisationName: string;
   vehicles: readonly { id: string; registration: string; addedOn: string; archivedOn: string | null }[];
   /** At least those due in the month, and earlier ones that were still open during it. */
-  schedules: readonly Pick<Schedule, 'vehicleId' | 'dueDate' | 'status' | 'closedOn'>[];
-  /** Vehicles with an inspection finished in the month. */
+  schedules: readonly ScheduleFacts[];
+  /** Vehicles with an inspection in the month that measured something. */
   inspectedVehicleIds: ReadonlySet<string>;
-  /** Defects raised in the month. */
+  /** Defects raised in the month, and not rejected. */
   raised: readonly Pick<Defect, 'severity'>[];
   /** Defects whose `resolvedAt` is in the month. */
   resolved: readonly { raisedAt: string; resolvedAt: string }[];
@@ -36,17 +42,15 @@ export interface MonthFacts {
 
 const ratio = (part: number, whole: number): number | null => (whole === 0 ? null : roundTo(part / whole, 1));
 
-/** The ESG figures of one month's readings. */
-export function esgOf(readings: Iterable<EsgReading>): Esg {
+/** The ESG figures of one month's readings, and of the tread left on each tyre taken off. */
+export function esgOf(readings: Iterable<EsgReading>, removedTreadsMm: readonly number[]): Esg {
   const regrooved = new Set<string>();
-  let earlyRemovals = 0;
   let pressureReadings = 0;
   let underInflatedReadings = 0;
   let fuelWaste = 0;
   for (const reading of readings) {
-    const { pressureKpa, targetKpa, removedTreadMm } = reading;
+    const { pressureKpa, targetKpa } = reading;
     if (reading.regrooved) regrooved.add(`${reading.vehicleId}/${reading.positionCode}`);
-    if (removedTreadMm !== null && removedTreadMm >= EARLY_REMOVAL_MM) earlyRemovals += 1;
     if (pressureKpa === null) continue;
     pressureReadings += 1;
     if (!isUnderInflated(pressureKpa, targetKpa)) continue;
@@ -55,7 +59,7 @@ export function esgOf(readings: Iterable<EsgReading>): Esg {
     fuelWaste += ((targetKpa - pressureKpa) / targetKpa) * 10;
   }
   return {
-    earlyRemovals,
+    earlyRemovals: removedTreadsMm.filter((treadMm) => treadMm >= EARLY_REMOVAL_MM).length,
     regrooved: regrooved.size,
     pressureReadings,
     underInflatedReadings,
@@ -65,12 +69,41 @@ export function esgOf(readings: Iterable<EsgReading>): Esg {
   };
 }
 
+/** Cancelled on the day it was made, as a slip is. */
+const wasWithdrawn = ({ status, cancelReason, closedOn, madeOn }: ScheduleFacts): boolean =>
+  status === 'cancelled' && cancelReason !== 'missed' && closedOn === madeOn;
+
+/** The last day of the dates that a record stands for. A series goes on falling due while its record is open. */
+function countsUntil(schedule: ScheduleFacts, today: string): string {
+  const { dueDate, status, cancelReason, closedOn, missedUntil } = schedule;
+  if (closedOn === null) return dueDate > today ? dueDate : today;
+  return status === 'done' || cancelReason === 'missed' ? (missedUntil ?? dueDate) : addDays(closedOn, -1);
+}
+
+/** Compliance over the month's dates, up to a day. */
+function complianceUntil(
+  day: string,
+  { ym, today, schedules }: MonthFacts,
+): NonNullable<MonthReport['dueSoFar']> {
+  const countDates = (schedule: ScheduleFacts): number => {
+    const until = countsUntil(schedule, today);
+    return wasWithdrawn(schedule) ? 0 : datesBetween(schedule, `${ym}-01`, until < day ? until : day).length;
+  };
+  const scheduled = sumBy(schedules, countDates);
+  const completed = sumBy(
+    schedules.filter(({ status }) => status === 'done'),
+    countDates,
+  );
+  return { scheduled, completed, compliancePct: ratio(completed * 100, scheduled) };
+}
+
 function overlookedVehicles(facts: MonthFacts, asOf: string): MonthReport['overlooked'] {
   if (monthOf(asOf) !== facts.ym) return [];
   const dueBefore = addDays(asOf, -SCHEDULE_WINDOW_DAYS);
   const overdue = new Set(
     facts.schedules
       .filter(({ dueDate, closedOn }) => dueDate < dueBefore && (closedOn === null || closedOn > asOf))
+      .filter((schedule) => !wasWithdrawn(schedule))
       .map(({ vehicleId }) => vehicleId),
   );
   return facts.vehicles
@@ -90,11 +123,6 @@ function overlookedVehicles(facts: MonthFacts, asOf: string): MonthReport['overl
 export function monthReportOf(facts: MonthFacts): MonthReport {
   const { ym, today, organisationName, raised, resolved, esg, previousEsg } = facts;
   const asOf = today < lastDayOf(ym) ? today : lastDayOf(ym);
-  const due = facts.schedules.filter(({ dueDate, status, closedOn }) => {
-    const wasCalledOffInTime = status === 'cancelled' && closedOn !== null && closedOn <= dueDate;
-    return monthOf(dueDate) === ym && !wasCalledOffInTime;
-  });
-  const completed = due.filter(({ status }) => status === 'done').length;
   const hours = resolved.reduce(
     (sum, { raisedAt, resolvedAt }) =>
       sum + Math.max(0, Date.parse(resolvedAt) - Date.parse(raisedAt)) / HOUR_MS,
@@ -104,9 +132,8 @@ export function monthReportOf(facts: MonthFacts): MonthReport {
     ym,
     organisationName,
     asOf,
-    scheduled: due.length,
-    completed,
-    compliancePct: ratio(completed * 100, due.length),
+    ...complianceUntil(lastDayOf(ym), facts),
+    dueSoFar: monthOf(today) === ym ? complianceUntil(today, facts) : null,
     overlooked: overlookedVehicles(facts, asOf),
     defectsRaised: raised.length,
     raisedBySeverity: countBySeverity(raised),

@@ -1,9 +1,8 @@
+import type { Inspection } from '../types/inspection';
 import type { Schedule, ScheduleInput } from '../types/schedule';
 import { addDays, daysBetween, endOfWeek } from './days';
 import { derivedId } from './ids';
-
-/** An inspection this many days either side of the due date completes the schedule. */
-export const SCHEDULE_WINDOW_DAYS = 7;
+import { dateCompletedOn, datesBetween, latestDate } from './series';
 
 type Due = Pick<Schedule, 'status' | 'dueDate'>;
 
@@ -26,6 +25,8 @@ export const openSchedule = (input: ScheduleInput, registration: string): Schedu
   dueDate: input.dueDate,
   assigneeId: input.assigneeId,
   repeatDays: input.repeatDays ?? null,
+  seriesStart: input.repeatDays ? input.dueDate : null,
+  missedUntil: null,
   status: 'open',
   inspectionId: null,
   cancelReason: null,
@@ -38,30 +39,64 @@ export const cancelSchedule = (
   day: string,
 ): Schedule => ({ ...schedule, status: 'cancelled', cancelReason, closedOn: day });
 
-/** What an inspection on `day` does to its vehicle's schedules: those that it closes, and their repeats. */
+const completeSchedule = (schedule: Schedule, inspectionId: string, day: string): Schedule => ({
+  ...schedule,
+  status: 'done',
+  cancelReason: null,
+  inspectionId,
+  closedOn: day,
+});
+
+/** This many missed dates get a record each. Any before them share one, so that years of them stay small. */
+const MOST_LISTED_MISSES = 62;
+
+const repeatOf = (schedule: Schedule, name: string, dueDate: string): Schedule => ({
+  ...schedule,
+  id: derivedId(schedule.id, name),
+  dueDate,
+});
+
+/** What an inspection makes of an open schedule: the dates that it closes, then the series' next. */
+function settleOpen(schedule: Schedule, inspectionId: string, day: string): Schedule[] {
+  const { dueDate, repeatDays } = schedule;
+  const completed = dateCompletedOn(schedule, day);
+  const last = completed ?? latestDate(schedule, day);
+  if (!last) return [];
+  const close = (due: Schedule): Schedule =>
+    due.dueDate === completed ? completeSchedule(due, inspectionId, day) : cancelSchedule(due, 'missed', day);
+  if (!repeatDays) return [close(schedule)];
+
+  const listed = datesBetween(schedule, addDays(last, -MOST_LISTED_MISSES * repeatDays), last);
+  const unlistedUntil = addDays(listed[0] ?? last, -repeatDays);
+  return [
+    { ...close(schedule), missedUntil: unlistedUntil > dueDate ? unlistedUntil : null },
+    ...listed.filter((date) => date > dueDate).map((date) => close(repeatOf(schedule, date, date))),
+    repeatOf(schedule, 'repeat', addDays(last, repeatDays)),
+  ];
+}
+
+/** The missed dates that an inspection was in time for, though a later one reached the server first. */
+function metAfterAll(schedules: readonly Schedule[], day: string): Schedule[] {
+  const met = schedules.filter(
+    (schedule) =>
+      schedule.cancelReason === 'missed' &&
+      !schedule.missedUntil &&
+      dateCompletedOn(schedule, day) === schedule.dueDate,
+  );
+  const isDateBefore = (a: Schedule, b: Schedule): boolean =>
+    a.seriesStart === b.seriesStart && daysBetween(a.dueDate, b.dueDate) === b.repeatDays;
+  return met.filter((schedule) => !met.some((other) => isDateBefore(other, schedule)));
+}
+
+/** Those of a vehicle's schedules that an inspection on `day` changes or adds. With nothing measured, none. */
 export function settleSchedules(
   schedules: readonly Schedule[],
-  inspectionId: string,
+  { id, worstStatus }: Pick<Inspection, 'id' | 'worstStatus'>,
   day: string,
-): { closed: Schedule[]; repeats: Schedule[] } {
-  const closed: Schedule[] = [];
-  const repeats: Schedule[] = [];
-  for (const schedule of schedules) {
-    const daysLate = daysBetween(schedule.dueDate, day);
-    if (schedule.status !== 'open' || daysLate < -SCHEDULE_WINDOW_DAYS) continue;
-    const isMissed = daysLate > SCHEDULE_WINDOW_DAYS;
-    closed.push(
-      isMissed
-        ? cancelSchedule(schedule, 'missed', day)
-        : { ...schedule, status: 'done', inspectionId, closedOn: day },
-    );
-    if (schedule.repeatDays) {
-      const steps = isMissed ? Math.floor(daysLate / schedule.repeatDays) + 1 : 1;
-      const dueDate = addDays(schedule.dueDate, steps * schedule.repeatDays);
-      repeats.push(
-        openSchedule({ ...schedule, id: derivedId(schedule.id, 'repeat'), dueDate }, schedule.registration),
-      );
-    }
-  }
-  return { closed, repeats };
+): Schedule[] {
+  if (worstStatus === null) return [];
+  return [
+    ...metAfterAll(schedules, day).map((schedule) => completeSchedule(schedule, id, day)),
+    ...schedules.flatMap((schedule) => (schedule.status === 'open' ? settleOpen(schedule, id, day) : [])),
+  ];
 }

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { t } from '../i18n';
-import { emailSchema, idListSchema, idSchema, nameSchema, timeSchema } from './common';
+import { pastedEmailSchema } from './address';
+import { idListSchema, idSchema, nameSchema, timeSchema } from './common';
 import { pressureUnitSchema, treadSchema } from './measures';
+import { pageQuerySchema } from './transport';
 
 export const ROLES = ['inspector', 'maintenance', 'manager'] as const;
 export const roleSchema = z.enum(ROLES);
@@ -40,18 +42,24 @@ export const organisationSchema = z.object({
 });
 export type Organisation = z.infer<typeof organisationSchema>;
 
-export const organisationInputSchema = z
-  .object({
-    name: nameSchema,
-    pressureUnit: pressureUnitSchema,
-    minTreadMm: treadSchema,
-    advisoryTreadMm: treadSchema,
-    timeZone: timeZoneSchema,
-  })
-  .refine((settings) => settings.advisoryTreadMm >= settings.minTreadMm, {
+const settingsSchema = z.object({
+  name: nameSchema,
+  pressureUnit: pressureUnitSchema,
+  minTreadMm: treadSchema,
+  advisoryTreadMm: treadSchema,
+  timeZone: timeZoneSchema,
+});
+
+/** In every edit, a field that is left out is kept. */
+export const organisationEditSchema = settingsSchema.partial();
+
+export const organisationInputSchema = settingsSchema.refine(
+  (settings) => settings.advisoryTreadMm >= settings.minTreadMm,
+  {
     path: ['advisoryTreadMm'],
     error: t('invalid.treadLimits'),
-  });
+  },
+);
 
 /** Kept as it was written, since every country groups its digits differently. Blank is none. */
 const phoneSchema = z
@@ -88,12 +96,24 @@ export type Author = Pick<User, 'id' | 'name'>;
 export const userInputSchema = z.object({
   id: idSchema.nullish(),
   name: nameSchema,
-  email: emailSchema,
+  email: pastedEmailSchema,
   phone: phoneSchema.optional(),
   role: roleSchema,
   depotIds: idListSchema(200),
 });
-export const userEditSchema = userInputSchema.omit({ id: true, email: true });
+export const userEditSchema = userInputSchema
+  .omit({ id: true })
+  .extend({ depotIds: userInputSchema.shape.depotIds.unwrap() })
+  .partial();
+
+export const userListSchema = pageQuerySchema.extend({
+  /** "removed" lists those who have left and are not yet erased, for managers only. */
+  view: z.enum(['members', 'removed']).default('members'),
+});
+
+/** Who takes over from a leaver. Without these, a manager takes the schedules and nobody the jobs. */
+export const successorsSchema = z.object({ schedulesTo: idSchema.optional(), jobsTo: idSchema.optional() });
+export type Successors = z.infer<typeof successorsSchema>;
 
 export const depotSchema = z.object({ id: idSchema, orgId: idSchema, name: z.string(), active: z.boolean() });
 export type Depot = z.infer<typeof depotSchema>;
@@ -103,6 +123,8 @@ export const depotInputSchema = z.object({
   name: nameSchema,
   active: z.boolean().default(true),
 });
+
+export const depotEditSchema = z.object({ name: nameSchema, active: z.boolean() }).partial();
 
 export const deletionRequestSchema = z.object({
   id: idSchema,

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { t } from '../i18n';
 import { LIMITS } from '../limits';
-import { emailSchema, idSchema, nameSchema, timeSchema } from './common';
+import { pastedEmailSchema } from './address';
+import { idSchema, nameSchema, timeSchema } from './common';
 import { severitySchema } from './defect';
+import { listSchema } from './list';
 
 const figure = z.number().nullable();
 const severityCountsSchema = z.record(severitySchema, z.number());
@@ -27,6 +29,8 @@ export const monthReportSchema = z.object({
   scheduled: z.number(),
   completed: z.number(),
   compliancePct: figure,
+  /** In the current month, the same three for the dates up to today. */
+  dueSoFar: z.object({ scheduled: z.number(), completed: z.number(), compliancePct: figure }).nullable(),
   overlooked: z.array(
     z.object({
       vehicleId: idSchema,
@@ -48,6 +52,8 @@ export const overviewSchema = z.object({
   overdue: z.number(),
   dueThisWeek: z.number(),
   unresolvedBySeverity: severityCountsSchema,
+  /** High and critical defects that nobody has acknowledged. */
+  urgentOpen: z.number(),
 });
 export type Overview = z.infer<typeof overviewSchema>;
 
@@ -59,12 +65,22 @@ export const emailScheduleInputSchema = z.object({
   id: idSchema,
   name: nameSchema,
   frequency: frequencySchema,
-  recipients: z
-    .array(emailSchema)
-    .min(1, t('invalid.recipients'))
-    .max(LIMITS.recipients, t('invalid.tooMany', { max: LIMITS.recipients }))
+  recipients: listSchema(pastedEmailSchema, LIMITS.recipients)
+    .refine((addresses) => addresses.length > 0, t('invalid.recipients'))
     .overwrite((addresses) => [...new Set(addresses)]),
 });
+
+export const emailScheduleEditSchema = emailScheduleInputSchema.omit({ id: true }).partial();
+
+/** From best to worst. "saved" means written to the data folder, because no mail server is set. */
+export const MAIL_OUTCOMES = ['sent', 'saved', 'waiting', 'failed'] as const;
+
+const mailResultSchema = z.object({
+  at: timeSchema,
+  outcome: z.enum(MAIL_OUTCOMES),
+  detail: z.string().nullable(),
+});
+export type MailResult = z.infer<typeof mailResultSchema>;
 
 export const emailScheduleSchema = z.object({
   id: idSchema,
@@ -72,13 +88,11 @@ export const emailScheduleSchema = z.object({
   frequency: frequencySchema,
   recipients: z.array(z.string()),
   recipientsCount: z.number(),
-  lastResult: z
-    .object({
-      at: timeSchema,
-      /** "saved" means written to the data folder, because no mail server is set. */
-      outcome: z.enum(['waiting', 'sent', 'saved', 'failed']),
-      detail: z.string().nullable(),
-    })
-    .nullable(),
+  /** The day on which it next goes by itself. Null while it has no recipient. */
+  nextOn: z.iso.date().nullable(),
+  /** What became of each recipient's last copy. */
+  results: z.array(mailResultSchema.extend({ recipient: z.string() })),
+  /** The worst of those. */
+  lastResult: mailResultSchema.nullable(),
 });
 export type EmailSchedule = z.infer<typeof emailScheduleSchema>;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { t } from '../i18n';
 import { LIMITS } from '../limits';
 import { dateSchema, idSchema, isDistinct, monthSchema } from './common';
+import { listSchema } from './list';
 import { pageQuerySchema } from './transport';
 
 export const repeatDaysSchema = z
@@ -20,12 +21,12 @@ export const scheduleInputSchema = z.object({
 export type ScheduleInput = z.infer<typeof scheduleInputSchema>;
 
 export const scheduleBatchSchema = z.object({
-  items: z
-    .array(scheduleInputSchema)
-    .min(1, t('invalid.vehicle'))
-    .max(LIMITS.schedulesPerCall, t('invalid.tooMany', { max: LIMITS.schedulesPerCall }))
+  items: listSchema(scheduleInputSchema, LIMITS.schedulesPerCall)
+    .refine((items) => items.length > 0, t('invalid.vehicle'))
     .refine((items) => isDistinct(items.map(({ id }) => id)), t('invalid.repeated')),
 });
+
+export const scheduleIdsSchema = z.object({ ids: listSchema(idSchema, LIMITS.schedulesPerCall) });
 
 export const scheduleSchema = z.object({
   id: idSchema,
@@ -34,11 +35,17 @@ export const scheduleSchema = z.object({
   dueDate: z.iso.date(),
   assigneeId: idSchema,
   repeatDays: z.number().nullable(),
+  /** The first date of its series. */
+  seriesStart: z.iso.date().nullable().default(null),
+  /** Set where one record stands for a long run of missed dates, from `dueDate` to this one. */
+  missedUntil: z.iso.date().nullable().default(null),
   status: z.enum(['open', 'done', 'cancelled']),
   inspectionId: idSchema.nullable(),
   cancelReason: z.enum(['missed', 'manager', 'archived']).nullable(),
   /** The day on which it was done or cancelled. */
   closedOn: z.iso.date().nullable(),
+  /** Only in the reply to adding it: nothing was stored, because that schedule has the date already. */
+  duplicateOf: idSchema.optional(),
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
 
@@ -50,4 +57,6 @@ export const scheduleSearchSchema = pageQuerySchema.extend({
   /** Only those due in this month. */
   ym: monthSchema.optional(),
   vehicleId: idSchema.optional(),
+  assigneeId: idSchema.optional(),
+  depotId: idSchema.optional(),
 });

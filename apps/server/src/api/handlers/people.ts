@@ -1,4 +1,4 @@
-import { completeDeletion, listDeletionRequests, requestDeletion } from '../../services/deletion';
+import { completeDeletion, eraseUser, listDeletionRequests, requestDeletion } from '../../services/deletion';
 import { addDepot, listDepots, updateDepot } from '../../services/depots';
 import { describeCaller, updateOrganisation } from '../../services/organisations';
 import { addUser, listUsers, removeUser, updateUser } from '../../services/users';
@@ -10,7 +10,8 @@ export const peopleHandlers = {
   listUsers: (caller, { query }) => listUsers(caller, query),
   addUser: (caller, { body }) => addUser(caller, body),
   updateUser: (caller, { params, body }) => updateUser(caller, params.id, body),
-  removeUser: (caller, { params }) => removeUser(caller, params.id),
+  removeUser: (caller, { params, query }) => removeUser(caller, params.id, query),
+  eraseUser: (caller, { params }) => eraseUser(caller, params.id),
   listDepots: (caller, { query }) => listDepots(caller, query),
   addDepot: (caller, { body }) => addDepot(caller, body),
   updateDepot: (caller, { params, body }) => updateDepot(caller, params.id, body),

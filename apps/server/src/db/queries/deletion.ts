@@ -1,7 +1,9 @@
 import type { DeletionRequest } from '@fleet-tyres/shared';
+import { sql, type SqlBool } from 'kysely';
 import type { Queries } from '../database';
-import { fromJson, type Tables } from '../tables';
+import type { Tables } from '../tables';
 import { past, type PageRange } from './keyset';
+import { republishDefect, type Stamp } from './republish';
 
 const requests = (db: Queries, orgId: string) =>
   db
@@ -34,8 +36,8 @@ export async function insertDeletionRequest(db: Queries, row: Tables['deletion_r
   await db.insertInto('deletion_requests').values(row).execute();
 }
 
-export async function markDeletionDone(db: Queries, id: string): Promise<void> {
-  await db.updateTable('deletion_requests').set({ status: 'done' }).where('id', '=', id).execute();
+export async function markDeletionDone(db: Queries, userId: string): Promise<void> {
+  await db.updateTable('deletion_requests').set({ status: 'done' }).where('userId', '=', userId).execute();
 }
 
 export async function eraseCoordinates(db: Queries, orgId: string, userId: string): Promise<void> {
@@ -53,54 +55,41 @@ export async function eraseCoordinates(db: Queries, orgId: string, userId: strin
     .execute();
 }
 
-export async function eraseRecipient(db: Queries, orgId: string, email: string): Promise<void> {
-  for (const table of ['email_schedules', 'mail'] as const) {
-    const rows = await db.selectFrom(table).select(['id', 'recipients']).where('orgId', '=', orgId).execute();
-    for (const row of rows) {
-      const recipients = fromJson(row.recipients);
-      if (!recipients.includes(email)) continue;
-      const others = JSON.stringify(recipients.filter((address) => address !== email));
-      await db.updateTable(table).set({ recipients: others }).where('id', '=', row.id).execute();
-    }
-  }
-}
-
-/** Passes each description and note that holds `mention` through `rewrite`. */
-export async function rewriteMentions(
-  db: Queries,
-  { orgId, seq }: { orgId: string; seq: number },
-  mention: string,
+/** Passes each description and note whose lower case is `like` the pattern through `rewrite`. */
+export async function rewriteTexts(
+  stamp: Stamp,
+  like: string,
   rewrite: (text: string) => string,
 ): Promise<void> {
-  // Only narrows the rows, so a wildcard in the mention does no harm. A backslash would escape on PostgreSQL.
-  const pattern = `%${mention.replaceAll('\\', '_')}%`;
+  const { db, orgId } = stamp;
+  const matches = (column: string) => sql<SqlBool>`lower(${sql.ref(column)}) like ${like}`;
   const defects = await db
     .selectFrom('defects')
     .select(['id', 'description', 'repairNote'])
     .where('orgId', '=', orgId)
-    .where((eb) => eb.or([eb('description', 'like', pattern), eb('repairNote', 'like', pattern)]))
+    .where((eb) => eb.or([matches('description'), matches('repairNote')]))
     .execute();
   for (const { id, description, repairNote } of defects) {
     const texts = { description: rewrite(description), repairNote: repairNote && rewrite(repairNote) };
-    await db
-      .updateTable('defects')
-      .set({ ...texts, seq })
-      .where('id', '=', id)
-      .execute();
+    if (texts.description === description && texts.repairNote === repairNote) continue;
+    await db.updateTable('defects').set(texts).where('id', '=', id).execute();
+    await republishDefect(stamp, id);
   }
   const events = await db
     .selectFrom('defect_events')
     .select(['defectId', 'ordinal', 'note'])
     .where('orgId', '=', orgId)
-    .where('note', 'like', pattern)
+    .where(matches('note'))
     .execute();
   for (const { defectId, ordinal, note } of events) {
+    const rewritten = note && rewrite(note);
+    if (rewritten === note) continue;
     await db
       .updateTable('defect_events')
-      .set({ note: note && rewrite(note) })
+      .set({ note: rewritten })
       .where('defectId', '=', defectId)
       .where('ordinal', '=', ordinal)
       .execute();
-    await db.updateTable('defects').set({ seq }).where('id', '=', defectId).execute();
+    await republishDefect(stamp, defectId);
   }
 }

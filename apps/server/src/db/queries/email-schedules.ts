@@ -1,14 +1,29 @@
-import type { EmailSchedule } from '@fleet-tyres/shared';
+import { MAIL_OUTCOMES, nextReportOn, type EmailSchedule, type MailResult } from '@fleet-tyres/shared';
+import { maxBy, omit } from 'es-toolkit';
 import type { Queries } from '../database';
 import { fromJson, type Tables } from '../tables';
 
 export type EmailScheduleRow = Tables['email_schedules'];
 
-export function emailScheduleOf(row: EmailScheduleRow): EmailSchedule {
-  const { id, name, frequency } = row;
+function lastResultOf(row: EmailScheduleRow): MailResult | null {
+  const worst = maxBy(fromJson(row.results), ({ outcome }) => MAIL_OUTCOMES.indexOf(outcome));
+  if (worst) return omit(worst, ['recipient']);
+  return row.lastResult === null ? null : fromJson(row.lastResult);
+}
+
+export function emailScheduleOf(row: EmailScheduleRow, today: string): EmailSchedule {
+  const { id, name, frequency, lastRunOn } = row;
   const recipients = fromJson(row.recipients);
-  const lastResult = row.lastResult === null ? null : fromJson(row.lastResult);
-  return { id, name, frequency, recipients, recipientsCount: recipients.length, lastResult };
+  return {
+    id,
+    name,
+    frequency,
+    recipients,
+    recipientsCount: recipients.length,
+    nextOn: recipients.length > 0 ? nextReportOn(frequency, lastRunOn, today) : null,
+    results: fromJson(row.results),
+    lastResult: lastResultOf(row),
+  };
 }
 
 export const findEmailSchedule = (db: Queries, id: string): Promise<EmailScheduleRow | undefined> =>
@@ -29,16 +44,34 @@ export async function insertEmailSchedule(db: Queries, row: EmailScheduleRow): P
   await db.insertInto('email_schedules').values(row).execute();
 }
 
-export async function updateEmailScheduleRow(
+export const updateEmailScheduleRow = (
   db: Queries,
   id: string,
   changes: Partial<EmailScheduleRow>,
-): Promise<void> {
-  await db.updateTable('email_schedules').set(changes).where('id', '=', id).execute();
-}
+): Promise<EmailScheduleRow> =>
+  db
+    .updateTable('email_schedules')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 
-export const recordResult = (db: Queries, id: string, result: EmailSchedule['lastResult']): Promise<void> =>
-  updateEmailScheduleRow(db, id, { lastResult: JSON.stringify(result) });
+/** The schedule's copies that wait for these recipients, of one month's report or of any. */
+export async function deleteQueuedReports(
+  db: Queries,
+  { id, orgId }: EmailScheduleRow,
+  recipients: readonly string[],
+  ym = '',
+): Promise<void> {
+  if (recipients.length === 0) return;
+  await db
+    .deleteFrom('mail')
+    .where('orgId', '=', orgId)
+    .where('recipient', 'in', recipients)
+    .where('topic', 'like', `%"emailScheduleId":"${id}"%`)
+    .where('topic', 'like', `%"ym":"${ym}%`)
+    .execute();
+}
 
 export async function deleteEmailSchedule(db: Queries, id: string): Promise<void> {
   await db.deleteFrom('email_schedules').where('id', '=', id).execute();

@@ -1,13 +1,12 @@
 import {
   DEFECT_STATUSES,
   SEVERITIES,
-  UNRESOLVED,
   type Defect,
   type EsgReading,
   type MonthFacts,
   type SeverityCounts,
 } from '@fleet-tyres/shared';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import type { Queries } from '../database';
 import type { Tables } from '../tables';
 import { priorityOf, severityOf } from './defect-rows';
@@ -17,6 +16,10 @@ interface Span {
   from: string;
   to: string;
 }
+
+/** Leaves out the records of a vehicle that a reporter typed in and no manager has completed. */
+const isListed = (orgId: string) =>
+  sql<SqlBool>`"vehicleId" not in (select id from vehicles where "orgId" = ${orgId} and unlisted = 1)`;
 
 export type ServiceRecord = Pick<
   Tables['vehicles'],
@@ -29,6 +32,7 @@ export const serviceRecords = (db: Queries, orgId: string): Promise<ServiceRecor
     .select(['id', 'registration', 'addedOn', 'archivedOn', 'absences'])
     .where('orgId', '=', orgId)
     .where('deleted', '=', 0)
+    .where('unlisted', '=', 0)
     .execute();
 
 /** Those due in the days, and earlier ones that were still open when the days began. */
@@ -39,8 +43,18 @@ export function schedulesDuring(
 ): Promise<MonthFacts['schedules']> {
   const schedules = db
     .selectFrom('schedules')
-    .select(['vehicleId', 'dueDate', 'status', 'closedOn'])
-    .where('orgId', '=', orgId);
+    .select([
+      'vehicleId',
+      'dueDate',
+      'repeatDays',
+      'status',
+      'cancelReason',
+      'closedOn',
+      'missedUntil',
+      'madeOn',
+    ])
+    .where('orgId', '=', orgId)
+    .where(isListed(orgId));
   const earlier = schedules.where('dueDate', '<', from);
   return schedules
     .where('dueDate', '>=', from)
@@ -54,15 +68,19 @@ const inspectionsDuring = (db: Queries, orgId: string, { from, to }: Span) =>
   db
     .selectFrom('inspections')
     .where('inspections.orgId', '=', orgId)
+    .where(isListed(orgId))
     .where('finishedAt', '>=', from)
     .where('finishedAt', '<', to);
 
 export async function inspectedDuring(db: Queries, orgId: string, span: Span): Promise<Set<string>> {
-  const rows = await inspectionsDuring(db, orgId, span).select('vehicleId').execute();
+  const rows = await inspectionsDuring(db, orgId, span)
+    .where('worstStatus', 'is not', null)
+    .select('vehicleId')
+    .execute();
   return new Set(rows.map(({ vehicleId }) => vehicleId));
 }
 
-const MEASURES = ['pressureKpa', 'targetKpa', 'removedTreadMm'] as const;
+const MEASURES = ['pressureKpa', 'targetKpa'] as const;
 
 /**
  * The database counts readings that the figures cannot tell apart, so a month of them is never in memory.
@@ -106,11 +124,16 @@ export async function raisedDuring(
     .selectFrom('defects')
     .select('priority')
     .where('orgId', '=', orgId)
-    // Listing every status and priority lets the queue's index find the span.
-    .where('status', 'in', DEFECT_STATUSES)
+    // Listing the statuses and priorities lets the queue's index find the span.
+    .where(
+      'status',
+      'in',
+      DEFECT_STATUSES.filter((status) => status !== 'rejected'),
+    )
     .where('priority', 'in', SEVERITIES.map(priorityOf))
     .where('raisedAt', '>=', span.from)
     .where('raisedAt', '<', span.to)
+    .where(isListed(orgId))
     .execute();
   return rows.map(({ priority }) => ({ severity: severityOf(priority) }));
 }
@@ -122,15 +145,20 @@ export const resolvedDuring = (db: Queries, orgId: string, span: Span): Promise<
     .where('orgId', '=', orgId)
     .where('resolvedAt', '>=', span.from)
     .where('resolvedAt', '<', span.to)
+    .where(isListed(orgId))
     .$narrowType<{ resolvedAt: string }>()
     .execute();
 
-export async function countUnresolved(db: Queries, orgId: string): Promise<SeverityCounts> {
+export async function countDefects(
+  db: Queries,
+  orgId: string,
+  statuses: readonly Defect['status'][],
+): Promise<SeverityCounts> {
   const rows = await db
     .selectFrom('defects')
     .select((eb) => ['priority', eb.fn.countAll<number>().as('count')])
     .where('orgId', '=', orgId)
-    .where('status', 'in', UNRESOLVED)
+    .where('status', 'in', statuses)
     .groupBy('priority')
     .execute();
   const counts = { low: 0, medium: 0, high: 0, critical: 0 };

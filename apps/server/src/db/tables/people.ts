@@ -9,6 +9,9 @@ interface UserRow extends Owned {
   role: Role;
   depotIds: Ids;
   removed: Flag;
+  erased: Flag;
+  /** The id in the request that last brought them back, to know its repeat. */
+  returnedAs: string | null;
 }
 
 export interface PeopleTables {

@@ -1,7 +1,9 @@
-import type { EmailSchedule, Frequency, Schedule } from '@fleet-tyres/shared';
+import type { EmailSchedule, Frequency, MailResult, Schedule } from '@fleet-tyres/shared';
 import type { Json, Owned } from './columns';
 
-interface ScheduleRow extends Owned, Omit<Schedule, 'registration'> {
+interface ScheduleRow extends Owned, Omit<Schedule, 'registration' | 'duplicateOf'> {
+  /** The day on which a manager made it. Null for a repeat, and for one stored by 1.0.0. */
+  madeOn: string | null;
   closedAt: string | null;
   seq: number;
 }
@@ -11,7 +13,9 @@ interface EmailScheduleRow extends Owned {
   frequency: Frequency;
   recipients: Json<string[]>;
   lastRunOn: string | null;
-  lastResult: Json<EmailSchedule['lastResult']> | null;
+  results: Json<EmailSchedule['results']>;
+  /** Only from 1.0.0, which kept one result for all recipients. */
+  lastResult: Json<MailResult> | null;
 }
 
 export type ReportTopic = { kind: 'report'; emailScheduleId: string; ym: string };
