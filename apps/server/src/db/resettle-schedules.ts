@@ -7,7 +7,7 @@ import {
   cancelSchedule,
   dayInZone,
   derivedId,
-  settleSchedules,
+  schedulesSettledBy,
   type Inspection,
   type Schedule,
 } from '@fleet-tyres/shared';
@@ -59,7 +59,7 @@ function replay(chain: Chain, visits: Visit[]): Map<string, Row> {
     if (!open || !first.closedOn || (endedOn && visit.day > endedOn)) break;
     // An inspection that left the first schedule open may have come before it was made.
     if (visit.day < first.closedOn) continue;
-    const settled: Row[] = settleSchedules([open], visit, visit.day).map((schedule) => ({
+    const settled: Row[] = schedulesSettledBy([open], visit, visit.day).map((schedule) => ({
       ...first,
       ...schedule,
       closedAt: schedule.closedOn && visit.finishedAt,

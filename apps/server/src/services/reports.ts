@@ -13,6 +13,7 @@ import {
   type MonthReport,
   type Overview,
 } from '@fleet-tyres/shared';
+import { removalsBetween } from '../db/queries/defect-removals';
 import { getOrganisation } from '../db/queries/organisations';
 import {
   countDefects,
@@ -24,6 +25,7 @@ import {
   schedulesDuring,
   serviceRecords,
   type ServiceRecord,
+  type Span,
 } from '../db/queries/reports';
 import { fromJson } from '../db/tables';
 import type { Backend } from './backend';
@@ -36,8 +38,11 @@ function asOn(day: string, { absences, ...vehicle }: ServiceRecord): MonthFacts[
   return spell ? { ...vehicle, archivedOn: spell.from } : vehicle;
 }
 
-async function esgDuring({ db, orgId }: Scope, span: { from: string; to: string }): Promise<Esg> {
-  return esgOf(await readingsDuring(db, orgId, span), []);
+async function esgDuring({ db, orgId }: Scope, span: Span, vehicles: ServiceRecord[]): Promise<Esg> {
+  const listed = new Set(vehicles.map(({ id }) => id));
+  const removals = await removalsBetween(db, orgId, span.from, span.to);
+  const treads = removals.flatMap(({ vehicleId, treadMm }) => (listed.has(vehicleId) ? treadMm : []));
+  return esgOf(await readingsDuring(db, orgId, span), treads);
 }
 
 /** The one report that the app, the portal and the e-mail all show. */
@@ -46,17 +51,18 @@ export const monthReport = (backend: Backend, orgId: string, ym: string): Promis
     const { name, timeZone } = await getOrganisation(db, orgId);
     const span = monthSpan(ym, timeZone);
     const lastDay = lastDayOf(ym);
+    const vehicles = await serviceRecords(db, orgId);
     return monthReportOf({
       ym,
       today: dayInZone(backend.now(), timeZone),
       organisationName: name,
-      vehicles: (await serviceRecords(db, orgId)).map((vehicle) => asOn(lastDay, vehicle)),
+      vehicles: vehicles.map((vehicle) => asOn(lastDay, vehicle)),
       schedules: await schedulesDuring(db, orgId, { from: `${ym}-01`, to: `${addMonths(ym, 1)}-01` }),
       inspectedVehicleIds: await inspectedDuring(db, orgId, span),
       raised: await raisedDuring(db, orgId, span),
       resolved: await resolvedDuring(db, orgId, span),
-      esg: await esgDuring({ db, orgId }, span),
-      previousEsg: await esgDuring({ db, orgId }, monthSpan(addMonths(ym, -1), timeZone)),
+      esg: await esgDuring({ db, orgId }, span, vehicles),
+      previousEsg: await esgDuring({ db, orgId }, monthSpan(addMonths(ym, -1), timeZone), vehicles),
     });
   });
 

@@ -6,7 +6,7 @@ import {
   endOfWeek,
   lastDayOf,
   openSchedule,
-  settleSchedules,
+  schedulesSettledBy,
   t,
   type CallArguments,
   type Inspection,
@@ -122,7 +122,7 @@ export const callOffSchedule = async (caller: Caller, id: string): Promise<Sched
 export async function settleSchedulesOf(change: Change, inspection: Inspection): Promise<void> {
   const day = dayOf(change, inspection.finishedAt);
   const schedules = await schedulesOpenAfter(change.db, { vehicleId: inspection.vehicleId, day });
-  await saveSchedules(change.db, settleSchedules(schedules, inspection, day), change);
+  await saveSchedules(change.db, schedulesSettledBy(schedules, inspection, day), change);
 }
 
 function filterOf(view: ScheduleView | undefined, today: string): ScheduleFilter {

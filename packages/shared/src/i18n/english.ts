@@ -9,6 +9,7 @@ import { people } from './people';
 import { photoProblem } from './photo-problem';
 import { portal } from './portal';
 import { report } from './report';
+import { scheduling } from './scheduling';
 import { server } from './server';
 
 export const english = {
@@ -23,5 +24,6 @@ export const english = {
   photoProblem,
   portal,
   report,
+  scheduling,
   server,
 };

@@ -3,6 +3,7 @@ export const people = {
   phone: 'Enter a phone number, such as +44 7700 900123',
   depotNameTaken: 'Another depot has this name',
   successor: 'Choose someone other than the person who is leaving',
+  jobsRole: 'Choose someone in maintenance',
   deletionWaits:
     'An organisation needs a manager, so this deletion must wait until someone else is made one, under Organisation in the portal.',
 } as const;

@@ -89,7 +89,7 @@ function metAfterAll(schedules: readonly Schedule[], day: string): Schedule[] {
 }
 
 /** Those of a vehicle's schedules that an inspection on `day` changes or adds. With nothing measured, none. */
-export function settleSchedules(
+export function schedulesSettledBy(
   schedules: readonly Schedule[],
   { id, worstStatus }: Pick<Inspection, 'id' | 'worstStatus'>,
   day: string,
@@ -99,4 +99,12 @@ export function settleSchedules(
     ...metAfterAll(schedules, day).map((schedule) => completeSchedule(schedule, id, day)),
     ...schedules.flatMap((schedule) => (schedule.status === 'open' ? settleOpen(schedule, id, day) : [])),
   ];
+}
+
+export function settleSchedules(
+  schedules: readonly Schedule[],
+  id: string,
+  day: string,
+): { closed: Schedule[]; repeats: Schedule[] } {
+  return { closed: schedulesSettledBy(schedules, { id, worstStatus: 'ok' }, day), repeats: [] };
 }

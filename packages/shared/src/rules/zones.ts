@@ -16,7 +16,7 @@ export const dayInZone = (ms: number, timeZone: string): string =>
   dayAtOffset(ms, utcOffsetMinutes(timeZone, ms));
 
 /** The day's first instant. The clocks may change that night, so the offsets on both sides are tried. */
-function startOfDay(date: string, timeZone: string): string {
+export function startOfDay(date: string, timeZone: string): string {
   const midnightUtc = Date.parse(date);
   const candidates = [-DAY_MS, DAY_MS]
     .map((side) => midnightUtc - utcOffsetMinutes(timeZone, midnightUtc + side) * 60_000)

@@ -1,7 +1,8 @@
 import type { DeletionRequest } from '@fleet-tyres/shared';
+import { isEqual } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 import type { Queries } from '../database';
-import type { Tables } from '../tables';
+import { fromJson, type Tables } from '../tables';
 import { past, type PageRange } from './keyset';
 import { republishDefect, type Stamp } from './republish';
 
@@ -65,13 +66,19 @@ export async function rewriteTexts(
   const matches = (column: string) => sql<SqlBool>`lower(${sql.ref(column)}) like ${like}`;
   const defects = await db
     .selectFrom('defects')
-    .select(['id', 'description', 'repairNote'])
+    .select(['id', 'description', 'repairNote', 'causes'])
     .where('orgId', '=', orgId)
-    .where((eb) => eb.or([matches('description'), matches('repairNote')]))
+    .where((eb) => eb.or(['description', 'repairNote', 'causes'].map(matches)))
     .execute();
-  for (const { id, description, repairNote } of defects) {
-    const texts = { description: rewrite(description), repairNote: repairNote && rewrite(repairNote) };
-    if (texts.description === description && texts.repairNote === repairNote) continue;
+  for (const { id, ...before } of defects) {
+    const texts = {
+      description: rewrite(before.description),
+      repairNote: before.repairNote && rewrite(before.repairNote),
+      causes: JSON.stringify(
+        fromJson(before.causes).map((cause) => ({ ...cause, text: rewrite(cause.text) })),
+      ),
+    };
+    if (isEqual(texts, before)) continue;
     await db.updateTable('defects').set(texts).where('id', '=', id).execute();
     await republishDefect(stamp, id);
   }

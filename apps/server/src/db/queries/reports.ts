@@ -12,7 +12,7 @@ import type { Tables } from '../tables';
 import { priorityOf, severityOf } from './defect-rows';
 
 /** `from` is in the span, and `to` is the first value after it. */
-interface Span {
+export interface Span {
   from: string;
   to: string;
 }
