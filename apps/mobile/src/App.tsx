@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashGuard } from './components/controls/CrashGuard';
 import { Placeholder } from './components/controls/Placeholder';
 import { serverAddress } from './device/server-address';
 import { claimRecords } from './device/window';
@@ -51,7 +52,7 @@ export function App(): ReactElement {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: usePalette().page }}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        {areFontsReady && content}
+        {areFontsReady && <CrashGuard>{content}</CrashGuard>}
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,7 +1,9 @@
 import { t } from '@fleet-tyres/shared';
-import { NavigationContainer, type InitialState } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
+import { BannersContext } from '../components/controls/Screen';
+import { Banners } from '../components/fleet/Banners';
 import { useWorkspace } from '../providers/workspace';
 import { SignInAgain } from '../screens/auth/SignInAgain';
 import { DefectDetail } from '../screens/defects/DefectDetail';
@@ -13,42 +15,36 @@ import { ScheduleForm } from '../screens/schedules/ScheduleForm';
 import { ScheduleList } from '../screens/schedules/ScheduleList';
 import { VehicleDetail } from '../screens/vehicles/VehicleDetail';
 import { VehicleForm } from '../screens/vehicles/VehicleForm';
-import type { Draft } from '../sync/drafts';
 import { useNavigationTheme } from '../theme/navigation';
 import { RoleTabs } from './RoleTabs';
-import { routeOfDraft, type Routes } from './routes';
+import { resumedRoutes, type Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-/** The app reopens on a form that was waiting for the camera, or else on an unsent defect report. */
-function resumedState(drafts: readonly Draft[]): InitialState | undefined {
-  const draft =
-    drafts.find(({ isAwaitingPhoto }) => isAwaitingPhoto) ?? drafts.find(({ kind }) => kind === 'defect');
-  return draft && { index: 1, routes: [{ name: 'Tabs' }, routeOfDraft(draft)] };
-}
-
 export function AppStack(): ReactElement {
   const { drafts } = useWorkspace();
-  const [initialState] = useState(() => resumedState(drafts.get()));
+  const [initialState] = useState(() => ({ routes: [{ name: 'Tabs' }, ...resumedRoutes(drafts.get())] }));
   return (
     <NavigationContainer
       theme={useNavigationTheme()}
       initialState={initialState}
       documentTitle={{ formatter: () => t('product') }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={RoleTabs} />
-        <Stack.Screen name="DefectForm" component={DefectForm} />
-        <Stack.Screen name="DefectDetail" component={DefectDetail} />
-        <Stack.Screen name="VehicleDetail" component={VehicleDetail} />
-        <Stack.Screen name="VehicleForm" component={VehicleForm} />
-        <Stack.Screen name="Inspection" component={InspectionEntry} />
-        <Stack.Screen name="InspectionRecord" component={InspectionRecord} />
-        <Stack.Screen name="ScheduleForm" component={ScheduleForm} />
-        <Stack.Screen name="ScheduleList" component={ScheduleList} />
-        <Stack.Screen name="Outbox" component={Outbox} />
-        <Stack.Screen name="SignInAgain" component={SignInAgain} />
-      </Stack.Navigator>
+      <BannersContext value={Banners}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={RoleTabs} />
+          <Stack.Screen name="DefectForm" component={DefectForm} />
+          <Stack.Screen name="DefectDetail" component={DefectDetail} />
+          <Stack.Screen name="VehicleDetail" component={VehicleDetail} />
+          <Stack.Screen name="VehicleForm" component={VehicleForm} />
+          <Stack.Screen name="Inspection" component={InspectionEntry} />
+          <Stack.Screen name="InspectionRecord" component={InspectionRecord} />
+          <Stack.Screen name="ScheduleForm" component={ScheduleForm} />
+          <Stack.Screen name="ScheduleList" component={ScheduleList} />
+          <Stack.Screen name="Outbox" component={Outbox} />
+          <Stack.Screen name="SignInAgain" component={SignInAgain} />
+        </Stack.Navigator>
+      </BannersContext>
     </NavigationContainer>
   );
 }

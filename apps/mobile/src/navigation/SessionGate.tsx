@@ -17,7 +17,13 @@ function Guarded({ hasJustSignedIn }: { hasJustSignedIn: boolean }): ReactElemen
   return (
     <LockContext value={isLocked}>
       {/* One for all screens: one that mounts under an open keyboard never hears of it on Android. */}
-      <KeyboardAvoidingView behavior="padding" aria-hidden={isLocked} style={{ flex: 1 }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        aria-hidden={isLocked}
+        // Otherwise the view exists only while hidden, and locking would move the navigator to a new parent.
+        collapsable={false}
+        style={{ flex: 1 }}
+      >
         <AppStack />
       </KeyboardAvoidingView>
       {isLocked && <Lock onOpen={open} />}

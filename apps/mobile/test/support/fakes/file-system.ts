@@ -56,6 +56,10 @@ class File extends Entry {
   get exists() {
     return files.contents.has(this.uri);
   }
+  /** An empty file's content is ''. */
+  get size() {
+    return files.contents.get(this.uri) ? 1000 : 0;
+  }
   delete() {
     if (!files.contents.delete(this.uri)) throw new Error(`No such file: ${this.uri}`);
   }
