@@ -1,11 +1,20 @@
 /** Reads the native projects that Expo generates, since `expo config` misreports permissions. */
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { X509Certificate } from 'node:crypto';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { rootCertificates } from 'node:tls';
 
 const APP = join(__dirname, '../..');
 const copy = mkdtempSync(join(tmpdir(), 'fleet-tyres-prebuild-'));
+
+const [SAMPLE_CA] = rootCertificates;
+const SETTINGS = {
+  APP_ID: 'org.example.yard',
+  COMPANY_CA: join(copy, 'company.pem'),
+  ANDROID_KEYSTORE_PASSWORD: 'sample-password',
+};
 
 const generated = (path) => readFileSync(join(copy, path), 'utf8');
 const matches = (text, pattern) => [...text.matchAll(pattern)].map(([, found]) => found);
@@ -20,18 +29,36 @@ const libraryManifests = () =>
     .map((path) => readFileSync(path, 'utf8'));
 
 beforeAll(() => {
-  for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
+  for (const name of ['app.json', 'app.config.js', 'package.json', 'assets', 'plugins']) {
     cpSync(join(APP, name), join(copy, name), { recursive: true });
   }
   symlinkSync(join(APP, 'node_modules'), join(copy, 'node_modules'), 'junction');
+  writeFileSync(
+    SETTINGS.COMPANY_CA,
+    `${SAMPLE_CA}\n-----BEGIN PRIVATE KEY-----\nAAAA\n-----END PRIVATE KEY-----\n`,
+  );
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
     cwd: copy,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...SETTINGS, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: 'pipe',
   });
 }, 300_000);
 
 afterAll(() => rmSync(copy, { recursive: true }));
+
+test("both apps have the operator's id, and open a link that names a server", () => {
+  expect(generated('android/app/build.gradle')).toContain("applicationId 'org.example.yard'");
+  expect(generated('ios/FleetTyres.xcodeproj/project.pbxproj')).toMatch(
+    /PRODUCT_BUNDLE_IDENTIFIER = "?org\.example\.yard"?;/,
+  );
+  expect(manifest()).toContain('android:scheme="fleettyres"');
+  expect(infoPlist()).toMatch(/CFBundleURLSchemes<\/key>\s*<array>\s*<string>fleettyres</);
+});
+
+test('no company CA is trusted unless the operator names one', () => {
+  const { plugins } = require('../../app.config')({ config: require('../../app.json').expo });
+  expect(plugins.flat()).not.toContain('./plugins/with-company-ca');
+});
 
 describe('Android', () => {
   test('asks only for the camera, photos, foreground location and biometrics', () => {
@@ -77,24 +104,60 @@ describe('Android', () => {
     ).toContain(name);
   });
 
+  test("signs a release with the operator's key, which the project never holds, or fails the build", () => {
+    const gradle = generated('android/app/build.gradle');
+    expect(matches(gradle, /signingConfig signingConfigs\.(\w+)/g)).toEqual(['debug', 'release']);
+    expect(gradle).toContain("storePassword System.getenv('ANDROID_KEYSTORE_PASSWORD')");
+    expect(gradle).toMatch(/whenReady[^]*throw new GradleException/);
+    expect(gradle + generated('android/gradle.properties')).not.toContain(SETTINGS.ANDROID_KEYSTORE_PASSWORD);
+  });
+
+  test('keeps its activity when the text size, display size or language changes', () => {
+    expect(matches(manifest(), /configChanges="([^"]+)"/g)[0].split('|')).toEqual(
+      expect.arrayContaining(['orientation', 'uiMode', 'fontScale', 'density', 'locale', 'layoutDirection']),
+    );
+  });
+
+  test("trusts the company's CA beside the system's, and takes only the certificate from its file", () => {
+    const policy = (build) => generated(`android/app/src/${build}/res/xml/network_security_config.xml`);
+    expect(manifest()).toContain('android:networkSecurityConfig="@xml/network_security_config"');
+    expect(matches(policy('main'), /<certificates src="([^"]+)"/g)).toEqual(['system', '@raw/company_ca']);
+    expect(policy('main')).toContain('cleartextTrafficPermitted="false"');
+    expect(policy('debug')).toContain('cleartextTrafficPermitted="true"');
+    const bundled = generated('android/app/src/main/res/raw/company_ca.pem');
+    expect(new X509Certificate(bundled).fingerprint256).toBe(new X509Certificate(SAMPLE_CA).fingerprint256);
+    expect(bundled).not.toContain('PRIVATE KEY');
+  });
+
   test('fetches no updates from Expo', () => {
     expect(manifest()).toContain('"expo.modules.updates.ENABLED" android:value="false"');
   });
 });
 
 describe('iOS', () => {
-  test('asks only for the camera, photos, foreground location and Face ID, in our own words', () => {
+  test('starts through a scene, without which a build with Xcode 27 crashes at launch', () => {
+    expect(infoPlist()).toMatch(/UIApplicationSceneManifest[^]*<string>EXExpoAppSceneDelegate</);
+    expect(generated('ios/FleetTyres/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+  });
+
+  // Apple refuses an upload with no motion text, because the location library links CoreMotion.
+  test('explains the camera, Face ID, the local network, location, motion and photos in our own words', () => {
     expect(matches(infoPlist(), /<key>NS(\w+)UsageDescription/g).sort()).toEqual([
       'Camera',
       'FaceID',
+      'LocalNetwork',
       'LocationWhenInUse',
+      'Motion',
       'PhotoLibrary',
     ]);
     expect(infoPlist()).not.toContain('Allow $(PRODUCT_NAME)');
   });
 
-  test('has no background work, push or other entitlement', () => {
-    expect(infoPlist()).not.toContain('UIBackgroundModes');
+  test('may send in the background, and has no background location, push or other entitlement', () => {
+    const [modes] = matches(infoPlist(), /UIBackgroundModes<\/key>\s*<array>([^]*?)<\/array>/g);
+    expect(modes).toContain('<string>processing</string>');
+    expect(modes).not.toMatch(/location|remote-notification/);
+    expect(infoPlist()).toContain('com.expo.modules.backgroundtask.processing');
     expect(generated('ios/FleetTyres/FleetTyres.entitlements')).not.toContain('<key>');
   });
 
