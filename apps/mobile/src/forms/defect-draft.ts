@@ -1,58 +1,61 @@
-import { defectFieldsSchema, t, type Category, type Severity } from '@fleet-tyres/shared';
+import { FAULT_DEFAULTS, defectFieldsSchema, type CommonFault, type Vehicle } from '@fleet-tyres/shared';
 import { z } from 'zod';
 import type { DefectDraft } from '../sync/drafts';
 
-/** What a form can be opened with. */
+/** What a form can be opened with. Its severity counts as chosen by hand. */
 export type DefectSeed = Partial<Omit<DefectDraft, 'kind' | 'id' | 'isAwaitingPhoto'>>;
 
-export const newDefectDraft = (id: string, seed: DefectSeed = {}): DefectDraft => ({
-  kind: 'defect',
-  id,
-  isAwaitingPhoto: false,
-  vehicleId: null,
-  inspectionId: null,
-  positionCode: null,
-  category: null,
-  severity: null,
-  description: '',
-  photoIds: [],
-  fix: null,
-  ...seed,
-});
+/** What choosing a fault changes. It never touches what was typed, or a severity that was chosen by hand. */
+export function withFault(draft: DefectDraft, fault: CommonFault): Partial<DefectDraft> {
+  const { category, severity } = FAULT_DEFAULTS[fault];
+  const isSeverityFree = draft.severity === null || draft.isSeveritySuggested;
+  return { fault, category, ...(isSeverityFree && { severity, isSeveritySuggested: true }) };
+}
+
+export function newDefectDraft(id: string, seed: DefectSeed = {}): DefectDraft {
+  const draft: DefectDraft = {
+    kind: 'defect',
+    id,
+    isAwaitingPhoto: false,
+    vehicleId: null,
+    registration: null,
+    inspectionId: null,
+    positionCode: null,
+    fault: null,
+    category: null,
+    severity: null,
+    isSeveritySuggested: false,
+    description: '',
+    photoIds: [],
+    rings: [],
+    fix: null,
+    ...seed,
+  };
+  return draft.fault ? { ...draft, ...withFault(draft, draft.fault) } : draft;
+}
 
 export const defectFormSchema = z.preprocess((draft: DefectDraft) => draft, defectFieldsSchema);
 
 /** Picking a vehicle or a tyre is not yet a report. */
-export const describesAFault = ({ category, description, photoIds }: DefectDraft): boolean =>
-  category !== null || description.trim() !== '' || photoIds.length > 0;
+export const describesAFault = (draft: DefectDraft): boolean =>
+  draft.category !== null ||
+  draft.severity !== null ||
+  draft.description.trim() !== '' ||
+  draft.photoIds.length > 0 ||
+  draft.isAwaitingPhoto;
 
-const FAULTS = {
-  cut: ['damage', 'critical'],
-  bulge: ['damage', 'critical'],
-  flat: ['pressure', 'high'],
-  lowPressure: ['pressure', 'medium'],
-  wornTread: ['tread', 'medium'],
-  objectInTyre: ['damage', 'high'],
-  leakingValve: ['valve', 'medium'],
-  looseWheelNut: ['wheel', 'critical'],
-  other: ['other', 'medium'],
-} satisfies Record<string, [Category, Severity]>;
+/** The draft's tyre, if the vehicle's layout has since been changed to one without it. */
+export const missingTyre = ({ positionCode }: DefectDraft, vehicle: Vehicle | undefined): string | null =>
+  vehicle && !vehicle.positions.some(({ code }) => code === positionCode) ? positionCode : null;
 
-export type CommonFault = keyof typeof FAULTS;
-export const COMMON_FAULTS = Object.keys(FAULTS) as CommonFault[];
-
-const stockWords = (fault: CommonFault): string => (fault === 'other' ? '' : t(`faultDescription.${fault}`));
-
-/** The common fault that the draft still reads as. */
-export const commonFaultOf = ({ category, description }: DefectDraft): CommonFault | undefined =>
-  COMMON_FAULTS.find((fault) => FAULTS[fault][0] === category && description.startsWith(stockWords(fault)));
-
-/** Fills in a common fault. It replaces another fault's stock words, and keeps whatever the user typed. */
-export function withCommonFault(draft: DefectDraft, fault: CommonFault): Partial<DefectDraft> {
-  const [category, severity] = FAULTS[fault];
-  const stock = COMMON_FAULTS.map(stockWords).find(
-    (words) => words && `${draft.description.replace(/\.\s*$/, '')}. `.startsWith(`${words}. `),
-  );
-  const typed = draft.description.slice(stock ? stock.length + 2 : 0);
-  return { category, severity, description: [stockWords(fault), typed].filter(Boolean).join('. ') };
-}
+/**
+ * The draft as it will be sent. A vehicle that is not listed goes by its registration, since the server
+ * may not have it yet.
+ */
+export const asReported = (draft: DefectDraft, vehicle: Vehicle | undefined): DefectDraft => ({
+  ...draft,
+  ...(vehicle?.unlisted
+    ? { vehicleId: null, registration: vehicle.registration }
+    : draft.vehicleId !== null && { registration: null }),
+  positionCode: missingTyre(draft, vehicle) ? null : draft.positionCode,
+});

@@ -1,19 +1,26 @@
+import type { Vehicle } from '@fleet-tyres/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, useState } from 'react';
-import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
+import { useEffect, useMemo, useState } from 'react';
+import { useForm, type FieldErrors } from 'react-hook-form';
 import { readLocation } from '../device/location';
-import { defectFormSchema, describesAFault, newDefectDraft, type DefectSeed } from '../forms/defect-draft';
-import { useLastReport } from '../providers/last-report';
+import {
+  asReported,
+  defectFormSchema,
+  describesAFault,
+  newDefectDraft,
+  type DefectSeed,
+} from '../forms/defect-draft';
+import { useShowReport } from '../providers/last-report';
 import { useWorkspace } from '../providers/workspace';
 import type { DefectDraft } from '../sync/drafts';
 import { useAttempt } from './useAttempt';
-import { useDraftStore } from './useDraft';
+import { useDraft, type DraftEditor } from './useDraft';
 import { useLeaveGuard, type LeaveGuard } from './useLeaveGuard';
+import { useRecord } from './useLive';
 
-export interface DefectFormState {
-  draft: DefectDraft;
+export interface DefectFormState extends Omit<DraftEditor<DefectDraft>, 'error'> {
+  vehicle: Vehicle | undefined;
   errors: FieldErrors<DefectDraft>;
-  change: (changes: Partial<DefectDraft>) => Promise<void>;
   send: () => void;
   keep: () => void;
   discard: () => void;
@@ -23,70 +30,71 @@ export interface DefectFormState {
   storageError: string | null;
 }
 
+const KEEP_CHECKS = { keepErrors: true, keepIsSubmitted: true };
+
 export function useDefectForm(draftId: string | undefined, seed: DefectSeed | undefined): DefectFormState {
   const workspace = useWorkspace();
-  const lastReport = useLastReport();
+  const showReport = useShowReport();
   const attempt = useAttempt();
-  const drafts = useDraftStore();
-  const [opened] = useState(() => {
-    const stored = draftId ? workspace.drafts.find(draftId) : undefined;
-    return stored?.kind === 'defect' ? stored : newDefectDraft(workspace.newId(), seed);
+  const [kept] = useState(() => (draftId ? workspace.drafts.find(draftId) : undefined));
+  const { draft, change, error } = useDraft((): DefectDraft => {
+    if (kept?.kind === 'defect') return kept;
+    const registration = workspace.vehicles.find(seed?.vehicleId ?? '')?.registration ?? null;
+    return newDefectDraft(workspace.newId(), { registration, ...seed });
   });
-  const { control, formState, getValues, setValue, handleSubmit } = useForm({
-    defaultValues: opened,
-    resolver: zodResolver(defectFormSchema),
-  });
-  const draft = useWatch({ control, compute: (values: DefectDraft) => values });
+  const { id, inspectionId, fix } = draft;
+  const vehicle = useRecord(workspace.vehicles, draft.vehicleId);
   const guard = useLeaveGuard(describesAFault(draft));
 
-  const fix = useRef(opened.fix);
+  const values = useMemo(() => asReported(draft, vehicle), [draft, vehicle]);
+  const { formState, handleSubmit, trigger } = useForm({
+    values,
+    resetOptions: KEEP_CHECKS,
+    resolver: zodResolver(defectFormSchema),
+  });
+  const { errors, isSubmitted } = formState;
   useEffect(() => {
-    if (!fix.current) void readLocation().then((taken) => (fix.current = taken));
-  }, []);
+    void trigger(isSubmitted ? undefined : 'description');
+  }, [values, isSubmitted, trigger]);
+
+  // The report is of the place where it was started, wherever it is finished.
+  const needsLocation = !kept && !seed?.fix;
+  useEffect(() => {
+    let isOpen = true;
+    if (needsLocation) void readLocation().then((found) => isOpen && found && change({ fix: found }));
+    return () => {
+      isOpen = false;
+    };
+  }, [needsLocation, change]);
 
   // A form that is left with nothing in it leaves no draft behind.
   useEffect(
     () => () => {
-      const left = workspace.drafts.find(opened.id);
-      const isEmpty = left?.kind === 'defect' && !describesAFault(left) && !left.isAwaitingPhoto;
-      if (isEmpty) workspace.discardDraft(opened.id).catch(() => undefined);
+      const left = workspace.drafts.find(id);
+      if (left?.kind === 'defect' && !describesAFault(left))
+        workspace.discardDraft(id).catch(() => undefined);
     },
-    [workspace, opened.id],
+    [workspace, id],
   );
 
-  const change = (changes: Partial<DefectDraft>): Promise<void> => {
-    for (const name of Object.keys(changes) as (keyof DefectDraft)[]) {
-      setValue(name, changes[name] ?? null, {
-        shouldValidate: formState.isSubmitted || name === 'description',
-      });
-    }
-    return drafts.store({ ...getValues(), fix: fix.current });
-  };
-  const send = (): Promise<unknown> =>
-    handleSubmit(async (fields) => {
-      const { id, inspectionId } = opened;
-      await workspace.reportDefect({
-        ...fields,
-        id,
-        inspectionId,
-        lat: fix.current?.lat,
-        lng: fix.current?.lng,
-      });
-      lastReport.show(id);
-      guard.leaveSaved();
-    })();
+  const send = handleSubmit(async (fields) => {
+    await workspace.reportDefect({ ...fields, id, inspectionId, lat: fix?.lat, lng: fix?.lng });
+    showReport(id);
+    guard.leaveSaved();
+  });
   const leaveAfter = (work: () => Promise<void>) => (): void =>
     attempt.run(() => work().then(guard.leave).finally(guard.stay));
 
   return {
     draft,
-    errors: formState.errors,
+    vehicle,
+    errors,
     change,
     send: () => attempt.run(send),
-    keep: leaveAfter(() => workspace.saveDraft(getValues())),
-    discard: leaveAfter(() => workspace.discardDraft(opened.id)),
+    keep: leaveAfter(() => workspace.saveDraft({ ...draft, isOpen: false })),
+    discard: leaveAfter(() => workspace.discardDraft(id)),
     guard,
     isSending: attempt.isBusy,
-    storageError: attempt.error ?? drafts.error,
+    storageError: attempt.error ?? error,
   };
 }

@@ -1,7 +1,9 @@
 import { indexVehicles, oncePer, type Vehicle, type VehicleSearch } from '@fleet-tyres/shared';
+import { uniqBy } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 import { useWorkspace } from '../providers/workspace';
-import { useIsLoading, useLive, useMe } from './useLive';
+import { useIsLoading, useLive } from './useLive';
+import { useAssignedSchedules } from './useSchedules';
 
 const SIMILAR_AFTER_MS = 300;
 const SUGGESTIONS = 6;
@@ -33,21 +35,26 @@ export function useVehicleSearch(text: string): {
   return { matches, similar: hasNoMatch && near.text === text ? near.vehicles : NONE, isLoading };
 }
 
-/** The user's recent vehicles, topped up from their own depots and then from the rest. */
-export function useSuggestedVehicles(): Pick<Vehicle, 'id' | 'registration'>[] {
+export type NamedVehicle = Pick<Vehicle, 'id' | 'registration'> & Partial<Vehicle>;
+
+/**
+ * The vehicles that are recent or due for this user, or all of a very small fleet. Any other would invite
+ * a report on the wrong one.
+ */
+export function useSuggestedVehicles(): NamedVehicle[] {
   const { vehicles, recentVehicles } = useWorkspace();
   const recent = useLive(recentVehicles);
-  const fleet = useFleet();
-  const { depotIds } = useMe().user;
-  return useMemo(() => {
-    const inService = fleet.matches('');
-    const local = inService.filter(({ depotId }) => depotIds.includes(depotId));
-    // Until the fleet has been read, a recent vehicle is taken on trust.
-    const current = recent.flatMap((known) => {
+  const due = useAssignedSchedules().map(({ vehicleId, registration }) => ({ id: vehicleId, registration }));
+  const isLoading = useIsLoading(vehicles);
+  const inService = useFleet().matches('');
+  // The first vehicles of a large fleet that is still loading are not a small fleet.
+  const smallFleet = !isLoading && inService.length <= SUGGESTIONS ? inService : [];
+  const likely = [...recent.slice(0, SUGGESTIONS / 2), ...due, ...recent, ...smallFleet];
+  return uniqBy(likely, ({ id }) => id)
+    .flatMap((known): NamedVehicle[] => {
       const vehicle = vehicles.find(known.id);
-      return vehicle ? (vehicle.archived ? [] : [vehicle]) : vehicles.isLoaded() ? [] : [known];
-    });
-    const candidates = [...current, ...(local.length > 0 ? local : inService).slice(0, SUGGESTIONS)];
-    return [...new Map(candidates.map((vehicle) => [vehicle.id, vehicle])).values()].slice(0, SUGGESTIONS);
-  }, [fleet, recent, depotIds, vehicles]);
+      // Until the fleet has been read, a vehicle is taken on trust.
+      return vehicle ? (vehicle.archived ? [] : [vehicle]) : isLoading ? [known] : [];
+    })
+    .slice(0, SUGGESTIONS);
 }

@@ -2,6 +2,7 @@ import { PALETTES, type Palette } from '@fleet-tyres/shared';
 import { atom } from 'nanostores';
 import { useSyncExternalStore } from 'react';
 import { Appearance, useWindowDimensions } from 'react-native';
+import { OWN_TEXT_SCALE } from './text-scale';
 
 // Every piece of text reads this. In a browser, `useColorScheme` subscribes again on each render.
 const isDark = atom(Appearance.getColorScheme() === 'dark');
@@ -14,7 +15,7 @@ export const useIsDark = (): boolean => useSyncExternalStore(watchScheme, readIs
 export const usePalette = (): Palette => PALETTES[useIsDark() ? 'dark' : 'light'];
 
 /** The user has set text so large that grids and pinned parts must give way. */
-export const useIsTextLarge = (): boolean => useWindowDimensions().fontScale > 1.15;
+export const useIsTextLarge = (): boolean => useWindowDimensions().fontScale * OWN_TEXT_SCALE > 1.15;
 
 /** One family for each weight: a weight set on a loaded font gives Android's system font. */
 export const FONT = {

@@ -18,6 +18,7 @@ interface Props<Value> {
   /** A list lets several be chosen. */
   chosen: Value | null | undefined | Value[];
   onPress: (value: Value) => void;
+  hint?: string;
   error?: string;
   /** One sideways-scrolling line with no visible label, for a list's filters. */
   isFilter?: boolean;
@@ -33,6 +34,7 @@ export function Choices<Value extends string>({
   options,
   chosen,
   onPress,
+  hint,
   error,
   isFilter,
   isGrid,
@@ -64,7 +66,7 @@ export function Choices<Value extends string>({
       {chips}
     </ScrollView>
   ) : (
-    <Labelled label={label} error={error}>
+    <Labelled label={label} hint={hint} error={error}>
       {chips}
     </Labelled>
   );

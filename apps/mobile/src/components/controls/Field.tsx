@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { FONT, RADIUS, TARGET, usePalette } from '../../theme';
+import { OWN_TEXT_SCALE } from '../../theme/text-scale';
 import { FIELD_TAPS } from './field-taps';
 import { Icon } from './Icon';
 import { Labelled } from './Labelled';
@@ -90,7 +91,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.field,
     fontFamily: FONT.regular,
-    fontSize: 17,
+    fontSize: 17 * Math.max(1, OWN_TEXT_SCALE),
   },
   multiline: { minHeight: 88, paddingVertical: 12, textAlignVertical: 'top' },
   search: { justifyContent: 'center' },

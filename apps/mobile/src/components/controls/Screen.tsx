@@ -15,7 +15,7 @@ import { Banners } from '../fleet/Banners';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { ScrollArea } from './ScrollArea';
-import { Text } from './Text';
+import { Pinned, Text } from './Text';
 
 /** What the app shows under every screen's title. */
 export const BannersContext = createContext<ComponentType<{ isTab: boolean }>>(Banners);
@@ -58,9 +58,13 @@ export function Screen({ title, isTab = false, action, masthead, footer, childre
           {action}
         </Row>
       )}
-      {createElement(use(BannersContext), { isTab })}
+      <Pinned>{createElement(use(BannersContext), { isTab })}</Pinned>
       <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>{children}</View>
-      {footer && <Column style={[styles.footer, bar, { paddingBottom: bottomInset + 10 }]}>{footer}</Column>}
+      {footer && (
+        <Column style={[styles.footer, bar, { paddingBottom: bottomInset + 10 }]}>
+          <Pinned>{footer}</Pinned>
+        </Column>
+      )}
     </View>
   );
 }

@@ -10,6 +10,7 @@ import {
   type RefObject,
 } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Pinned, Unpinned } from './Text';
 
 /** Long enough for a keyboard to rise or a footer to grow, either of which can cover the part again. */
 const SETTLING_MS = 800;
@@ -76,7 +77,9 @@ export function ScrollArea({ children, contentStyle, tabIndex }: Props): ReactEl
       }}
     >
       <View ref={content} collapsable={false} style={contentStyle}>
-        <RevealContext value={reveal}>{children}</RevealContext>
+        <RevealContext value={reveal}>
+          <Unpinned>{children}</Unpinned>
+        </RevealContext>
       </View>
     </ScrollView>
   );
@@ -84,5 +87,9 @@ export function ScrollArea({ children, contentStyle, tabIndex }: Props): ReactEl
 
 /** For a sheet, whose footer does not scroll with the screen that opened it. */
 export function OutsideScrollArea({ children }: { children: ReactNode }): ReactElement {
-  return <RevealContext value={noop}>{children}</RevealContext>;
+  return (
+    <RevealContext value={noop}>
+      <Pinned>{children}</Pinned>
+    </RevealContext>
+  );
 }

@@ -9,7 +9,7 @@ import { Heading } from './Card';
 import { Column, Row } from './Layout';
 import { OutsideScrollArea, ScrollArea } from './ScrollArea';
 import { firstTapOnly } from './second-tap';
-import { Text } from './Text';
+import { Pinned, Text } from './Text';
 
 interface Props {
   title: string;
@@ -41,7 +41,9 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactElement
         >
           <Row style={styles.title}>
             <Column grow>
-              <Heading>{title}</Heading>
+              <Pinned>
+                <Heading>{title}</Heading>
+              </Pinned>
             </Column>
             <IconButton icon="close" label={t('app.close')} color={palette.quietWords} onPress={onClose} />
           </Row>

@@ -1,5 +1,7 @@
 import { isUnresolved, isUrgent, t, type Tone } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
+import { useSelected } from '../../hooks/useLive';
+import { useWorkspace } from '../../providers/workspace';
 import type { LocalDefect } from '../../sync/contract';
 import type { IconName } from '../controls/Icon';
 import { Pill } from '../controls/Pill';
@@ -18,6 +20,15 @@ export const DELIVERY_LOOK: Record<Delivery, { tone: Tone; icon: IconName }> = {
 export const needsTelling = (defect: LocalDefect): boolean =>
   defect.delivery !== 'sent' && isUrgent(defect) && isUnresolved(defect);
 
+/** It waits for the user to sign in again, and not for a signal. */
+export function useAwaitsSignIn(delivery: Delivery): boolean {
+  const { status } = useWorkspace();
+  return useSelected(status, () => delivery === 'waiting' && status.get().isPaused);
+}
+
+export const useDeliveryWords = (delivery: Delivery): string =>
+  t(`app.delivery.${useAwaitsSignIn(delivery) ? 'paused' : delivery}`);
+
 export function DeliveryPill({ delivery }: { delivery: Delivery }): ReactElement {
-  return <Pill label={t(`app.delivery.${delivery}`)} {...DELIVERY_LOOK[delivery]} />;
+  return <Pill label={useDeliveryWords(delivery)} {...DELIVERY_LOOK[delivery]} />;
 }

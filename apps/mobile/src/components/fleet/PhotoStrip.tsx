@@ -4,6 +4,7 @@ import { IconButton } from '../controls/Button';
 import { Column, Row } from '../controls/Layout';
 import { Photo } from './Photo';
 import { PhotoViewer } from './PhotoViewer';
+import { Pinned } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 
 interface Props {
@@ -50,14 +51,16 @@ export function PhotoStrip({
         </Column>
       ))}
       {shown !== null && (
-        <PhotoViewer
-          ids={ids}
-          awaitedIds={awaitedIds}
-          rings={rings}
-          onRings={onRings}
-          index={shown}
-          onShow={setShown}
-        />
+        <Pinned>
+          <PhotoViewer
+            ids={ids}
+            awaitedIds={awaitedIds}
+            rings={rings}
+            onRings={onRings}
+            index={shown}
+            onShow={setShown}
+          />
+        </Pinned>
       )}
     </Row>
   );

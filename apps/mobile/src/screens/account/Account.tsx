@@ -7,23 +7,21 @@ import { Body, Screen } from '../../components/controls/Screen';
 import { Question } from '../../components/controls/Sheet';
 import { Text } from '../../components/controls/Text';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useLive, useMe } from '../../hooks/useLive';
-import { useSignOut } from '../../hooks/useSignOut';
+import { useMe } from '../../hooks/useLive';
 import { useWorkspace } from '../../providers/workspace';
 import { PhoneSettings } from './PhoneSettings';
+import { SignOutButton } from './SignOutButton';
 
 export function Account(): ReactElement {
   const workspace = useWorkspace();
-  const signOut = useSignOut();
   const { user, organisation, deletionRequest } = useMe();
-  const { unsent } = useLive(workspace.status);
   const { run, error } = useAttempt();
-  const [question, setQuestion] = useState<'signOut' | 'deletion' | null>(null);
+  const [isAsking, setIsAsking] = useState(false);
   const isDeletionPending = deletionRequest?.status === 'pending';
-  const close = (): void => setQuestion(null);
-  const confirm = (work: () => Promise<void>) => (): void => {
+  const close = (): void => setIsAsking(false);
+  const requestDeletion = (): void => {
     close();
-    run(work);
+    run(() => workspace.requestDeletion());
   };
 
   return (
@@ -36,31 +34,18 @@ export function Account(): ReactElement {
           <Fact label={t('app.account.organisation')} value={organisation.name} />
         </Card>
         <PhoneSettings />
+        <SignOutButton />
         <Callout message={error} />
-        <Button
-          kind="outline"
-          icon="log-out-outline"
-          label={t('app.account.signOut')}
-          onPress={unsent > 0 ? () => setQuestion('signOut') : confirm(signOut)}
-        />
         <Button
           kind="outline"
           tone="danger"
           label={t('app.account.requestDeletion')}
           disabled={isDeletionPending}
-          onPress={() => setQuestion('deletion')}
+          onPress={() => setIsAsking(true)}
         />
         <Callout tone="brand" message={isDeletionPending ? t('app.account.deletionPending') : null} />
       </Body>
-      {question === 'signOut' && (
-        <Question
-          title={t('app.account.signOutTitle', { count: unsent })}
-          help={t('app.account.signOutHelp')}
-          answers={[{ label: t('app.account.signOutAnyway'), onPress: confirm(signOut) }]}
-          onClose={close}
-        />
-      )}
-      {question === 'deletion' && (
+      {isAsking && (
         <Question
           title={t('app.account.deletionTitle')}
           help={t('app.account.deletionHelp')}
@@ -68,7 +53,7 @@ export function Account(): ReactElement {
             {
               label: t('app.account.deletionConfirm'),
               tone: 'danger',
-              onPress: confirm(() => workspace.requestDeletion()),
+              onPress: requestDeletion,
             },
           ]}
           onClose={close}

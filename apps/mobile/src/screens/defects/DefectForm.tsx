@@ -1,31 +1,28 @@
 import {
   CATEGORIES,
+  FAULT_DEFAULTS,
   LIMITS,
   SEVERITIES,
   TONE_OF,
   countCharacters,
-  positionName,
   t,
 } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Callout } from '../../components/controls/Callout';
-import { Card } from '../../components/controls/Card';
 import { Choices } from '../../components/controls/Choices';
 import { Field } from '../../components/controls/Field';
-import { Labelled } from '../../components/controls/Labelled';
+import { FaultChoices } from '../../components/fleet/FaultChoices';
 import { PhotoInput } from '../../components/fleet/PhotoInput';
 import { Body, Screen } from '../../components/controls/Screen';
 import { Question } from '../../components/controls/Sheet';
-import { TyreDiagram } from '../../components/fleet/TyreDiagram';
-import { COMMON_FAULTS, commonFaultOf, withCommonFault } from '../../forms/defect-draft';
+import { missingTyre, withFault } from '../../forms/defect-draft';
 import { useDefectForm } from '../../hooks/useDefectForm';
-import { useRecord } from '../../hooks/useLive';
 import type { ScreenProps } from '../../navigation/routes';
-import { useWorkspace } from '../../providers/workspace';
+import { ReportSummary } from './ReportSummary';
+import { TyreChoice } from './TyreChoice';
 import { VehicleChoice } from './VehicleChoice';
 
-const FAULT_OPTIONS = COMMON_FAULTS.map((value) => ({ value, label: t(`fault.${value}`) }));
 const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: t(`category.${value}`) }));
 const SEVERITY_OPTIONS = SEVERITIES.map((value) => ({
   value,
@@ -35,24 +32,32 @@ const SEVERITY_OPTIONS = SEVERITIES.map((value) => ({
 
 export function DefectForm({ route }: ScreenProps<'DefectForm'>): ReactElement {
   const form = useDefectForm(route.params.draftId, route.params.seed);
-  const { draft, errors, guard } = form;
-  const change = (changes: Partial<typeof draft>): void => void form.change(changes);
-  const vehicle = useRecord(useWorkspace().vehicles, draft.vehicleId);
-  const { positionCode, category, severity } = draft;
-  // The field at fault may be scrolled out of sight, so the first error also stands by the button.
-  const firstError = errors.vehicleId ?? errors.category ?? errors.severity ?? errors.description;
+  const { draft, vehicle, errors, guard, change } = form;
+  const { fault, category, severity } = draft;
+  const registration = vehicle?.registration ?? draft.registration;
+  const isUnlisted = draft.vehicleId === null ? registration !== null : vehicle?.unlisted === true;
+  const positionCode = missingTyre(draft, vehicle) ? null : draft.positionCode;
+  const usualSeverity = fault && fault !== 'other' ? FAULT_DEFAULTS[fault].severity : severity;
+  // A fault brings its category and severity, so one tap mends both.
+  const faultError = errors.category && t('app.defectForm.chooseFault');
+  const severityError = faultError ? undefined : errors.severity?.message;
+  const reason = errors.vehicleId?.message ?? faultError ?? severityError ?? errors.description?.message;
+  const problem = form.storageError ?? (reason && t('app.defectForm.notReady', { reason }));
 
   return (
     <Screen
       title={t('app.defects.report')}
       footer={
         <>
-          <Callout
-            message={
-              form.storageError ??
-              (firstError?.message && t('app.defectForm.notReady', { reason: firstError.message }))
-            }
-          />
+          <Callout message={problem} />
+          {registration && !problem && (
+            <ReportSummary
+              registration={registration}
+              positionCode={positionCode}
+              layoutCode={vehicle?.layoutCode}
+              severity={severity}
+            />
+          )}
           <Button
             icon="send"
             label={t('app.defectForm.send')}
@@ -65,50 +70,47 @@ export function DefectForm({ route }: ScreenProps<'DefectForm'>): ReactElement {
       <Body>
         <VehicleChoice
           draft={draft}
+          vehicle={vehicle}
           error={errors.vehicleId?.message}
-          onChange={(vehicleId) => change({ vehicleId, positionCode: null })}
+          onChange={(chosen) => void change({ ...chosen, positionCode: null })}
         />
-        <Choices
-          label={t('app.defectForm.fault')}
-          isGrid
-          options={FAULT_OPTIONS}
-          chosen={commonFaultOf(draft)}
-          onPress={(fault) => change(withCommonFault(draft, fault))}
+        <FaultChoices
+          chosen={fault}
+          error={faultError}
+          onPress={(chosen) => void change((latest) => withFault(latest, chosen))}
         />
-        {vehicle && (
-          <Labelled
-            label={t('app.defectForm.tyre')}
-            hint={positionCode ? `${positionCode} · ${positionName(positionCode)}` : undefined}
-          >
-            <Card>
-              <TyreDiagram
-                layoutCode={vehicle.layoutCode}
-                chosen={positionCode}
-                onPress={(code) => change({ positionCode: code === positionCode ? null : code })}
-              />
-            </Card>
-          </Labelled>
+        {(isUnlisted || vehicle) && (
+          <TyreChoice
+            layoutCode={vehicle && !isUnlisted ? vehicle.layoutCode : null}
+            chosen={positionCode}
+            onChange={change}
+          />
         )}
         <PhotoInput
           ids={draft.photoIds}
+          rings={draft.rings}
           max={LIMITS.photosPerDefect}
           isAwaitingPhoto={draft.isAwaitingPhoto}
-          onChange={form.change}
+          onChange={change}
         />
         <Choices
           label={t('app.defectForm.severity')}
           options={SEVERITY_OPTIONS}
           chosen={severity}
-          error={errors.severity?.message}
-          onPress={(value) => change({ severity: value })}
+          hint={
+            usualSeverity && usualSeverity !== severity
+              ? t('app.defectForm.usualSeverity', { severity: t(`severity.${usualSeverity}`) })
+              : undefined
+          }
+          error={severityError}
+          onPress={(chosen) => void change({ severity: chosen, isSeveritySuggested: false })}
         />
         <Choices
           label={t('app.defectForm.category')}
           isGrid
           options={CATEGORY_OPTIONS}
           chosen={category}
-          error={errors.category?.message}
-          onPress={(value) => change({ category: value })}
+          onPress={(chosen) => void change({ category: chosen })}
         />
         <Field
           multiline
@@ -116,7 +118,7 @@ export function DefectForm({ route }: ScreenProps<'DefectForm'>): ReactElement {
           hint={`${countCharacters(draft.description)}/${LIMITS.noteLength}`}
           value={draft.description}
           error={errors.description?.message}
-          onChangeText={(description) => change({ description })}
+          onChangeText={(description) => void change({ description })}
         />
       </Body>
       {guard.isAsking && (

@@ -1,6 +1,9 @@
 import { formatAge, t } from '@fleet-tyres/shared';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/controls/Callout';
+import { DraftCard } from '../../components/fleet/DraftCard';
 import { List } from '../../components/controls/List';
 import { Notices } from '../../components/fleet/Notices';
 import { Placeholder } from '../../components/controls/Placeholder';
@@ -8,6 +11,7 @@ import { Screen } from '../../components/controls/Screen';
 import { StrandedWork } from '../../components/fleet/StrandedWork';
 import { Text } from '../../components/controls/Text';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useDraftsWithFaults } from '../../hooks/useDraftList';
 import { useLive } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
 import { useWorkspace } from '../../providers/workspace';
@@ -15,7 +19,9 @@ import { OutboxCard } from './OutboxCard';
 
 export function Outbox(): ReactElement {
   const workspace = useWorkspace();
-  const { lastSyncAt, isOffline } = useLive(workspace.status);
+  const navigation = useNavigation();
+  const drafts = useDraftsWithFaults();
+  const { lastSyncAt, isOffline, isPaused } = useLive(workspace.status);
   const { run, isBusy } = useAttempt();
   const now = useNow(1000);
   return (
@@ -24,9 +30,9 @@ export function Outbox(): ReactElement {
       footer={
         <Button
           icon="cloud-upload"
-          label={t('app.outbox.sendNow')}
+          label={t(isPaused ? 'app.delivery.paused' : 'app.outbox.sendNow')}
           isBusy={isBusy}
-          onPress={() => run(() => workspace.syncNow())}
+          onPress={() => (isPaused ? navigation.navigate('SignInAgain') : run(() => workspace.syncNow()))}
         />
       }
     >
@@ -39,15 +45,25 @@ export function Outbox(): ReactElement {
             )}
             <Notices />
             <StrandedWork />
+            {drafts.length > 0 && (
+              <Callout tone="caution" message={t('app.outbox.drafts', { count: drafts.length })}>
+                <Text variant="small">{t('app.outbox.draftsHelp')}</Text>
+              </Callout>
+            )}
+            {drafts.map((draft) => (
+              <DraftCard key={draft.id} draft={draft} />
+            ))}
           </>
         }
         render={(entry) => <OutboxCard entry={entry} now={now} />}
         empty={
-          <Placeholder
-            icon="cloud-done-outline"
-            title={t('app.outbox.empty')}
-            help={t('app.outbox.emptyHelp')}
-          />
+          drafts.length > 0 ? null : (
+            <Placeholder
+              icon="cloud-done-outline"
+              title={t('app.outbox.empty')}
+              help={t('app.outbox.emptyHelp')}
+            />
+          )
         }
       />
     </Screen>

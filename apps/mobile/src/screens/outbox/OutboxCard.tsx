@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Callout } from '../../components/controls/Callout';
 import { Card } from '../../components/controls/Card';
-import { DELIVERY_LOOK } from '../../components/fleet/Delivery';
+import { DELIVERY_LOOK, useAwaitsSignIn } from '../../components/fleet/Delivery';
 import { Row } from '../../components/controls/Layout';
 import { Pill } from '../../components/controls/Pill';
 import { Question } from '../../components/controls/Sheet';
@@ -36,6 +36,7 @@ export function OutboxCard({ entry, now }: { entry: OutboxEntry; now: number }):
   const { run, error } = useAttempt();
   const [isAsking, setIsAsking] = useState(false);
   const { id, title, detail, state, reason, defectId } = entry;
+  const awaitsSignIn = useAwaitsSignIn(state);
   const discard = (): void => {
     setIsAsking(false);
     run(() => workspace.discard(id));
@@ -44,7 +45,10 @@ export function OutboxCard({ entry, now }: { entry: OutboxEntry; now: number }):
     <Card>
       <Row wrap style={{ justifyContent: 'space-between' }}>
         <Text variant="heading">{title}</Text>
-        <Pill label={t(`app.outbox.state.${state}`)} {...DELIVERY_LOOK[state]} />
+        <Pill
+          label={t(awaitsSignIn ? 'app.delivery.paused' : `app.outbox.state.${state}`)}
+          {...DELIVERY_LOOK[state]}
+        />
       </Row>
       {detail ? <Text>{detail}</Text> : null}
       <Text variant="small" tone="neutral">
@@ -57,7 +61,7 @@ export function OutboxCard({ entry, now }: { entry: OutboxEntry; now: number }):
       )}
       <Callout message={error} />
       <Row wrap>
-        {(state === 'failed' || (state === 'waiting' && entry.attempts > 0)) && (
+        {(state === 'failed' || (state === 'waiting' && entry.attempts > 0 && !awaitsSignIn)) && (
           <Button grow kind="outline" label={t('app.retry')} onPress={() => run(() => workspace.retry(id))} />
         )}
         {defectId && (

@@ -12,6 +12,9 @@ export const account = {
     signOutTitle_other: '{{count}} items are not sent yet',
     signOutAnyway: 'Sign out anyway',
     signOutHelp: 'Your unsent work stays on this phone, and goes when you sign in here again.',
+    signOutOfflineTitle: 'Sign out with no signal?',
+    signOutOffline:
+      'Signing in needs a signal. Until there is one, nobody can report a defect on this phone.',
     requestDeletion: 'Request data deletion',
     deletionTitle: 'Delete your personal data?',
     deletionHelp:

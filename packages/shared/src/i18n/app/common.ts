@@ -24,9 +24,11 @@ export const common = {
     offlineNeverSynced: 'Offline. Not synced yet.',
     paused: 'Your session has ended. Sign in to send your work.',
     saved: 'Saved',
+    doNotDrive: 'Do not drive {{registration}}',
   },
   delivery: {
     waiting: 'Will send when online',
+    paused: 'Sign in to send',
     sending: 'Sending',
     sent: 'Sent',
     held: 'Held in the Outbox',
