@@ -7,6 +7,9 @@ export const LIMITS = {
   photoQuality: 0.7,
   photosPerDefect: 4,
   photosPerReading: 2,
+  importBytes: 5 * 1024 * 1024,
+  importRows: 20_000,
+  importUnpackedBytes: 50 * 1024 * 1024,
   pageSize: 500,
   schedulesPerCall: 1000,
   repeatDays: 730,
@@ -20,6 +23,12 @@ export const LIMITS = {
   readingsPerInspection: 36,
   /** How long closed defects and schedules stay in the feeds and on a phone. */
   closedRecordDays: 30,
+  /** How long a phone keeps its user's photos after sending them, in case the server is restored. */
+  sentPhotoDays: 7,
+  /** The most that one user's sent and downloaded photos take up on a phone. */
+  sparePhotoBytes: 100 * 1024 * 1024,
+  /** A request is given up after this long with no progress. */
+  stallMs: 20_000,
   textDeadlineMs: 20_000,
   photoDeadlineMs: 120_000,
 } as const;

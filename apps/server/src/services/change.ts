@@ -31,7 +31,7 @@ export function changeOrganisation<Result>(
   return backend.db.write(async (db) => {
     const organisation = await beginChange(db, orgId);
     return work({ db, orgId, organisation, seq: organisation.seq, at: timeOf(backend.now()) });
-  });
+  }, orgId);
 }
 
 export const writeAs = <Result>(

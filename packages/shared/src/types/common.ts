@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { t } from '../i18n';
 import { LIMITS } from '../limits';
+import { listSchema } from './list';
 
 export const idSchema = z.guid(t('invalid.id')).toLowerCase();
 
@@ -42,10 +43,8 @@ export const emailSchema = z
 
 export const isDistinct = (values: readonly unknown[]): boolean => new Set(values).size === values.length;
 
-export const idListSchema = (max: number): z.ZodDefault<z.ZodArray<typeof idSchema>> =>
-  z
-    .array(idSchema)
-    .max(max, t('invalid.tooMany', { max }))
+export const idListSchema = (max: number): z.ZodDefault<z.ZodType<string[], string[]>> =>
+  listSchema(idSchema, max)
     .overwrite((ids) => [...new Set(ids)])
     .default([]);
 

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { Role } from '../../types/people';
 import type { Call } from './call';
 import { authCalls } from './auth';
+import { changeCalls } from './changes';
 import { defectCalls } from './defects';
 import { feedCalls } from './feeds';
 import { inspectionCalls } from './inspections';
@@ -20,6 +21,7 @@ export const CALLS = {
   ...authCalls,
   ...peopleCalls,
   ...feedCalls,
+  ...changeCalls,
   ...vehicleCalls,
   ...scheduleCalls,
   ...inspectionCalls,
