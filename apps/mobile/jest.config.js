@@ -6,8 +6,10 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   // The sync engine is plain TypeScript and has its own, quicker runner.
   testPathIgnorePatterns: ['<rootDir>/test/sync/', '<rootDir>/test/config/'],
-  // For React Native, uuid offers only ES modules.
-  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(uuid|')),
+  // For React Native, these libraries offer only ES modules.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(uuid|nanostores|p-limit|yocto-queue|'),
+  ),
   setupFiles: ['<rootDir>/test/support/setup-hermes.ts', '<rootDir>/test/support/setup-libraries.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup-tests.ts'],
 });

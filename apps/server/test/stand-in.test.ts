@@ -58,7 +58,7 @@ describe('faults', () => {
     expect(stored().defects).toEqual([await sending]);
   });
 
-  it('hangs until the deadline for text or for a photo', async () => {
+  it('hangs for as long as the HTTP client would', async () => {
     const { link, api, raise, stored } = yard();
     link.inject({ kind: 'hang' });
     const start = Date.now();
@@ -69,7 +69,7 @@ describe('faults', () => {
     await vi.runAllTimersAsync();
     expect(await Promise.all(endings)).toEqual([
       ['timeout', 20_000],
-      ['timeout', 120_000],
+      ['timeout', 20_000],
     ]);
     expect(stored()).toMatchObject({ defects: [], photoIds: [] });
   });

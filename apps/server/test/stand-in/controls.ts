@@ -24,7 +24,7 @@ export interface Link {
   /** Returns a function that ends the fault. */
   inject(fault: Fault, filter?: FaultFilter): () => void;
   clearFaults(): void;
-  /** Every attempt, in order, whether or not it arrived. */
+  /** Every attempt but the held request, in order, whether or not it arrived. */
   calls: readonly Attempt[];
 }
 

@@ -1,4 +1,4 @@
-import { ApiError, LIMITS, refusal, t, type ApiClient, type ApiProblem } from '@fleet-tyres/shared';
+import { ApiError, refusal, t, type ApiClient, type ApiProblem } from '@fleet-tyres/shared';
 
 export type MethodName = keyof ApiClient;
 
@@ -27,7 +27,10 @@ export interface Attempt {
   userId: string | null;
 }
 
+export const isHeld = ({ name }: Attempt): boolean => name === 'waitForChange';
+
 export interface FaultFilter {
+  /** Without it, any call. The held request then uses up none of the `times`. */
   calls?: readonly MethodName[];
   /** How many calls it strikes. Without it, the fault lasts until it is ended. */
   times?: number;
@@ -59,7 +62,7 @@ export class Faults {
     return this.injected.find(
       (each) =>
         (each.link ?? link) === link &&
-        (each.calls?.includes(attempt.name) ?? true) &&
+        (each.calls?.includes(attempt.name) ?? (each.times === Infinity || !isHeld(attempt))) &&
         (each.when?.(attempt) ?? true),
     );
   }
@@ -78,6 +81,8 @@ export class Faults {
   }
 }
 
+const SILENCE_MS = 20_000;
+
 interface Passage {
   name: MethodName;
   clock: Clock;
@@ -91,6 +96,7 @@ export async function carry(
   { name, clock, deliver, conflict }: Passage,
 ): Promise<unknown> {
   const wait = (ms: number): Promise<void> => new Promise((resolve) => clock.after(ms, resolve));
+  const timeOut = () => wait(SILENCE_MS).then(() => Promise.reject(new ApiError({ kind: 'timeout' })));
   switch (fault?.kind) {
     case 'network':
       throw new ApiError({ kind: 'network' });
@@ -105,13 +111,12 @@ export async function carry(
       await Promise.allSettled([Promise.resolve().then(deliver)]);
       throw new ApiError({ kind: 'network' });
     case 'hang':
-    case 'delay': {
-      const deadlineMs = /^(up|down)load/.test(name) ? LIMITS.photoDeadlineMs : LIMITS.textDeadlineMs;
-      const ms = fault.kind === 'delay' ? fault.ms : Infinity;
-      await wait(Math.min(ms, deadlineMs));
-      if (ms >= deadlineMs) throw new ApiError({ kind: 'timeout' });
+      return timeOut();
+    case 'delay':
+      // A slow file keeps moving, and only silence times out.
+      if (fault.ms >= SILENCE_MS && !/^(up|down)load/.test(name)) return timeOut();
+      await wait(fault.ms);
       return deliver();
-    }
     case 'hold':
       await Promise.allSettled([fault.until]);
       return deliver();

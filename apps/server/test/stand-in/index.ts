@@ -6,7 +6,7 @@
  */
 import { ApiError, CALLS, createHttpClient, refusal, t, type ApiClient } from '@fleet-tyres/shared';
 import type { Link, StandIn } from './controls';
-import { Faults, carry, type Attempt, type Clock, type MethodName } from './faults';
+import { Faults, carry, isHeld, type Attempt, type Clock, type MethodName } from './faults';
 
 export type { Link, StandIn } from './controls';
 export type { Fault } from './faults';
@@ -86,13 +86,12 @@ export function createStandIn({ clock = systemClock }: { clock?: Clock } = {}): 
         clientOf((name, input) => {
           const token = accessToken();
           const attempt = { name, input, userId: holders.get(token) ?? null };
-          calls.push(attempt);
-          everyCall.push(attempt);
+          if (!isHeld(attempt)) for (const log of [calls, everyCall]) log.push(attempt);
           return carry(faults.take(self, attempt), {
             name,
             clock,
             deliver: () =>
-              name === 'waitForChange'
+              isHeld(attempt)
                 ? holdUntilChange(token, input, () => faults.cutsOff(self, attempt))
                 : deliver({ token }, name, input),
             conflict: () => conflictOver(input),
