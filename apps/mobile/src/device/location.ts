@@ -2,7 +2,6 @@ import * as Location from 'expo-location';
 import type { Coordinates } from '../sync/drafts';
 import type { LocationPermission } from './contract';
 
-const PATIENCE_MS = 10_000;
 const MAX_AGE_MS = 120_000;
 
 const OPTIONS = {
@@ -34,12 +33,5 @@ async function readPosition(): Promise<Coordinates | null> {
   return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy };
 }
 
-/** Where the phone is now. Never prompts or rejects, and gives up after 10 s, as the library never does. */
-export function readLocation(): Promise<Coordinates | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), PATIENCE_MS);
-    void readPosition()
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timer));
-  });
-}
+/** Where the phone is now. It never prompts or rejects. A first fix can take minutes, so nothing may wait for it. */
+export const readLocation = (): Promise<Coordinates | null> => readPosition().catch(() => null);

@@ -3,27 +3,32 @@ import {
   isUnresolved,
   readOdometer,
   t,
+  type Defect,
   type Finding,
   type GradingSettings,
+  type Inspection,
+  type TyreState,
+  type Vehicle,
 } from '@fleet-tyres/shared';
 import type { InspectionDraft } from '../sync/drafts';
-import { isUnconfirmedDrop } from './inspection-draft';
+import { doubtedOdometer } from './inspection-draft';
 import { checkReading } from './reading-draft';
 
 /** The steps that stand in the way of submitting. The diagram lets an inspector jump past any of them. */
 export function unfinishedSteps(
   draft: InspectionDraft,
   settings: GradingSettings,
-  previousKm: number | null,
+  vehicle: Vehicle | undefined,
 ): { step: number; name: string; problem: string }[] {
-  const odometerProblem = isUnconfirmedDrop(draft, previousKm)
-    ? t('app.inspection.lowerTitle')
+  const slip = doubtedOdometer(draft, vehicle);
+  const odometerProblem = slip
+    ? t(`app.inspection.odometerSlip.${slip}`)
     : readOdometer(draft.odometer).error;
   return [
     { name: t('app.inspection.odometerLabel'), problem: odometerProblem },
     ...draft.readings.map((reading) => ({
       name: reading.position.code,
-      problem: checkReading(reading, settings).problem,
+      problem: checkReading(reading, settings, vehicle?.tyres).problem,
     })),
   ].flatMap(({ name, problem }, step) => (problem ? { step, name, problem } : []));
 }
@@ -46,4 +51,26 @@ export function describeFindings(findings: readonly Finding[]): string[] {
       }),
     );
   return [...raised, ...linked];
+}
+
+/** What submitting does not put right, so that a clean inspection never passes for a clean vehicle. */
+export function describeLeftOver(
+  { id, worstStatus, readings }: Inspection,
+  findings: readonly Finding[],
+  { tyres, unresolved }: { tyres: readonly TyreState[]; unresolved: readonly Defect[] },
+): string[] {
+  const skippedFailures = readings.filter(
+    ({ positionCode, treadMm, status }) =>
+      !treadMm &&
+      status !== 'fail' &&
+      tyres.some((tyre) => tyre.positionCode === positionCode && tyre.status === 'fail'),
+  );
+  const count = unresolved.filter(
+    (defect) => defect.inspectionId !== id && !findings.some((finding) => finding.defect.id === defect.id),
+  ).length;
+  return [
+    ...(worstStatus ? [] : [t('app.inspection.nothingMeasured')]),
+    ...skippedFailures.map(({ positionCode }) => t('app.inspection.stillFails', { code: positionCode })),
+    ...(count > 0 ? [t('app.inspection.stillOpen', { count })] : []),
+  ];
 }

@@ -1,14 +1,19 @@
 import {
+  faultOf,
   inWalkOrder,
+  odometerSlip,
   readOdometer,
+  unreportedCauses,
   type Defect,
+  type DefectInput,
   type GradingSettings,
   type InspectionInput,
+  type Position,
   type PressureUnit,
   type Vehicle,
 } from '@fleet-tyres/shared';
 import type { Draft, InspectionDraft, ReadingDraft } from '../sync/drafts';
-import { checkReading } from './reading-draft';
+import { checkReading, type CheckedReading } from './reading-draft';
 
 interface Start {
   vehicle: Vehicle;
@@ -18,6 +23,23 @@ interface Start {
   newId: () => string;
 }
 
+export const blankReading = (id: string, position: Position, unit: PressureUnit): ReadingDraft => ({
+  id,
+  position,
+  treads: ['', '', ''],
+  ownTreads: null,
+  isTreadConfirmed: false,
+  pressure: '',
+  pressureUnit: unit,
+  isPressureConfirmed: false,
+  tags: [],
+  photoIds: [],
+  rings: [],
+  removed: false,
+  removedTread: '',
+  readAt: null,
+});
+
 export const newInspectionDraft = ({ vehicle, scheduleId, unit, now, newId }: Start): InspectionDraft => ({
   kind: 'inspection',
   id: newId(),
@@ -25,6 +47,7 @@ export const newInspectionDraft = ({ vehicle, scheduleId, unit, now, newId }: St
   vehicleId: vehicle.id,
   registration: vehicle.registration,
   layoutCode: vehicle.layoutCode,
+  vehicleChange: null,
   scheduleId,
   startedAt: new Date(now).toISOString(),
   odometer: '',
@@ -33,18 +56,7 @@ export const newInspectionDraft = ({ vehicle, scheduleId, unit, now, newId }: St
   unit,
   isSameTread: false,
   step: 0,
-  readings: inWalkOrder(vehicle.positions).map((position) => ({
-    id: newId(),
-    position,
-    treads: ['', '', ''],
-    pressure: '',
-    pressureUnit: unit,
-    isPressureConfirmed: false,
-    tags: [],
-    photoIds: [],
-    removed: false,
-    removedTread: '',
-  })),
+  readings: inWalkOrder(vehicle.positions).map((position) => blankReading(newId(), position, unit)),
 });
 
 export const inspectionDraftFor = (
@@ -53,18 +65,11 @@ export const inspectionDraftFor = (
 ): InspectionDraft | undefined =>
   drafts.filter((draft) => draft.kind === 'inspection').find((draft) => draft.vehicleId === vehicleId);
 
-export const withReading = (
-  draft: InspectionDraft,
-  id: string,
-  change: Partial<ReadingDraft>,
-): ReadingDraft[] =>
-  draft.readings.map((reading) => (reading.id === id ? { ...reading, ...change } : reading));
+const isStarted = ({ treads, pressure, tags, photoIds, removed }: ReadingDraft): boolean =>
+  [...treads, pressure, removed, ...tags, ...photoIds].some(Boolean);
 
 export const hasEntries = ({ odometer, readings }: InspectionDraft): boolean =>
-  odometer !== '' ||
-  readings.some(({ treads, pressure, tags, photoIds, removed }) =>
-    [...treads, pressure, removed, ...tags, ...photoIds].some(Boolean),
-  );
+  odometer !== '' || readings.some(isStarted);
 
 export const inspectionInputOf = (
   draft: InspectionDraft,
@@ -76,33 +81,52 @@ export const inspectionInputOf = (
   startedAt: draft.startedAt,
   odometerKm: readOdometer(draft.odometer).value,
   ...draft.fix,
-  readings: draft.readings.map((reading) => checkReading(reading, settings).input),
+  readings: draft.readings.map((reading) => ({
+    ...checkReading(reading, settings).input,
+    readAt: reading.readAt ?? draft.startedAt,
+  })),
 });
 
-export const defectRaisedIn = <Item extends Defect>(
-  draft: InspectionDraft,
+export const defectsRaisedIn = <Item extends Defect>(
+  inspectionId: string,
   positionCode: string,
   defects: readonly Item[],
-): Item | undefined =>
-  defects.find((defect) => defect.inspectionId === draft.id && defect.positionCode === positionCode);
+): Item[] =>
+  defects.filter((defect) => defect.inspectionId === inspectionId && defect.positionCode === positionCode);
 
-/** Failed readings that the workshop will not hear of unless the draft is submitted. */
-export const countUnreported = (
+/** Failed readings that the workshop will not hear of unless the draft is submitted, with only those causes. */
+export const unreportedReadings = (
   draft: InspectionDraft,
   settings: GradingSettings,
   defects: readonly Defect[],
-): number =>
-  draft.readings.filter(
-    (reading) =>
-      checkReading(reading, settings).grade.status === 'fail' &&
-      !defectRaisedIn(draft, reading.position.code, defects),
-  ).length;
+): CheckedReading[] =>
+  draft.readings.flatMap((reading) => {
+    const checked = checkReading(reading, settings);
+    if (checked.grade.status !== 'fail') return [];
+    const causes = unreportedCauses(checked.grade, defectsRaisedIn(draft.id, reading.position.code, defects));
+    return causes.length > 0 ? { ...checked, grade: { ...checked.grade, causes } } : [];
+  });
 
-/** The odometer is below the previous reading, and the inspector has not said that it is right. */
-export function isUnconfirmedDrop(
-  { odometer, isOdometerConfirmed }: InspectionDraft,
-  previousKm: number | null,
-): boolean {
+export const countUnreported = (...lookup: Parameters<typeof unreportedReadings>): number =>
+  unreportedReadings(...lookup).length;
+
+/** The reports that tell the workshop of these readings without waiting for their inspection. */
+export const reportsOf = (
+  { id: inspectionId, vehicleId, fix }: InspectionDraft,
+  readings: readonly CheckedReading[],
+): Omit<DefectInput, 'id' | 'raisedAt'>[] =>
+  readings.flatMap(({ grade, input: { positionCode, photoIds, rings } }) => {
+    const fault = faultOf(grade);
+    return fault
+      ? { ...fault, vehicleId, inspectionId, positionCode, photoIds, rings, lat: fix?.lat, lng: fix?.lng }
+      : [];
+  });
+
+/** The odometer is below the previous reading or far above it, and the inspector has not said that it is right. */
+export function doubtedOdometer(
+  { odometer, isOdometerConfirmed, startedAt }: InspectionDraft,
+  vehicle: Vehicle | undefined,
+): ReturnType<typeof odometerSlip> {
   const { value } = readOdometer(odometer);
-  return value !== null && previousKm !== null && value < previousKm && !isOdometerConfirmed;
+  return value === null || !vehicle || isOdometerConfirmed ? null : odometerSlip(value, vehicle, startedAt);
 }

@@ -2,17 +2,32 @@
 import {
   fromKpa,
   gradeReading,
+  isUnlikelyTread,
   readPressure,
   readTread,
   suspectedUnit,
   t,
+  treadsBefore,
+  withMissedPoint,
+  withPlainDigits,
+  type GaugeUnit,
   type Grade,
   type GradingSettings,
   type PressureUnit,
   type ReadingInput,
   type Treads,
+  type Typed,
+  type TyreState,
 } from '@fleet-tyres/shared';
 import type { ReadingDraft } from '../sync/drafts';
+
+/** A tread that is well above the last one in the same place across the tyre. */
+export interface DoubtedTread {
+  place: number;
+  mm: number;
+  lastMm: number;
+  suggestedMm: number | null;
+}
 
 export interface CheckedReading {
   input: ReadingInput;
@@ -20,15 +35,37 @@ export interface CheckedReading {
   grade: Grade;
   errors: { treads: (string | undefined)[]; pressure?: string; removedTread?: string };
   /** The unit that an unconfirmed pressure seems to be in. */
-  doubtedUnit: PressureUnit | 'bar' | null;
+  doubtedUnit: GaugeUnit | null;
+  doubtedTreads: DoubtedTread[];
   /** Why it cannot be submitted yet. */
   problem: string | null;
 }
 
-export function checkReading(draft: ReadingDraft, settings: GradingSettings): CheckedReading {
-  const { id, position, tags, photoIds, removed, pressureUnit } = draft;
+/** On a tyre that could not be wholly reached, the lowest tread measured stands for the rest. */
+function wholeTreads(treads: Typed[], isSkipped: boolean): Treads | null {
+  const typed = treads.flatMap(({ value }) => value ?? []);
+  if (typed.length < (isSkipped ? 1 : 3)) return null;
+  return treads.map(({ value }) => value ?? Math.min(...typed)) as Treads;
+}
+
+function treadsInDoubt(draft: ReadingDraft, treads: Typed[], tyres: readonly TyreState[]): DoubtedTread[] {
+  if (draft.isTreadConfirmed) return [];
+  const last = tyres.find(({ positionCode }) => positionCode === draft.position.code);
+  return treadsBefore(last, draft.readAt).flatMap((lastMm, place) => {
+    const mm = treads[place]?.value ?? 0;
+    return isUnlikelyTread(mm, lastMm) ? { place, mm, lastMm, suggestedMm: withMissedPoint(mm, lastMm) } : [];
+  });
+}
+
+/** `tyres` is what was known of the vehicle's tyres before. */
+export function checkReading(
+  draft: ReadingDraft,
+  settings: GradingSettings,
+  tyres: readonly TyreState[] = [],
+): CheckedReading {
+  const { id, position, tags, photoIds, rings, removed, readAt, pressureUnit } = draft;
   const isSkipped = tags.includes('not accessible');
-  const treads = isSkipped ? [] : draft.treads.map(readTread);
+  const treads = draft.treads.map(readTread);
   const typed = treads.flatMap(({ value }) => value ?? []);
   const pressure = readPressure(draft.pressure, pressureUnit);
   const removedTread = readTread(removed ? draft.removedTread : '');
@@ -36,19 +73,22 @@ export function checkReading(draft: ReadingDraft, settings: GradingSettings): Ch
   const input: ReadingInput = {
     id,
     positionCode: position.code,
-    treadMm: typed.length === 3 ? (typed as Treads) : null,
+    treadMm: wholeTreads(treads, isSkipped),
     pressureKpa: pressure.value,
     targetKpa: position.targetKpa,
     tags,
     photoIds,
+    rings,
     removed,
     removedTreadMm: removedTread.value,
+    readAt,
   };
   const soFar = typed.length > 0 ? typed : null;
   const doubtedUnit =
     pressure.value === null || draft.isPressureConfirmed
       ? null
       : suspectedUnit(fromKpa(pressure.value, pressureUnit), pressureUnit, position.targetKpa);
+  const doubtedTreads = treadsInDoubt(draft, treads, tyres);
   const errors = {
     treads: treads.map(({ error }) => error),
     pressure: pressure.error,
@@ -59,6 +99,7 @@ export function checkReading(draft: ReadingDraft, settings: GradingSettings): Ch
     !isSkipped && !input.treadMm && t('invalid.treadMissing'),
     errors.pressure,
     errors.removedTread,
+    doubtedTreads.length > 0 && t('app.inspection.treadUnconfirmed'),
     doubtedUnit && t('app.inspection.unitUnconfirmed'),
   ].find(Boolean);
   return {
@@ -66,6 +107,7 @@ export function checkReading(draft: ReadingDraft, settings: GradingSettings): Ch
     grade: gradeReading({ ...input, treadMm: soFar }, settings),
     errors,
     doubtedUnit,
+    doubtedTreads,
     problem: problem || null,
   };
 }
@@ -77,16 +119,5 @@ export function pressureShownIn(unit: PressureUnit, { pressure, pressureUnit }: 
 }
 
 /** A tread with its one decimal typed, so that the focus can move on. */
-export const isWholeTread = (text: string): boolean => /[.,]\d$/.test(text) && readTread(text).value !== null;
-
-const KPA_PER_BAR = 100;
-
-/** The same figure, taken as being in another unit. Bar is turned into kPa. */
-export function retypedIn(
-  unit: PressureUnit | 'bar',
-  { pressure }: ReadingDraft,
-): Pick<ReadingDraft, 'pressure' | 'pressureUnit'> {
-  if (unit !== 'bar') return { pressure, pressureUnit: unit };
-  const bar = readPressure(pressure, 'kPa').value ?? 0;
-  return { pressure: String(fromKpa(bar * KPA_PER_BAR, 'kPa')), pressureUnit: 'kPa' };
-}
+export const isWholeTread = (text: string): boolean =>
+  /[.,]\d$/.test(withPlainDigits(text)) && readTread(text).value !== null;

@@ -9,10 +9,22 @@ export const READING_ICONS: Record<ReadingStatus, IconName> = {
   fail: 'close',
 };
 
-export function ReadingPill({ status }: { status: ReadingStatus | null }): ReactElement {
+/** `label` is for a state that has words of its own, such as "Critical defect". */
+export function ReadingPill({
+  status,
+  label,
+}: {
+  status: ReadingStatus | null;
+  label?: string;
+}): ReactElement {
   return status ? (
-    <Pill label={t(`readingStatus.${status}`)} tone={TONE_OF[status]} icon={READING_ICONS[status]} isFilled />
+    <Pill
+      label={label ?? t(`readingStatus.${status}`)}
+      tone={TONE_OF[status]}
+      icon={READING_ICONS[status]}
+      isFilled
+    />
   ) : (
-    <Pill label={t('notMeasured')} tone="neutral" />
+    <Pill label={label ?? t('notMeasured')} tone="neutral" />
   );
 }

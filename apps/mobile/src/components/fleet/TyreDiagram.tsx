@@ -5,27 +5,24 @@ import {
   positionName,
   t,
   type Place,
-  type ReadingStatus,
+  type TyreCondition,
 } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { tapFeedback } from '../../device/haptics';
 import { RADIUS, TARGET, usePalette } from '../../theme';
-import { Icon } from '../controls/Icon';
-import { READING_ICONS } from '../controls/Pill';
+import { Icon, type IconName } from '../controls/Icon';
 import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
+import { READING_ICONS } from './ReadingPill';
 
-export interface TyreMark {
-  status: ReadingStatus | null;
-  isRepaired?: boolean;
-  hasOpenDefect?: boolean;
-}
+/** A tyre's whole state, or only the colour of a reading that is being taken. */
+export type TyreMark = Pick<TyreCondition, 'status'> & Partial<TyreCondition>;
 
 interface Props {
   layoutCode: string;
-  markOf?: (code: string) => TyreMark;
+  markOf?: (code: string) => TyreMark | undefined;
   chosen?: string | null;
 }
 
@@ -71,7 +68,7 @@ export function TyreDrawing({
         strokeWidth={2}
       />
       {tyresOf(layoutCode).map(({ code, left, top }) => {
-        const status = markOf?.(code).status;
+        const status = markOf?.(code)?.status;
         const hue = palette[status ? TONE_OF[status] : 'neutral'];
         const isChosen = code === chosen;
         return (
@@ -91,11 +88,18 @@ export function TyreDrawing({
   );
 }
 
-function describe(code: string, mark: TyreMark | undefined): string {
-  const state = mark && (mark.status ? t(`readingStatus.${mark.status}`) : t('notMeasured'));
-  const repair = mark?.isRepaired && t('app.vehicles.detail.repairedMark');
-  const defect = mark?.hasOpenDefect && t('app.diagram.openDefect');
-  return [code, positionName(code), state, repair, defect].filter(Boolean).join(', ');
+/** The workshop has been at it since it was measured, and left no figures. */
+const awaitsReading = ({ tyre, severity }: TyreMark): boolean =>
+  !severity && Boolean(tyre?.repairedAt) && (!tyre?.refit || tyre.status === null);
+
+const iconOf = (mark: TyreMark): IconName | null =>
+  awaitsReading(mark) ? 'build' : mark.status && READING_ICONS[mark.status];
+
+function describe(code: string, layoutCode: string, mark: TyreMark | undefined): string {
+  const state = mark && (mark.label ?? t(mark.status ? `readingStatus.${mark.status}` : 'notMeasured'));
+  const repair = mark?.status && awaitsReading(mark) && t('app.vehicles.detail.repairedMark');
+  const defect = mark?.severity && t('app.diagram.openDefect');
+  return [code, positionName(code, layoutCode), state, repair, defect].filter(Boolean).join(', ');
 }
 
 export function TyreDiagram({
@@ -111,12 +115,13 @@ export function TyreDiagram({
       </Text>
       {tyresOf(props.layoutCode).map(({ code, left, top }) => {
         const mark = props.markOf?.(code);
+        const icon = mark && iconOf(mark);
         const isChosen = code === props.chosen;
         const color = isChosen ? palette.onInk : palette[mark?.status ? TONE_OF[mark.status] : 'neutral'].ink;
         return (
           <Touchable
             key={code}
-            aria-label={describe(code, mark)}
+            aria-label={describe(code, props.layoutCode, mark)}
             {...(props.chosen !== undefined && { role: 'radio', 'aria-checked': isChosen })}
             onPress={() => {
               tapFeedback();
@@ -127,10 +132,8 @@ export function TyreDiagram({
             <Text variant="label" color={color} allowFontScaling={false} style={styles.code}>
               {code}
             </Text>
-            {mark?.status && (
-              <Icon name={mark.isRepaired ? 'build' : READING_ICONS[mark.status]} color={color} size={18} />
-            )}
-            {mark?.hasOpenDefect && (
+            {icon && <Icon name={icon} color={color} size={18} />}
+            {mark?.severity && (
               <View style={[styles.flag, { backgroundColor: palette.danger.ink }]}>
                 <Icon name="flag" color={palette.onInk} size={12} />
               </View>

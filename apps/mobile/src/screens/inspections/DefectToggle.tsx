@@ -1,8 +1,8 @@
-import { faultOf, t } from '@fleet-tyres/shared';
+import { byQueueOrder, faultOf, t, unreportedCauses } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Toggle } from '../../components/controls/Toggle';
-import { defectRaisedIn } from '../../forms/inspection-draft';
+import { defectsRaisedIn } from '../../forms/inspection-draft';
 import type { CheckedReading } from '../../forms/reading-draft';
 import { useSelected } from '../../hooks/useLive';
 import { useWorkspace } from '../../providers/workspace';
@@ -15,15 +15,26 @@ interface Props {
   onDoubt: () => void;
 }
 
-/** Opens the defect form, filled in from the reading. Once the defect is raised, it opens that. */
+/** Opens the defect form, filled in from the reading. Once all that fails is reported, it opens the defect. */
 export function DefectToggle({ draft, checked, onDoubt }: Props): ReactElement {
   const navigation = useNavigation();
   const { defects, drafts } = useWorkspace();
-  const { positionCode, photoIds } = checked.input;
-  const raised = useSelected(defects, () => defectRaisedIn(draft, positionCode, defects.get()));
+  const { positionCode, photoIds, rings } = checked.input;
+  const raised = useSelected(defects, () => {
+    const reports = defectsRaisedIn(draft.id, positionCode, defects.get()).sort(byQueueOrder);
+    return unreportedCauses(checked.grade, reports).length === 0 ? reports[0] : undefined;
+  });
   const open = (): void => {
     const { id: inspectionId, vehicleId, fix } = draft;
-    const seed = { ...faultOf(checked.grade), vehicleId, inspectionId, positionCode, photoIds, fix };
+    const seed = {
+      ...faultOf(checked.grade),
+      vehicleId,
+      inspectionId,
+      positionCode,
+      photoIds,
+      rings: rings ?? [],
+      fix,
+    };
     const kept = drafts
       .get()
       .find(

@@ -1,10 +1,12 @@
 import type { Vehicle } from '@fleet-tyres/shared';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactElement } from 'react';
 import { WithVehicle } from '../../components/fleet/WithVehicle';
 import { askForLocation, readLocation } from '../../device/location';
+import { followVehicle, isBehindVehicle } from '../../forms/follow-vehicle';
 import { hasEntries, inspectionDraftFor, newInspectionDraft } from '../../forms/inspection-draft';
 import { useDraft } from '../../hooks/useDraft';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useRecord } from '../../hooks/useLive';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWorkspace } from '../../providers/workspace';
 import type { InspectionDraft } from '../../sync/drafts';
@@ -31,6 +33,14 @@ function Steps({ open, isNew }: { open: () => InspectionDraft; isNew: boolean })
     return () => dropIfEmpty();
   }, []);
 
+  const vehicle = useRecord(workspace.vehicles, draft.vehicleId);
+  const correctedVehicle = vehicle && isBehindVehicle(draft, vehicle) ? vehicle : null;
+  useLayoutEffect(() => {
+    if (!correctedVehicle) return;
+    const context = { settings: workspace.me.get().organisation, newId: () => workspace.newId() };
+    void change((latest) => followVehicle(latest, correctedVehicle, context));
+  }, [correctedVehicle, change, workspace]);
+
   const reading = draft.readings[draft.step - 1];
   return (
     <>
@@ -41,7 +51,7 @@ function Steps({ open, isNew }: { open: () => InspectionDraft; isNew: boolean })
       ) : (
         <SummaryStep editor={editor} onSubmitted={guard.release} />
       )}
-      {guard.isAsking && <LeaveInspection draft={draft} guard={guard} />}
+      {guard.isAsking && <LeaveInspection editor={editor} guard={guard} />}
     </>
   );
 }

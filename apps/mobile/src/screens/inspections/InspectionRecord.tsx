@@ -1,9 +1,10 @@
 import {
   TONE_OF,
   formatCount,
+  formatDate,
   formatTime,
   measuredSummary,
-  positionName,
+  positionLabel,
   statusRank,
   t,
   type Inspection,
@@ -19,23 +20,24 @@ import { DoNotDrive } from '../../components/fleet/DoNotDrive';
 import { Row } from '../../components/controls/Layout';
 import { Lookup } from '../../components/controls/Lookup';
 import { PhotoStrip } from '../../components/fleet/PhotoStrip';
-import { ReadingPill } from '../../components/controls/Pill';
+import { ReadingPill } from '../../components/fleet/ReadingPill';
 import { ReadingFigures } from '../../components/fleet/ReadingFigures';
 import { Body, Screen } from '../../components/controls/Screen';
 import { Text } from '../../components/controls/Text';
 import { useInspection } from '../../hooks/useInspections';
-import { useLive } from '../../hooks/useLive';
+import { useLive, useRecord } from '../../hooks/useLive';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWorkspace } from '../../providers/workspace';
 import { describePlace } from './describe-place';
 
-function ReadingCard({ reading }: { reading: Reading }): ReactElement {
+function ReadingCard({ reading, inspection }: { reading: Reading; inspection: Inspection }): ReactElement {
   const navigation = useNavigation();
-  const { positionCode, status, reasons, removed, removedTreadMm, defectId } = reading;
+  const { positionCode, status, reasons, removed, removedTreadMm, readAt, defectId } = reading;
+  const vehicle = useRecord(useWorkspace().vehicles, inspection.vehicleId);
   return (
     <Card>
       <Row wrap style={{ justifyContent: 'space-between' }}>
-        <Text variant="strong">{`${positionCode} · ${positionName(positionCode)}`}</Text>
+        <Text variant="strong">{positionLabel(positionCode, vehicle?.layoutCode)}</Text>
         <ReadingPill status={status} />
       </Row>
       {status && reasons.length > 0 && <Text tone={TONE_OF[status]}>{reasons.join('. ')}</Text>}
@@ -46,7 +48,10 @@ function ReadingCard({ reading }: { reading: Reading }): ReactElement {
           value={removedTreadMm === null ? t('notMeasured') : `${removedTreadMm.toFixed(1)} mm`}
         />
       )}
-      <PhotoStrip ids={reading.photoIds} />
+      {readAt && formatDate(readAt) !== formatDate(inspection.finishedAt) && (
+        <Fact label={t('app.inspection.readAt')} value={formatTime(readAt)} />
+      )}
+      <PhotoStrip ids={reading.photoIds} rings={reading.rings} />
       {defectId && (
         <Button
           kind="outline"
@@ -119,7 +124,7 @@ export function InspectionRecord({ route, navigation }: ScreenProps<'InspectionR
       <Body>
         <Summary inspection={inspection} isJustSaved={isJustSaved} />
         {readings.map((reading) => (
-          <ReadingCard key={reading.id} reading={reading} />
+          <ReadingCard key={reading.id} reading={reading} inspection={inspection} />
         ))}
       </Body>
     </Screen>

@@ -8,6 +8,8 @@ import { Labelled } from '../../components/controls/Labelled';
 import { Column, Row } from '../../components/controls/Layout';
 import { Toggle } from '../../components/controls/Toggle';
 import { isWholeTread, pressureShownIn, type CheckedReading } from '../../forms/reading-draft';
+import { setSameTread, showsOneTread, switchUnit, typePressure, typeTread } from '../../forms/reading-edits';
+import type { EditReading } from '../../hooks/useReadingEditor';
 import type { InspectionDraft, ReadingDraft } from '../../sync/drafts';
 import { FONT } from '../../theme';
 
@@ -15,8 +17,6 @@ import { FONT } from '../../theme';
 const MOVE_ON_MS = 600;
 const TREAD_LABELS = ['inner', 'centre', 'outer'] as const;
 const PRESSURE = 3;
-
-export type EditReading = (changes: Partial<ReadingDraft>, whole?: Partial<InspectionDraft>) => Promise<void>;
 
 interface Props {
   draft: InspectionDraft;
@@ -36,53 +36,49 @@ export function Measurements({ draft, reading, errors, onEdit, onDone }: Props):
   const stayPut = (): void => clearTimeout(moveOn.current);
   useEffect(() => () => clearTimeout(moveOn.current), []);
 
-  // The switch is remembered from tyre to tyre, but never hides three values that differ.
-  const isSame = draft.isSameTread && treads.every((text) => text === treads[0]);
+  const isSame = showsOneTread(reading, draft);
   const focusAfter = (index: number): void => fields.current[isSame ? PRESSURE : index + 1]?.focus();
 
-  const typeTread = (index: number, text: string): void => {
-    const at = (place: 0 | 1 | 2): string => (isSame || place === index ? text : treads[place]);
-    void onEdit({ treads: [at(0), at(1), at(2)] }, { isSameTread: isSame });
+  const enterTread = (index: number, text: string): void => {
+    void onEdit(typeTread(index, text));
     stayPut();
     if (isWholeTread(text)) moveOn.current = setTimeout(() => focusAfter(index), MOVE_ON_MS);
   };
-  const setSame = (isSameTread: boolean): void => {
-    const first = treads.find(Boolean) ?? '';
-    void onEdit(isSameTread ? { treads: [first, first, first] } : {}, { isSameTread });
-    fields.current[isSameTread && first ? PRESSURE : 0]?.focus();
+  const setSame = (isOn: boolean): void => {
+    void onEdit(setSameTread(isOn));
+    const wrong = errors.treads.findIndex(Boolean);
+    fields.current[wrong >= 0 ? wrong : isOn && treads.some(Boolean) ? PRESSURE : 0]?.focus();
   };
 
   return (
     <Card>
-      {!reading.tags.includes('not accessible') && (
-        <Labelled label={t('app.inspection.treadAll')} error={errors.treads.find(Boolean)}>
-          <Row style={styles.top}>
-            {TREAD_LABELS.slice(0, isSame ? 1 : 3).map((label, index) => (
-              <Column grow key={label}>
-                <Field
-                  ref={(field) => void (fields.current[index] = field)}
-                  autoFocus={index === 0 && treads[0] === ''}
-                  label={t(`app.inspection.across.${isSame ? 'all' : label}`)}
-                  aria-label={
-                    isSame
-                      ? t('app.inspection.treadAll')
-                      : t('app.inspection.treadAt', { place: t(`app.inspection.across.${label}`) })
-                  }
-                  value={treads[index]}
-                  isInvalid={Boolean(errors.treads[index])}
-                  inputMode="decimal"
-                  submitBehavior="submit"
-                  onChangeText={(text) => typeTread(index, text)}
-                  onSubmitEditing={() => focusAfter(index)}
-                  onBlur={stayPut}
-                  style={styles.number}
-                />
-              </Column>
-            ))}
-          </Row>
-          <Toggle label={t('app.inspection.sameTread')} isOn={isSame} onChange={setSame} />
-        </Labelled>
-      )}
+      <Labelled label={t('app.inspection.treadAll')} error={errors.treads.find(Boolean)}>
+        <Row style={styles.top}>
+          {TREAD_LABELS.slice(0, isSame ? 1 : 3).map((label, index) => (
+            <Column grow key={label}>
+              <Field
+                ref={(field) => void (fields.current[index] = field)}
+                autoFocus={index === 0 && treads[0] === ''}
+                label={t(`app.inspection.across.${isSame ? 'all' : label}`)}
+                aria-label={
+                  isSame
+                    ? t('app.inspection.treadAll')
+                    : t('app.inspection.treadAt', { place: t(`app.inspection.across.${label}`) })
+                }
+                value={treads[index]}
+                isInvalid={Boolean(errors.treads[index])}
+                inputMode="decimal"
+                submitBehavior="submit"
+                onChangeText={(text) => enterTread(index, text)}
+                onSubmitEditing={() => focusAfter(index)}
+                onBlur={stayPut}
+                style={styles.number}
+              />
+            </Column>
+          ))}
+        </Row>
+        <Toggle label={t('app.inspection.sameTread')} isOn={isSame} onChange={setSame} />
+      </Labelled>
       <Row style={styles.top}>
         <Column grow>
           <Field
@@ -93,9 +89,7 @@ export function Measurements({ draft, reading, errors, onEdit, onDone }: Props):
             error={errors.pressure}
             inputMode="decimal"
             submitBehavior="submit"
-            onChangeText={(pressure) =>
-              void onEdit({ pressure, pressureUnit: unit, isPressureConfirmed: false })
-            }
+            onChangeText={(pressure) => void onEdit(typePressure(pressure))}
             onSubmitEditing={onDone}
             style={styles.number}
           />
@@ -107,7 +101,7 @@ export function Measurements({ draft, reading, errors, onEdit, onDone }: Props):
               role="radio"
               label={option}
               isChosen={option === unit}
-              onPress={() => void onEdit({}, { unit: option })}
+              onPress={() => void onEdit(switchUnit(option))}
             />
           ))}
         </Row>

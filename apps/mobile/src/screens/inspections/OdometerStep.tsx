@@ -7,12 +7,14 @@ import { Question } from '../../components/controls/Sheet';
 import { Text } from '../../components/controls/Text';
 import { useRecord } from '../../hooks/useLive';
 import { useWorkspace } from '../../providers/workspace';
-import { isUnconfirmedDrop } from '../../forms/inspection-draft';
+import { doubtedOdometer } from '../../forms/inspection-draft';
 import { StepScreen, type StepProps } from './StepScreen';
 
 export function OdometerStep({ editor }: StepProps): ReactElement {
   const { draft, change } = editor;
-  const previousKm = useRecord(useWorkspace().vehicles, draft.vehicleId)?.odometerKm ?? null;
+  const vehicle = useRecord(useWorkspace().vehicles, draft.vehicleId);
+  const previousKm = vehicle?.odometerKm ?? null;
+  const slip = doubtedOdometer(draft, vehicle);
   const [isAsking, setIsAsking] = useState(false);
   const [hasTried, setHasTried] = useState(false);
   const { value: km, error } = readOdometer(draft.odometer);
@@ -20,7 +22,7 @@ export function OdometerStep({ editor }: StepProps): ReactElement {
 
   const next = (): void => {
     setHasTried(true);
-    if (isUnconfirmedDrop(draft, previousKm)) setIsAsking(true);
+    if (slip) setIsAsking(true);
     else if (!error) void change({ step: 1 });
   };
   return (
@@ -48,13 +50,13 @@ export function OdometerStep({ editor }: StepProps): ReactElement {
         onChangeText={(odometer) => void change({ odometer, isOdometerConfirmed: false })}
         onSubmitEditing={next}
       />
-      {isAsking && (
+      {isAsking && slip && (
         <Question
-          title={t('app.inspection.lowerTitle')}
-          help={t('app.inspection.lowerHelp', { km: formatCount(km ?? 0), previous })}
+          title={t(`app.inspection.odometerSlip.${slip}`)}
+          help={t('app.inspection.odometerSlipHelp', { km: formatCount(km ?? 0), previous })}
           answers={[
             {
-              label: t('app.inspection.lowerConfirm'),
+              label: t('app.inspection.odometerConfirm'),
               onPress: () => void change({ isOdometerConfirmed: true, step: 1 }),
             },
           ]}

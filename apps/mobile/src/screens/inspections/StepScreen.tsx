@@ -13,6 +13,7 @@ import type { DraftEditor } from '../../hooks/useDraft';
 import { useMe } from '../../hooks/useLive';
 import type { InspectionDraft } from '../../sync/drafts';
 import { GUTTER, useIsTextLarge, usePalette } from '../../theme';
+import { DraftNews } from './DraftNews';
 
 export interface StepProps {
   editor: DraftEditor<InspectionDraft>;
@@ -95,6 +96,7 @@ export function StepScreen({ editor, subject, next, remark, problem, children }:
       </View>
       <Body>
         {isTextLarge && heading}
+        <DraftNews startedAt={draft.startedAt} vehicleChange={draft.vehicleChange} change={change} />
         {children}
       </Body>
       {isJumping && (

@@ -1,15 +1,16 @@
-import { assessInspection, measuredSummary, positionName, t, worstReading } from '@fleet-tyres/shared';
+import { assessInspection, measuredSummary, positionLabel, t, worstReading } from '@fleet-tyres/shared';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Callout } from '../../components/controls/Callout';
 import { Card, Fact, Heading } from '../../components/controls/Card';
 import { Column, Row } from '../../components/controls/Layout';
-import { ReadingPill } from '../../components/controls/Pill';
+import { ReadingPill } from '../../components/fleet/ReadingPill';
 import { Text } from '../../components/controls/Text';
 import { savedFeedback } from '../../device/haptics';
-import { describeFindings, unfinishedSteps } from '../../forms/finish-summary';
+import { describeFindings, describeLeftOver, unfinishedSteps } from '../../forms/finish-summary';
 import { inspectionInputOf } from '../../forms/inspection-draft';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useUnresolvedOn } from '../../hooks/useDefects';
 import { useLive, useMe, useRecord } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
 import { useWorkspace } from '../../providers/workspace';
@@ -22,8 +23,8 @@ export function SummaryStep({ editor, onSubmitted }: StepProps & { onSubmitted: 
   const navigation = useNavigation();
   const { user, organisation } = useMe();
   const { run, isBusy, error } = useAttempt();
-  const previousKm = useRecord(workspace.vehicles, draft.vehicleId)?.odometerKm ?? null;
-  const unfinished = unfinishedSteps(draft, organisation, previousKm);
+  const vehicle = useRecord(workspace.vehicles, draft.vehicleId);
+  const unfinished = unfinishedSteps(draft, organisation, vehicle);
   const input = inspectionInputOf(draft, organisation);
   const now = new Date(useNow()).toISOString();
   const { inspection, findings } = assessInspection(
@@ -38,6 +39,10 @@ export function SummaryStep({ editor, onSubmitted }: StepProps & { onSubmitted: 
   );
   const worst = worstReading(inspection.readings);
   const outcomes = describeFindings(findings);
+  const cautions = describeLeftOver(inspection, findings, {
+    tyres: vehicle?.tyres ?? [],
+    unresolved: useUnresolvedOn(draft.vehicleId),
+  });
 
   const submit = async (): Promise<void> => {
     await workspace.finishInspection(input);
@@ -73,7 +78,9 @@ export function SummaryStep({ editor, onSubmitted }: StepProps & { onSubmitted: 
       {outcomes.map((outcome) => (
         <Callout key={outcome} message={outcome} />
       ))}
-      {outcomes.length + unfinished.length === 0 && (
+      {unfinished.length === 0 &&
+        cautions.map((caution) => <Callout key={caution} tone="caution" message={caution} />)}
+      {outcomes.length + cautions.length + unfinished.length === 0 && (
         <Callout tone="good" message={t('app.inspection.noDefects')} />
       )}
       {worst && (
@@ -81,7 +88,7 @@ export function SummaryStep({ editor, onSubmitted }: StepProps & { onSubmitted: 
           <Heading>{t('app.inspection.worst')}</Heading>
           <Row wrap>
             <ReadingPill status={worst.status} />
-            <Text variant="strong">{`${worst.positionCode} · ${positionName(worst.positionCode)}`}</Text>
+            <Text variant="strong">{positionLabel(worst.positionCode, draft.layoutCode)}</Text>
           </Row>
           <Text>{worst.reasons.join('. ') || t('app.inspection.allOk')}</Text>
         </Card>

@@ -1,46 +1,55 @@
-import { CONDITION_TAGS, LIMITS, TONE_OF, positionName, t } from '@fleet-tyres/shared';
-import { useState, type ReactElement } from 'react';
+import { LIMITS, TONE_OF, positionName, t } from '@fleet-tyres/shared';
+import { memo, useCallback, useState, type ComponentProps, type ReactElement } from 'react';
 import { Card } from '../../components/controls/Card';
-import { Choices, toggled } from '../../components/controls/Choices';
 import { Field } from '../../components/controls/Field';
 import { Column, Row } from '../../components/controls/Layout';
-import { PhotoInput } from '../../components/fleet/PhotoInput';
-import { ReadingPill } from '../../components/controls/Pill';
 import { Text } from '../../components/controls/Text';
-import { Toggle } from '../../components/controls/Toggle';
-import { withReading } from '../../forms/inspection-draft';
+import { PhotoInput } from '../../components/fleet/PhotoInput';
+import { ReadingPill } from '../../components/fleet/ReadingPill';
 import { checkReading } from '../../forms/reading-draft';
-import { useMe } from '../../hooks/useLive';
-import type { InspectionDraft, ReadingDraft } from '../../sync/drafts';
+import { useMe, useRecord } from '../../hooks/useLive';
+import { useReadingEditor } from '../../hooks/useReadingEditor';
+import { useWorkspace } from '../../providers/workspace';
+import type { ReadingDraft } from '../../sync/drafts';
+import { ConditionChoices, ConditionSwitches } from './ConditionChoices';
 import { DefectToggle } from './DefectToggle';
 import { Measurements } from './Measurements';
 import { StepScreen, type StepProps } from './StepScreen';
+import { TreadQuestion } from './TreadQuestion';
+import { TyreBackground } from './TyreBackground';
 import { UnitQuestion } from './UnitQuestion';
 
-const TAG_OPTIONS = CONDITION_TAGS.map((value) => ({ value, label: t(`tag.${value}`) }));
+const Photos = memo(PhotoInput);
 
+/** It is drawn again on every key, so the parts that a figure does not change are memoised. */
 export function TyreStep({ editor, reading }: StepProps & { reading: ReadingDraft }): ReactElement {
   const { draft, change } = editor;
-  const checked = checkReading(reading, useMe().organisation);
-  const { grade, problem, doubtedUnit, input } = checked;
+  const vehicle = useRecord(useWorkspace().vehicles, draft.vehicleId);
+  const checked = checkReading(reading, useMe().organisation, vehicle?.tyres);
+  const { grade, problem, doubtedUnit, doubtedTreads, input } = checked;
   const [hasTried, setHasTried] = useState(false);
-  const [isAskingUnit, setIsAskingUnit] = useState(false);
+  const [question, setQuestion] = useState<'tread' | 'unit' | null>(null);
   const { code } = reading.position;
   const total = draft.readings.length;
+  const doubt = doubtedTreads.length > 0 ? 'tread' : doubtedUnit && 'unit';
 
-  const edit = (changes: Partial<ReadingDraft>, whole: Partial<InspectionDraft> = {}): Promise<void> =>
-    change((latest) => ({ ...whole, readings: withReading(latest, reading.id, changes) }));
+  const edit = useReadingEditor(editor, reading.id);
+  const editPhotos = useCallback<ComponentProps<typeof Photos>['onChange']>(
+    (changes) => edit(() => changes),
+    [edit],
+  );
   const next = (): void => {
     if (draft.isAwaitingPhoto) return;
     setHasTried(true);
-    if (doubtedUnit) setIsAskingUnit(true);
+    if (doubt) setQuestion(doubt);
     else if (!problem) void change({ step: draft.step + 1 });
   };
+  const asking = { onEdit: edit, onClose: () => setQuestion(null) };
 
   return (
     <StepScreen
       editor={editor}
-      problem={hasTried && !doubtedUnit ? problem : null}
+      problem={hasTried && !doubt ? problem : null}
       remark={
         grade.status &&
         grade.causes.length > 0 && (
@@ -60,30 +69,16 @@ export function TyreStep({ editor, reading }: StepProps & { reading: ReadingDraf
             {grade.status && <ReadingPill status={grade.status} />}
           </Row>
           <Text variant="small" tone="neutral">
-            {`${positionName(code)} · ${t('app.inspection.step', { number: draft.step, total })}`}
+            {`${positionName(code, draft.layoutCode)} · ${t('app.inspection.step', { number: draft.step, total })}`}
           </Text>
         </Column>
       }
     >
+      <TyreBackground vehicleId={draft.vehicleId} positionCode={code} />
       <Measurements draft={draft} reading={reading} errors={checked.errors} onEdit={edit} onDone={next} />
-      <Choices
-        label={t('app.inspection.condition')}
-        isGrid
-        options={TAG_OPTIONS}
-        chosen={reading.tags}
-        onPress={(tag) => void edit({ tags: toggled(reading.tags, tag) })}
-      />
+      <ConditionChoices tags={reading.tags} onEdit={edit} />
       <Card style={{ gap: 0, paddingVertical: 4 }}>
-        <Toggle
-          label={t('tag.not accessible')}
-          isOn={reading.tags.includes('not accessible')}
-          onChange={() => void edit({ tags: toggled(reading.tags, 'not accessible') })}
-        />
-        <Toggle
-          label={t('app.inspection.removed')}
-          isOn={reading.removed}
-          onChange={(removed) => void edit({ removed })}
-        />
+        <ConditionSwitches tags={reading.tags} removed={reading.removed} onEdit={edit} />
         {reading.removed && (
           <Field
             label={t('app.inspection.removedTread')}
@@ -91,24 +86,21 @@ export function TyreStep({ editor, reading }: StepProps & { reading: ReadingDraf
             value={reading.removedTread}
             error={checked.errors.removedTread}
             inputMode="decimal"
-            onChangeText={(removedTread) => void edit({ removedTread })}
+            onChangeText={(removedTread) => void edit(() => ({ removedTread }))}
           />
         )}
-        <DefectToggle draft={draft} checked={checked} onDoubt={() => setIsAskingUnit(true)} />
+        <DefectToggle draft={draft} checked={checked} onDoubt={() => setQuestion('unit')} />
       </Card>
-      <PhotoInput
+      <Photos
         ids={reading.photoIds}
+        rings={reading.rings}
         max={LIMITS.photosPerReading}
         isAwaitingPhoto={draft.isAwaitingPhoto}
-        onChange={({ photoIds, ...whole }) => edit(photoIds ? { photoIds } : {}, whole)}
+        onChange={editPhotos}
       />
-      {isAskingUnit && doubtedUnit && (
-        <UnitQuestion
-          reading={reading}
-          doubtedUnit={doubtedUnit}
-          onEdit={edit}
-          onClose={() => setIsAskingUnit(false)}
-        />
+      {question === 'tread' && doubt === 'tread' && <TreadQuestion doubted={doubtedTreads} {...asking} />}
+      {question === 'unit' && doubtedUnit && (
+        <UnitQuestion reading={reading} doubtedUnit={doubtedUnit} {...asking} />
       )}
     </StepScreen>
   );

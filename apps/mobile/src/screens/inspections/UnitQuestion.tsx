@@ -1,13 +1,13 @@
-import { formatPressure, t, type PressureUnit } from '@fleet-tyres/shared';
+import { formatPressure, t, type GaugeUnit } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
 import { Question } from '../../components/controls/Sheet';
-import { retypedIn } from '../../forms/reading-draft';
+import { confirmUnit } from '../../forms/reading-edits';
+import type { EditReading } from '../../hooks/useReadingEditor';
 import type { ReadingDraft } from '../../sync/drafts';
-import type { EditReading } from './Measurements';
 
 interface Props {
   reading: ReadingDraft;
-  doubtedUnit: PressureUnit | 'bar';
+  doubtedUnit: GaugeUnit;
   onEdit: EditReading;
   onClose: () => void;
 }
@@ -16,26 +16,24 @@ interface Props {
 export function UnitQuestion({ reading, doubtedUnit, onEdit, onClose }: Props): ReactElement {
   const figure = reading.pressure.trim();
   const pressure = `${figure} ${reading.pressureUnit}`;
-  const answer = (changes: Partial<ReadingDraft>) => (): void => {
+  const answer = (unit: GaugeUnit) => (): void => {
     onClose();
-    void onEdit(
-      { ...changes, isPressureConfirmed: true },
-      changes.pressureUnit && { unit: changes.pressureUnit },
-    );
+    void onEdit(confirmUnit(unit));
   };
   return (
     <Question
       title={t('app.inspection.unitTitle', { unit: doubtedUnit })}
       help={t('app.inspection.unitHelp', {
+        code: reading.position.code,
         pressure,
         target: formatPressure(reading.position.targetKpa, reading.pressureUnit),
       })}
       answers={[
         {
           label: t('app.inspection.unitUse', { pressure: `${figure} ${doubtedUnit}` }),
-          onPress: answer(retypedIn(doubtedUnit, reading)),
+          onPress: answer(doubtedUnit),
         },
-        { label: t('app.inspection.unitKeep', { pressure }), onPress: answer({}) },
+        { label: t('app.inspection.unitKeep', { pressure }), onPress: answer(reading.pressureUnit) },
       ]}
       closeLabel={t('app.inspection.correct')}
       onClose={onClose}

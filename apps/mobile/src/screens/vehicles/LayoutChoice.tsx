@@ -17,7 +17,7 @@ export function LayoutChoice({
   onPress: (code: string) => void;
 }): ReactElement {
   const palette = usePalette();
-  const label = t('app.vehicles.form.layout');
+  const label = t('vehicleForm.layout');
   return (
     <Labelled label={label}>
       <Row wrap role="radiogroup" aria-label={label} style={styles.grid}>

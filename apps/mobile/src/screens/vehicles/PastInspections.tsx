@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Card, Heading } from '../../components/controls/Card';
 import { Row } from '../../components/controls/Layout';
-import { ReadingPill } from '../../components/controls/Pill';
+import { ReadingPill } from '../../components/fleet/ReadingPill';
 import { Spinner } from '../../components/controls/Placeholder';
 import { Text } from '../../components/controls/Text';
 import { usePastInspections } from '../../hooks/useInspections';

@@ -1,60 +1,45 @@
-import { formatDate, positionName, t, type Vehicle } from '@fleet-tyres/shared';
+import {
+  describeTyre,
+  positionLabel,
+  type CommonFault,
+  type TyreCondition,
+  type Vehicle,
+} from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/controls/Button';
-import { Callout } from '../../components/controls/Callout';
-import { Fact } from '../../components/controls/Card';
 import { Column, Row } from '../../components/controls/Layout';
-import { ReadingPill } from '../../components/controls/Pill';
-import { ReadingFigures } from '../../components/fleet/ReadingFigures';
 import { Sheet } from '../../components/controls/Sheet';
-import { useUnresolvedOn } from '../../hooks/useDefects';
+import { Text } from '../../components/controls/Text';
+import { FaultChoices } from '../../components/fleet/FaultChoices';
+import { OpenOnTyre } from '../../components/fleet/OpenOnTyre';
+import { ReadingPill } from '../../components/fleet/ReadingPill';
+import { useMe } from '../../hooks/useLive';
 
 interface Props {
   vehicle: Vehicle;
-  positionCode: string;
+  condition: TyreCondition;
   onClose: () => void;
 }
 
-/** One tyre's last reading, under its open defects: those may be newer and worse. */
-export function TyreSheet({ vehicle, positionCode, onClose }: Props): ReactElement {
+/** One tyre's state, last reading and open defects, above the faults that can be reported on it. */
+export function TyreSheet({ vehicle, condition, onClose }: Props): ReactElement {
   const navigation = useNavigation();
-  const tyre = vehicle.tyres.find((each) => each.positionCode === positionCode);
-  const defects = useUnresolvedOn(vehicle.id).filter((defect) => defect.positionCode === positionCode);
-  const raise = (): void => {
+  const { pressureUnit } = useMe().organisation;
+  const { positionCode, status, label, tyre } = condition;
+  const report = (fault: CommonFault): void => {
     onClose();
-    navigation.navigate('DefectForm', { seed: { vehicleId: vehicle.id, positionCode } });
+    navigation.navigate('DefectForm', { seed: { vehicleId: vehicle.id, positionCode, fault } });
   };
   return (
-    <Sheet
-      title={`${positionCode} · ${positionName(positionCode)}`}
-      onClose={onClose}
-      footer={<Button icon="warning" label={t('app.vehicles.detail.raiseDefect')} onPress={raise} />}
-    >
-      {defects.map(({ id, severity, description, category }) => (
-        <Callout
-          key={id}
-          message={t('app.vehicles.detail.openOnTyre', {
-            severity: t(`severity.${severity}`),
-            what: description || t(`category.${category}`),
-          })}
-        />
-      ))}
-      <Row>
-        <ReadingPill status={tyre?.status ?? null} />
-      </Row>
-      {tyre && (
-        <Column>
-          <ReadingFigures reading={tyre} />
-          <Fact label={t('app.vehicles.detail.readOn')} value={formatDate(tyre.readAt)} />
-          <Callout
-            tone="good"
-            message={
-              tyre.repairedAt && t('app.vehicles.detail.repaired', { date: formatDate(tyre.repairedAt) })
-            }
-          />
-        </Column>
-      )}
+    <Sheet title={positionLabel(positionCode, vehicle.layoutCode)} onClose={onClose}>
+      <Column gap={6}>
+        <Row>
+          <ReadingPill status={status} label={label} />
+        </Row>
+        <OpenOnTyre vehicleId={vehicle.id} positionCode={positionCode} />
+        {tyre && <Text variant="strong">{describeTyre(tyre, pressureUnit)}</Text>}
+      </Column>
+      <FaultChoices onPress={report} />
     </Sheet>
   );
 }

@@ -1,7 +1,8 @@
-import { formatDate, t, type Vehicle } from '@fleet-tyres/shared';
+import { formatDate, t, type TyreCondition, type Vehicle } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/controls/Button';
+import { Callout } from '../../components/controls/Callout';
 import { Card, Fact, Heading } from '../../components/controls/Card';
 import { DefectTile } from '../../components/fleet/DefectTile';
 import { Row } from '../../components/controls/Layout';
@@ -9,9 +10,10 @@ import { DoNotDrive } from '../../components/fleet/DoNotDrive';
 import { Pill } from '../../components/controls/Pill';
 import { Body, Screen } from '../../components/controls/Screen';
 import { Text } from '../../components/controls/Text';
-import { TyreDiagram, type TyreMark } from '../../components/fleet/TyreDiagram';
+import { TyreDiagram } from '../../components/fleet/TyreDiagram';
 import { WithVehicle } from '../../components/fleet/WithVehicle';
 import { inspectionDraftFor } from '../../forms/inspection-draft';
+import { useCondition } from '../../hooks/useCondition';
 import { useUnresolvedOn } from '../../hooks/useDefects';
 import { useLive, useMay, useSelected } from '../../hooks/useLive';
 import { useNextSchedule } from '../../hooks/useSchedules';
@@ -21,12 +23,12 @@ import { describeVehicle } from './describe-vehicle';
 import { PastInspections } from './PastInspections';
 import { TyreSheet } from './TyreSheet';
 
-function Actions({ vehicle: { id: vehicleId, archived } }: { vehicle: Vehicle }): ReactElement {
+function Actions({ vehicle: { id: vehicleId, archived, unlisted } }: { vehicle: Vehicle }): ReactElement {
   const navigation = useNavigation();
   const { drafts } = useWorkspace();
   const hasDraft = useSelected(drafts, () => inspectionDraftFor(drafts.get(), vehicleId) !== undefined);
-  const mayInspect = useMay('addInspection') && !archived;
-  const maySchedule = useMay('addSchedules') && !archived;
+  const mayInspect = useMay('addInspection') && !archived && !unlisted;
+  const maySchedule = useMay('addSchedules') && !archived && !unlisted;
   return (
     <>
       {mayInspect && (
@@ -63,23 +65,15 @@ function Details({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const defects = useUnresolvedOn(id);
   const next = useNextSchedule(id);
   const mayEdit = useMay('updateVehicle') && !vehicle.archived;
-  const markOf = (code: string): TyreMark => {
-    const tyre = vehicle.tyres.find(({ positionCode }) => positionCode === code);
-    const hasOpenDefect = defects.some(({ positionCode }) => positionCode === code);
-    return { status: tyre?.status ?? null, isRepaired: Boolean(tyre?.repairedAt), hasOpenDefect };
-  };
+  const edit = (): void => navigation.navigate('VehicleForm', { id });
+  const { tyres } = useCondition(vehicle);
+  const conditionAt = (code: string | null): TyreCondition | undefined =>
+    tyres.find(({ positionCode }) => positionCode === code);
+  const chosen = conditionAt(tyreCode);
   return (
     <Screen
       title={vehicle.registration}
-      action={
-        mayEdit && (
-          <Button
-            kind="plain"
-            label={t('app.edit')}
-            onPress={() => navigation.navigate('VehicleForm', { id })}
-          />
-        )
-      }
+      action={mayEdit && <Button kind="plain" label={t('app.edit')} onPress={edit} />}
       footer={<Actions vehicle={vehicle} />}
     >
       <Body>
@@ -89,10 +83,18 @@ function Details({ vehicle }: { vehicle: Vehicle }): ReactElement {
             {vehicle.archived && <Pill label={t('app.vehicles.archived')} tone="neutral" />}
             <Text tone="neutral">{[describeVehicle(vehicle), depot?.name].filter(Boolean).join(' · ')}</Text>
           </Row>
-          <TyreDiagram layoutCode={vehicle.layoutCode} markOf={markOf} onPress={setTyreCode} />
-          <Text variant="small" tone="neutral" style={{ textAlign: 'center' }}>
-            {t('app.vehicles.detail.tapTyre')}
-          </Text>
+          {vehicle.unlisted ? (
+            <Callout tone="caution" message={t('vehicleForm.notListed')}>
+              {mayEdit && <Button kind="outline" label={t('vehicleForm.complete')} onPress={edit} />}
+            </Callout>
+          ) : (
+            <>
+              <TyreDiagram layoutCode={vehicle.layoutCode} markOf={conditionAt} onPress={setTyreCode} />
+              <Text variant="small" tone="neutral" style={{ textAlign: 'center' }}>
+                {t('app.vehicles.detail.tapTyre')}
+              </Text>
+            </>
+          )}
           <Fact
             label={t('app.vehicles.detail.lastInspection')}
             value={
@@ -111,7 +113,7 @@ function Details({ vehicle }: { vehicle: Vehicle }): ReactElement {
         ))}
         <PastInspections vehicle={vehicle} />
       </Body>
-      {tyreCode && <TyreSheet vehicle={vehicle} positionCode={tyreCode} onClose={() => setTyreCode(null)} />}
+      {chosen && <TyreSheet vehicle={vehicle} condition={chosen} onClose={() => setTyreCode(null)} />}
     </Screen>
   );
 }

@@ -1,97 +1,82 @@
-import { VEHICLE_TYPES, axlesOf, isRefusal, t, type Vehicle } from '@fleet-tyres/shared';
+import {
+  isRefusal,
+  mergeVehicleEdit,
+  newVehicleValues,
+  registrationKey,
+  vehicleFormSchema,
+  vehicleFormTitle,
+  vehicleValuesOf,
+  type Vehicle,
+  type VehicleFields,
+} from '@fleet-tyres/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { FormChoice, FormField } from '../../components/controls/FormField';
+import { useForm } from 'react-hook-form';
 import { FormScreen } from '../../components/controls/FormScreen';
 import { WithVehicle } from '../../components/fleet/WithVehicle';
-import { prefilledValues, valuesOf, vehicleFormSchema, type CheckedVehicle } from '../../forms/vehicle-form';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useLive, useMe } from '../../hooks/useLive';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWorkspace } from '../../providers/workspace';
 import { DeleteVehicle } from './DeleteVehicle';
-import { LayoutChoice } from './LayoutChoice';
-
-const TYPE_OPTIONS = VEHICLE_TYPES.map((value) => ({ value, label: t(`vehicleType.${value}`) }));
+import { RestoreVehicle } from './RestoreVehicle';
+import { VehicleInputs } from './VehicleInputs';
 
 function Form({ vehicle }: { vehicle?: Vehicle }): ReactElement {
   const workspace = useWorkspace();
   const navigation = useNavigation();
-  const depots = useLive(workspace.depots);
-  const { user, organisation } = useMe();
-  const unit = organisation.pressureUnit;
-  const [{ id, defaultValues }] = useState(() => ({
-    id: vehicle?.id ?? workspace.newId(),
-    defaultValues: vehicle
-      ? valuesOf(vehicle, unit)
-      : prefilledValues(workspace.vehicles.get(), depots, user, unit),
-  }));
-  const { control, formState, handleSubmit, setError } = useForm({
-    defaultValues,
-    resolver: zodResolver(vehicleFormSchema(unit, vehicle)),
+  const [archived, setArchived] = useState<Vehicle | null>(null);
+  const [{ id, opened, unit, defaultValues }] = useState(() => {
+    const { user, organisation } = workspace.me.get();
+    return {
+      id: vehicle?.id ?? workspace.newId(),
+      opened: vehicle,
+      unit: organisation.pressureUnit,
+      defaultValues: vehicle
+        ? vehicleValuesOf(vehicle, organisation.pressureUnit)
+        : newVehicleValues(workspace.vehicles.get(), workspace.depots.get(), user, organisation.pressureUnit),
+    };
   });
-  const { field: layout } = useController({ control, name: 'layoutCode' });
-  const guard = useLeaveGuard(formState.isDirty);
+  const form = useForm({ defaultValues, resolver: zodResolver(vehicleFormSchema(unit, opened)) });
+  const guard = useLeaveGuard(form.formState.isDirty);
 
-  async function save(fields: CheckedVehicle): Promise<void> {
+  async function save(entered: VehicleFields): Promise<void> {
+    const key = registrationKey(entered.registration);
+    const holder = opened
+      ? undefined
+      : workspace.vehicles.get().find((other) => registrationKey(other.registration) === key);
+    if (holder?.archived) return setArchived(holder);
+    // A colleague's edit may have arrived since the form opened.
+    const fields = opened && vehicle ? mergeVehicleEdit(opened, entered, vehicle) : entered;
     try {
-      await workspace.saveVehicle({ ...fields, id });
+      await workspace.saveVehicle({ ...fields, id: holder?.unlisted ? holder.id : id });
       guard.leaveSaved();
     } catch (error) {
       if (!isRefusal(error, 'registration_used')) throw error;
-      setError('registration', { message: error.message }, { shouldFocus: true });
+      form.setError('registration', { message: error.message }, { shouldFocus: true });
     }
   }
   const leaveToList = (): void => {
     guard.release();
     navigation.navigate('Tabs', { screen: 'Vehicles' }, { pop: true });
   };
-  const depotOptions = depots
-    .filter((depot) => depot.active || depot.id === vehicle?.depotId)
-    .map((depot) => ({ value: depot.id, label: depot.name }));
+  const showRestored = (): void => {
+    guard.release();
+    navigation.dispatch(StackActions.replace('VehicleDetail', { id: archived?.id }));
+  };
 
   return (
     <FormScreen
-      title={t(vehicle ? 'app.vehicles.form.editTitle' : 'app.vehicles.add')}
+      title={vehicleFormTitle(opened)}
       guard={guard}
-      errors={formState.errors}
-      onSave={handleSubmit(save)}
+      errors={form.formState.errors}
+      onSave={form.handleSubmit(save)}
     >
-      <FormField
-        control={control}
-        name="registration"
-        label={t('app.vehicles.form.registration')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoFocus={!vehicle}
-      />
-      <FormField
-        control={control}
-        name="fleetNumber"
-        label={t('app.vehicles.form.fleetNumber')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <FormChoice
-        control={control}
-        name="depotId"
-        label={t('app.vehicles.form.depot')}
-        options={depotOptions}
-      />
-      <FormChoice control={control} name="type" label={t('app.vehicles.form.type')} options={TYPE_OPTIONS} />
-      <LayoutChoice chosen={layout.value} onPress={layout.onChange} />
-      {axlesOf(layout.value).map((_, index) => (
-        <FormField
-          key={index}
-          control={control}
-          name={`targets.${index}`}
-          label={t('app.vehicles.form.target', { axle: index + 1, unit })}
-          inputMode="decimal"
-        />
-      ))}
+      <VehicleInputs form={form} unit={unit} isSuggesting={!opened || opened.unlisted} />
       {vehicle && <DeleteVehicle vehicle={vehicle} onDeleted={leaveToList} />}
+      {archived && (
+        <RestoreVehicle vehicle={archived} onRestored={showRestored} onClose={() => setArchived(null)} />
+      )}
     </FormScreen>
   );
 }

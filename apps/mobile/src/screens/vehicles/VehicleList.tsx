@@ -8,11 +8,12 @@ import { SearchField } from '../../components/controls/Field';
 import { Row } from '../../components/controls/Layout';
 import { List } from '../../components/controls/List';
 import { DoNotDrive } from '../../components/fleet/DoNotDrive';
-import { ReadingPill } from '../../components/controls/Pill';
+import { ReadingPill } from '../../components/fleet/ReadingPill';
 import { Placeholder } from '../../components/controls/Placeholder';
 import { ReportButton } from '../../components/fleet/ReportButton';
 import { Screen } from '../../components/controls/Screen';
 import { Text } from '../../components/controls/Text';
+import { useCondition } from '../../hooks/useCondition';
 import { useLive, useMay } from '../../hooks/useLive';
 import { useVehicleSearch } from '../../hooks/useVehicles';
 import { useWorkspace } from '../../providers/workspace';
@@ -21,11 +22,14 @@ import { describeVehicle } from './describe-vehicle';
 const VehicleCard = memo(function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const navigation = useNavigation();
   const last = vehicle.lastInspection;
+  const { status, label } = useCondition(vehicle);
   return (
     <Card onPress={() => navigation.navigate('VehicleDetail', { id: vehicle.id })} style={{ gap: 4 }}>
       <Row wrap style={{ justifyContent: 'space-between' }}>
         <Text variant="heading">{vehicle.registration}</Text>
-        <DoNotDrive vehicleId={vehicle.id}>{last && <ReadingPill status={last.worstStatus} />}</DoNotDrive>
+        <DoNotDrive vehicleId={vehicle.id}>
+          {(status ?? last) && <ReadingPill status={status} label={label} />}
+        </DoNotDrive>
       </Row>
       <Text tone="neutral">{describeVehicle(vehicle)}</Text>
       <Text variant="small" tone="neutral">
@@ -83,7 +87,7 @@ export function VehicleList(): ReactElement {
         useMay('addVehicle') && (
           <IconButton
             icon="add-circle"
-            label={t('app.vehicles.add')}
+            label={t('vehicleForm.add')}
             onPress={() => navigation.navigate('VehicleForm', {})}
           />
         )
@@ -98,7 +102,7 @@ export function VehicleList(): ReactElement {
             {depots.length > 1 && (
               <Choices
                 isFilter
-                label={t('app.vehicles.form.depot')}
+                label={t('vehicleForm.depot')}
                 options={depotOptions}
                 chosen={depotId}
                 onPress={setDepotId}

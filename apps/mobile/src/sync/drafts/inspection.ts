@@ -3,21 +3,29 @@ import { z } from 'zod';
 import { coordinatesSchema, draftFields } from './fields';
 
 const text = z.string();
+const treads = z.tuple([text, text, text]);
 
 /** One tyre as it was typed. */
 const readingDraftSchema = z.object({
   id: text,
   position: z.object({ code: text, axle: z.number(), targetKpa: z.number() }),
-  treads: z.tuple([text, text, text]),
+  treads,
+  /** The three as they were before "Same for all three", which gives them back when it is turned off. */
+  ownTreads: treads.nullable().default(null),
+  /** The inspector has confirmed a tread well above the last one. */
+  isTreadConfirmed: z.boolean().default(false),
   pressure: text,
-  /** The unit that `pressure` was typed in, which the unit switch never changes. */
+  /** The unit that `pressure` was typed in, which the unit switch leaves alone once it is a pressure. */
   pressureUnit: pressureUnitSchema,
   /** The inspector has confirmed a pressure that looked like another unit. */
   isPressureConfirmed: z.boolean(),
   tags: z.array(tagSchema),
   photoIds: z.array(text),
+  rings: z.array(z.object({ photoId: text, x: z.number(), y: z.number() })).default([]),
   removed: z.boolean(),
   removedTread: text,
+  /** Null until a tread is typed or a failure is found. */
+  readAt: text.nullable().default(null),
 });
 export type ReadingDraft = z.infer<typeof readingDraftSchema>;
 
@@ -30,11 +38,13 @@ export const inspectionDraftSchema = z.object({
   scheduleId: text.nullable(),
   startedAt: text,
   odometer: text,
-  /** The inspector has confirmed an odometer below the previous one. */
+  /** The inspector has confirmed an odometer below the previous one, or far above it. */
   isOdometerConfirmed: z.boolean(),
   fix: coordinatesSchema.nullable(),
   unit: pressureUnitSchema,
   isSameTread: z.boolean(),
+  /** What a manager changed under this draft, until the inspector has dismissed the news. */
+  vehicleChange: z.enum(['layout', 'targets']).nullable().default(null),
   /** 0 is the odometer, then one step for each reading, then the summary. */
   step: z.number(),
   /** In walking order. */

@@ -6,6 +6,8 @@ const fresh = () => ({
   ...newPermission(),
   coords: { latitude: 52.4862, longitude: -1.8904, accuracy: 8 as number | null },
   ageMs: 0,
+  /** How long a fix takes. */
+  delayMs: 0,
   signal: 'good' as 'good' | 'hangs' | 'unavailable',
   /** The options of each request for a position. */
   requests: [],
@@ -22,6 +24,7 @@ export const locationModule = {
     if (location.permission !== 'granted') throw codedError('ERR_LOCATION_UNAUTHORIZED');
     if (location.signal === 'unavailable') throw codedError('ERR_CURRENT_LOCATION_IS_UNAVAILABLE');
     if (location.signal === 'hangs') await new Promise(() => undefined);
+    if (location.delayMs > 0) await new Promise((resolve) => setTimeout(resolve, location.delayMs));
     return { coords: location.coords, timestamp: Date.now() - location.ageMs };
   },
 };
