@@ -11,6 +11,7 @@ export const ROUTES = {
   health: { route: 'GET /health', roles: null },
   openApi: { route: 'GET /openapi.json', roles: null },
   uploadPhoto: { route: 'POST /photos', roles: ROLES },
+  importVehicles: { route: 'POST /vehicles/import', roles: CALLS.addVehicle.roles },
   downloadPhoto: { route: 'GET /photos/:id', roles: ROLES, params: idParamsSchema, query: photoQuerySchema },
   downloadDefectsCsv: { route: 'GET /defects/export.csv', roles: ROLES, query: defectFilterSchema },
 } as const satisfies Record<string, Route>;

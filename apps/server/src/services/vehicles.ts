@@ -13,12 +13,12 @@ import {
   type VehicleField,
   type VehicleInput,
 } from '@fleet-tyres/shared';
+import { republishVehicle } from '../db/queries/republish';
 import {
   columnsOf,
   findVehicle,
   holderOfRegistration,
   insertVehicles,
-  republishRecordsOf,
   updateVehicleRow,
   vehicleOf,
   type StoredVehicle,
@@ -26,7 +26,6 @@ import {
 } from '../db/queries/vehicles';
 import { Created, dayOf, readAs, writeAs, type Caller, type Change, type Scope, type Stored } from './change';
 import { invalidField, notFound, owned, refuseForeign, requireStored } from './refusals';
-import { digestOf } from './secrets';
 
 /** What defects and schedules show of their vehicle. */
 const SHOWN_ON_RECORDS: VehicleField[] = ['registration', 'fleetNumber', 'depotId', 'layoutCode'];
@@ -64,7 +63,6 @@ export const newVehicleRow = (
   ...columnsOf(vehicle),
   registrationKey: registrationKey(vehicle.registration),
   claimedAt: vehicle.updatedAt,
-  lastEdit: null,
   addedOn,
   archivedOn: null,
   absences: '[]',
@@ -84,6 +82,17 @@ export const addVehicle = (caller: Caller, input: VehicleInput): Promise<Stored<
     return new Created(vehicle);
   });
 
+export async function storeEdit(change: Change, current: Vehicle, input: VehicleInput): Promise<Vehicle> {
+  const { db, seq } = change;
+  const { vehicle, claims } = await checkEntry(change, input, current);
+  // Reports count a vehicle from the day that it joined the fleet.
+  const joined = current.unlisted && { addedOn: dayOf(change) };
+  await updateVehicleRow(db, vehicle.id, { ...columnsOf(vehicle), ...claims, ...joined, seq });
+  if (differingFields(current, vehicle).some((field) => SHOWN_ON_RECORDS.includes(field)))
+    await republishVehicle(change, vehicle.id);
+  return vehicle;
+}
+
 export const updateVehicle = (
   caller: Caller,
   id: string,
@@ -96,23 +105,13 @@ export const updateVehicle = (
       throw invalidField('id', t('server.idMismatch'));
     }
     const current = vehicleOf(row);
-    const lastEdit = digestOf(JSON.stringify(edit));
-    if (lastEdit === row.lastEdit) return current;
+    const edited = { ...current, ...edit };
+    const isRepeat =
+      !current.unlisted && edit.updatedAt === row.claimedAt && differingFields(current, edited).length === 0;
+    if (isRepeat) return current;
     // A phone with a wrong clock bases its next edit on the time that it sent, not the one that was kept.
     if (baseUpdatedAt !== row.updatedAt && baseUpdatedAt !== row.claimedAt)
       throw refusal('conflict', t('server.vehicleChanged'), { current });
 
-    const input = checked(vehicleInputSchema, { ...current, ...edit });
-    const { vehicle, claims } = await checkEntry(change, input, current);
-    await updateVehicleRow(change.db, id, {
-      ...columnsOf(vehicle),
-      ...claims,
-      lastEdit,
-      // Reports count a vehicle from the day that it joined the fleet.
-      ...(current.unlisted && { addedOn: dayOf(change) }),
-      seq: change.seq,
-    });
-    if (differingFields(current, vehicle).some((field) => SHOWN_ON_RECORDS.includes(field)))
-      await republishRecordsOf(change.db, id, change.seq);
-    return vehicle;
+    return storeEdit(change, current, checked(vehicleInputSchema, edited));
   });

@@ -11,6 +11,10 @@ import { portal } from './portal';
 import { report } from './report';
 import { scheduling } from './scheduling';
 import { server } from './server';
+import { tyre } from './tyre';
+import { vehicleForm } from './vehicle-form';
+import { vehicleHistory } from './vehicle-history';
+import { vehicleImport } from './vehicle-import';
 
 export const english = {
   ...domain,
@@ -26,4 +30,8 @@ export const english = {
   report,
   scheduling,
   server,
+  tyre,
+  vehicleForm,
+  vehicleHistory,
+  vehicleImport,
 };

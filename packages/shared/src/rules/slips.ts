@@ -1,11 +1,11 @@
 /** Figures that are valid but unlikely. They are asked about once, and never refused. */
 import type { TyreState } from '../types/tyre';
 import type { Vehicle } from '../types/vehicle';
+import { DAY_MS } from './days';
 
 /** Two gauges and two hands differ by less than this. */
 const LIKELY_TREAD_GAIN_MM = 2;
 const LIKELY_KM_A_DAY = 2000;
-const DAY_MS = 86_400_000;
 
 export const isUnlikelyTread = (mm: number, lastMm: number): boolean =>
   Math.round((mm - lastMm) * 10) > LIKELY_TREAD_GAIN_MM * 10;

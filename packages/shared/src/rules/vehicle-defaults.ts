@@ -1,6 +1,7 @@
+import { t } from '../i18n';
 import type { Vehicle, VehicleType } from '../types/vehicle';
 import { derivedId } from './ids';
-import { positionsFor } from './positions';
+import { layoutName, positionsFor } from './positions';
 import { registrationKey, tidyRegistration } from './registration';
 import { vehicleFrom } from './vehicle-edit';
 
@@ -36,3 +37,7 @@ export function unlistedVehicle({
   };
   return { ...vehicleFrom(input, orgId), unlisted: true };
 }
+
+/** "Rigid, 2-axle 6-tyre", or "Not listed" while that is not known. */
+export const describeBuild = ({ unlisted, type, layoutCode }: Vehicle): string =>
+  unlisted ? t('notListed') : `${t(`vehicleType.${type}`)}, ${layoutName(layoutCode)}`;

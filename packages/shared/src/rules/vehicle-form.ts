@@ -1,5 +1,5 @@
 /** The vehicle form of the phone and the portal: from a vehicle to what is typed, and back. */
-import { mapValues, maxBy, omit } from 'es-toolkit';
+import { mapValues, maxBy, memoize, omit } from 'es-toolkit';
 import { z } from 'zod';
 import { t } from '../i18n';
 import { targetPressureSchema, type PressureUnit } from '../types/measures';
@@ -86,12 +86,13 @@ export function newVehicleValues(
   };
 }
 
+export const likelyTargetSchema = memoize((unit: GaugeUnit) =>
+  targetPressureSchema.min(LEAST_LIKELY_TARGET_KPA, t('vehicleForm.tooLow', { unit })),
+);
+
 export function readTarget(text: string, unit: GaugeUnit): Typed {
-  const { value, error = t('invalid.targetPressure') } = readPressure(text, unit, targetPressureSchema);
-  if (value === null) return { value, error };
-  return value >= LEAST_LIKELY_TARGET_KPA
-    ? { value }
-    : { value: null, error: t('vehicleForm.tooLow', { unit }) };
+  const { value, error } = readPressure(text, unit, likelyTargetSchema(unit));
+  return value === null ? { value, error: error ?? t('invalid.targetPressure') } : { value };
 }
 
 /** Each axle's target in kPa. A stored one stays exact unless it was retyped, since showing it in psi rounds it. */
@@ -117,7 +118,13 @@ export const vehicleFormSchema = (
     .superRefine(
       (values, context) =>
         readTargets(values, unit, opened).forEach(({ error }, index) => {
-          if (error) context.addIssue({ code: 'custom', path: ['targets', index], message: error });
+          if (error)
+            context.addIssue({
+              code: 'custom',
+              path: ['targets', index],
+              message: error,
+              input: values.targets[index] || null,
+            });
         }),
       // Even when another field is wrong, so that one Save shows every error.
       { when: () => true },

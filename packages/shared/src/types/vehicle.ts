@@ -24,9 +24,9 @@ export type Position = z.infer<typeof positionSchema>;
 
 /** The fields that a manager types or picks, before the axle pressures become positions. */
 export const vehicleFieldsSchema = z.object({
-  depotId: z.guid(t('invalid.depot')).toLowerCase(),
   registration: registrationSchema,
   fleetNumber: textSchema(20).nullish(),
+  depotId: z.guid(t('invalid.depot')).toLowerCase(),
   type: vehicleTypeSchema,
   layoutCode: z.string().regex(/^[24](-[24]){0,8}$/, { abort: true, error: t('invalid.layout') }),
 });

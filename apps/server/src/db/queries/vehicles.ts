@@ -70,6 +70,9 @@ const vehicles = (db: Queries) =>
 export const findVehicle = (db: Queries, id: string): Promise<StoredVehicle | undefined> =>
   vehicles(db).where('vehicles.id', '=', id).executeTakeFirst();
 
+export const findVehicles = (db: Queries, ids: string[]): Promise<StoredVehicle[]> =>
+  vehicles(db).where('vehicles.id', 'in', ids).execute();
+
 const headers = prepared((db, { id }: { id: string }) =>
   db.selectFrom('vehicles').select(HEADER).where('id', '=', id),
 );
@@ -86,15 +89,23 @@ export const changedVehicles = (db: Queries, orgId: string, range: PageRange): P
     .limit(range.limit)
     .execute();
 
-export async function holderOfRegistration(db: Queries, orgId: string, key: string): Promise<string | null> {
-  const holder = await db
+/** The vehicles that have these registration keys, by key. */
+export async function holdersOfRegistrations(
+  db: Queries,
+  orgId: string,
+  keys: string[],
+): Promise<Map<string | null, VehicleHeader>> {
+  const holders = await db
     .selectFrom('vehicles')
-    .select('id')
+    .select([...HEADER, 'registrationKey'])
     .where('orgId', '=', orgId)
-    .where('registrationKey', '=', key)
-    .executeTakeFirst();
-  return holder?.id ?? null;
+    .where('registrationKey', 'in', keys)
+    .execute();
+  return new Map(holders.map((holder) => [holder.registrationKey, holder]));
 }
+
+export const holderOfRegistration = async (db: Queries, orgId: string, key: string): Promise<string | null> =>
+  (await holdersOfRegistrations(db, orgId, [key])).get(key)?.id ?? null;
 
 export async function insertVehicles(db: Queries, rows: VehicleRow[]): Promise<void> {
   await db.insertInto('vehicles').values(rows).execute();
@@ -114,10 +125,4 @@ export async function hasHistory(db: Queries, vehicleId: string): Promise<boolea
     if (await any.executeTakeFirst()) return true;
   }
   return false;
-}
-
-/** Puts the records that show this vehicle's registration in the feeds again. */
-export async function republishRecordsOf(db: Queries, vehicleId: string, seq: number): Promise<void> {
-  await db.updateTable('defects').set({ seq }).where('vehicleId', '=', vehicleId).execute();
-  await db.updateTable('schedules').set({ seq }).where('vehicleId', '=', vehicleId).execute();
 }

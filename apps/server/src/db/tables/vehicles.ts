@@ -12,8 +12,6 @@ interface VehicleRow extends Omit<
   lastInspectionId: string | null;
   /** The `updatedAt` that the phone sent, believable or not. */
   claimedAt: string;
-  /** A digest of the edit that was applied last, to know its repeat. */
-  lastEdit: string | null;
   addedOn: string;
   archivedOn: string | null;
   /** Earlier spells in the archive. */

@@ -1,50 +1,54 @@
-import { TONE_OF, formatDate, t, type Vehicle } from '@fleet-tyres/shared';
+import {
+  TONE_OF,
+  axlesOf,
+  t,
+  tyreCondition,
+  tyreDates,
+  type Defect,
+  type TyreCondition,
+  type Vehicle,
+} from '@fleet-tyres/shared';
 import type { ReactNode } from 'react';
 import { ReadingRows } from './ReadingRows';
-import { tyresByAxle, type Tyre } from './tyres';
 
 const SIGNS = { ok: '✓', advisory: '!', fail: '✕' };
 
-function Wheel({ id, state }: Tyre): ReactNode {
-  return (
-    <span className={`wheel ${state ? TONE_OF[state.status] : 'neutral'}`}>
-      <b>{state ? SIGNS[state.status] : '–'}</b>
-      {id}
-    </span>
-  );
-}
+const wheel = ({ positionCode, status }: TyreCondition): ReactNode => (
+  <span key={positionCode} className={`wheel ${status ? TONE_OF[status] : 'neutral'}`}>
+    <b>{status ? SIGNS[status] : '–'}</b>
+    {positionCode}
+  </span>
+);
 
-export function LatestTyres({ vehicle }: { vehicle: Vehicle }): ReactNode {
-  const axles = tyresByAxle(vehicle);
+export function LatestTyres({ vehicle, defects }: { vehicle: Vehicle; defects: Defect[] }): ReactNode {
+  const axles = axlesOf(vehicle.layoutCode).map((codes) =>
+    codes.map((code) => tyreCondition(vehicle, code, defects)),
+  );
   return (
     <div className="stack">
       {/* The table below says the same in words. */}
       <div className="chassis" aria-hidden>
         <span className="quiet">{t('portal.vehicles.front')}</span>
-        {axles.map((tyres) => (
-          <div key={tyres[0]?.id} className="axle">
-            {tyres.slice(0, tyres.length / 2).map((tyre) => (
-              <Wheel key={tyre.id} {...tyre} />
-            ))}
+        {axles.map((tyres, axle) => (
+          <div key={axle} className="axle">
+            {tyres.slice(0, tyres.length / 2).map(wheel)}
             <hr />
-            {tyres.slice(tyres.length / 2).map((tyre) => (
-              <Wheel key={tyre.id} {...tyre} />
-            ))}
+            {tyres.slice(tyres.length / 2).map(wheel)}
           </div>
         ))}
       </div>
       <ReadingRows
-        readings={axles.flat().map(({ id, targetKpa, state }) => ({
-          ...state,
-          id,
-          targetKpa,
-          remarks: state && (
+        layoutCode={vehicle.layoutCode}
+        readings={axles.flat().map(({ positionCode, tyre, status, label }) => ({
+          ...tyre,
+          id: positionCode,
+          status,
+          label,
+          targetKpa: vehicle.positions.find(({ code }) => code === positionCode)?.targetKpa,
+          remarks: tyre && (
             <>
-              {state.tags.length > 0 && <div>{state.tags.map((tag) => t(`tag.${tag}`)).join(', ')}</div>}
-              <div className="quiet">{t('portal.vehicles.readOn', { date: formatDate(state.readAt) })}</div>
-              {state.repairedAt && (
-                <div>{t('portal.vehicles.repairedOn', { date: formatDate(state.repairedAt) })}</div>
-              )}
+              {tyre.tags.length > 0 && <div>{tyre.tags.map((tag) => t(`tag.${tag}`)).join(', ')}</div>}
+              <div className="quiet">{tyreDates(tyre).join('. ')}</div>
             </>
           ),
         }))}

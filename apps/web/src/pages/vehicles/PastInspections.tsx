@@ -6,6 +6,7 @@ import {
   t,
   type Inspection,
   type Reading,
+  type Vehicle,
 } from '@fleet-tyres/shared';
 import { Collapse } from 'antd';
 import type { ReactNode } from 'react';
@@ -31,12 +32,12 @@ function Remarks({ reading }: { reading: Reading }): ReactNode {
     <>
       {remarks.size > 0 && <div className="quiet">{[...remarks].join('. ')}</div>}
       {reading.defectId && <Link to={`/defects/${reading.defectId}`}>{t('portal.vehicles.seeDefect')}</Link>}
-      <Photos ids={reading.photoIds} />
+      <Photos ids={reading.photoIds} rings={reading.rings} />
     </>
   );
 }
 
-function Findings({ inspection }: { inspection: Inspection }): ReactNode {
+function Findings({ inspection, layoutCode }: { inspection: Inspection; layoutCode: string }): ReactNode {
   const { odometerKm, readings, originalFinishedAt } = inspection;
   return (
     <div className="stack">
@@ -54,6 +55,7 @@ function Findings({ inspection }: { inspection: Inspection }): ReactNode {
         ]}
       />
       <ReadingRows
+        layoutCode={layoutCode}
         readings={readings
           .map((reading) => ({
             ...reading,
@@ -66,7 +68,7 @@ function Findings({ inspection }: { inspection: Inspection }): ReactNode {
   );
 }
 
-export function PastInspections({ vehicleId }: { vehicleId: string }): ReactNode {
+export function PastInspections({ vehicle: { id: vehicleId, layoutCode } }: { vehicle: Vehicle }): ReactNode {
   const list = usePages(
     ['inspections', vehicleId],
     (page) => api.listInspections({ query: { ...page, vehicleId } }),
@@ -84,7 +86,7 @@ export function PastInspections({ vehicleId }: { vehicleId: string }): ReactNode
               name: inspection.inspectorName,
             }),
             extra: <ReadingPill status={inspection.worstStatus} otherwise={t('nothingMeasured')} />,
-            children: <Findings inspection={inspection} />,
+            children: <Findings inspection={inspection} layoutCode={layoutCode} />,
           }))}
         />
       )}

@@ -1,16 +1,18 @@
-import { formatPressure, formatTreads, positionName, t, type Reading } from '@fleet-tyres/shared';
+import { TONE_OF, formatPressure, formatTreads, positionName, t, type Reading } from '@fleet-tyres/shared';
 import type { ReactNode } from 'react';
-import { ReadingPill } from '../../components/Pill';
+import { Pill } from '../../components/Pill';
 import { Rows } from '../../components/RecordTable';
 import { useMe } from '../../hooks/useMe';
 
 interface Row extends Partial<Pick<Reading, 'treadMm' | 'pressureKpa' | 'targetKpa' | 'status'>> {
   /** The position's code. */
   id: string;
+  /** In place of the status's own name. */
+  label?: string;
   remarks: ReactNode;
 }
 
-export function ReadingRows({ readings }: { readings: Row[] }): ReactNode {
+export function ReadingRows({ readings, layoutCode }: { readings: Row[]; layoutCode: string }): ReactNode {
   const { pressureUnit } = useMe().organisation;
   return (
     <Rows
@@ -23,7 +25,7 @@ export function ReadingRows({ readings }: { readings: Row[] }): ReactNode {
           cell: ({ id }) => (
             <>
               <strong>{id}</strong>
-              <div className="quiet">{positionName(id)}</div>
+              <div className="quiet">{positionName(id, layoutCode)}</div>
             </>
           ),
         },
@@ -49,9 +51,11 @@ export function ReadingRows({ readings }: { readings: Row[] }): ReactNode {
         {
           title: t('portal.status'),
           narrow: 'line',
-          cell: ({ status, remarks }) => (
+          cell: ({ status, label, remarks }) => (
             <div className="row tight">
-              <ReadingPill status={status} otherwise={t('notMeasured')} />
+              <Pill tone={status ? TONE_OF[status] : 'neutral'}>
+                {label ?? t(status ? `readingStatus.${status}` : 'notMeasured')}
+              </Pill>
               {remarks}
             </div>
           ),

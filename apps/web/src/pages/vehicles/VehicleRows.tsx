@@ -1,40 +1,51 @@
-import { READING_STATUSES, TONE_OF, formatDate, layoutName, t, type Vehicle } from '@fleet-tyres/shared';
+import {
+  TONE_OF,
+  describeBuild,
+  formatDate,
+  statusRank,
+  t,
+  vehicleCondition,
+  type FoundVehicle,
+  type VehicleCondition,
+} from '@fleet-tyres/shared';
+import { groupBy, orderBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useLocation, type To } from 'react-router';
 import { Pill } from '../../components/Pill';
 import { Plate } from '../../components/Plate';
 import { Rows } from '../../components/RecordTable';
 import { useDepots } from '../../hooks/useRecords';
-import { useWorkshop } from '../../hooks/useWorkshop';
-import { tyresByAxle } from './tyres';
 
-function TyreCounts({ vehicle }: { vehicle: Vehicle }): ReactNode {
-  const statuses = tyresByAxle(vehicle).flatMap((axle) => axle.map(({ state }) => state?.status));
+/** A defect that names no tyre leads, so that healthy tyres never pass for a healthy vehicle. */
+function TyreCounts({ status, label, tyres }: VehicleCondition): ReactNode {
+  const groups = Object.values(
+    groupBy(orderBy(tyres, [(tyre) => statusRank(tyre.status)], ['desc']), (tyre) => tyre.label),
+  );
   return (
     <span className="row tight">
-      {[undefined, ...READING_STATUSES].reverse().map((status) => {
-        const tyres = statuses.filter((each) => each === status).length;
-        const name = status ? t(`readingStatus.${status}`) : t('notMeasured');
-        return (
-          tyres > 0 && (
-            <Pill key={name} tone={status ? TONE_OF[status] : 'neutral'}>
-              {t('portal.vehicles.tyreCount', { tyres, status: name })}
+      {status && tyres.every((tyre) => tyre.status !== status) && <Pill tone={TONE_OF[status]}>{label}</Pill>}
+      {groups.map(
+        ([tyre, ...others]) =>
+          tyre && (
+            <Pill key={tyre.label} tone={tyre.status ? TONE_OF[tyre.status] : 'neutral'}>
+              {t('portal.vehicles.tyreCount', { tyres: others.length + 1, status: tyre.label })}
             </Pill>
-          )
-        );
-      })}
+          ),
+      )}
     </span>
   );
 }
 
-export function VehicleRows({ vehicles }: { vehicles: Vehicle[] }): ReactNode {
+export function VehicleRows({ vehicles }: { vehicles: FoundVehicle[] }): ReactNode {
   const { search } = useLocation();
   const { data: depots } = useDepots();
-  const { grounded, unresolvedCounts } = useWorkshop();
-  const linkOf = ({ id }: Vehicle): To => ({ pathname: `/vehicles/${id}`, search });
+  const linkOf = ({ id }: FoundVehicle): To => ({ pathname: `/vehicles/${id}`, search });
   return (
     <Rows
-      items={vehicles}
+      items={vehicles.map((vehicle) => ({
+        ...vehicle,
+        condition: vehicleCondition(vehicle, vehicle.unresolved),
+      }))}
       linkOf={linkOf}
       columns={[
         {
@@ -44,13 +55,11 @@ export function VehicleRows({ vehicles }: { vehicles: Vehicle[] }): ReactNode {
             <>
               <Plate
                 registration={vehicle.registration}
-                isGrounded={grounded.has(vehicle.id)}
+                isGrounded={vehicle.condition.isGrounded}
                 to={linkOf(vehicle)}
               />
               <div className="quiet">
-                {[vehicle.fleetNumber, t(`vehicleType.${vehicle.type}`), layoutName(vehicle.layoutCode)]
-                  .filter(Boolean)
-                  .join(' · ')}
+                {[vehicle.fleetNumber, describeBuild(vehicle)].filter(Boolean).join(' · ')}
               </div>
             </>
           ),
@@ -58,7 +67,9 @@ export function VehicleRows({ vehicles }: { vehicles: Vehicle[] }): ReactNode {
         {
           title: t('portal.vehicles.tyres'),
           narrow: 'line',
-          cell: (vehicle) => <TyreCounts vehicle={vehicle} />,
+          cell: ({ condition, unlisted }) => (
+            <TyreCounts {...condition} tyres={unlisted ? [] : condition.tyres} />
+          ),
         },
         {
           title: t('portal.depot'),
@@ -76,7 +87,7 @@ export function VehicleRows({ vehicles }: { vehicles: Vehicle[] }): ReactNode {
         {
           title: t('portal.vehicles.openDefects'),
           width: 120,
-          cell: ({ id }) => unresolvedCounts.get(id) ?? '—',
+          cell: ({ unresolved }) => unresolved.length || '—',
         },
       ]}
     />

@@ -1,16 +1,19 @@
 import {
   TONE_OF,
-  byQueueOrder,
+  allPages,
+  defectSummary,
+  describeBuild,
   formatDate,
   formatTime,
-  isUnresolved,
-  layoutName,
   t,
+  vehicleCondition,
+  vehicleFormTitle,
+  type Defect,
   type Vehicle,
 } from '@fleet-tyres/shared';
 import { useQuery } from '@tanstack/react-query';
 import { Alert, App, Button } from 'antd';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { api } from '../../api/session';
 import { Facts } from '../../components/Facts';
@@ -18,14 +21,14 @@ import { Fetched } from '../../components/Fetched';
 import { Pill } from '../../components/Pill';
 import { Plate } from '../../components/Plate';
 import { RecordDrawer } from '../../components/RecordDrawer';
-import { Listing } from '../../components/RecordTable';
 import { useMe } from '../../hooks/useMe';
-import { useCurrentDefects, useDepots, usePages } from '../../hooks/useRecords';
+import { useDepots, usePages } from '../../hooks/useRecords';
 import { useTask } from '../../hooks/useTask';
-import { useWorkshop } from '../../hooks/useWorkshop';
 import { TitledPart } from '../../layouts/Titled';
+import { HistoryDialog } from './HistoryDialog';
 import { LatestTyres } from './LatestTyres';
 import { PastInspections } from './PastInspections';
+import VehicleDialog from './VehicleDialog';
 
 function ArchivedNotice({ vehicle: { id, registration } }: { vehicle: Vehicle }): ReactNode {
   const { may } = useMe();
@@ -49,7 +52,7 @@ function VehicleFacts({ vehicle }: { vehicle: Vehicle }): ReactNode {
     <Facts
       facts={[
         [t('portal.vehicles.fleetNumber'), vehicle.fleetNumber],
-        [t('portal.vehicles.type'), `${t(`vehicleType.${vehicle.type}`)}, ${layoutName(vehicle.layoutCode)}`],
+        [t('portal.vehicles.type'), describeBuild(vehicle)],
         [t('portal.depot'), depot?.name],
         [
           t('portal.vehicles.odometer'),
@@ -74,56 +77,78 @@ function VehicleFacts({ vehicle }: { vehicle: Vehicle }): ReactNode {
   );
 }
 
-function UnresolvedDefects({ vehicleId }: { vehicleId: string }): ReactNode {
-  const { data, error, refetch } = useCurrentDefects();
-  const own = data
-    ?.filter((defect) => defect.vehicleId === vehicleId && isUnresolved(defect))
-    .sort(byQueueOrder);
-  return (
-    <Listing list={{ data: own, error, refetch }} empty={t('portal.vehicles.noDefects')}>
-      {(defects) =>
-        defects.map(({ id, reference, severity, category, positionCode, description }) => (
-          <div key={id}>
-            <div className="row tight">
-              <Link to={`/defects/${id}`}>{reference}</Link>
-              <strong>{[t(`category.${category}`), positionCode].filter(Boolean).join(' · ')}</strong>
-              <Pill tone={TONE_OF[severity]}>{t(`severity.${severity}`)}</Pill>
-            </div>
-            <div className="two-lines">{description}</div>
-          </div>
-        ))
-      }
-    </Listing>
-  );
-}
+const defectLine = (defect: Defect): ReactNode => (
+  <div key={defect.id}>
+    <div className="row tight">
+      <Link to={`/defects/${defect.id}`}>{defect.reference}</Link>
+      <strong>{defect.positionCode}</strong>
+      <Pill tone={TONE_OF[defect.severity]}>{t(`severity.${defect.severity}`)}</Pill>
+    </div>
+    <div className="two-lines">{defectSummary(defect)}</div>
+  </div>
+);
 
-export function VehicleSheet({ id }: { id: string }): ReactNode {
-  const query = useQuery({ queryKey: ['vehicle', id], queryFn: () => api.getVehicle({ params: { id } }) });
-  const { grounded } = useWorkshop();
-  const title = (
-    <Plate registration={query.data?.registration ?? t('portal.vehicle')} isGrounded={grounded.has(id)} />
-  );
+export default function VehicleSheet({ id }: { id: string }): ReactNode {
+  const { may, reportedBy } = useMe();
+  const [dialog, setDialog] = useState<'edit' | 'history' | null>(null);
+  // Fetched together, so that a tyre is never shown as OK while its defects are still on their way.
+  const query = useQuery({
+    queryKey: ['vehicleWithDefects', id],
+    queryFn: () =>
+      Promise.all([
+        api.getVehicle({ params: { id } }),
+        allPages((after) =>
+          api.searchDefects({ query: { vehicleId: id, status: 'open,acknowledged', after } }),
+        ),
+      ]),
+  });
+  const [shown, unresolved = []] = query.data ?? [];
+  const isGrounded = shown !== undefined && vehicleCondition(shown, unresolved).isGrounded;
   return (
-    <RecordDrawer list="/vehicles" width={780} title={title}>
+    <RecordDrawer
+      list="/vehicles"
+      width={780}
+      title={<Plate registration={shown?.registration ?? t('portal.vehicle')} isGrounded={isGrounded} />}
+    >
       <Fetched from={query}>
-        {(vehicle) => (
+        {([vehicle, defects]) => (
           <>
             {vehicle.archived && <ArchivedNotice vehicle={vehicle} />}
+            {vehicle.unlisted && <Alert type="warning" showIcon title={t('vehicleForm.notListed')} />}
             <VehicleFacts vehicle={vehicle} />
+            <div className="row">
+              {may('updateVehicle') && (
+                <Button type={vehicle.unlisted ? 'primary' : 'default'} onClick={() => setDialog('edit')}>
+                  {vehicleFormTitle(vehicle)}
+                </Button>
+              )}
+              {/* An inspector cannot see colleagues' closed defects, so their printout would have gaps. */}
+              {!reportedBy && (
+                <Button onClick={() => setDialog('history')}>{t('portal.vehicles.history')}</Button>
+              )}
+            </div>
             <TitledPart
               title={t('portal.vehicles.openDefects')}
               actions={
                 <Link to={`/defects?status=all&vehicle=${id}`}>{t('portal.vehicles.allDefects')}</Link>
               }
             >
-              <UnresolvedDefects vehicleId={id} />
+              {defects.length > 0 ? (
+                defects.map(defectLine)
+              ) : (
+                <div className="quiet">{t('portal.vehicles.noDefects')}</div>
+              )}
             </TitledPart>
-            <TitledPart title={t('portal.vehicles.tyres')}>
-              <LatestTyres vehicle={vehicle} />
-            </TitledPart>
+            {!vehicle.unlisted && (
+              <TitledPart title={t('portal.vehicles.tyres')}>
+                <LatestTyres vehicle={vehicle} defects={defects} />
+              </TitledPart>
+            )}
             <TitledPart title={t('portal.vehicles.inspections')}>
-              <PastInspections vehicleId={id} />
+              <PastInspections vehicle={vehicle} />
             </TitledPart>
+            {dialog === 'edit' && <VehicleDialog vehicle={vehicle} onClose={() => setDialog(null)} />}
+            {dialog === 'history' && <HistoryDialog vehicle={vehicle} onClose={() => setDialog(null)} />}
           </>
         )}
       </Fetched>

@@ -1,0 +1,21 @@
+/** A vehicle's printed history. */
+export const vehicleHistory = {
+  title: 'Tyre history of {{registration}}',
+  byline: '{{organisation}} · {{from}} to {{to}}',
+  vehicle: 'Vehicle',
+  stateNow: 'State when printed',
+  inspections: 'Inspections ({{number}})',
+  noInspections: 'No inspection was made between these dates.',
+  defects: 'Defects and repairs ({{number}})',
+  noDefects: 'No defect was open between these dates.',
+  wholeHistory: 'Each defect that was open between these dates is shown with its whole history.',
+  km: '{{km}} km',
+  tread: 'Tread (in/mid/out)',
+  pressure: 'Pressure',
+  target: 'Target',
+  result: 'Result',
+  removed: 'Tyre removed',
+  removedAt: 'Tyre removed at {{tread}}',
+  readAt: 'Read {{time}}',
+  defect: 'Defect {{reference}}',
+} as const;
