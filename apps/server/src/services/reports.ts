@@ -41,7 +41,9 @@ function asOn(day: string, { absences, ...vehicle }: ServiceRecord): MonthFacts[
 async function esgDuring({ db, orgId }: Scope, span: Span, vehicles: ServiceRecord[]): Promise<Esg> {
   const listed = new Set(vehicles.map(({ id }) => id));
   const removals = await removalsBetween(db, orgId, span.from, span.to);
-  const treads = removals.flatMap(({ vehicleId, treadMm }) => (listed.has(vehicleId) ? treadMm : []));
+  const treads = removals.flatMap(({ vehicleId, treadMm }) =>
+    listed.has(vehicleId) && treadMm !== null ? treadMm : [],
+  );
   return esgOf(await readingsDuring(db, orgId, span), treads);
 }
 

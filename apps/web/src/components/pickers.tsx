@@ -36,7 +36,10 @@ export function VehiclePicker<Value>({
   const { data, error } = useVehicles();
   const [text, setText] = useState('');
   const index = useMemo(
-    () => indexVehicles(data?.filter(({ archived }) => !archived || !inServiceOnly) ?? []),
+    () =>
+      indexVehicles(
+        data?.filter(({ archived, unlisted }) => !inServiceOnly || (!archived && !unlisted)) ?? [],
+      ),
     [data, inServiceOnly],
   );
   const options = useMemo(() => index.matches(text).map(optionOf), [index, text]);

@@ -7,6 +7,7 @@ export const report = {
   contractAdherence: 'Contract adherence',
   complianceInFull: 'Compliance (contract adherence)',
   dueSoFar: 'Due so far',
+  dueSoFarLine: '{{label}}: {{value}} ({{note}})',
   dueSoFarNote: '{{completed}} of {{scheduled}} due by {{date}}',
   inspections: 'Inspections',
   completedOfScheduled: '{{completed}} of {{scheduled}} scheduled inspections completed',

@@ -1,9 +1,17 @@
-import { FREQUENCIES, emailScheduleInputSchema, t, type EmailSchedule } from '@fleet-tyres/shared';
+import {
+  FREQUENCIES,
+  emailScheduleInputSchema,
+  splitAddresses,
+  t,
+  type EmailSchedule,
+} from '@fleet-tyres/shared';
 import { Form, Input, Radio } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { v4 } from 'uuid';
+import type { z } from 'zod';
 import { api } from '../../api/session';
 import { FormDialog } from '../../components/FormDialog';
+import { addOrUpdate } from '../../hooks/useCheckedForm';
 
 interface Props {
   /** Absent for a new one. */
@@ -12,7 +20,7 @@ interface Props {
 }
 
 export function EmailScheduleDialog({ schedule, onClose }: Props): ReactNode {
-  const [id] = useState(() => schedule?.id ?? v4());
+  const [newId] = useState(() => v4());
   return (
     <FormDialog
       title={t(schedule ? 'portal.mail.editTitle' : 'portal.mail.add')}
@@ -22,14 +30,11 @@ export function EmailScheduleDialog({ schedule, onClose }: Props): ReactNode {
         recipients: schedule?.recipients.join('\n') ?? '',
       }}
       schema={emailScheduleInputSchema}
-      prepare={(values) => ({
-        ...values,
-        id,
-        recipients: values.recipients.split(/[\s,;]+/).filter(Boolean),
+      prepare={(values) => ({ ...values, id: newId, recipients: splitAddresses(values.recipients) })}
+      save={addOrUpdate<z.infer<typeof emailScheduleInputSchema>, EmailSchedule>(schedule, {
+        add: (body) => api.addEmailSchedule({ body }),
+        update: (id, body) => api.updateEmailSchedule({ params: { id }, body }),
       })}
-      save={(body) =>
-        schedule ? api.updateEmailSchedule({ params: { id }, body }) : api.addEmailSchedule({ body })
-      }
       onClose={onClose}
     >
       <Form.Item name="name" label={t('portal.name')}>

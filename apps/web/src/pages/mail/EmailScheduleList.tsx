@@ -1,39 +1,54 @@
 import { PlusOutlined } from '@ant-design/icons';
-import { formatTime, t, type EmailSchedule } from '@fleet-tyres/shared';
-import { useQuery } from '@tanstack/react-query';
-import { Alert, Button } from 'antd';
+import { formatDate, formatTime, t, type EmailSchedule } from '@fleet-tyres/shared';
+import { App, Button } from 'antd';
 import { useState, type ReactNode } from 'react';
-import { SLOW_REFRESH_MS } from '../../api/cache';
 import { api } from '../../api/session';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { NoMailServer } from '../../components/NoMailServer';
 import { Pill } from '../../components/Pill';
 import { RecordTable } from '../../components/RecordTable';
 import { RowAction } from '../../components/RowAction';
 import { useWholeList } from '../../hooks/useRecords';
+import { useTask } from '../../hooks/useTask';
 import { TitledPage } from '../../layouts/Titled';
 import { EmailScheduleDialog } from './EmailScheduleDialog';
 
 const OUTCOME_TONES = { waiting: 'caution', sent: 'good', saved: 'neutral', failed: 'danger' } as const;
 
-function lastResultOf({ lastResult }: EmailSchedule): ReactNode {
+function lastResultOf({ lastResult, results }: EmailSchedule): ReactNode {
   if (!lastResult) return t('portal.mail.notYet');
   const { outcome, at, detail } = lastResult;
+  const sent = results.filter((result) => result.outcome === 'sent').length;
+  const isPartly = sent > 0 && outcome !== 'sent';
   return (
     <>
-      <Pill tone={OUTCOME_TONES[outcome]}>{t(`portal.mail.outcome.${outcome}`)}</Pill>
+      <Pill tone={OUTCOME_TONES[outcome]}>
+        {isPartly
+          ? t('portal.mail.sentToSome', { sent, total: results.length })
+          : t(`portal.mail.outcome.${outcome}`)}
+      </Pill>
       <div className="quiet">{formatTime(at)}</div>
-      <div className="quiet">{detail}</div>
+      {results.length === 0 && <div>{detail}</div>}
+      {results.map((result) => (
+        <div key={result.recipient}>
+          {result.outcome === 'waiting' ? t('portal.mail.waitingFor', result) : result.detail}
+        </div>
+      ))}
     </>
   );
 }
 
+function SendNow({ schedule: { id, name, recipientsCount } }: { schedule: EmailSchedule }): ReactNode {
+  const { message } = App.useApp();
+  const task = useTask(async () => {
+    await api.sendEmailSchedule({ params: { id } });
+    void message.success(t('portal.mail.sending', { count: recipientsCount }));
+  });
+  return <RowAction label={t('portal.mail.sendNow')} name={name} {...task} />;
+}
+
 export default function EmailScheduleList(): ReactNode {
   const schedules = useWholeList('emailSchedules', api.listEmailSchedules);
-  const { data: mail } = useQuery({
-    queryKey: ['mailStatus'],
-    queryFn: () => api.mailStatus(),
-    refetchInterval: SLOW_REFRESH_MS,
-  });
   const [editing, setEditing] = useState<{ schedule?: EmailSchedule } | null>(null);
   const [deleting, setDeleting] = useState<EmailSchedule | null>(null);
   return (
@@ -45,14 +60,7 @@ export default function EmailScheduleList(): ReactNode {
         </Button>
       }
     >
-      {mail?.hasMailServer === false && (
-        <Alert
-          type="warning"
-          showIcon
-          title={t('portal.mail.noServer')}
-          description={t('portal.mail.noServerDetail')}
-        />
-      )}
+      <NoMailServer />
       <div className="panel">
         <RecordTable
           list={schedules}
@@ -66,16 +74,26 @@ export default function EmailScheduleList(): ReactNode {
             },
             {
               title: t('portal.mail.frequency'),
-              width: 110,
-              cell: ({ frequency }) => t(`frequency.${frequency}`),
+              width: 150,
+              cell: ({ frequency, nextOn }) => (
+                <>
+                  {t(`frequency.${frequency}`)}
+                  <div className="quiet">
+                    {nextOn
+                      ? t('portal.mail.nextOn', { date: formatDate(nextOn) })
+                      : t('portal.mail.noRecipients')}
+                  </div>
+                </>
+              ),
             },
-            { title: t('portal.mail.lastResult'), width: '20%', cell: lastResultOf },
+            { title: t('portal.mail.lastResult'), width: '22%', cell: lastResultOf },
             {
               title: t('portal.actions'),
-              width: 180,
+              width: 280,
               narrow: 'line',
               cell: (schedule) => (
                 <div className="row">
+                  <SendNow schedule={schedule} />
                   <RowAction
                     label={t('portal.edit')}
                     name={schedule.name}

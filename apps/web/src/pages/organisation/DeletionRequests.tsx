@@ -5,18 +5,31 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Pill } from '../../components/Pill';
 import { RecordTable } from '../../components/RecordTable';
 import { RowAction } from '../../components/RowAction';
-import { useDeletionRequests } from '../../hooks/useRecords';
+import { useDeletionRequests, usePeople } from '../../hooks/useRecords';
+import { eraseQuestion } from './erase-question';
 
 export function DeletionRequests(): ReactNode {
   const requests = useDeletionRequests();
   const [completing, setCompleting] = useState<DeletionRequest | null>(null);
+  const managers = usePeople().data?.filter(({ role }) => role === 'manager');
+  const mustWait = ({ userId }: DeletionRequest): boolean =>
+    Boolean(managers?.every(({ id }) => id === userId));
   return (
     <>
       <RecordTable
         list={requests}
         empty={t('portal.deletions.empty')}
         columns={[
-          { title: t('portal.name'), narrow: 'line', cell: ({ userName }) => <strong>{userName}</strong> },
+          {
+            title: t('portal.name'),
+            narrow: 'line',
+            cell: (request) => (
+              <>
+                <strong>{request.userName}</strong>
+                {mustWait(request) && <div className="quiet">{t('people.deletionWaits')}</div>}
+              </>
+            ),
+          },
           {
             title: t('portal.deletions.requested'),
             width: 190,
@@ -36,7 +49,8 @@ export function DeletionRequests(): ReactNode {
             width: 190,
             narrow: 'line',
             cell: (request) =>
-              request.status === 'pending' && (
+              request.status === 'pending' &&
+              !mustWait(request) && (
                 <RowAction
                   label={t('portal.deletions.complete')}
                   name={request.userName}
@@ -48,9 +62,7 @@ export function DeletionRequests(): ReactNode {
       />
       {completing && (
         <ConfirmDialog
-          title={t('portal.deletions.confirmTitle', { name: completing.userName })}
-          detail={t('portal.deletions.confirmDetail')}
-          confirm={t('portal.deletions.confirm')}
+          {...eraseQuestion(completing.userName)}
           act={() => api.completeDeletion({ params: { id: completing.id } })}
           onClose={() => setCompleting(null)}
         />

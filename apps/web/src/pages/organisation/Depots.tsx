@@ -3,23 +3,26 @@ import { depotInputSchema, t, type Depot } from '@fleet-tyres/shared';
 import { Button, Checkbox, Form, Input } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { v4 } from 'uuid';
+import type { z } from 'zod';
 import { api } from '../../api/session';
 import { FormDialog } from '../../components/FormDialog';
 import { Pill } from '../../components/Pill';
 import { RecordTable } from '../../components/RecordTable';
 import { RowAction } from '../../components/RowAction';
+import { addOrUpdate } from '../../hooks/useCheckedForm';
 import { useDepots } from '../../hooks/useRecords';
 
 function DepotDialog({ depot, onClose }: { depot?: Depot; onClose: () => void }): ReactNode {
-  const [id] = useState(() => depot?.id ?? v4());
+  const [newId] = useState(() => v4());
   return (
     <FormDialog
       title={t(depot ? 'portal.depots.editTitle' : 'portal.depots.add')}
       initialValues={{ name: depot?.name ?? '', active: depot?.active ?? true }}
       schema={depotInputSchema}
-      save={(body) =>
-        depot ? api.updateDepot({ params: { id }, body }) : api.addDepot({ body: { ...body, id } })
-      }
+      save={addOrUpdate<z.infer<typeof depotInputSchema>, Depot>(depot, {
+        add: (entry) => api.addDepot({ body: { ...entry, id: newId } }),
+        update: (id, body) => api.updateDepot({ params: { id }, body }),
+      })}
       onClose={onClose}
     >
       <Form.Item name="name" label={t('portal.name')}>

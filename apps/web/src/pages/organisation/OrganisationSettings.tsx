@@ -3,6 +3,7 @@ import { Alert, App, Button, Form, Input, Radio, Select } from 'antd';
 import type { ReactNode } from 'react';
 import { api } from '../../api/session';
 import { typedNumber, useCheckedForm } from '../../hooks/useCheckedForm';
+import { useLeaveQuestion } from '../../hooks/useLeaveQuestion';
 import { useMe } from '../../hooks/useMe';
 
 const ZONES = ['UTC', ...Intl.supportedValuesOf('timeZone').filter((zone) => zone !== 'UTC')].map(
@@ -12,10 +13,16 @@ const ZONES = ['UTC', ...Intl.supportedValuesOf('timeZone').filter((zone) => zon
   }),
 );
 
+const NO_MINIMUM = {
+  title: t('portal.settings.noMinimum.title'),
+  detail: t('portal.settings.noMinimum.detail'),
+  confirm: t('portal.settings.noMinimum.confirm'),
+};
+
 export function OrganisationSettings(): ReactNode {
   const { name, pressureUnit, timeZone, minTreadMm, advisoryTreadMm } = useMe().organisation;
   const { message } = App.useApp();
-  const { props, isSaving, failure } = useCheckedForm({
+  const { props, isSaving, hasUnsaved, failure, doubt } = useCheckedForm({
     initialValues: {
       name,
       pressureUnit,
@@ -29,8 +36,11 @@ export function OrganisationSettings(): ReactNode {
       minTreadMm: typedNumber(values.minTreadMm),
       advisoryTreadMm: typedNumber(values.advisoryTreadMm),
     }),
-    save: (body) => api.updateOrganisation({ body }).then(() => void message.success(t('portal.saved'))),
+    question: (_settings, { changes }) => changes.minTreadMm === 0 && NO_MINIMUM,
+    save: (_settings, _typed, { changes }) =>
+      api.updateOrganisation({ body: changes }).then(() => void message.success(t('portal.saved'))),
   });
+  useLeaveQuestion(hasUnsaved);
   return (
     <Form {...props} className="stack settings">
       <Form.Item name="name" label={t('portal.settings.name')}>
@@ -60,7 +70,7 @@ export function OrganisationSettings(): ReactNode {
       >
         <Select options={ZONES} showSearch={{ optionFilterProp: 'label' }} />
       </Form.Item>
-      {failure && <Alert type="error" showIcon title={failure} />}
+      {failure && <Alert type="error" showIcon title={failure} description={doubt} />}
       <div>
         <Button type="primary" htmlType="submit" loading={isSaving}>
           {t('portal.save')}

@@ -1,6 +1,7 @@
 import { t } from '@fleet-tyres/shared';
 import type { ReactNode } from 'react';
 import { useNavigate, useParams } from 'react-router';
+import { NoMailServer } from '../../components/NoMailServer';
 import { TabbedPanel } from '../../components/TabbedPanel';
 import { TitledPage } from '../../layouts/Titled';
 import { DeletionRequests } from './DeletionRequests';
@@ -23,6 +24,7 @@ export default function OrganisationTabs(): ReactNode {
   const Content = CONTENTS[chosen];
   return (
     <TitledPage title={t('portal.organisation.title')}>
+      {chosen === 'people' && <NoMailServer />}
       <TabbedPanel
         tabs={TABS}
         nameOf={(tab) => t(`portal.${tab}.title`)}

@@ -1,13 +1,26 @@
 import { PlusOutlined } from '@ant-design/icons';
 import { t, type User } from '@fleet-tyres/shared';
-import { Button } from 'antd';
+import { App, Button } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { api } from '../../api/session';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { RecordTable } from '../../components/RecordTable';
 import { RowAction } from '../../components/RowAction';
 import { useDepots, usePeople } from '../../hooks/useRecords';
+import { useTask } from '../../hooks/useTask';
+import { AppCode } from './AppCode';
+import { Leavers } from './Leavers';
+import { PERSON_COLUMN } from './PersonColumn';
 import { PersonDialog } from './PersonDialog';
+import { RemovePerson } from './RemovePerson';
+
+function InviteAgain({ person: { id, name, email } }: { person: User }): ReactNode {
+  const { message } = App.useApp();
+  const task = useTask(async () => {
+    await api.sendInvitation({ params: { id } });
+    void message.success(t('portal.people.invited', { name, email }));
+  });
+  return <RowAction label={t('portal.people.inviteAgain')} name={name} {...task} />;
+}
 
 export function People(): ReactNode {
   const people = usePeople();
@@ -24,26 +37,18 @@ export function People(): ReactNode {
         <Button type="primary" icon={<PlusOutlined aria-hidden />} onClick={() => setEditing({})}>
           {t('portal.people.add')}
         </Button>
+        <AppCode />
       </div>
       <RecordTable
         list={people}
         empty={t('portal.people.empty')}
         columns={[
-          {
-            title: t('portal.name'),
-            narrow: 'line',
-            cell: ({ name, email }) => (
-              <>
-                <strong>{name}</strong>
-                <div className="quiet">{email}</div>
-              </>
-            ),
-          },
+          PERSON_COLUMN,
           { title: t('portal.role'), width: 140, cell: ({ role }) => t(`role.${role}`) },
           { title: t('portal.depots.title'), cell: depotsOf },
           {
             title: t('portal.actions'),
-            width: 190,
+            width: 300,
             narrow: 'line',
             cell: (person) => (
               <div className="row">
@@ -52,6 +57,7 @@ export function People(): ReactNode {
                   name={person.name}
                   onClick={() => setEditing({ person })}
                 />
+                <InviteAgain person={person} />
                 <RowAction
                   label={t('portal.people.remove')}
                   name={person.name}
@@ -62,16 +68,9 @@ export function People(): ReactNode {
           },
         ]}
       />
+      <Leavers />
       {editing && <PersonDialog {...editing} onClose={() => setEditing(null)} />}
-      {removing && (
-        <ConfirmDialog
-          title={t('portal.people.removeTitle', { name: removing.name })}
-          detail={t('portal.people.removeDetail')}
-          confirm={t('portal.people.remove')}
-          act={() => api.removeUser({ params: { id: removing.id } })}
-          onClose={() => setRemoving(null)}
-        />
-      )}
+      {removing && <RemovePerson person={removing} onClose={() => setRemoving(null)} />}
     </>
   );
 }

@@ -6,41 +6,64 @@ import type { z } from 'zod';
 import { api } from '../../api/session';
 import { FormDialog } from '../../components/FormDialog';
 import { DepotPicker } from '../../components/pickers';
+import { addOrUpdate } from '../../hooks/useCheckedForm';
+import { useMe } from '../../hooks/useMe';
 
 interface Props {
   /** Absent for a new one. */
   person?: User;
+  /** Someone who was removed, whose details start the form. */
+  returning?: User;
   onClose: () => void;
 }
 
-export function PersonDialog({ person, onClose }: Props): ReactNode {
-  const [id] = useState(() => person?.id ?? v4());
-  const { message } = App.useApp();
+const STEP_DOWN = {
+  title: t('portal.people.stepDown.title'),
+  detail: t('portal.people.stepDown.detail'),
+  confirm: t('portal.people.stepDown.confirm'),
+};
 
-  async function save({ email, ...fields }: z.infer<typeof userInputSchema>): Promise<unknown> {
-    if (person) return api.updateUser({ params: { id }, body: fields });
-    await api.addUser({ body: { ...fields, email, id } });
-    void message.success(t('portal.people.added', { name: fields.name, email }));
-  }
+export function PersonDialog({ person, returning, onClose }: Props): ReactNode {
+  const [newId] = useState(() => v4());
+  const { message } = App.useApp();
+  const isMe = useMe().user.id === person?.id;
+  const known = person ?? returning;
+  const store = addOrUpdate<z.infer<typeof userInputSchema>, User>(person, {
+    add: (entry) => api.addUser({ body: { ...entry, id: newId } }),
+    update: (id, body) => api.updateUser({ params: { id }, body }),
+  });
 
   return (
     <FormDialog
       title={person ? t('portal.people.editTitle', { name: person.name }) : t('portal.people.add')}
       initialValues={{
-        name: person?.name ?? '',
-        email: person?.email ?? '',
-        role: person?.role ?? 'inspector',
-        depotIds: person?.depotIds ?? [],
+        name: known?.name ?? '',
+        email: known?.email ?? '',
+        phone: known?.phone ?? '',
+        role: known?.role ?? 'inspector',
+        depotIds: known?.depotIds ?? [],
       }}
       schema={userInputSchema}
-      save={save}
+      question={({ role }) => isMe && role !== 'manager' && STEP_DOWN}
+      save={async (...entry) => {
+        const { name, email } = await store(...entry);
+        if (!isMe && email !== person?.email)
+          void message.success(t('portal.people.invited', { name, email }));
+      }}
       onClose={onClose}
     >
       <Form.Item name="name" label={t('portal.name')}>
         <Input autoFocus autoComplete="off" />
       </Form.Item>
-      <Form.Item name="email" label={t('portal.email')}>
-        <Input type="email" autoComplete="off" disabled={Boolean(person)} />
+      <Form.Item
+        name="email"
+        label={t('portal.email')}
+        extra={person && !isMe && t('portal.people.emailHint')}
+      >
+        <Input inputMode="email" autoComplete="off" autoCapitalize="none" spellCheck={false} />
+      </Form.Item>
+      <Form.Item name="phone" label={t('portal.people.phone')} extra={t('portal.people.phoneHint')}>
+        <Input type="tel" autoComplete="off" />
       </Form.Item>
       <Form.Item name="role" label={t('portal.role')} extra={t('portal.people.roleHint')}>
         <Radio.Group

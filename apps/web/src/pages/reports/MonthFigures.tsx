@@ -3,6 +3,7 @@ import {
   TONE_OF,
   addMonths,
   completionSummary,
+  dueSoFarFigure,
   esgRows,
   formatFigure,
   formatMonth,
@@ -71,14 +72,16 @@ function EsgPanel({ report }: { report: MonthReport }): ReactNode {
 }
 
 export function MonthFigures({ report }: { report: MonthReport }): ReactNode {
+  const soFar = dueSoFarFigure(report);
   return (
     <>
       <div className="figures">
         <Figure
-          label={t('report.contractAdherence')}
+          label={t('report.complianceInFull')}
           value={formatFigure(report.compliancePct, '%')}
           note={completionSummary(report)}
         />
+        {soFar && <Figure {...soFar} />}
         <Figure
           label={t('report.serviceEfficiency')}
           value={formatFigure(report.meanHoursToResolve, ' h')}

@@ -1,27 +1,50 @@
-import { LIMITS, derivedId, idSchema, scheduleInputSchema, t } from '@fleet-tyres/shared';
-import { App, Form, Input } from 'antd';
-import { useState, type ReactNode } from 'react';
-import { v4 } from 'uuid';
-import { z } from 'zod';
-import { api } from '../../api/session';
+import { formatDate, planSchedules, plannedVehicles, t, type Schedule } from '@fleet-tyres/shared';
+import { Alert, Checkbox, Form, Input } from 'antd';
+import type { ReactNode } from 'react';
 import { FormDialog } from '../../components/FormDialog';
+import { PersonPicker, canInspect } from '../../components/PersonPicker';
 import { DepotPicker, VehiclePicker } from '../../components/pickers';
 import { typedNumber } from '../../hooks/useCheckedForm';
 import { useMe } from '../../hooks/useMe';
 import { useVehicles } from '../../hooks/useRecords';
-import { AssigneeField } from './AssigneeField';
+import { planSchema, useSchedulePlan } from './useSchedulePlan';
 
-const planSchema = z.object({
-  vehicleIds: z.array(idSchema).min(1, t('invalid.vehicle')),
-  ...scheduleInputSchema.omit({ id: true, vehicleId: true }).shape,
-});
+interface Values {
+  vehicleIds: string[];
+  dueDate: string;
+  assigneeId: string | null;
+  repeatDays: string;
+  addsSecondSeries: boolean;
+}
+
+function AlreadyScheduled({ open }: { open: Schedule[] }): ReactNode {
+  const form = Form.useFormInstance<Values>();
+  const values = Form.useWatch((all: Partial<Values>) => all, form) as Partial<Values> | undefined;
+  const { vehicleIds = [], dueDate = '', repeatDays = '', addsSecondSeries = false } = values ?? {};
+  const plan = planSchedules(vehicleIds, { dueDate, repeatDays: typedNumber(repeatDays) }, open);
+  const { leftOut } = plannedVehicles(plan, addsSecondSeries);
+  return (
+    <>
+      {leftOut && (
+        <Form.Item>
+          <Alert type="info" showIcon title={leftOut} />
+        </Form.Item>
+      )}
+      {plan.repeating.length > 0 && (
+        <Form.Item name="addsSecondSeries" valuePropName="checked">
+          <Checkbox>{t('scheduling.secondSeries', { count: plan.repeating.length })}</Checkbox>
+        </Form.Item>
+      )}
+    </>
+  );
+}
 
 function WholeDepot(): ReactNode {
   const form = Form.useFormInstance<{ vehicleIds: string[] }>();
   const { data: fleet = [] } = useVehicles();
   function add(depotId: string | null): void {
     const ids = fleet
-      .filter((vehicle) => vehicle.depotId === depotId && !vehicle.archived)
+      .filter((vehicle) => vehicle.depotId === depotId && !vehicle.archived && !vehicle.unlisted)
       .map(({ id }) => id);
     form.setFieldValue('vehicleIds', [...new Set([...form.getFieldsValue().vehicleIds, ...ids])]);
   }
@@ -47,29 +70,28 @@ interface Props {
 
 export function NewSchedules({ vehicleId: first, onClose }: Props): ReactNode {
   const { today } = useMe();
-  const { message } = App.useApp();
-  // Ids come from the dialog and the vehicle, so that trying again after a failure doubles nothing.
-  const [planId] = useState(() => v4());
-
-  async function save({ vehicleIds, ...plan }: z.infer<typeof planSchema>): Promise<void> {
-    const items = vehicleIds.map((vehicleId) => ({ ...plan, vehicleId, id: derivedId(planId, vehicleId) }));
-    for (let start = 0; start < items.length; start += LIMITS.schedulesPerCall)
-      await api.addSchedules({ body: { items: items.slice(start, start + LIMITS.schedulesPerCall) } });
-    void message.success(t('portal.schedules.created', { count: items.length }));
-  }
-
+  const { others, save } = useSchedulePlan();
+  const blank: Values = {
+    vehicleIds: first ? [first] : [],
+    dueDate: today,
+    assigneeId: null,
+    repeatDays: '',
+    addsSecondSeries: false,
+  };
   return (
     <FormDialog
       title={t('portal.schedules.create')}
       confirm={t('portal.schedules.confirm')}
-      initialValues={{
-        vehicleIds: first ? [first] : [],
-        dueDate: today,
-        assigneeId: null,
-        repeatDays: '',
-      }}
+      initialValues={blank}
       schema={planSchema}
       prepare={(values) => ({ ...values, repeatDays: typedNumber(values.repeatDays) })}
+      question={({ dueDate }) =>
+        dueDate < today && {
+          title: t('scheduling.past.title', { date: formatDate(dueDate) }),
+          detail: t('scheduling.past.detail'),
+          confirm: t('scheduling.past.confirm'),
+        }
+      }
       save={save}
       onClose={onClose}
     >
@@ -86,10 +108,13 @@ export function NewSchedules({ vehicleId: first, onClose }: Props): ReactNode {
       <Form.Item name="dueDate" label={t('portal.schedules.dueDate')}>
         <Input type="date" className="short" />
       </Form.Item>
-      <AssigneeField />
+      <Form.Item name="assigneeId" label={t('portal.schedules.assignee')}>
+        <PersonPicker among={canInspect} />
+      </Form.Item>
       <Form.Item name="repeatDays" label={t('portal.schedules.repeatDays')}>
         <Input inputMode="numeric" className="short" />
       </Form.Item>
+      <AlreadyScheduled open={others} />
     </FormDialog>
   );
 }

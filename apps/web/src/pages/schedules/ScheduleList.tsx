@@ -1,12 +1,15 @@
 import { PlusOutlined } from '@ant-design/icons';
 import {
+  allPages,
   completionSummary,
+  dueSoFarFigure,
   formatFigure,
   formatMonth,
   idSchema,
   monthOf,
   monthSchema,
   t,
+  type MonthReport,
   type ScheduleView,
 } from '@fleet-tyres/shared';
 import { Button, Progress } from 'antd';
@@ -14,7 +17,8 @@ import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { api } from '../../api/session';
 import { Fetched } from '../../components/Fetched';
-import { MonthPicker, VehiclePicker } from '../../components/pickers';
+import { PersonPicker, canInspect } from '../../components/PersonPicker';
+import { DepotPicker, MonthPicker, VehiclePicker } from '../../components/pickers';
 import { TabbedPanel } from '../../components/TabbedPanel';
 import { useFilters } from '../../hooks/useFilters';
 import { useMe } from '../../hooks/useMe';
@@ -24,6 +28,11 @@ import { NewSchedules } from './NewSchedules';
 import { ScheduleRows } from './ScheduleRows';
 
 const viewSchema = z.enum(['open', 'overdue', 'this_week', 'done', 'cancelled'] satisfies ScheduleView[]);
+
+function DueSoFar({ report }: { report: MonthReport }): ReactNode {
+  const soFar = dueSoFarFigure(report);
+  return soFar && <div className="quiet">{t('report.dueSoFarLine', soFar)}</div>;
+}
 
 function MonthProgress({ ym }: { ym: string }): ReactNode {
   const title = t('portal.schedules.progress', { month: formatMonth(ym) });
@@ -38,6 +47,7 @@ function MonthProgress({ ym }: { ym: string }): ReactNode {
               percent={report.compliancePct ?? 0}
               format={() => formatFigure(report.compliancePct, '%')}
             />
+            <DueSoFar report={report} />
           </div>
         )}
       </Fetched>
@@ -57,6 +67,8 @@ export default function ScheduleList(): ReactNode {
     // Lists start at the earliest due date, which for closed schedules would be years ago.
     ym: month ?? (areOpen ? undefined : monthOf(today)),
     vehicleId: read('vehicle', idSchema),
+    assigneeId: read('assignee', idSchema),
+    depotId: read('depot', idSchema),
   };
   const schedules = usePages(['schedules', filter], (page) =>
     api.searchSchedules({ query: { ...filter, ...page } }),
@@ -92,10 +104,32 @@ export default function ScheduleList(): ReactNode {
             value={filter.vehicleId}
             onChange={(vehicle) => write({ vehicle })}
           />
+          <PersonPicker
+            allowClear
+            among={canInspect}
+            aria-label={t('portal.schedules.byAssignee')}
+            placeholder={t('portal.schedules.anyone')}
+            value={filter.assigneeId}
+            onChange={(assignee) => write({ assignee })}
+          />
+          <DepotPicker
+            allowClear
+            aria-label={t('portal.depot')}
+            placeholder={t('portal.allDepots')}
+            value={filter.depotId}
+            onChange={(depot) => write({ depot })}
+          />
         </div>
         <ScheduleRows
+          // What was selected under one filter must not be acted on unseen under another.
+          key={JSON.stringify(filter)}
+          fetchAll={() => allPages((after) => api.searchSchedules({ query: { ...filter, after } }))}
           list={schedules}
-          empty={(month ?? filter.vehicleId) ? t('portal.noMatch') : t(`portal.schedules.none.${view}`)}
+          empty={
+            (month ?? filter.vehicleId ?? filter.assigneeId ?? filter.depotId)
+              ? t('portal.noMatch')
+              : t(`portal.schedules.none.${view}`)
+          }
           areOpen={areOpen}
         />
       </TabbedPanel>

@@ -1,52 +1,70 @@
-import { CALLS, TONE_OF, formatDate, isOverdue, scheduleState, t, type Schedule } from '@fleet-tyres/shared';
+import { TONE_OF, formatDate, scheduleState, t, type Schedule } from '@fleet-tyres/shared';
+import { Button, Checkbox } from 'antd';
+import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { api } from '../../api/session';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { FormDialog } from '../../components/FormDialog';
 import { Pill } from '../../components/Pill';
 import { Plate } from '../../components/Plate';
 import { RecordTable, type Column } from '../../components/RecordTable';
 import { RowAction } from '../../components/RowAction';
 import { useMe } from '../../hooks/useMe';
 import { usePeople, type LiveList } from '../../hooks/useRecords';
+import { useTask } from '../../hooks/useTask';
 import { useWorkshop } from '../../hooks/useWorkshop';
-import { AssigneeField } from './AssigneeField';
-
-const cancellingMeans = (schedule: Schedule, today: string): string =>
-  [
-    t('portal.schedules.wasDue', { date: formatDate(schedule.dueDate) }),
-    isOverdue(schedule, today) && t('portal.schedules.stillCounts'),
-    schedule.repeatDays && t('portal.schedules.endsSeries'),
-  ]
-    .filter(Boolean)
-    .join(' ');
+import { ScheduleChange, type Changing } from './ScheduleChange';
 
 interface Props {
   list: LiveList<Schedule>;
+  /** Every schedule of the list, also those not yet shown. */
+  fetchAll: () => Promise<Schedule[]>;
   empty: string;
   areOpen: boolean;
 }
 
-export function ScheduleRows({ list, empty, areOpen }: Props): ReactNode {
+export function ScheduleRows({ list, fetchAll, empty, areOpen }: Props): ReactNode {
   const { may, today } = useMe();
   const { grounded } = useWorkshop();
   const { data: people } = usePeople();
-  const [reassigning, setReassigning] = useState<Schedule | null>(null);
-  const [cancelling, setCancelling] = useState<Schedule | null>(null);
+  const [chosen, setChosen] = useState<Schedule[]>([]);
+  const [changing, setChanging] = useState<Changing | null>(null);
+  const chooseAll = useTask(() => fetchAll().then(setChosen));
+  const canChange = areOpen && may('cancelSchedules');
 
+  const tickOf = (schedule: Schedule): ReactNode => {
+    const others = chosen.filter(({ id }) => id !== schedule.id);
+    return (
+      <Checkbox
+        aria-label={t('portal.schedules.select', {
+          registration: schedule.registration,
+          date: formatDate(schedule.dueDate),
+        })}
+        checked={others.length < chosen.length}
+        onChange={({ target }) => setChosen(target.checked ? [...others, schedule] : others)}
+      />
+    );
+  };
   const columns: Column<Schedule>[] = [
     {
       title: t('portal.vehicle'),
       narrow: 'line',
-      cell: ({ vehicleId, registration }) => (
-        <Plate
-          registration={registration}
-          isGrounded={grounded.has(vehicleId)}
-          to={`/vehicles/${vehicleId}`}
-        />
+      cell: (schedule) => (
+        <div className="row">
+          {canChange && tickOf(schedule)}
+          <Plate
+            registration={schedule.registration}
+            isGrounded={grounded.has(schedule.vehicleId)}
+            to={`/vehicles/${schedule.vehicleId}`}
+          />
+        </div>
       ),
     },
-    { title: t('portal.schedules.dueDate'), width: 120, cell: ({ dueDate }) => formatDate(dueDate) },
+    {
+      title: t('portal.schedules.dueDate'),
+      width: 120,
+      cell: ({ dueDate, missedUntil }) =>
+        compact([dueDate, missedUntil])
+          .map((date) => formatDate(date))
+          .join(' – '),
+    },
     {
       title: t('portal.status'),
       width: 110,
@@ -76,12 +94,12 @@ export function ScheduleRows({ list, empty, areOpen }: Props): ReactNode {
         <RowAction
           label={t('portal.schedules.reassign')}
           name={schedule.registration}
-          onClick={() => setReassigning(schedule)}
+          onClick={() => setChanging({ action: 'reassign', schedules: [schedule] })}
         />
         <RowAction
           label={t('portal.cancel')}
           name={schedule.registration}
-          onClick={() => setCancelling(schedule)}
+          onClick={() => setChanging({ action: 'cancel', schedules: [schedule] })}
         />
       </div>
     ),
@@ -89,32 +107,25 @@ export function ScheduleRows({ list, empty, areOpen }: Props): ReactNode {
 
   return (
     <>
-      <RecordTable
-        list={list}
-        empty={empty}
-        columns={areOpen && may('cancelSchedule') ? [...columns, actions] : columns}
-      />
-      {reassigning && (
-        <FormDialog
-          title={t('portal.schedules.reassignTitle', { registration: reassigning.registration })}
-          confirm={t('portal.schedules.reassign')}
-          initialValues={{ assigneeId: null }}
-          schema={CALLS.reassignSchedule.body}
-          save={(body) => api.reassignSchedule({ params: { id: reassigning.id }, body })}
-          onClose={() => setReassigning(null)}
-        >
-          <AssigneeField />
-        </FormDialog>
+      {canChange && Boolean(list.data?.length) && (
+        <div className="filters">
+          <Button {...chooseAll}>{t('portal.schedules.selectAll')}</Button>
+          {chosen.length > 0 && (
+            <>
+              <Button onClick={() => setChosen([])}>{t('portal.schedules.selectNone')}</Button>
+              <Button type="primary" onClick={() => setChanging({ action: 'reassign', schedules: chosen })}>
+                {t('portal.schedules.reassignChosen', { total: chosen.length })}
+              </Button>
+              <Button danger onClick={() => setChanging({ action: 'cancel', schedules: chosen })}>
+                {t('portal.schedules.cancelChosen', { total: chosen.length })}
+              </Button>
+            </>
+          )}
+        </div>
       )}
-      {cancelling && (
-        <ConfirmDialog
-          title={t('portal.schedules.cancelTitle', { registration: cancelling.registration })}
-          detail={cancellingMeans(cancelling, today)}
-          confirm={t('portal.schedules.cancelConfirm')}
-          cancel={t('portal.schedules.keep')}
-          act={() => api.cancelSchedule({ params: { id: cancelling.id } })}
-          onClose={() => setCancelling(null)}
-        />
+      <RecordTable list={list} empty={empty} columns={canChange ? [...columns, actions] : columns} />
+      {changing && (
+        <ScheduleChange {...changing} onDone={() => setChosen([])} onClose={() => setChanging(null)} />
       )}
     </>
   );
