@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { readFile, readdir } from 'node:fs/promises';
+import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { MINUTE, dumpTables, readingInput, refusedWith, startFleet } from './support/fleet';
 import { sendDueMail, startMailServer } from './support/mail';
@@ -66,6 +68,40 @@ describe('a completed deletion', () => {
     expect(mail.inbox).toHaveLength(4);
     expect(JSON.stringify(mail.inbox)).not.toMatch(new RegExp(`Erasable|${person.email}`));
   });
+
+  it.each([
+    ['Łukasz Nowak', ['łukasz nowak', 'ŁUKASZ  NOWAK', 'Lukasz\nNowak']],
+    ['İpek Işık', ['ipek ışık', 'İPEK IŞIK', 'Ipek Isik']],
+    ["Zoë O'Groß", ['ZOË O’GROSS', "zoe\u0308 o'groß"]],
+  ])(
+    'replaces the sample name %s however it was typed, and leaves it in no file',
+    async (name, spellings) => {
+      const fleet = await startFleet();
+      const { server, manager, raise, act } = fleet;
+      const person = await fleet.addPerson('maintenance', name);
+      const original = await raise({ severity: 'critical' }, person);
+      for (const typed of spellings) {
+        const duplicate = await raise({ description: `Seen by ${typed}` });
+        await act(manager, duplicate.id, 'reject', { note: `Ask ${typed}.`, duplicateOf: original.id });
+      }
+      await sendDueMail(server.backend);
+      expect(await readdir(server.backend.paths.mail)).not.toEqual([]);
+
+      await manager.api.eraseUser({ params: person });
+
+      const tables = await dumpTables(server);
+      expect(tables.defect_events.split('Ask Former user.')).toHaveLength(spellings.length + 1);
+      const files = (await readdir(server.dataDir, { recursive: true, withFileTypes: true })).filter(
+        (entry) => entry.isFile(),
+      );
+      const contents = await Promise.all(
+        files.map((file) => readFile(join(file.parentPath, file.name), 'utf8')),
+      );
+      const everything = [...Object.values(tables), ...contents].join();
+      expect([name, person.email, ...spellings].filter((trace) => everything.includes(trace))).toEqual([]);
+      expect(await readdir(server.backend.paths.mail)).toEqual([]);
+    },
+  );
 
   it('leaves alone the words of a record that only look like the name', async () => {
     const fleet = await startFleet();

@@ -56,7 +56,9 @@ describe('an e-mail schedule', () => {
     await manager.api.updateEmailSchedule({ params: added, body: { ...added, frequency: 'weekly' } });
     await sendDueMail(server.backend);
 
-    expect(mail.inbox).toMatchObject([{ to: added.recipients, body: expect.stringContaining('50.0%') }]);
+    expect(mail.inbox).toMatchObject(
+      added.recipients.map((address) => ({ to: [address], body: expect.stringContaining('50.0%') })),
+    );
     expect(mail.inbox[0].headers).toContain('Content-Type: text/html');
     expect(await lastResult()).toEqual({ at: clock.time(), outcome: 'sent', detail: null });
   });
@@ -73,15 +75,40 @@ describe('an e-mail schedule', () => {
     expect(await lastResult()).toMatchObject({ outcome: 'sent' });
   });
 
-  it('shows a refusal without quoting the address', async () => {
-    const { server, add, mail, lastResult } = await setUp();
-    mail.refusals.set('board@example.com', 550);
-    await add('daily');
+  it('names the one of three recipients that was refused, shows the next date, and can be sent again', async () => {
+    const { server, manager, add, mail, lastResult } = await setUp();
+    mail.refusals.set('b@example.com', 550);
+    const added = await add('weekly', ['a@example.com', 'Sample Reader <b@example.com>', 'c@example.com']);
     await sendDueMail(server.backend);
-    expect(await lastResult()).toMatchObject({
-      outcome: 'failed',
-      detail: 'The mail server refused it (code 550)',
+    const [listed] = (await manager.api.listEmailSchedules({ query: {} })).items;
+    expect(listed).toMatchObject({
+      nextOn: '2027-03-15',
+      results: [{ outcome: 'sent' }, { recipient: 'b@example.com', outcome: 'failed' }, { outcome: 'sent' }],
+      lastResult: { outcome: 'failed', detail: 'The mail server refused b@example.com (code 550)' },
     });
+
+    mail.refusals.clear();
+    mail.inbox.length = 0;
+    for (let clicks = 0; clicks < 2; clicks += 1) await manager.api.sendEmailSchedule({ params: added });
+    await sendDueMail(server.backend);
+    expect(mail.inbox.flatMap(({ to }) => to)).toEqual(added.recipients);
+    expect(await lastResult()).toMatchObject({ outcome: 'sent' });
+  });
+
+  it('sends nothing more to a leaver or to an address that was taken off, even what was waiting', async () => {
+    const { server, manager, inspector, add, clock, mail } = await setUp();
+    const added = await add('daily', [inspector.email, 'off@example.com', 'on@example.com']);
+    await mail.stop();
+    await sendDueMail(server.backend);
+    await manager.api.updateEmailSchedule({
+      params: added,
+      body: { recipients: [inspector.email, 'on@example.com'] },
+    });
+    await manager.api.removeUser({ params: inspector });
+    await mail.start();
+    clock.advance(MINUTE);
+    await sendDueMail(server.backend);
+    expect(mail.inbox.flatMap(({ to }) => to)).toEqual(['on@example.com']);
   });
 
   it('is only saved when no mail server is set', async () => {

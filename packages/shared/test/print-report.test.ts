@@ -6,7 +6,6 @@ const reading = (pressureKpa, index) => ({
   positionCode: `A${index + 1}-LO`,
   pressureKpa,
   targetKpa: 800,
-  removedTreadMm: null,
   regrooved: false,
 });
 
@@ -17,6 +16,7 @@ const report = {
   scheduled: 4,
   completed: 3,
   compliancePct: 75,
+  dueSoFar: null,
   overlooked: [
     { vehicleId: 'a', registration: 'AB12CDE', reasons: ['not_inspected', 'overdue'] },
     { vehicleId: 'b', registration: 'CD34EFG', reasons: ['not_inspected'] },
@@ -26,8 +26,8 @@ const report = {
   raisedBySeverity: { low: 1, medium: 0, high: 4, critical: 2 },
   defectsResolved: 2,
   meanHoursToResolve: 48,
-  esg: esgOf([700, 640, 760, 800, null].map(reading)),
-  previousEsg: esgOf([]),
+  esg: esgOf([700, 640, 760, 800, null].map(reading), []),
+  previousEsg: esgOf([], []),
 };
 
 const textOf = (html) =>
@@ -53,6 +53,14 @@ describe('the month report', () => {
       'No inspection in the month CD34EFG, EF56GHI',
     ])
       expect(text).toContain(phrase);
+  });
+
+  test('has “due so far” beside compliance, and the average fuel waste before the sum', () => {
+    const dueSoFar = { scheduled: 3, completed: 3, compliancePct: 100 };
+    const text = textOf(monthReportHtml({ ...report, asOf: '2027-03-12', dueSoFar }));
+    expect(text).toContain('Compliance 75.0% Contract adherence Due so far 100.0% 3 of 3 due by 12 Mar 2027');
+    expect(text).toMatch(/per measured tyre .* 0\.8% .* summed .* 3\.3%/);
+    expect(textOf(monthReportHtml(report))).not.toContain('Due so far');
   });
 
   test('shows a dash where there was nothing to divide by', () => {

@@ -1,4 +1,4 @@
-import { compareText, isDueThisWeek, isOverdue, type Schedule } from '@fleet-tyres/shared';
+import { compareText, isDueThisWeek, isOverdue, type Schedule, type Vehicle } from '@fleet-tyres/shared';
 import { useMemo } from 'react';
 import { useWorkspace } from '../providers/workspace';
 import { useLive, useMe } from './useLive';
@@ -9,21 +9,35 @@ const byDueDate = (a: Schedule, b: Schedule): number =>
 
 export type DueView = 'overdue' | 'dueThisWeek';
 
-export function useDueSchedules(view: DueView): Schedule[] {
+export type DueSchedule = Schedule & Pick<Vehicle, 'fleetNumber'>;
+
+function useFleetNumbers(schedules: Schedule[]): DueSchedule[] {
+  const vehicles = useLive(useWorkspace().vehicles);
+  return useMemo(() => {
+    const numbers = new Map(vehicles.map(({ id, fleetNumber }) => [id, fleetNumber]));
+    return schedules.map((schedule) => ({
+      ...schedule,
+      fleetNumber: numbers.get(schedule.vehicleId) ?? null,
+    }));
+  }, [schedules, vehicles]);
+}
+
+export function useDueSchedules(view: DueView): DueSchedule[] {
   const schedules = useLive(useWorkspace().schedules);
   const today = useToday();
-  return useMemo(() => {
+  const due = useMemo(() => {
     const isInView = view === 'overdue' ? isOverdue : isDueThisWeek;
     return schedules.filter((schedule) => isInView(schedule, today)).sort(byDueDate);
   }, [schedules, today, view]);
+  return useFleetNumbers(due);
 }
 
 /** The user's own inspections for today, and their overdue ones. */
-export function useAssignedSchedules(): Schedule[] {
+export function useAssignedSchedules(): DueSchedule[] {
   const schedules = useLive(useWorkspace().schedules);
   const today = useToday();
   const userId = useMe().user.id;
-  return useMemo(
+  const assigned = useMemo(
     () =>
       schedules
         .filter(
@@ -32,6 +46,7 @@ export function useAssignedSchedules(): Schedule[] {
         .sort(byDueDate),
     [schedules, today, userId],
   );
+  return useFleetNumbers(assigned);
 }
 
 export function useNextSchedule(vehicleId: string): Schedule | undefined {

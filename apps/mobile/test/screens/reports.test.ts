@@ -12,6 +12,7 @@ import {
   goOffline,
   goOnline,
   launchAs,
+  page,
   resolveDefect,
   tap,
   words,
@@ -34,7 +35,7 @@ it('shows the month’s defects, time to resolve and ESG figures, and steps back
   ]);
   expect(fact('Early removals')).toMatch(/^1\b/);
   expect(fact('Under-inflated readings')).toMatch(/^50\.0%/);
-  expect(fact('Fuel waste (estimate)')).toMatch(/^3\.3%/);
+  expect(fact('Fuel waste, summed (estimate)')).toMatch(/^3\.3%/);
   expect(control('Next month')).toBeDisabled();
 
   await tap('Previous month');
@@ -74,5 +75,17 @@ it('says offline that it needs a connection, with no stale figures, and loads on
   expect(controls()).not.toContain('Export PDF');
 
   await goOnline();
+  expect(words()).toContain('Compliance');
+});
+
+it('reads a 500 as the server’s fault, and offers Retry', async () => {
+  await launchAs(fleet.manager);
+  const lift = fleet.link.inject({ kind: 'status', status: 500 }, { calls: ['monthReport'] });
+  await tap('Reports');
+  expect(page()).toMatch(/server/i);
+  expect(page()).not.toMatch(/connection|reach/);
+
+  lift();
+  await tap('Retry');
   expect(words()).toContain('Compliance');
 });

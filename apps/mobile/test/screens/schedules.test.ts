@@ -1,3 +1,6 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import {
   addSchedule,
   addUser,
@@ -10,6 +13,7 @@ import {
   fleet,
   goOffline,
   goOnline,
+  happens,
   headings,
   launchAs,
   listed,
@@ -17,6 +21,18 @@ import {
   tap,
   words,
 } from './support';
+
+/** Answers the system's calendar, which is native code. */
+async function pickDate(shown: string, chosen: Date) {
+  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => undefined);
+  await tap(shown);
+  const event = { nativeEvent: { timestamp: chosen.getTime(), utcOffset: 0 } };
+  await happens(() =>
+    Platform.OS === 'android'
+      ? open.mock.lastCall[0].onValueChange(event, chosen)
+      : fireEvent(screen.getByLabelText('Choose a date'), 'change', event),
+  );
+}
 
 describe('scheduling', () => {
   beforeEach(async () => {
@@ -28,7 +44,8 @@ describe('scheduling', () => {
 
   it('takes many vehicles, a date, an assignee and a repeat, with no signal', async () => {
     await goOffline();
-    await tap('All in Main depot', 'BB22BBB', 'Tomorrow', 'A day later', 'Other Inspector');
+    await tap('All in Main depot', 'BB22BBB', 'Tomorrow', 'Other Inspector');
+    await pickDate('18 Mar 2027', new Date(2027, 2, 19));
     expect(words()).toEqual(expect.arrayContaining(['2 vehicles: AA11AAA, CC33CCC', '19 Mar 2027']));
     await fill(/^Repeat/, '28');
     await tap('Save', 'Due this week: 2');
@@ -36,6 +53,36 @@ describe('scheduling', () => {
 
     await goOnline();
     expect(stored().schedules).toMatchObject(Array(2).fill({ dueDate: day(2), repeatDays: 28 }));
+  });
+
+  it('adds only the new lorry when a depot is scheduled again, and says so', async () => {
+    const weekly = async (...choices: string[]) => {
+      await tap(...choices, 'Other Inspector');
+      await fill(/^Repeat/, '7');
+    };
+    await weekly('All in Main depot', 'CC33CCC');
+    await tap('Save', 'Schedule inspection');
+    await weekly('All in Main depot', 'Tomorrow');
+    expect(alerts()).toContain('2 vehicles are already scheduled. Only 1 will be added.');
+    await tap('Save');
+
+    expect(
+      stored()
+        .schedules.map(({ registration }) => registration)
+        .sort(),
+    ).toEqual(['AA11AAA', 'BB22BBB', 'CC33CCC']);
+  });
+
+  it('asks about a date in the past', async () => {
+    await tap('All in Main depot', 'Other Inspector');
+    await pickDate('17 Mar 2027', new Date(2026, 2, 17));
+    await tap('Save');
+    expect(headings()).toContain('17 Mar 2026 is in the past');
+    await tap('Keep editing');
+    expect(stored().schedules).toEqual([]);
+
+    await tap('Save', 'Schedule it anyway');
+    expect(stored().schedules).toMatchObject(Array(3).fill({ dueDate: '2026-03-17' }));
   });
 
   it('names what is missing or wrong, and offers no fitter as the assignee', async () => {
@@ -78,4 +125,17 @@ describe('with inspections due before, on and after today', () => {
     await tap('SU33SUN');
     expect(headings()).toContain('SU33SUN');
   });
+});
+
+it('counts a long day’s inspections, and finds one by its fleet number', async () => {
+  for (let number = 1; number <= 7; number += 1)
+    await addSchedule(addVehicle(`AB1${number}CDE`, { fleetNumber: `T-10${number}` }), day());
+  await launchAs(fleet.inspector);
+  expect(headings()).toContain('Your inspections (7)');
+
+  await fill('Search your inspections', 't104');
+  expect(listed()).toEqual(['AB14CDE']);
+  expect(card('AB14CDE')).toEqual(['AB14CDE', 'T-104 · Due today']);
+  await fill('Search your inspections', 'ZZ');
+  expect(words()).toContain('None of your inspections matches');
 });

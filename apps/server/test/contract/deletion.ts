@@ -55,9 +55,32 @@ export function deletion(target: () => Target): void {
     expect(await statusOf(leaver.refresh({ body: { refreshToken: leaver.refreshToken } }))).toBe(401);
   });
 
-  it('will not erase the last manager', async () => {
+  it.each(['removed', 'removed and added again'])(
+    'erases someone who was %s, with no request',
+    async (history) => {
+      const { manager, inspector, fitter, raise } = await newFleet(target());
+      const defect = await raise({ lat: 51.5, lng: -0.1 });
+      const removed = (by) => by.listUsers({ query: { view: 'removed' } });
+      await manager.removeUser(at(inspector.user));
+      expect(await statusOf(removed(fitter))).toBe(403);
+      const [leaver] = (await removed(manager)).items;
+      await manager.eraseUser(
+        at(history === 'removed' ? leaver : await manager.addUser({ body: { ...leaver, id: newId() } })),
+      );
+      expect(await manager.getDefect(at(defect))).toMatchObject({
+        lat: null,
+        lng: null,
+        events: [{ userName: 'Former user' }],
+      });
+      expect((await removed(manager)).items).toEqual([]);
+    },
+  );
+
+  it('will not erase the last manager, and says why', async () => {
     const { manager } = await newFleet(target());
-    expect(await statusOf(manager.completeDeletion(at(await request(manager))))).toBe(422);
+    await expect(manager.completeDeletion(at(await request(manager)))).rejects.toThrow(
+      /must wait until someone else is made one/,
+    );
     expect((await manager.me()).deletionRequest.status).toBe('pending');
   });
 }

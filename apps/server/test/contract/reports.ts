@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { addDays, addMonths, lastDayOf, monthOf } from '@fleet-tyres/shared';
 import { tread } from '@fleet-tyres/shared/test-samples';
-import { at, newFleet, statusOf, type Target } from './fleet';
+import { at, editOf, newFleet, statusOf, type Target } from './fleet';
 
 export function reports(target: () => Target): void {
   /** A fleet whose days are UTC's, and whose report is last month's unless another is named. */
@@ -30,13 +30,13 @@ export function reports(target: () => Target): void {
 
   it('gives 75.0% for three of four, and lists the uninspected vehicle', async () => {
     const { manager, vehicle, today, addVehicle, schedule, inspect } = await newFleet(target());
+    await manager.cancelSchedule(at(await schedule(today)));
     await schedule(today);
     for (let count = 0; count < 3; count += 1) {
       const vehicleId = (await addVehicle()).id;
       await schedule(today, { vehicleId });
       await inspect([{}], { vehicleId });
     }
-    await manager.cancelSchedule(at(await schedule(today)));
     expect(await manager.monthReport({ query: { ym: monthOf(today) } })).toMatchObject({
       asOf: today,
       scheduled: 4,
@@ -46,16 +46,16 @@ export function reports(target: () => Target): void {
     });
   });
 
-  it('counts a schedule in the month it was due, and one missed or cancelled late against it', async () => {
+  it('counts a schedule in the month it was due, and one missed, but not one cancelled on the day it was made', async () => {
     const { manager, lastMonth, date, noon, schedule, inspect, report } = await pastFleet();
     await manager.cancelSchedule(at(await schedule(date(-10))));
     await schedule(date(-20));
     await schedule(date(0));
     await inspect([{}], { finishedAt: noon(2) });
     expect(await report(addMonths(lastMonth, -1))).toMatchObject({
-      scheduled: 3,
+      scheduled: 2,
       completed: 1,
-      compliancePct: 33.3,
+      compliancePct: 50,
     });
     expect((await report()).scheduled).toBe(0);
   });
@@ -128,6 +128,47 @@ export function reports(target: () => Target): void {
       fuelWastePerTyrePct: 0.8,
     });
     expect((await report(addMonths(lastMonth, 1))).previousEsg).toEqual(esg);
+  });
+
+  it('takes an inspection with nothing measured as none', async () => {
+    const { vehicle, date, noon, schedule, inspect, report } = await pastFleet();
+    await schedule(date(26));
+    await inspect([{ treadMm: null, pressureKpa: null, tags: ['not accessible'] }], { finishedAt: noon(26) });
+    expect(await report()).toMatchObject({
+      compliancePct: 0,
+      overlooked: [{ vehicleId: vehicle.id, reasons: ['not_inspected'] }],
+    });
+  });
+
+  it('counts one bulge that was reported twice, and rejected once, as 1 raised', async () => {
+    const { manager, noon, raise, act, report } = await pastFleet();
+    const bulge = { raisedAt: noon(3), severity: 'critical' };
+    const first = await raise(bulge);
+    await act(manager, await raise(bulge), 'reject', { note: 'The same bulge', duplicateOf: first.id });
+    expect(await report()).toMatchObject({ defectsRaised: 1, raisedBySeverity: { critical: 1 } });
+  });
+
+  it('leaves out a vehicle that is not listed, until a manager completes it', async () => {
+    const { manager, vehicle, today, raise } = await newFleet(target());
+    const report = () => manager.monthReport({ query: { ym: monthOf(today) } });
+    const { vehicleId: id } = await raise({ vehicleId: null, registration: 'HIRE 1' });
+    expect(await report()).toMatchObject({ defectsRaised: 0, overlooked: [{ vehicleId: vehicle.id }] });
+    await manager.updateVehicle(editOf(await manager.getVehicle({ params: { id } })));
+    expect(await report()).toMatchObject({ defectsRaised: 1, overlooked: { length: 2 } });
+  });
+
+  it('counts tread taken off in a repair towards early removals, once', async () => {
+    const { noon, raise, repair, inspect, report } = await pastFleet();
+    const replace = async (positionCode, removedTreadMm) =>
+      repair(await raise({ positionCode, raisedAt: noon(3) }), {
+        at: noon(4),
+        repair: { outcome: 'replaced', removedTreadMm },
+      });
+    await replace('A1-LO', 8);
+    await replace('A1-RO', 2.9);
+    expect((await report()).esg.earlyRemovals).toBe(1);
+    await inspect([{ positionCode: 'A1-LO', ...tread(8), removed: true }], { finishedAt: noon(4) });
+    expect((await report()).esg.earlyRemovals).toBe(1);
   });
 
   it('divides months at midnight in the organisation’s zone', async () => {

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { addDays, endOfWeek, monthOf } from '@fleet-tyres/shared';
+import { addDays, allPages, endOfWeek, isDueThisWeek, isOverdue, monthOf } from '@fleet-tyres/shared';
 import { newId } from '@fleet-tyres/shared/test-samples';
 import { at, ids, newFleet, refusalOf, statusOf, type Target } from './fleet';
 
@@ -41,14 +41,82 @@ export function schedules(target: () => Target): void {
     ]);
   });
 
-  it('carries a missed series on at its first date after the inspection', async () => {
-    const { day, schedule, schedules, inspect } = await newFleet(target());
+  it('completes a late series’ latest date, and misses those before it', async () => {
+    const { today, day, schedule, schedules, inspect } = await newFleet(target());
     await schedule(day(-28), { repeatDays: 14 });
     await inspect();
+    await inspect();
     expect(await schedules()).toMatchObject([
-      { cancelReason: 'missed' },
+      { cancelReason: 'missed', dueDate: day(-28) },
+      { cancelReason: 'missed', dueDate: day(-14) },
+      { status: 'done', dueDate: today },
       { status: 'open', dueDate: day(14) },
     ]);
+  });
+
+  it('credits an inspection that was in time, but arrives after a later one', async () => {
+    const { day, daysAgo, schedule, schedules, inspect } = await newFleet(target());
+    await schedule(day(-2), { repeatDays: 1 });
+    await inspect();
+    await inspect([{}], { finishedAt: daysAgo(1) });
+    expect((await schedules()).map(({ status }) => status)).toEqual(['cancelled', 'done', 'done', 'open']);
+  });
+
+  it('adds nothing for a date that a vehicle has open or in its series, and says so', async () => {
+    const { today, day, schedule, schedules } = await newFleet(target());
+    const series = await schedule(today, { repeatDays: 7 });
+    const once = await schedule(day(3));
+    expect((await schedule(today, { repeatDays: 7 })).duplicateOf).toBe(series.id);
+    expect((await schedule(day(14))).duplicateOf).toBe(series.id);
+    expect((await schedule(day(3))).duplicateOf).toBe(once.id);
+    expect(await schedules()).toEqual([series, once]);
+  });
+
+  it('filters by assignee and depot, and pages by date and then registration', async () => {
+    const { manager, today, day, addVehicle, schedule } = await newFleet(target());
+    const north = await manager.addDepot({ body: { name: 'North' } });
+    for (const registration of ['CC3', 'AA1', 'BB2'])
+      await schedule(today, { vehicleId: (await addVehicle({ registration })).id });
+    const { id: vehicleId } = await addVehicle({ registration: 'ZÄ 9', depotId: north.id });
+    await schedule(day(-1), { vehicleId, assigneeId: manager.user.id });
+    const found = async (query) =>
+      (await allPages((after) => manager.searchSchedules({ query: { ...query, after, limit: 1 } }))).map(
+        ({ registration }) => registration,
+      );
+    expect(await found({})).toEqual(['ZÄ 9', 'AA1', 'BB2', 'CC3']);
+    expect(await found({ depotId: north.id })).toEqual(['ZÄ 9']);
+    expect(await found({ assigneeId: manager.user.id })).toEqual(['ZÄ 9']);
+  });
+
+  it('reassigns and cancels many at once, and leaves one that was done meanwhile', async () => {
+    const { manager, inspector, today, day, schedule, schedules, inspect } = await newFleet(target());
+    const body = { ids: ids([await schedule(today), await schedule(day(20)), await schedule(day(30))]) };
+    await inspect();
+    expect(await statusOf(manager.cancelSchedules({ body: { ids: [...body.ids, newId()] } }))).toBe(404);
+    await manager.reassignSchedules({ body: { ...body, assigneeId: manager.user.id } });
+    expect((await manager.cancelSchedules({ body })).items).toHaveLength(3);
+    const changed = { status: 'cancelled', assigneeId: manager.user.id };
+    expect(await schedules()).toMatchObject([
+      { status: 'done', assigneeId: inspector.user.id },
+      changed,
+      changed,
+    ]);
+  });
+
+  it('lists as overdue and as due this week what the shared rules say', async () => {
+    const { manager, today, day, schedule, schedules } = await newFleet(target());
+    for (let days = -3; days <= 8; days += 1) {
+      await manager.cancelSchedule(at(await schedule(day(days))));
+      await schedule(day(days));
+    }
+    for (const [view, rule] of [
+      ['overdue', isOverdue],
+      ['this_week', isDueThisWeek],
+    ]) {
+      const expected = (await schedules()).filter((each) => rule(each, today));
+      expect(expected.length).toBeGreaterThan(0);
+      expect((await manager.searchSchedules({ query: { view } })).items).toEqual(expected);
+    }
   });
 
   it('reassigns an open schedule, and ends a series by cancelling it', async () => {
@@ -109,7 +177,7 @@ export function schedules(target: () => Target): void {
     const made = await Promise.all(
       [day(-70), day(-1), today, sunday, addDays(sunday, 1)].map((date) => schedule(date)),
     );
-    const cancelled = await manager.cancelSchedule(at(await schedule(day(-1))));
+    const cancelled = await manager.cancelSchedule(at(await schedule(day(-2))));
     await raise({ severity: 'critical' });
     await repair(await raise({ severity: 'low' }));
     expect(await manager.overview()).toEqual({
@@ -117,6 +185,7 @@ export function schedules(target: () => Target): void {
       overdue: 2,
       dueThisWeek: 2,
       unresolvedBySeverity: { low: 0, medium: 0, high: 0, critical: 1 },
+      urgentOpen: 1,
     });
     const expectFound = async (query, expected) =>
       expect(ids((await manager.searchSchedules({ query })).items).sort()).toEqual(ids(expected).sort());

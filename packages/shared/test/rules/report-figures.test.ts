@@ -11,8 +11,8 @@ const march = (facts = {}) =>
     inspectedVehicleIds: new Set(),
     raised: [],
     resolved: [],
-    esg: esgOf([]),
-    previousEsg: esgOf([]),
+    esg: esgOf([], []),
+    previousEsg: esgOf([], []),
     ...facts,
   });
 const schedule = (dueDate: string, status = 'open', closedOn = null) => ({
@@ -53,6 +53,15 @@ describe('compliance', () => {
     ['cancelled the day after', schedule('2027-03-10', 'cancelled', '2027-03-11'), 1, 0],
   ])('counts a schedule %s', (_, each, scheduled, completed) => {
     expect(march({ schedules: [each] })).toMatchObject({ scheduled, completed });
+  });
+
+  it('has “due so far” beside it in the current month only', () => {
+    const schedules = [schedule('2027-03-08', 'done', '2027-03-08'), schedule('2027-03-15')];
+    expect(march({ schedules, today: '2027-03-12' })).toMatchObject({
+      compliancePct: 50,
+      dueSoFar: { scheduled: 1, completed: 1, compliancePct: 100 },
+    });
+    expect(march({ schedules }).dueSoFar).toBeNull();
   });
 });
 
@@ -120,10 +129,10 @@ describe('ESG', () => {
         positionCode: 'A1-LO',
         pressureKpa: null,
         targetKpa: 800,
-        removedTreadMm: null,
         regrooved: false,
         ...fields,
       })),
+      [],
     );
   const ofPressures = (...pressures) => esg(...pressures.map((pressureKpa) => ({ pressureKpa })));
 
@@ -147,7 +156,7 @@ describe('ESG', () => {
   });
 
   it('counts removals at 3.0 mm or more, and each regrooved tyre once', () => {
-    expect(esg(...[0, 2.9, 3, 8].map((removedTreadMm) => ({ removedTreadMm }))).earlyRemovals).toBe(2);
+    expect(esgOf([], [0, 2.9, 3, 8]).earlyRemovals).toBe(2);
     const tyres = [{}, {}, { positionCode: 'A1-RO' }, { vehicleId: 'B' }];
     expect(esg(...tyres.map((tyre) => ({ ...tyre, regrooved: true }))).regrooved).toBe(3);
   });

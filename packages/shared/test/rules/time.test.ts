@@ -7,8 +7,12 @@ import {
   dayInZone,
   endOfWeek,
   formatAge,
+  formatDate,
+  formatTime,
   lastDayOf,
   monthSpan,
+  nextReportOn,
+  showTimesIn,
   timeZoneSchema,
   utcOffsetMinutes,
 } from '../../src';
@@ -101,4 +105,28 @@ describe('zones', () => {
 it('a time zone typed in any case is stored under its proper name', () => {
   expect(timeZoneSchema.parse(' europe/london ')).toBe('Europe/London');
   expect(timeZoneSchema.parse('Asia/Kolkata')).toBe('Asia/Kolkata');
+});
+
+it('shows a time in the chosen zone, and a plain date as it is', () => {
+  showTimesIn('America/New_York');
+  const time = '2027-07-01T02:30:00Z';
+  const shown = [
+    formatTime(time),
+    formatDate(time),
+    formatDate('2027-07-01'),
+    formatTime(time, 'Asia/Kolkata'),
+  ];
+  showTimesIn(null);
+  expect(shown).toEqual(['30 Jun 2027, 22:30', '30 Jun 2027', '1 Jul 2027', '1 Jul 2027, 08:00']);
+});
+
+it.each([
+  ['daily', '2027-03-10', '2027-03-11'],
+  ['weekly', '2027-03-08', '2027-03-15'],
+  ['weekly', '2027-03-07', '2027-03-10'],
+  ['monthly', '2027-03-01', '2027-04-01'],
+  ['monthly', null, '2027-03-10'],
+  ['monthly', '2028-03-10', '2027-03-10'],
+])('on 10 March, a %s report last sent on %s next goes on %s', (frequency, lastRunOn, next) => {
+  expect(nextReportOn(frequency, lastRunOn, '2027-03-10')).toBe(next);
 });

@@ -1,6 +1,7 @@
-import { formatDate, isOverdue, t, type Schedule } from '@fleet-tyres/shared';
+import { formatDate, isOverdue, t } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
 import { useToday } from '../../hooks/useNow';
+import type { DueSchedule } from '../../hooks/useSchedules';
 import { usePalette } from '../../theme';
 import { Card } from '../controls/Card';
 import { Icon } from '../controls/Icon';
@@ -10,7 +11,7 @@ import { Pill } from '../controls/Pill';
 import { Text } from '../controls/Text';
 
 interface Props {
-  schedule: Schedule;
+  schedule: DueSchedule;
   assigneeName?: string;
   onPress: () => void;
 }
@@ -31,7 +32,7 @@ export function DueTile({ schedule, assigneeName, onPress }: Props): ReactElemen
             {isOverdue(schedule, today) && <Pill label={t('scheduleState.overdue')} tone="danger" />}
             <DoNotDrive vehicleId={schedule.vehicleId} />
           </Row>
-          <Text tone="neutral">{[due, assigneeName].filter(Boolean).join(' · ')}</Text>
+          <Text tone="neutral">{[schedule.fleetNumber, due, assigneeName].filter(Boolean).join(' · ')}</Text>
         </Column>
         <Icon name="chevron-forward" color={palette.quietWords} />
       </Row>

@@ -2,6 +2,7 @@ import {
   SEVERITIES,
   TONE_OF,
   completionSummary,
+  dueSoFarFigure,
   esgRows,
   formatFigure,
   overlookedReasons,
@@ -52,6 +53,7 @@ function Overlooked({ vehicles }: { vehicles: MonthReport['overlooked'] }): Reac
 }
 
 export function MonthFigures({ report }: { report: MonthReport }): ReactElement {
+  const soFar = dueSoFarFigure(report);
   return (
     <>
       <Card>
@@ -60,6 +62,7 @@ export function MonthFigures({ report }: { report: MonthReport }): ReactElement 
           {formatFigure(report.compliancePct, '%')}
         </Text>
         <Text tone="neutral">{completionSummary(report)}</Text>
+        {soFar && <Text variant="strong">{t('report.dueSoFarLine', soFar)}</Text>}
         <Bars
           bars={[
             { label: t('report.scheduled'), value: report.scheduled, tone: 'brand' },

@@ -23,7 +23,7 @@ export function VehiclesChoice({ chosenIds, error, onChange }: Props): ReactElem
   const { depots, vehicles } = useWorkspace();
   const fleet = useFleet();
   const addDepot = (id: string): void => {
-    const inDepot = fleet.matches('').filter(({ depotId }) => depotId === id);
+    const inDepot = fleet.matches('').filter(({ depotId, unlisted }) => depotId === id && !unlisted);
     onChange([...new Set([...chosenIds, ...inDepot.map((vehicle) => vehicle.id)])]);
   };
   const names = chosenIds.slice(0, MOST_NAMED).map((id) => vehicles.find(id)?.registration);

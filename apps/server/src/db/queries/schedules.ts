@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Queries } from '../database';
 import { prepared } from '../prepared';
-import type { FeedRange } from './feed-range';
+import { ofVehicle, type FeedRange } from './feed-range';
 import { past, type PageRange } from './keyset';
 
 const schedules = (db: Queries) =>
@@ -28,22 +28,23 @@ export const schedulesOpenAfter = prepared((db, { vehicleId, day }: { vehicleId:
 export const changedSchedules = (
   db: Queries,
   orgId: string,
-  { after, limit, baseline, closedSince }: FeedRange,
+  range: FeedRange,
 ): Promise<(Schedule & { seq: number })[]> =>
   schedules(db)
     .select('schedules.seq')
     .where('schedules.orgId', '=', orgId)
-    .where(past(['schedules.seq', 'schedules.id'], after))
+    .where(ofVehicle('schedules.vehicleId', range))
+    .where(past(['schedules.seq', 'schedules.id'], range.after))
     .where((eb) =>
       eb.or([
-        eb('schedules.seq', '>', baseline),
+        eb('schedules.seq', '>', range.baseline),
         eb('closedAt', 'is', null),
-        eb('closedAt', '>=', closedSince),
+        eb('closedAt', '>=', range.closedSince),
       ]),
     )
     .orderBy('schedules.seq')
     .orderBy('schedules.id')
-    .limit(limit)
+    .limit(range.limit)
     .execute();
 
 export interface ScheduleFilter {
