@@ -1,7 +1,7 @@
-import { checked } from '@fleet-tyres/shared';
+import { checked, writeQuerySchema, type ChangedRecords } from '@fleet-tyres/shared';
 import type { FastifyInstance } from 'fastify';
 import type { Backend } from '../services/backend';
-import { Created } from '../services/change';
+import { Created, recordOf, type Caller } from '../services/change';
 import type { Admit } from './access';
 import { checkedPath } from './checks';
 import { HANDLERS } from './handlers';
@@ -22,16 +22,20 @@ export function registerRoutes(app: FastifyInstance, backend: Backend, admit: Ad
       onRequest: roles ? admit(roles) : [],
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');
-        const result = await handle(roles ? { backend, user: request.user } : backend, {
+        const caller: Caller = { backend, user: request.user };
+        let changedRecords: ChangedRecords | undefined;
+        if (method !== 'GET' && checked(writeQuerySchema, request.query).withChanges)
+          caller.onChanged = (records) => (changedRecords = records);
+        const result = await handle(roles ? caller : backend, {
           params: params && checkedPath(params, request.params),
           query: query && checked(query, request.query),
           body: body && checked(body, request.body),
           request,
           reply,
         });
-        if (!(result instanceof Created)) return result;
-        reply.code(201);
-        return result.record as unknown;
+        if (result instanceof Created) reply.code(201);
+        const answer = recordOf(result);
+        return changedRecords ? { ...(answer as object), changedRecords } : answer;
       },
     });
   }

@@ -1,12 +1,15 @@
-import { dayInZone, type Receipt, type User } from '@fleet-tyres/shared';
+import { dayInZone, type ChangedRecords, type Receipt, type User } from '@fleet-tyres/shared';
 import type { Queries } from '../db/database';
 import { beginChange, type OrganisationRow } from '../db/queries/organisations';
 import { timeOf, type Backend } from './backend';
+import { recordsChangedBy } from './changed-records';
 
 /** A signed-in user's call. */
 export interface Caller {
   backend: Backend;
   user: User;
+  /** Set when the reply is to carry the records that the call's write changed. */
+  onChanged?: (records: ChangedRecords) => void;
 }
 
 /** What a lookup needs in order to stay inside one organisation. */
@@ -34,10 +37,18 @@ export function changeOrganisation<Result>(
   }, orgId);
 }
 
-export const writeAs = <Result>(
-  { backend, user }: Caller,
+export async function writeAs<Result>(
+  { backend, user, onChanged }: Caller,
   work: (change: Change) => Promise<Result>,
-): Promise<Result> => changeOrganisation(backend, user.orgId, work);
+): Promise<Result> {
+  if (!onChanged) return changeOrganisation(backend, user.orgId, work);
+  const [result, changed] = await changeOrganisation(backend, user.orgId, async (change) => {
+    const stored = await work(change);
+    return [stored, await recordsChangedBy(change, user, recordOf(stored))] as const;
+  });
+  onChanged(changed);
+  return result;
+}
 
 export const readAs = <Result>(
   { backend, user }: Caller,
@@ -60,5 +71,8 @@ export class Created<Item> {
 }
 
 export type Stored<Item> = Item | Created<Item>;
+
+export const recordOf = <Item>(stored: Stored<Item>): Item =>
+  stored instanceof Created ? stored.record : stored;
 
 export const OK = { ok: true } as const;

@@ -1,32 +1,13 @@
-import {
-  DAY_MS,
-  LIMITS,
-  canSeeDefect,
-  t,
-  type Defect,
-  type Feed,
-  type Schedule,
-  type Vehicle,
-} from '@fleet-tyres/shared';
-import { changedDefects } from '../db/queries/defect-lists';
-import type { FeedRange } from '../db/queries/feed-range';
+import { t, type Feed, type FeedName, type FeedRecord } from '@fleet-tyres/shared';
 import { feedHead } from '../db/queries/organisations';
-import { changedSchedules } from '../db/queries/schedules';
-import { changedVehicles, vehicleOf } from '../db/queries/vehicles';
-import { timeOf } from './backend';
-import { readAs, type Caller, type Scope } from './change';
+import { heldSince } from '../db/queries/republish';
+import { readAs, type Caller } from './change';
+import { FEED_SOURCES } from './feed-sources';
 import { invalidField } from './refusals';
 
-interface FeedQuery {
+export interface FeedQuery {
   since?: string;
   limit: number;
-}
-
-/** A changed record. Without an item, it is one that the client must let go. */
-interface Entry<Item> {
-  seq: number;
-  id: string;
-  item: Item | null;
 }
 
 interface Cursor {
@@ -50,11 +31,11 @@ function readCursor(since: string): Cursor {
   return { epoch, role, seq: Number(seq), baseline: Number(baseline), id };
 }
 
-function pull<Item>(
+export function pullFeed<Name extends FeedName>(
   caller: Caller,
+  name: Name,
   { since, limit }: FeedQuery,
-  load: (scope: Scope, range: FeedRange) => Promise<Entry<Item>[]>,
-): Promise<Feed<Item>> {
+): Promise<Feed<FeedRecord<Name>>> {
   const given = since ? readCursor(since) : null;
   const { role } = caller.user;
   return readAs(caller, async (scope) => {
@@ -66,44 +47,23 @@ function pull<Item>(
     if (given && !isLost)
       from = given.role === role ? given : { ...start, baseline: Math.max(0, given.seq - 1) };
 
-    const entries = await load(scope, {
+    const entries = await FEED_SOURCES[name](scope.db, caller.user, {
       after: from.id ? [from.seq, from.id] : [from.seq + 1, ''],
       limit: limit + 1,
       baseline: from.baseline,
-      closedSince: timeOf(caller.backend.now() - LIMITS.closedRecordDays * DAY_MS),
+      closedSince: heldSince(caller.backend.now()),
     });
     const page = entries.slice(0, limit);
     const last = entries.length > limit ? page.at(-1) : undefined;
     return {
-      items: page.flatMap(({ item }) => item ?? []),
+      items: page.flatMap(({ item }) => (item ? [item] : [])),
       removed: page.filter(({ item, seq }) => !item && seq > from.baseline).map(({ id }) => id),
       cursor: writeCursor(
         last ? { ...from, seq: last.seq, id: last.id } : { ...start, seq: head, baseline: 0 },
       ),
       hasMore: last !== undefined,
+      asOf: head,
       ...(isLost && { reset: true }),
     };
   });
 }
-
-export const vehicleFeed = (caller: Caller, query: FeedQuery): Promise<Feed<Vehicle>> =>
-  pull(caller, query, async ({ db, orgId }, range) => {
-    const rows = await changedVehicles(db, orgId, range);
-    return rows.map((row) => ({ seq: row.seq, id: row.id, item: row.deleted ? null : vehicleOf(row) }));
-  });
-
-export const scheduleFeed = (caller: Caller, query: FeedQuery): Promise<Feed<Schedule>> =>
-  pull(caller, query, async ({ db, orgId }, range) => {
-    const rows = await changedSchedules(db, orgId, range);
-    return rows.map(({ seq, ...item }) => ({ seq, id: item.id, item }));
-  });
-
-export const defectFeed = (caller: Caller, query: FeedQuery): Promise<Feed<Defect>> =>
-  pull(caller, query, async ({ db }, range) => {
-    const rows = await changedDefects(db, caller.user, range);
-    return rows.map(({ seq, id, defect }) => ({
-      seq,
-      id,
-      item: canSeeDefect(caller.user, defect) ? defect : null,
-    }));
-  });

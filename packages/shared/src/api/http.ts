@@ -1,21 +1,41 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse, type CreateAxiosDefaults } from 'axios';
-import type { z } from 'zod';
-import { LIMITS } from '../limits';
+import { attempt, mapValues } from 'es-toolkit';
+import { z } from 'zod';
 import { photoReceiptSchema } from '../types/defect';
 import { errorBodySchema } from '../types/transport';
 import { vehicleSchema } from '../types/vehicle';
+import { vehicleImportSchema } from '../types/vehicle-import';
 import { CALLS, type Call } from './calls';
+import { changedRecordsSchema } from './calls/feeds';
 import { photoPath, type ApiClient, type JsonCalls } from './client';
 import { ApiError, ERROR_STATUS } from './errors';
+import { parseReply } from './parse-reply';
+import { startStallTimer } from './stall-timer';
 
 export interface HttpOptions {
   baseUrl: string;
   accessToken: () => string | null;
-  /** For the platform's transport. A phone passes `{ adapter: 'xhr' }`. */
+  /** For the platform's transport. A phone passes `{ adapter: 'xhr' }`, and a service worker `'fetch'`. */
   transport?: CreateAxiosDefaults;
+  /** Ends every request of this client. */
+  signal?: AbortSignal;
+}
+
+interface HttpRequest extends AxiosRequestConfig {
+  onProgress?: (fraction: number) => void;
+  /** The size of the file that it carries, where that is known. */
+  fileBytes?: number;
+}
+
+interface CallParts {
+  params?: { id: string };
+  query?: object;
+  body?: object;
+  withChanges?: boolean;
 }
 
 const refusalSchema = errorBodySchema.extend({ current: vehicleSchema.optional() });
+const withChangesSchema = z.object({ changedRecords: changedRecordsSchema.optional() });
 
 function retryAfterMs({ headers }: AxiosResponse): number | undefined {
   const header = String(headers['retry-after'] ?? '');
@@ -25,83 +45,107 @@ function retryAfterMs({ headers }: AxiosResponse): number | undefined {
   return ms >= 0 ? ms : undefined;
 }
 
+/** Gateways answer in our shape too. A newer server's codes are spelt as ours are, and 401 has only one. */
+const isOurCode = (code: string, status: number): boolean =>
+  code in ERROR_STATUS || (status !== 401 && /^[a-z_]+$/.test(code));
+
 function errorOf(response: AxiosResponse, body: unknown): ApiError {
-  const shared = { status: response.status, retryAfterMs: retryAfterMs(response) };
-  const ours = refusalSchema.safeParse(body);
-  // Gateways answer in the same shape, with codes of their own.
-  if (response.status < 400 || !ours.success || !(ours.data.error.code in ERROR_STATUS))
-    return new ApiError({ kind: 'foreign', ...shared });
-  const { error, current } = ours.data;
-  return new ApiError(
-    { kind: 'refused', ...shared, code: error.code, fields: error.fields, current },
-    error.message,
-  );
+  const { status } = response;
+  const shared = { status, retryAfterMs: retryAfterMs(response) };
+  const ours = status >= 400 ? parseReply(refusalSchema, body) : undefined;
+  if (!ours || !isOurCode(ours.error.code, status)) return new ApiError({ kind: 'foreign', ...shared });
+  const { code, message, fields } = ours.error;
+  return new ApiError({ kind: 'refused', ...shared, code, fields, current: ours.current }, message);
 }
 
 const isSuccess = ({ status }: AxiosResponse): boolean => status >= 200 && status < 300;
 
-export function createHttpClient({ baseUrl, accessToken, transport }: HttpOptions): ApiClient {
+export function createHttpClient({ baseUrl, accessToken, transport, signal }: HttpOptions): ApiClient {
   const http = axios.create({ ...transport, baseURL: baseUrl, validateStatus: null });
+  // `fetch` can report an upload's progress only over HTTP/2.
+  const hasUploadProgress = transport?.adapter !== 'fetch';
+  const inFlight = new Set<AbortController>();
+  signal?.addEventListener('abort', () => inFlight.forEach((request) => request.abort()));
 
-  // On iOS `timeout` only measures silence, so a deadline for the whole call is kept here.
-  async function send(request: AxiosRequestConfig, deadlineMs: number): Promise<AxiosResponse> {
-    const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), deadlineMs);
+  // axios's own `timeout` limits the whole call on Android and in browsers, which would cut off a slow photo.
+  async function send({ onProgress, fileBytes = 0, ...request }: HttpRequest): Promise<AxiosResponse> {
+    const controller = new AbortController();
+    const stall = startStallTimer(() => controller.abort());
     const token = accessToken();
-    const headers = { 'Cache-Control': 'no-store', ...(token && { Authorization: `Bearer ${token}` }) };
+    if (!hasUploadProgress) stall.onSent(fileBytes);
+    else if (request.data) {
+      request.onUploadProgress = ({ loaded, progress = 0 }) => {
+        stall.onSent(loaded);
+        onProgress?.(progress);
+      };
+    }
+    if (signal?.aborted) controller.abort();
+    inFlight.add(controller);
     try {
-      return await http.request({ ...request, headers, timeout: deadlineMs, signal: deadline.signal });
+      return await http.request({
+        ...request,
+        headers: { 'Cache-Control': 'no-store', ...(token && { Authorization: `Bearer ${token}` }) },
+        signal: controller.signal,
+        onDownloadProgress: stall.onReceived,
+      });
     } catch {
-      throw new ApiError({ kind: deadline.signal.aborted ? 'timeout' : 'network' });
+      throw new ApiError({ kind: controller.signal.aborted && !signal?.aborted ? 'timeout' : 'network' });
     } finally {
-      clearTimeout(timer);
+      stall.stop();
+      inFlight.delete(controller);
     }
   }
 
-  async function sendForJson<Reply>(
-    request: AxiosRequestConfig,
-    reply: z.ZodType<Reply>,
-    deadlineMs: number,
-  ): Promise<Reply> {
-    const response = await send(request, deadlineMs);
-    const checked = isSuccess(response) ? reply.safeParse(response.data) : null;
-    if (checked?.success) return checked.data;
-    throw errorOf(response, response.data);
+  function replyOf<Reply>(response: AxiosResponse, schema: z.ZodType<Reply>): Reply {
+    const reply = isSuccess(response) ? parseReply(schema, response.data) : undefined;
+    if (reply === undefined) throw errorOf(response, response.data);
+    return reply;
   }
 
-  async function download(request: AxiosRequestConfig, type: string): Promise<Blob> {
-    const response = await send({ ...request, responseType: 'arraybuffer' }, LIMITS.photoDeadlineMs);
-    const blob = new Blob([response.data as ArrayBuffer], { type });
-    if (isSuccess(response) && String(response.headers['content-type']).startsWith(type)) return blob;
-    throw errorOf(response, await new Response(blob).json().catch(() => null));
+  async function download(request: HttpRequest, type: string): Promise<Uint8Array<ArrayBuffer>> {
+    const response = await send({ ...request, responseType: 'arraybuffer' });
+    const bytes = new Uint8Array(response.data as ArrayBuffer);
+    if (isSuccess(response) && String(response.headers['content-type']).startsWith(type)) return bytes;
+    const [, body] = attempt((): unknown => JSON.parse(new TextDecoder().decode(bytes)));
+    throw errorOf(response, body);
   }
 
   const callOf = ({ route, reply }: Call) => {
     const [method, path = ''] = route.split(' ');
-    return (input: { params?: { id: string }; query?: object; body?: object } = {}): Promise<unknown> => {
-      const url = path.replace(':id', encodeURIComponent(input.params?.id ?? ''));
-      const data = input.body ?? (method === 'POST' ? {} : undefined);
-      return sendForJson({ method, url, params: input.query, data }, reply, LIMITS.textDeadlineMs);
+    return async ({ params, query, body, withChanges }: CallParts = {}): Promise<unknown> => {
+      const response = await send({
+        method,
+        url: path.replace(':id', encodeURIComponent(params?.id ?? '')),
+        params: withChanges ? { ...query, withChanges } : query,
+        data: body ?? (method === 'POST' ? {} : undefined),
+      });
+      const own = replyOf(response, reply) as object;
+      return withChanges ? { ...own, ...replyOf(response, withChangesSchema) } : own;
     };
   };
-  const calls = Object.fromEntries(Object.entries(CALLS).map(([name, call]) => [name, callOf(call)]));
 
   return {
-    ...(calls as JsonCalls),
-    uploadPhoto({ id, file, onProgress }) {
+    ...(mapValues(CALLS, callOf) as JsonCalls),
+    async uploadPhoto({ id, file, onProgress }) {
       const data = new FormData();
       data.append('id', id);
       // React Native's FormData takes a `{uri, name, type}` part where the DOM's takes a Blob.
       data.append('file', file as Blob);
-      const onUploadProgress: AxiosRequestConfig['onUploadProgress'] =
-        onProgress && (({ progress }) => onProgress(progress ?? 0));
-      return sendForJson(
-        { method: 'POST', url: '/photos', data, onUploadProgress },
-        photoReceiptSchema,
-        LIMITS.photoDeadlineMs,
-      );
+      const fileBytes = 'size' in file ? file.size : undefined;
+      const response = await send({ method: 'POST', url: '/photos', data, onProgress, fileBytes });
+      return replyOf(response, photoReceiptSchema);
+    },
+    async importVehicles({ fields, file, name, onProgress }) {
+      const data = new FormData();
+      for (const [field, value] of Object.entries(fields)) data.append(field, value);
+      data.append('file', file, name);
+      const request = { method: 'POST', url: '/vehicles/import', data, onProgress, fileBytes: file.size };
+      return replyOf(await send(request), vehicleImportSchema);
     },
     downloadPhoto: ({ id, size }) => download({ url: photoPath(id, size) }, 'image/jpeg'),
-    downloadDefectsCsv: ({ query }) => download({ url: '/defects/export.csv', params: query }, 'text/csv'),
+    async downloadDefectsCsv({ query }) {
+      const type = 'text/csv';
+      return new Blob([await download({ url: '/defects/export.csv', params: query }, type)], { type });
+    },
   };
 }

@@ -1,7 +1,5 @@
-import type { ApiClient } from './client';
+import { aroundEachCall, type ApiClient } from './client';
 import { isRefusal } from './errors';
-
-type AnyCall = (input?: unknown) => Promise<unknown>;
 
 /**
  * Gives each call one more try after our API's 401, once `renew` has fetched a new token. Calls that
@@ -11,24 +9,19 @@ export function withRenewal(api: ApiClient, renew: () => Promise<void>): ApiClie
   let renewal: Promise<void> | null = null;
   let renewals = 0;
 
-  const renewing =
-    (call: AnyCall): AnyCall =>
-    async (input) => {
-      const renewalsBefore = renewals;
-      try {
-        return await call(input);
-      } catch (error) {
-        if (!isRefusal(error, 'unauthorised')) throw error;
-        if (renewals === renewalsBefore) {
-          renewal ??= renew()
-            .then(() => void (renewals += 1))
-            .finally(() => (renewal = null));
-          await renewal;
-        }
-        return call(input);
+  return aroundEachCall(api, async (call) => {
+    const renewalsBefore = renewals;
+    try {
+      return await call();
+    } catch (error) {
+      if (!isRefusal(error, 'unauthorised')) throw error;
+      if (renewals === renewalsBefore) {
+        renewal ??= renew()
+          .then(() => void (renewals += 1))
+          .finally(() => (renewal = null));
+        await renewal;
       }
-    };
-
-  const calls = Object.entries(api) as [string, AnyCall][];
-  return Object.fromEntries(calls.map(([name, call]) => [name, renewing(call)])) as unknown as ApiClient;
+      return call();
+    }
+  });
 }

@@ -29,6 +29,7 @@ export const outbox = {
     busy: 'The server is busy',
     tooLarge: 'Something between the phone and the server refused it as too large. Tell your administrator.',
     foreign: 'Something other than the server answered. If this Wi-Fi has a sign-in page, open it.',
+    unexpected: 'Something went wrong on this device. Try again.',
     phone: 'The phone could not prepare it for sending',
   },
   photoGone: 'The photo is no longer on this phone',

@@ -32,21 +32,31 @@ export const pageQuerySchema = z.object({
   limit: limitSchema.default(LIMITS.pageSize),
 });
 
-export interface Feed<Item> {
+export interface ListChanges<Item> {
   items: Item[];
+  /** The ids of records that the client must let go. */
   removed: string[];
+}
+
+export const listChangesOf = <Item>(
+  item: z.ZodType<Item>,
+): z.ZodObject<{ items: z.ZodArray<z.ZodType<Item>>; removed: z.ZodArray<z.ZodString> }> =>
+  z.object({ items: z.array(item), removed: z.array(z.string()) });
+
+export interface Feed<Item> extends ListChanges<Item> {
   cursor: string;
   hasMore: boolean;
+  /** The organisation's change counter when this was read. Of two replies that cross, the higher is the newer. */
+  asOf?: number;
   /** The cursor came from before a restore, so this feed starts again from the beginning. */
   reset?: boolean;
 }
 
 export const feedOf = <Item>(item: z.ZodType<Item>): z.ZodType<Feed<Item>> =>
-  z.object({
-    items: z.array(item),
-    removed: z.array(z.string()),
+  listChangesOf(item).extend({
     cursor: z.string(),
     hasMore: z.boolean(),
+    asOf: z.number().optional(),
     reset: z.boolean().optional(),
   });
 

@@ -1,8 +1,11 @@
-import { defectFeed, scheduleFeed, vehicleFeed } from '../../services/feeds';
+import { FEEDS, FEED_NAMES, type FeedCallName } from '@fleet-tyres/shared';
+import type { Caller } from '../../services/change';
+import { pullFeed, type FeedQuery } from '../../services/feeds';
 import type { Handlers } from '../handler';
 
-export const feedHandlers = {
-  vehicleFeed: (caller, { query }) => vehicleFeed(caller, query),
-  scheduleFeed: (caller, { query }) => scheduleFeed(caller, query),
-  defectFeed: (caller, { query }) => defectFeed(caller, query),
-} satisfies Partial<Handlers>;
+export const feedHandlers = Object.fromEntries(
+  FEED_NAMES.map((name) => [
+    FEEDS[name].call,
+    (caller: Caller, { query }: { query: FeedQuery }): Promise<unknown> => pullFeed(caller, name, query),
+  ]),
+) as Handlers<FeedCallName>;

@@ -12,6 +12,8 @@ import { scheduleCalls } from './schedules';
 import { vehicleCalls } from './vehicles';
 
 export type { Call };
+export { FEEDS, FEED_NAMES, changedRecordsSchema, writeQuerySchema } from './feeds';
+export type { ChangedRecords, FeedCallName, FeedName, FeedRecord } from './feeds';
 
 /**
  * Every JSON call. The server's routes, its OpenAPI document and the HTTP client are all made from this
