@@ -18,10 +18,45 @@ describe('the CSV file', () => {
     expect(reply.headers.get('content-disposition')).toBe('attachment; filename="defects.csv"');
     expect(Buffer.from(await reply.arrayBuffer()).toString()).toBe(
       '\uFEFFReference,Registration,Tyre,Category,Severity,Status,Description,Times seen,Photos,' +
-        'Raised by,Raised at,Resolved by,Resolved at,Repair note\r\n' +
+        'Raised by,Raised at,Resolved by,Resolved at,Repair note,Fleet number,Depot,Assigned to,Waiting,Repair,' +
+        'Tread taken off (mm),Tread now (mm),Pressure now (kPa),Date code,Rejection reason,Duplicate of\r\n' +
         `${reference},AB12CDE,A2-LI,Damage,Low,Resolved,Größe “XL”,1,0,` +
-        'Sample Inspector,2027-07-01 00:30:00,Sample Fitter,2027-07-01 00:45:00,Tyre replaced\r\n',
+        'Sample Inspector,2027-07-01 00:30:00,Sample Fitter,2027-07-01 00:45:00,Tyre replaced,' +
+        ',Main depot,Sample Fitter,,,,,,,,\r\n',
     );
+  });
+
+  it('gives the holder, the wait, the repair and why a defect was rejected', async () => {
+    const { manager, fitter, raise, act } = await startFleet();
+    const [flat, cut, twin] = [
+      await raise({ severity: 'critical', fault: 'flat' }),
+      await raise({ severity: 'high' }),
+      await raise({ fault: 'cut' }),
+    ];
+    const repair = {
+      outcome: 'replaced',
+      removedTreadMm: 8,
+      treadMm: 14,
+      pressureKpa: 800,
+      dateCode: '0326',
+    };
+    await act(fitter, flat.id, 'acknowledge');
+    await act(fitter, flat.id, 'resolve', { note: 'New tyre', repair });
+    await act(fitter, cut.id, 'wait', { waitingFor: 'parts' });
+    await act(manager, twin.id, 'reject', { note: 'Same cut', duplicateOf: cut.id });
+    expect(await rowsOf(manager, '?from=2027-03-10&to=2027-03-10')).toMatchObject([
+      {
+        Description: 'Flat',
+        'Assigned to': 'Sample Fitter',
+        Repair: 'Tyre replaced',
+        'Tread taken off (mm)': '8',
+        'Tread now (mm)': '14',
+        'Date code': '0326',
+      },
+      { Description: 'Cut', Waiting: 'Waiting for parts', Depot: 'Main depot' },
+      { 'Rejection reason': 'Same cut', 'Duplicate of': cut.reference },
+    ]);
+    expect(await rowsOf(manager, '?from=2027-03-11')).toEqual([]);
   });
 
   it('keeps quotes, commas and line breaks in their cell, and a formula as text', async () => {

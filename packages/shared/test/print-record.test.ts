@@ -1,31 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { applyEvent, defectRecordHtml, raiseDefect } from '../src';
+import { DEFAULT_SETTINGS, defectRecordHtml, withRepairs } from '../src';
+import { TUESDAY, VEHICLE, act, found, raise as raiseAny, repair } from './support/receipts';
+import { newId } from './support/samples';
 
-const at = '2027-03-10T12:00:00.000Z';
-const by = (name) => ({ author: { id: randomUUID(), name }, receivedAt: at });
 const raise = (fields = {}) =>
-  raiseDefect(
-    {
-      id: randomUUID(),
-      positionCode: 'A2-LI',
-      category: 'damage',
-      severity: 'critical',
-      photoIds: [],
-      raisedAt: at,
-      ...fields,
-    },
-    { id: randomUUID(), orgId: randomUUID(), registration: 'AB12CDE' },
-    by('Sample Inspector'),
-  );
-const act = (defect, action, fields = {}) =>
-  applyEvent(
-    defect,
-    { id: randomUUID(), action, at, revision: 0, photoIds: [], ...fields },
-    by('Sample Fitter'),
-  );
-const print = (defect, photos = []) =>
-  defectRecordHtml({ defect, organisationName: 'Sample Haulage', photoUrls: new Map(photos) });
+  raiseAny({ positionCode: 'A2-LI', category: 'damage', severity: 'critical', ...fields });
+const print = (defect, photos = [], more = {}) =>
+  defectRecordHtml({ defect, organisationName: 'Sample Haulage', photoUrls: new Map(photos), ...more });
+const [FIRST, SECOND] = [newId(), newId()];
 
 test('the record names the defect and its tyre, and warns while it grounds the vehicle', () => {
   const defect = raise();
@@ -38,11 +20,11 @@ test('the record names the defect and its tyre, and warns while it grounds the v
 });
 
 test('the history keeps the repair, its photo and an action that came too late', () => {
-  const acknowledged = act(raise({ photoIds: ['report'] }), 'acknowledge');
-  const resolved = act(acknowledged, 'resolve', { note: 'Tyre replaced', photoIds: ['repair'] });
+  const acknowledged = act(raise({ photoIds: [FIRST] }), 'acknowledge');
+  const resolved = act(acknowledged, 'resolve', { note: 'Tyre replaced', photoIds: [SECOND] });
   const html = print(act(resolved, 'reject', { note: 'Seen before' }), [
-    ['report', 'blob:report'],
-    ['repair', 'blob:repair'],
+    [FIRST, 'blob:report'],
+    [SECOND, 'blob:repair'],
   ]);
   expect(html).toMatch(/Resolved<\/b>.*Tyre replaced.*Photo 2/);
   expect(html).toMatch(/Rejected<\/b>.*Arrived too late.*Seen before/);
@@ -51,7 +33,7 @@ test('the history keeps the repair, its photo and an action that came too late',
 });
 
 test('photos that have not arrived are counted, not drawn', () => {
-  const html = print({ ...raise({ photoIds: ['a', 'b'] }), pendingPhotoIds: ['a', 'b'] });
+  const html = print({ ...raise({ photoIds: [FIRST, SECOND] }), pendingPhotoIds: [FIRST, SECOND] });
   expect(html).toContain('2 photos still to arrive');
   expect(html).not.toContain('<img');
 });
@@ -60,4 +42,42 @@ test('descriptions and notes stay text', () => {
   const html = print(act(raise({ description: 'Tread <i>1 mm</i>' }), 'note', { note: '</td> & more' }));
   expect(html).toContain('Tread &lt;i&gt;1 mm&lt;/i&gt;');
   expect(html).toContain('&lt;/td&gt; &amp; more');
+});
+
+test('a replacement shows its figures, the tyre’s new state, the holder and the last odometer', () => {
+  const figures = { outcome: 'replaced', removedTreadMm: 8, treadMm: 14, pressureKpa: 800, dateCode: '2326' };
+  const defect = {
+    ...repair(raise({ positionCode: 'A1-LO' }), { repair: figures }),
+    fleetNumber: 'T-7',
+    depotName: 'North',
+  };
+  const vehicle = withRepairs(
+    { ...VEHICLE, odometerKm: 154754, odometerAt: TUESDAY },
+    [defect],
+    DEFAULT_SETTINGS,
+  );
+  const html = print(defect, [], { vehicle, pressureUnit: 'psi' });
+  for (const fact of [
+    'T-7',
+    'North',
+    'Axle 1, left<',
+    '154,754 km on 9 Mar 2027',
+    'Taken off at 8.0 mm',
+    'Tread now 14.0 mm',
+    'Pressure now 116 psi',
+    'Date code 2326',
+  ])
+    expect(html).toContain(fact);
+  expect(html).toMatch(/Tyre now<\/th>\n.*>OK</);
+  expect(html).toMatch(/Assigned to<\/th>\n.*>Sample Fitter</);
+});
+
+test('it leads with the worst cause, and warns when another defect grounds the vehicle', () => {
+  const bulge = found(
+    { tags: ['bulge'] },
+    TUESDAY,
+    raise({ positionCode: 'A1-LO', severity: 'low', description: 'Scuff' }),
+  );
+  expect(print(bulge)).toContain('Bulge. Scuff');
+  expect(print(repair(raise()), [], { unresolved: [bulge] })).toContain('Do not drive');
 });

@@ -114,7 +114,8 @@ export function lifecycle(target: () => Target): void {
     const { manager, inspector, raise, repair, act } = await newFleet(target());
     const seen = await raise({}, manager);
     await repair(seen);
-    const noted = await act(inspector, seen, 'note', { revision: 7 });
+    await act(inspector, seen, 'note', { revision: 7 });
+    const noted = await manager.getDefect(at(seen));
     expect([noted.status, history(noted).at(-1)]).toEqual(['resolved', 'note']);
   });
 }

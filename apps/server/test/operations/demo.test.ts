@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { DEFECT_STATUSES, ROLES, SEVERITIES, addMonths, monthOf } from '@fleet-tyres/shared';
+import { DEFECT_ACTIONS, DEFECT_STATUSES, ROLES, SEVERITIES, addMonths, monthOf } from '@fleet-tyres/shared';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { defectInput } from '@fleet-tyres/shared/test-samples';
 import { PATIENTLY, SLOW, fleetTyres, newFolder, startProcess } from './support/command';
@@ -49,6 +49,12 @@ describe('the demo', SLOW, () => {
     const { items } = await manager.searchDefects(all);
     expect(new Set(items.map(({ status }) => status))).toEqual(new Set(DEFECT_STATUSES));
     expect(new Set(items.map(({ severity }) => severity))).toEqual(new Set(SEVERITIES));
+    for (const field of ['assigneeId', 'waitingFor', 'duplicateOf'])
+      expect(items.some((defect) => defect[field])).toBe(true);
+    expect(new Set(items.flatMap(({ repair }) => repair?.outcome ?? [])).size).toBe(3);
+    expect(items.flatMap(({ events }) => events.map(({ action }) => action))).toEqual(
+      expect.arrayContaining([...DEFECT_ACTIONS, 'merged']),
+    );
     expect(items.filter(({ automatic }) => automatic)).toHaveLength(2);
     expect(items.flatMap(({ events }) => events).filter((each) => !each.applied || each.originalAt)).toEqual(
       [],

@@ -1,4 +1,5 @@
 /** What is wrong with a tyre, as data, and the words that every card, row and alert gives it. */
+import { memoize } from 'es-toolkit';
 import { t } from '../i18n';
 import {
   COMMON_FAULTS,
@@ -32,17 +33,17 @@ const FAULT_OF_CATEGORY: Partial<Record<Category, CommonFault>> = {
 
 /** A stored defect, or a report that is yet to be sent. */
 type Described = Pick<Defect, 'category' | 'severity'> &
-  Partial<Pick<Defect, 'fault' | 'causes'>> & { description?: string | null };
+  Partial<Pick<Defect, 'fault' | 'causes' | 'automatic' | 'events'>> & { description?: string | null };
 
-const sentencesOf = (text: string): string[] => text.split(/\.(?:\s+|$)/).filter(Boolean);
+/** The stop in "approx. 5 cm" ends no sentence. */
+export const sentencesOf = (text: string): string[] => text.split(/\.(?:\s+(?![\sa-z\d])|$)/).filter(Boolean);
+
+const startsWithName = memoize((fault: CommonFault) => new RegExp(`^${t(`fault.${fault}`)}\\b`, 'i'));
 
 /** Clients that send no `fault` start a sentence of the description with its name. */
 function faultsInWords(description: string): CommonFault[] {
-  const sentences = sentencesOf(description.toLowerCase().replaceAll(' the ', ' '));
-  return COMMON_FAULTS.filter((fault) => {
-    const name = new RegExp(`^${t(`fault.${fault}`).toLowerCase()}\\b`);
-    return sentences.some((sentence) => name.test(sentence));
-  });
+  const sentences = sentencesOf(description.replaceAll(' the ', ' '));
+  return COMMON_FAULTS.filter((fault) => sentences.some((sentence) => startsWithName(fault).test(sentence)));
 }
 
 /** Every fault that someone who reads the defect is told of. */
@@ -56,7 +57,7 @@ export function faultsNamedBy({ fault, causes = [], category, description }: Des
   return [...new Set(named.filter((each) => each != null).filter((each) => each !== 'other'))];
 }
 
-/** Worst first, then newest. A fault that is found twice keeps its latest figures and its worst severity. */
+/** Worst first, then those that name a fault, then newest. A fault that is found twice keeps its latest figures and its worst severity. */
 export function joinCauses(known: readonly DefectCause[], found: readonly DefectCause[]): DefectCause[] {
   const latest = new Map<string, DefectCause>();
   for (const cause of [...found, ...known].sort((a, b) => compareText(b.at, a.at))) {
@@ -64,11 +65,14 @@ export function joinCauses(known: readonly DefectCause[], found: readonly Defect
     const later = latest.get(key) ?? cause;
     latest.set(key, { ...later, severity: worseSeverity(later.severity, cause.severity) });
   }
-  return [...latest.values()].sort((a, b) => severityRank(b.severity) - severityRank(a.severity));
+  return [...latest.values()].sort(
+    (a, b) => severityRank(b.severity) - severityRank(a.severity) || Number(!a.fault) - Number(!b.fault),
+  );
 }
 
 /** The reporter's own words, without those that a cause repeats. */
-export function reportedWords({ fault, description, causes = [] }: Described): string[] {
+export function reportedWords({ fault, description, automatic, causes = [] }: Described): string[] {
+  if (automatic && causes.length > 0) return [];
   const chosen = fault && fault !== 'other' && !causes.some((cause) => cause.fault === fault);
   const repeated = new Set(causes.flatMap(({ text }) => sentencesOf(text)));
   return [
@@ -77,13 +81,32 @@ export function reportedWords({ fault, description, causes = [] }: Described): s
   ];
 }
 
+/** How serious the report was by itself, before any reading or duplicate joined it. */
+export function reportedSeverity(defect: Described): Severity {
+  const { severity, events = [] } = defect;
+  const joined = events.findIndex(({ action }) => action === 'seen_again' || action === 'merged');
+  const own =
+    (joined >= 0 && events.slice(joined).find(({ previous }) => previous?.severity)?.previous?.severity) ||
+    severity;
+  return faultsNamedBy({ ...defect, causes: [] })
+    .map((fault) => FAULT_DEFAULTS[fault].severity)
+    .reduce(worseSeverity, own);
+}
+
+/** Between equals, a cause leads if it names its fault. */
+function reportLeads(defect: Described, worst: DefectCause | undefined): boolean {
+  if (!worst) return true;
+  const worseBy = severityRank(reportedSeverity(defect)) - severityRank(worst.severity);
+  return worseBy > 0 || (worseBy === 0 && !worst.fault);
+}
+
 function wordsWorstFirst(defect: Described): string[] {
-  const { fault, severity, category, causes = [] } = defect;
-  const reportRank = severityRank(fault ? worseSeverity(severity, FAULT_DEFAULTS[fault].severity) : severity);
+  const { category, causes = [] } = defect;
   const found = causes.flatMap(({ text }) => sentencesOf(text));
   const reported = reportedWords(defect);
-  const reportLeads = causes.every((cause) => severityRank(cause.severity) < reportRank);
-  const words = [...new Set(reportLeads ? [...reported, ...found] : [...found, ...reported])];
+  const words = [
+    ...new Set(reportLeads(defect, causes[0]) ? [...reported, ...found] : [...found, ...reported]),
+  ];
   return words.length > 0 ? words : [t(`category.${category}`)];
 }
 

@@ -1,11 +1,11 @@
 /** Two reports of one fault. Rejecting one moves all that it says to the other. */
-import type { Defect, DefectCause, DefectEvent } from '../types/defect';
+import type { CommonFault, Defect, DefectCause, DefectEvent } from '../types/defect';
 import type { EventInput } from '../types/defect-input';
 import type { Receipt } from './capture';
-import { defectSummary, faultsNamedBy, reportedWords } from './causes';
+import { defectSummary, faultsNamedBy, reportedSeverity, reportedWords } from './causes';
 import { newEvent, withEvidence } from './defect-history';
 import { derivedId } from './ids';
-import { allPhotoIds, byQueueOrder, isUnresolved, isWorse } from './queue';
+import { allPhotoIds, byQueueOrder, isUnresolved } from './queue';
 
 /** The defects that this one can be a duplicate of: those on its tyre first, then in queue order. */
 export function possibleOriginals<Item extends Defect>(defect: Defect, defects: readonly Item[]): Item[] {
@@ -30,13 +30,11 @@ export function originalNamedBy(
 function causesBroughtBy(duplicate: Defect, original: Defect): DefectCause[] {
   const { causes, positionCode, raisedAt } = duplicate;
   const text = causes.length > 0 ? reportedWords(duplicate).join('. ') : defectSummary(duplicate);
-  // A severity that a cause brought is not the report's, or "Missing valve cap" could rank with "Bulge".
-  const severity = causes.every((cause) => isWorse(duplicate.severity, cause.severity))
-    ? duplicate.severity
-    : 'low';
-  const fault = faultsNamedBy({ ...duplicate, causes: [] }).find(
-    (named) => !causes.some((cause) => cause.fault === named),
-  );
+  const severity = reportedSeverity(duplicate);
+  // A report's words never take the place of a cause's measured figures.
+  const isMeasured = (named: CommonFault): boolean =>
+    [...causes, ...original.causes].some(({ fault }) => fault === named);
+  const fault = faultsNamedBy({ ...duplicate, causes: [] }).find((named) => !isMeasured(named));
   const all = [...causes, ...(text ? [{ fault: fault ?? null, severity, text, at: raisedAt }] : [])];
   if (!positionCode || positionCode === original.positionCode) return all;
   // These were reported on another tyre, so they say which, and name no fault of this one.

@@ -1,6 +1,6 @@
 /** What a failed reading amounts to, and which defect already stands for it. */
 import type { Category, CommonFault, Defect, DefectCause, Severity } from '../types/defect';
-import { FAULT_DEFAULTS, faultsNamedBy } from './causes';
+import { FAULT_DEFAULTS, faultsNamedBy, sentencesOf } from './causes';
 import type { Cause, Grade } from './grading';
 import { byQueueOrder, isUnresolved, isWorse, lastApplied } from './queue';
 
@@ -39,8 +39,10 @@ const commonFaultOf = ({ kind }: Cause): CommonFault | null => FAULT_OF_KIND[kin
 
 type Report = Parameters<typeof faultsNamedBy>[0];
 
-const names = (report: Report, fault: CommonFault | null | undefined): boolean =>
-  faultsNamedBy(report).some((named) => named === fault);
+/** A report that was filled in from a tyre's step has the cause's own sentence. */
+const names = (report: Report, { fault, text }: Pick<DefectCause, 'fault' | 'text'>): boolean =>
+  faultsNamedBy(report).some((named) => named === fault) ||
+  sentencesOf(report.description ?? '').includes(text);
 
 /** The failures of a grade that none of a tyre's reports names at their severity or above. */
 export const unreportedCauses = (grade: Grade, reports: readonly Report[]): Cause[] =>
@@ -48,7 +50,9 @@ export const unreportedCauses = (grade: Grade, reports: readonly Report[]): Caus
     (cause) =>
       cause.status === 'fail' &&
       !reports.some(
-        (report) => names(report, commonFaultOf(cause)) && !isWorse(severityOf(cause), report.severity),
+        (report) =>
+          names(report, { ...cause, fault: commonFaultOf(cause) }) &&
+          !isWorse(severityOf(cause), report.severity),
       ),
   );
 
@@ -77,7 +81,7 @@ export function failureOf(grade: Grade, occasion: Occasion): Failure | null {
 
 /** The reading has a cause that the defect does not name. */
 export const isNewsTo = (defect: Defect, { causes }: Failure): boolean =>
-  causes.some(({ fault }) => !names(defect, fault));
+  causes.some((cause) => !names(defect, cause));
 
 function wasResolvedAfter(defect: Defect, { inspectionId, readAt, finishedAt }: Failure): boolean {
   if (!defect.resolvedAt) return false;
@@ -91,18 +95,17 @@ function wasResolvedAfter(defect: Defect, { inspectionId, readAt, finishedAt }: 
 function repairAnswers(defect: Defect, { causes }: Failure): boolean {
   const outcome = defect.repair?.outcome;
   if (outcome === 'replaced' || outcome === 'no_fault') return outcome === 'replaced';
-  const named = faultsNamedBy(defect);
-  return causes.every(
-    ({ fault }) =>
-      fault &&
-      (named.length > 0 ? named.includes(fault) : FAULT_DEFAULTS[fault].category === defect.category),
-  );
+  const isVague = faultsNamedBy(defect).length === 0;
+  const isOfCategory = ({ fault }: DefectCause): boolean =>
+    fault !== null && FAULT_DEFAULTS[fault].category === defect.category;
+  return causes.every((cause) => names(defect, cause) || (isVague && isOfCategory(cause)));
 }
 
 /** The defect, among those of its tyre, that a failed reading joins. With none, it raises its own. */
 export function linkedDefect(failure: Failure, onTyre: readonly Defect[]): Defect | undefined {
   const isFromHere = (defect: Defect): boolean => defect.inspectionId === failure.inspectionId;
-  const namesWorstCause = (defect: Defect): boolean => names(defect, failure.causes[0]?.fault);
+  const namesWorstCause = (defect: Defect): boolean =>
+    failure.causes.slice(0, 1).some((worst) => names(defect, worst));
   const isSameKind = (defect: Defect): boolean =>
     defect.category === failure.category || namesWorstCause(defect);
   const wasRepairedSince = (defect: Defect): boolean =>

@@ -79,7 +79,7 @@ export const mayRecordEvent = (defect: Defect, input: EventInput, context: Event
     isForbiddenAmendment(context.author, defect, eventFrom(defect, input, context))
   );
 
-function effectOf(defect: Defect, event: DefectEvent): Partial<Defect> {
+function effectOf(defect: Defect, event: DefectEvent, { findUser }: EventContext): Partial<Defect> {
   const { userId, userName, at, note, repair = null, duplicateOf = null } = event;
   switch (event.action) {
     case 'acknowledge':
@@ -98,7 +98,9 @@ function effectOf(defect: Defect, event: DefectEvent): Partial<Defect> {
       };
     case 'reopen': {
       const unrepaired = { resolvedBy: null, resolvedAt: null, repairNote: null, repair: null };
-      return { status: 'open', waitingFor: null, revision: defect.revision + 1, ...unrepaired };
+      const hasHolderLeft = defect.assigneeId !== null && !findUser(defect.assigneeId);
+      const holder = hasHolderLeft && { assigneeId: null, assigneeName: null };
+      return { status: 'open', waitingFor: null, revision: defect.revision + 1, ...unrepaired, ...holder };
     }
     case 'reject':
       return { status: 'rejected', waitingFor: null, duplicateOf };
@@ -139,7 +141,7 @@ export function recordEvent(defect: Defect, input: EventInput, context: EventCon
     withEvent(defect, { ...event, applied: false, conflict }, rings),
   ];
   if (!fitsStatus(action, defect.status)) return refuse({ reason: 'status' });
-  const effect = effectOf(defect, event);
+  const effect = effectOf(defect, event, context);
   const original = event.duplicateOf
     ? possibleOriginals(defect, context.defects).find(({ id }) => id === event.duplicateOf)
     : undefined;

@@ -53,8 +53,11 @@ const confirmsFault = ({ action, changes, previous }: DefectEvent): boolean =>
 const namesAnotherFault = (fields: DefectEvent['changes'] = {}): boolean =>
   'vehicleId' in fields || 'positionCode' in fields || 'category' in fields;
 
+const stopsEverything = (event: DefectEvent): boolean =>
+  raisedRevision(event) || (event.applied && event.action === 'resolve');
+
 function standsInTheWay(other: DefectEvent, event: DefectEvent): boolean {
-  if (raisedRevision(other) || (other.applied && other.action === 'resolve')) return true;
+  if (stopsEverything(other)) return true;
   if (event.action === 'acknowledge' || event.action === 'reopen') return false;
   // The author has another tyre in mind: someone moved the defect, or their own move did not apply.
   if (namesAnotherFault(other.userId === event.userId ? other.changes : other.previous)) return true;
@@ -69,12 +72,15 @@ function hasSeenRevision(defect: Defect, event: DefectEvent): boolean {
   const since = arrivedSinceSeen(defect, event);
   if (since) return event.revision + since.filter(raisedRevision).length >= defect.revision;
 
-  // An older phone counts its own unsent reopen. If that did not apply, equal numbers are a coincidence.
+  // An older phone takes its own unsent events to have applied. If its reopen did not, equal revisions are a
+  // coincidence. If its resolve did not, the repair that it reopens is someone else's.
   const last = defect.events
     .filter(({ userId, action }) => userId === event.userId && (action === 'reopen' || action === 'resolve'))
     .pop();
-  const isOwnCount = last?.action === 'reopen' && !last.applied && last.revision + 1 === event.revision;
-  return event.revision === defect.revision && !isOwnCount;
+  if (event.revision !== defect.revision) return false;
+  if (!last || last.applied) return true;
+  if (last.action === 'reopen') return last.revision + 1 !== event.revision;
+  return event.action !== 'reopen' || last.revision !== event.revision || defect.resolvedBy === event.userId;
 }
 
 /** Why the event must not apply, if the defect changed in a way that its author did not know. */
@@ -83,6 +89,6 @@ export function unseenConflict(defect: Defect, event: DefectEvent): Conflict | u
     .filter((other) => standsInTheWay(other, event))
     .pop();
   if (!obstacle && hasSeenRevision(defect, event)) return undefined;
-  const eventId = (obstacle ?? defect.events.filter(raisedRevision).pop())?.id;
+  const eventId = (obstacle ?? defect.events.filter(stopsEverything).pop())?.id;
   return { reason: 'unseen', ...(eventId && { eventId }) };
 }

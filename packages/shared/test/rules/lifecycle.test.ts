@@ -1,15 +1,19 @@
 import { describe, expect, it } from 'vitest';
+import { DEFECT_STATUSES, actionsFor, allPhotoIds, closedAt, derivedId, referenceOf } from '../../src';
 import {
-  DEFECT_STATUSES,
-  allPhotoIds,
-  applyEvent,
-  availableActions,
-  closedAt,
-  derivedId,
-  referenceOf,
-} from '../../src';
-import { MONDAY, RECEIPT, THURSDAY, WEDNESDAY, act, raise, repair } from '../support/receipts';
-import { eventInput, newId } from '../support/samples';
+  DRIVER,
+  FITTER,
+  INSPECTOR,
+  MANAGER,
+  MONDAY,
+  NIGHT_FITTER,
+  THURSDAY,
+  WEDNESDAY,
+  act,
+  raise,
+  repair,
+} from '../support/receipts';
+import { newId } from '../support/samples';
 
 const IN_STATUS = {
   open: raise(),
@@ -35,17 +39,30 @@ describe('transitions', () => {
   });
 
   it.each([
-    ['inspector', ['note', 'note', 'note', 'note']],
-    ['maintenance', ['acknowledge,note', 'resolve,note', 'reopen,note', 'note']],
-    ['manager', ['reject,note', 'reject,note', 'note', 'note']],
+    ['inspector', ['amend,note', 'amend,note', 'note', 'note']],
+    [
+      'maintenance',
+      ['acknowledge,assign,wait,amend,note', 'resolve,assign,wait,amend,note', 'reopen,note', 'note'],
+    ],
+    ['manager', ['reject,assign,wait,amend,note', 'reject,assign,wait,amend,note', 'note', 'note']],
   ])('offers the %s only their own actions', (role, offered) => {
-    expect(DEFECT_STATUSES.map((status) => availableActions(role, status).join())).toEqual(offered);
+    expect(
+      DEFECT_STATUSES.map((status) => actionsFor({ id: newId(), role }, IN_STATUS[status]).join()),
+    ).toEqual(offered);
+  });
+
+  it('offers no correction of a critical defect to someone who could only raise it', () => {
+    const critical = raise({ severity: 'critical' });
+    expect([DRIVER, INSPECTOR].map((user) => actionsFor(user, critical))).toEqual([
+      ['note'],
+      ['amend', 'note'],
+    ]);
   });
 
   it('has exactly three events after a repair', () => {
     expect(IN_STATUS.resolved).toMatchObject({
       events: [{ action: 'raise', at: MONDAY }, { action: 'acknowledge' }, { action: 'resolve' }],
-      resolvedBy: RECEIPT.author.id,
+      resolvedBy: FITTER.id,
       resolvedAt: WEDNESDAY,
       repairNote: 'Tyre replaced',
     });
@@ -74,7 +91,7 @@ describe('two people on one defect', () => {
     'keeps a %s from before a reopen, with its note and photo, unapplied',
     (action) => {
       const sent = { revision: 0, note: 'From yesterday', photoIds: [newId()] };
-      const after = act(again, action, sent);
+      const after = act(again, action, { ...sent, seen: IN_STATUS.acknowledged, by: NIGHT_FITTER });
       expect({ ...after, events: again.events }).toEqual(again);
       expect(after.events.at(-1)).toMatchObject({ ...sent, applied: false });
     },
@@ -88,9 +105,38 @@ describe('two people on one defect', () => {
   });
 
   it('ignores an event that it already holds', () => {
-    const resolve = eventInput('resolve', { at: WEDNESDAY });
-    const reopened = act(applyEvent(IN_STATUS.acknowledged, resolve, RECEIPT), 'reopen');
-    expect(applyEvent(reopened, resolve, RECEIPT)).toBe(reopened);
+    const id = newId();
+    const reopened = act(act(IN_STATUS.acknowledged, 'resolve', { id }), 'reopen');
+    expect(act(reopened, 'resolve', { id })).toBe(reopened);
+  });
+});
+
+describe('who has it', () => {
+  it('is whoever acknowledges it, with no extra event, unless it was given to someone', () => {
+    expect(IN_STATUS.acknowledged).toMatchObject({
+      assigneeId: FITTER.id,
+      assigneeName: FITTER.name,
+      events: { length: 2 },
+    });
+    const given = act(raise(), 'assign', { by: MANAGER, assigneeId: NIGHT_FITTER.id });
+    expect(given).toMatchObject({ status: 'open', assigneeName: NIGHT_FITTER.name });
+    expect(act(given, 'acknowledge').assigneeId).toBe(NIGHT_FITTER.id);
+    expect(act(given, 'assign', { assigneeId: null })).toMatchObject({
+      assigneeId: null,
+      assigneeName: null,
+    });
+  });
+
+  it('stays through a reopen, unless they have left', () => {
+    expect(act(IN_STATUS.resolved, 'reopen').assigneeId).toBe(FITTER.id);
+    expect(act({ ...IN_STATUS.resolved, assigneeId: newId() }, 'reopen').assigneeId).toBeNull();
+  });
+
+  it('waits until the wait is cleared or the defect closes, and never on a closed one', () => {
+    const waiting = act(IN_STATUS.acknowledged, 'wait', { waitingFor: 'parts' });
+    expect(waiting).toMatchObject({ status: 'acknowledged', waitingFor: 'parts', revision: 0 });
+    for (const action of ['wait', 'resolve', 'reject']) expect(act(waiting, action).waitingFor).toBeNull();
+    expect(act(IN_STATUS.resolved, 'wait', { waitingFor: 'parts' }).waitingFor).toBeNull();
   });
 });
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
+  DEFAULT_SETTINGS,
   indexVehicles,
   registrationKey,
   vehicleFieldsSchema,
@@ -111,7 +112,14 @@ describe('a vehicle’s state', () => {
     const tyreWith = (...defects) =>
       withRepairs(
         vehicle,
-        defects.map(([positionCode, resolvedAt]) => ({ positionCode, resolvedAt })),
+        defects.map(([positionCode, resolvedAt]) => ({
+          id: newId(),
+          positionCode,
+          resolvedAt,
+          causes: [],
+          repair: null,
+        })),
+        DEFAULT_SETTINGS,
       ).tyres[0];
     expect(tyreWith(['A1-LO', THURSDAY], ['A1-LO', WEDNESDAY])).toMatchObject({
       status: 'fail',

@@ -1,7 +1,6 @@
-import { ApiError } from '../../src/api/errors';
 /** Valid, healthy inputs. A test overrides only what it is about. */
 import { randomUUID } from 'node:crypto';
-import { positionsFor } from '../../src';
+import { ApiError, positionsFor } from '../../src';
 
 export const newId = (): string => randomUUID();
 
@@ -51,7 +50,12 @@ export const defectInput = (vehicleId: string, fields = {}) => ({
   ...fields,
 });
 
-const NOTES = { resolve: 'Tyre replaced', reject: 'Reported already', note: 'Parked in bay 4' };
+const NOTES = {
+  resolve: 'Tyre replaced',
+  reject: 'Reported already',
+  amend: 'Looked at it again',
+  note: 'Parked in bay 4',
+};
 
 export const eventInput = (action: string, fields = {}) => ({
   id: newId(),
