@@ -2,7 +2,7 @@ import { t } from '../i18n';
 import { formatCount, formatDate, formatPlace, formatTime } from '../i18n/format';
 import { defectSummary } from '../rules/causes';
 import { tyreCondition } from '../rules/condition';
-import { eventFacts, eventTitle, repairFacts } from '../rules/event-words';
+import { eventFacts, eventTitle, notAppliedWords, repairFacts } from '../rules/event-words';
 import { positionLabel } from '../rules/positions';
 import { allPhotoIds, groundedVehicles } from '../rules/queue';
 import type { Defect, DefectEvent } from '../types/defect';
@@ -76,13 +76,14 @@ export function defectRecordHtml(record: DefectRecord): string {
   const photoName = (id: string): string => t('report.record.photo', { number: photoIds.indexOf(id) + 1 });
 
   const historyRow = (event: DefectEvent): Markup => {
+    const whyNot = notAppliedWords(event);
     const photos = (event.action === 'raise' ? defect.photoIds : event.photoIds).filter((id) =>
       photoUrls.has(id),
     );
     return markup`<tr style="break-inside:avoid">
 <td style="${CELL};white-space:nowrap">${formatTime(event.at)}</td>
 <td style="${CELL}"><b>${eventTitle(event)}</b>${[
-      !event.applied && quiet(t('notApplied')),
+      whyNot && quiet(whyNot),
       eventFacts(event, pressureUnit).map((line) => markup`<div>${line}</div>`),
       event.note && markup`<div style="white-space:pre-wrap">${event.note}</div>`,
       photos.length > 0 && quiet(photos.map(photoName).join(', ')),

@@ -4,7 +4,7 @@ import type { Conflict, Defect, DefectEvent } from '../types/defect';
 import type { Amendment } from '../types/defect-input';
 import type { User } from '../types/people';
 import type { Ring } from '../types/ring';
-import { vehicleFieldsOf, type Receipt, type VehicleRef } from './capture';
+import { vehicleDetailsOf, type Receipt, type VehicleRef } from './capture';
 import { FAULT_DEFAULTS, faultsNamedBy } from './causes';
 import { raiseDefect, withEvent } from './defect-history';
 import { derivedId } from './ids';
@@ -107,7 +107,7 @@ function withChanges(
   return {
     ...withEvent(defect, { ...event, previous, ...(worsened && { worsened }) }, rings),
     ...changes,
-    ...(changes.vehicleId && vehicleFieldsOf(vehicle)),
+    ...(changes.vehicleId && vehicleDetailsOf(vehicle)),
     revision: defect.revision + Number(worsened),
   };
 }

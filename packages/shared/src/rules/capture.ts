@@ -14,7 +14,7 @@ type VehicleDetails = Pick<Defect, 'fleetNumber' | 'depotId' | 'depotName' | 'la
 export type VehicleRef = Pick<Vehicle, 'id' | 'orgId' | 'registration'> & Partial<VehicleDetails>;
 
 /** What a defect carries of its vehicle. */
-export const vehicleFieldsOf = (
+export const vehicleDetailsOf = (
   vehicle: VehicleRef,
 ): VehicleDetails & Pick<Defect, 'vehicleId' | 'registration'> => ({
   vehicleId: vehicle.id,

@@ -4,7 +4,7 @@ import { NIL } from 'uuid';
 import type { Defect, DefectCause, DefectEvent, Severity } from '../types/defect';
 import type { DefectInput, EventInput } from '../types/defect-input';
 import type { Ring } from '../types/ring';
-import { vehicleFieldsOf, type Receipt, type VehicleRef } from './capture';
+import { vehicleDetailsOf, type Receipt, type VehicleRef } from './capture';
 import { joinCauses } from './causes';
 import { believableTime } from './clock';
 import { derivedId, referenceOf } from './ids';
@@ -76,7 +76,7 @@ export function raiseDefect(input: DefectInput, vehicle: VehicleRef, receipt: Re
     id: input.id,
     orgId: vehicle.orgId,
     reference: referenceOf(input.id),
-    ...vehicleFieldsOf(vehicle),
+    ...vehicleDetailsOf(vehicle),
     inspectionId: input.inspectionId ?? null,
     automatic: false,
     positionCode: input.positionCode ?? null,

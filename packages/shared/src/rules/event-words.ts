@@ -68,6 +68,15 @@ export function eventFacts(event: DefectEvent, unit: PressureUnit): string[] {
   return [...changeFacts(event), ...(repair ? repairFacts(repair, unit) : []), ...(link ? [link] : [])];
 }
 
+/** Why an event in the history changed nothing. Null if it applied. */
+export function notAppliedWords({ applied, conflict }: DefectEvent): string | null {
+  if (applied) return null;
+  const { reason = 'status' } = conflict ?? {};
+  return reason === 'status' || reason === 'unseen'
+    ? t('notApplied')
+    : `${t('conflict.changedNothing')} ${t(`conflict.${reason}`)}`;
+}
+
 const STATUS_ACTIONS: readonly DefectEvent['action'][] = ['acknowledge', 'resolve', 'reopen', 'reject'];
 
 function obstacleWords(obstacle: DefectEvent): string {

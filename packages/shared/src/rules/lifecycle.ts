@@ -43,7 +43,8 @@ export const actionsFor = (user: Pick<User, 'id' | 'role'>, defect: Defect): Def
   );
 
 /** Whether an action's form offers photos. */
-export const takesPhotos = (action: DefectAction): boolean => action === 'resolve' || action === 'note';
+export const takesPhotos = (action: DefectAction): boolean =>
+  ['resolve', 'reopen', 'amend', 'note'].includes(action);
 
 /** There is no open → resolved, so resolving an open defect takes an acknowledge first. */
 export function acknowledgeBefore(event: EventInput, { status }: Pick<Defect, 'status'>): EventInput | null {

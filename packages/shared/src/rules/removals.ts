@@ -3,18 +3,19 @@ import { groupBy } from 'es-toolkit';
 import { DAY_MS } from './days';
 import { compareText } from './queue';
 
-export interface Removal {
+export interface Removal<Tread = number | null> {
   vehicleId: string;
   positionCode: string | null;
   at: string;
-  treadMm: number | null;
+  treadMm: Tread;
 }
 
 type Replacement = Removal & { raisedAt: string };
 
 const tyreOf = ({ vehicleId, positionCode }: Removal): string => `${vehicleId}/${positionCode}`;
 
-const isMeasured = ({ treadMm }: Removal): boolean => treadMm !== null;
+const isMeasured = <Item extends Removal>(removal: Item): removal is Item & Removal<number> =>
+  removal.treadMm !== null;
 
 /**
  * The removals that have a tread. A replacement is left out if that tyre's removal was already recorded while
@@ -23,7 +24,7 @@ const isMeasured = ({ treadMm }: Removal): boolean => treadMm !== null;
 export function distinctRemovals(
   marked: readonly Removal[],
   replacements: readonly Replacement[],
-): Removal[] {
+): Removal<number>[] {
   const inspected = marked.filter(isMeasured);
   const inspectedAt = groupBy(inspected, tyreOf);
   const inOrder = replacements.filter(isMeasured).sort((a, b) => compareText(a.at, b.at));

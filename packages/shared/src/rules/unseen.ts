@@ -64,8 +64,7 @@ function standsInTheWay(other: DefectEvent, event: DefectEvent): boolean {
   if (!confirmsFault(other)) return false;
   // A repair mends a fault however many people had found it. Dismissing one report does not answer another.
   const isRepair = event.action === 'resolve' && event.repair?.outcome !== 'no_fault';
-  if (isRepair) return !hasTrueTime(event) || other.at > event.at;
-  return !event.duplicateOf;
+  return !isRepair || !hasTrueTime(event) || other.at > event.at;
 }
 
 function hasSeenRevision(defect: Defect, event: DefectEvent): boolean {

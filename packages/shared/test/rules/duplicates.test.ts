@@ -67,6 +67,11 @@ describe('rejecting a duplicate', () => {
     expect(act(merge(valve(), seen)[1], 'resolve', { seen }).status).toBe('acknowledged');
   });
 
+  it('does not apply over a finding that its author has not seen', () => {
+    const seen = found(tread(1.2), MONDAY);
+    expect(merge(found(tread(1.1), MONDAY, seen), valve(), { seen })).toMatchObject([{ status: 'open' }]);
+  });
+
   it('is understood from its reason, when a phone of the first release sends it', () => {
     const original = valve();
     const sent = { seenEventId: undefined, note: `Duplicate of ${original.reference}`, defects: [original] };

@@ -12,7 +12,7 @@ import type { Queries } from '../database';
 import type { Tables } from '../tables';
 import { priorityOf } from './defect-rows';
 import { defectRows, withHistory } from './defects';
-import type { FeedRange } from './feed-range';
+import { ofVehicle, type FeedRange } from './feed-range';
 import { past, type Key, type PageRange } from './keyset';
 
 type Viewer = Pick<User, 'id' | 'orgId' | 'role'>;
@@ -37,10 +37,12 @@ const visibleTo = (eb: Conditions, { id, role }: Viewer): Expression<SqlBool> =>
 export async function changedDefects(
   db: Queries,
   viewer: Viewer,
-  { after, limit, baseline, closedSince }: FeedRange,
+  range: FeedRange,
 ): Promise<{ seq: number; id: string; defect: Defect }[]> {
+  const { after, limit, baseline, closedSince } = range;
   const rows = await defectRows(db)
     .where('defects.orgId', '=', viewer.orgId)
+    .where(ofVehicle('defects.vehicleId', range))
     .where(past(['defects.seq', 'defects.id'], after))
     .where((eb) => {
       const isRecent = eb.or([eb('closedAt', 'is', null), eb('closedAt', '>=', closedSince)]);

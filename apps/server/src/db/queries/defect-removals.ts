@@ -39,7 +39,7 @@ export async function removalsBetween(
   orgId: string,
   from: string,
   to: string,
-): Promise<Removal[]> {
+): Promise<Removal<number>[]> {
   // The same removal may have been recorded at any time since the defect was raised.
   const inSpan = await replacementsBetween(db, orgId, from, to);
   const earliest = inSpan.reduce((first, { raisedAt }) => (raisedAt < first ? raisedAt : first), from);

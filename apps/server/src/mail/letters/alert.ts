@@ -62,7 +62,7 @@ const changedTheFault = ({ applied, action, worsened }: DefectEvent): boolean =>
   applied && (worsened ?? ['amend', 'resolve', 'reopen', 'reject'].includes(action));
 
 function lastChangeOf({ events }: Defect, unit: PressureUnit): string | undefined {
-  const event = events.findLast(changedTheFault);
+  const event = events.filter(changedTheFault).pop();
   return (
     event &&
     [`${eventTitle(event)} (${event.userName})`, ...eventFacts(event, unit), event.note]
