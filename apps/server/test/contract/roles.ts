@@ -7,7 +7,7 @@ import { at, ids, newFleet, statusOf, type Target } from './fleet';
 const FOR_EVERYONE =
   `me listUsers listDepots vehicleFeed getVehicle scheduleFeed searchSchedules getInspection
   listInspections defectFeed searchDefects getDefect downloadDefectsCsv overview addDefect addDefectEvent
-  uploadPhoto downloadPhoto requestDeletion`.split(/\s+/);
+  uploadPhoto downloadPhoto withdrawPhoto requestDeletion waitForChange searchVehicles`.split(/\s+/);
 
 const MAY_CALL = {
   fitter: (name: string) => FOR_EVERYONE.includes(name),

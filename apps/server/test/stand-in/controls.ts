@@ -40,8 +40,8 @@ interface Stored {
   alerts: { defectId: string; severity: Severity; recipients: string[] }[];
 }
 
-/** Every table's rows. */
-type Snapshot = Record<string, object[]>;
+/** Names a copy of every table, which the thread keeps. */
+export type Snapshot = number;
 
 type SampleVehicle = Pick<VehicleInput, 'registration'> &
   Partial<Omit<VehicleInput, 'positions'>> & { targetKpa?: number };
@@ -59,7 +59,8 @@ export interface StandIn extends Link {
   addUser(orgId: string, user: { role: Role; name?: string; email?: string; depotIds?: string[] }): Member;
   addDepot(orgId: string, name: string): Depot;
   addVehicle(orgId: string, vehicle: SampleVehicle): Vehicle;
-  stored(orgId: string): Stored;
+  /** Every list, or only those named. */
+  stored(orgId: string, lists?: (keyof Stored)[]): Stored;
 
   codeFor(email: string): string;
   sessionFor(user: Pick<User, 'id'>): Session;

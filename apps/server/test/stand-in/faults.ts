@@ -1,4 +1,4 @@
-import { ApiError, refusal, t, type ApiClient, type ApiProblem } from '@fleet-tyres/shared';
+import { ApiError, LIMITS, refusal, t, type ApiClient, type ApiProblem } from '@fleet-tyres/shared';
 
 export type MethodName = keyof ApiClient;
 
@@ -81,8 +81,6 @@ export class Faults {
   }
 }
 
-const SILENCE_MS = 20_000;
-
 interface Passage {
   name: MethodName;
   clock: Clock;
@@ -96,7 +94,7 @@ export async function carry(
   { name, clock, deliver, conflict }: Passage,
 ): Promise<unknown> {
   const wait = (ms: number): Promise<void> => new Promise((resolve) => clock.after(ms, resolve));
-  const timeOut = () => wait(SILENCE_MS).then(() => Promise.reject(new ApiError({ kind: 'timeout' })));
+  const timeOut = () => wait(LIMITS.stallMs).then(() => Promise.reject(new ApiError({ kind: 'timeout' })));
   switch (fault?.kind) {
     case 'network':
       throw new ApiError({ kind: 'network' });
@@ -114,7 +112,7 @@ export async function carry(
       return timeOut();
     case 'delay':
       // A slow file keeps moving, and only silence times out.
-      if (fault.ms >= SILENCE_MS && !/^(up|down)load/.test(name)) return timeOut();
+      if (fault.ms >= LIMITS.stallMs && !/^(up|down)load/.test(name)) return timeOut();
       await wait(fault.ms);
       return deliver();
     case 'hold':

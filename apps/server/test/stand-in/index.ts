@@ -5,7 +5,7 @@
  * timers that a test has faked, and keeps the built-ins that the phone's tests take away.
  */
 import { ApiError, CALLS, createHttpClient, refusal, t, type ApiClient } from '@fleet-tyres/shared';
-import type { Link, StandIn } from './controls';
+import type { Link, Snapshot, StandIn } from './controls';
 import { Faults, carry, isHeld, type Attempt, type Clock, type MethodName } from './faults';
 
 export type { Link, StandIn } from './controls';
@@ -26,8 +26,11 @@ const HOLD_MS = 15_000;
 
 let latest: object;
 
-/** Empties the server, and cuts off the stand-in that was made before. */
-export function createStandIn({ clock = systemClock }: { clock?: Clock } = {}): StandIn {
+/** Empties the server or puts a snapshot in it, and cuts off the stand-in that was made before. */
+export function createStandIn({
+  clock = systemClock,
+  from,
+}: { clock?: Clock; from?: Snapshot } = {}): StandIn {
   const faults = (latest = new Faults());
   const everyCall: Attempt[] = [];
   const holders = new Map<string | null, string>();
@@ -101,7 +104,7 @@ export function createStandIn({ clock = systemClock }: { clock?: Clock } = {}): 
     return self;
   }
 
-  ask('empty');
+  ask('start', from);
   return {
     link,
     connect: link().connect,
@@ -113,7 +116,7 @@ export function createStandIn({ clock = systemClock }: { clock?: Clock } = {}): 
     addUser: (orgId, user) => ask('addUser', orgId, user),
     addDepot: (orgId, name) => ask('addDepot', orgId, name),
     addVehicle: (orgId, vehicle) => ask('addVehicle', orgId, vehicle),
-    stored: (orgId) => ask('stored', orgId),
+    stored: (orgId, lists) => ask('stored', orgId, lists),
 
     codeFor: (email) => ask('codeFor', email),
     sessionFor: (user) => ask('sessionFor', user.id),

@@ -20,8 +20,8 @@ export async function startApi(options = {}) {
     let body;
     if (input.file) {
       body = new FormData();
-      body.append('id', input.id);
-      body.append('file', input.file);
+      for (const field of Object.entries(input.fields ?? { id: input.id })) body.append(...field);
+      body.append('file', input.file, input.name);
     } else if ('body' in input || 'body' in raw) {
       headers.set('content-type', raw.type ?? 'application/json');
       body = raw.body ?? JSON.stringify(input.body);

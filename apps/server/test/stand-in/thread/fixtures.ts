@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { allPages, positionsFor, t } from '@fleet-tyres/shared';
 import { createOrganisation } from '../../../src/services/organisations';
+import { alertsOf } from './alerts';
 import type { Server } from './server';
 import { query } from './sqlite';
 
@@ -24,6 +25,21 @@ export function fixturesOf({ backend, manage }: Server) {
     const [row] = query('select "orgId" from vehicles where id = ?', id);
     return row && manage(row.orgId, 'getVehicle', { params: { id } });
   }
+
+  const lists = {
+    async vehicles(orgId) {
+      const vehicles = [];
+      for (const id of idsIn('vehicles', orgId, 'not deleted')) vehicles.push(await findVehicle(id));
+      return vehicles;
+    },
+    defects: (orgId) => listed('defects', orgId, 'searchDefects'),
+    inspections: (orgId) => listed('inspections', orgId, 'listInspections'),
+    schedules: (orgId) => listed('schedules', orgId, 'searchSchedules'),
+    users: (orgId) => listed('users', orgId, 'listUsers'),
+    deletionRequests: (orgId) => listed('deletion_requests', orgId, 'listDeletionRequests'),
+    photoIds: (orgId) => idsIn('photos', orgId),
+    alerts: alertsOf,
+  };
 
   return {
     findVehicle,
@@ -56,18 +72,10 @@ export function fixturesOf({ backend, manage }: Server) {
       };
       return manage(orgId, 'addVehicle', { body });
     },
-    async records(orgId) {
-      const vehicles = [];
-      for (const id of idsIn('vehicles', orgId, 'not deleted')) vehicles.push(await findVehicle(id));
-      return {
-        vehicles,
-        defects: await listed('defects', orgId, 'searchDefects'),
-        inspections: await listed('inspections', orgId, 'listInspections'),
-        schedules: await listed('schedules', orgId, 'searchSchedules'),
-        users: await listed('users', orgId, 'listUsers'),
-        deletionRequests: await listed('deletion_requests', orgId, 'listDeletionRequests'),
-        photoIds: idsIn('photos', orgId),
-      };
+    async stored(orgId, names) {
+      const found = {};
+      for (const name of names ?? Object.keys(lists)) found[name] = await lists[name](orgId);
+      return found;
     },
   };
 }

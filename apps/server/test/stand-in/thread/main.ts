@@ -5,7 +5,7 @@ import { isPlainObject } from 'es-toolkit';
 import { runAsWorker } from 'synckit';
 import { changeEpoch } from '../../../src/services/epoch';
 import { issueCode } from '../../../src/services/sign-in';
-import { alertsOf, watchAlerts } from './alerts';
+import { watchAlerts } from './alerts';
 import { fixturesOf } from './fixtures';
 import { openServer } from './server';
 import { query, readTables, replaceTables } from './sqlite';
@@ -18,27 +18,28 @@ crypto.randomUUID = () => derivedId('stand-in', String((idsMade += 1)));
 
 async function openOperations() {
   const server = await openServer(() => nowMs);
-  const { records, ...fixtures } = fixturesOf(server);
   watchAlerts();
-  const [blank, idsAtStart] = [readTables(), idsMade];
+  const snapshots = [];
+  const snapshot = () => snapshots.push({ tables: readTables(), idsMade }) - 1;
+  const blank = snapshot();
 
   return {
-    ...fixtures,
-    empty() {
-      idsMade = idsAtStart;
-      replaceTables(blank);
+    ...fixturesOf(server),
+    start(from) {
+      idsMade = snapshots[from ?? blank].idsMade;
+      replaceTables(snapshots[from ?? blank].tables);
     },
     call: ({ token, userId }, name, input) =>
       userId ? server.callAs(userId, name, input) : server.callWith(token, name, input),
-    stored: async (orgId) => ({ ...(await records(orgId)), alerts: alertsOf(orgId) }),
     codeFor: (email) => issueCode(server.backend, emailSchema.parse(email)),
     sessionFor: server.sessionFor,
     endTokens(kinds, userId) {
       for (const kind of kinds)
         query('delete from tokens where kind = ? and "userId" = coalesce(?, "userId")', kind, userId);
     },
-    snapshot: readTables,
-    async restore(tables) {
+    snapshot,
+    async restore(from) {
+      const { tables } = snapshots[from];
       const isRestored = ({ userId }) => tables.users.some(({ id }) => id === userId);
       const tokens = query('select * from tokens').filter(isRestored);
       replaceTables(tables);
