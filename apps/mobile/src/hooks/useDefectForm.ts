@@ -1,4 +1,4 @@
-import type { Vehicle } from '@fleet-tyres/shared';
+import { LIMITS, type Vehicle } from '@fleet-tyres/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
@@ -53,9 +53,11 @@ export function useDefectForm(draftId: string | undefined, seed: DefectSeed | un
     resolver: zodResolver(defectFormSchema),
   });
   const { errors, isSubmitted } = formState;
+  const mayBeTooLong = errors.description !== undefined || draft.description.length > LIMITS.noteLength;
   useEffect(() => {
-    void trigger(isSubmitted ? undefined : 'description');
-  }, [values, isSubmitted, trigger]);
+    if (isSubmitted) void trigger();
+    else if (mayBeTooLong) void trigger('description');
+  }, [values, isSubmitted, mayBeTooLong, trigger]);
 
   // The report is of the place where it was started, wherever it is finished.
   const needsLocation = !kept && !seed?.fix;

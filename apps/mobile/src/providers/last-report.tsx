@@ -1,4 +1,4 @@
-import { groundedVehicles } from '@fleet-tyres/shared';
+import { groundsVehicle } from '@fleet-tyres/shared';
 import { createContext, use, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useSelected } from '../hooks/useLive';
 import { useWorkspace } from './workspace';
@@ -29,7 +29,7 @@ export function LastReportProvider({ children }: { children: ReactNode }): React
   const isSent = useSelected(defects, () => id !== null && defects.find(id)?.delivery === 'sent');
   const isGrounding = useSelected(defects, () => {
     const defect = id === null ? undefined : defects.find(id);
-    return defect !== undefined && groundedVehicles([defect]).size > 0;
+    return defect !== undefined && groundsVehicle(defect);
   });
   const isDone = isSent && !isGrounding;
   useEffect(() => {

@@ -1,34 +1,42 @@
-import { pickPhotos, recoverPendingPhoto } from '../../src/device/photos';
+import { pickPhotos, recoverPhotos } from '../../src/device/photos';
+import { preparePhoto } from '../../src/device/prepare-photo';
 import { phone } from '../support/phone';
 
-const contentsOf = (picked) => picked.uris.map((uri) => phone.files.contents.get(uri));
-const jpeg = (width, height) => ({ width, height, format: 'jpeg', quality: 0.7 });
+const contentsOf = (uris) => uris.map((uri) => phone.files.contents.get(uri));
+const everyFile = () => [...phone.files.contents.values()];
 const LARGE = { width: 4000, height: 3000 };
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('preparing a photo', () => {
+  const takePhoto = async () => (await pickPhotos('camera', 4)).uris[0];
+
   test.each([
     [3000, 4000, 1200, 1600],
     [4000, 3000, 1600, 1200],
     [2000, 2000, 1600, 1600],
     [1600, 900, 1600, 900],
     [800, 600, 800, 600],
-  ])('%i × %i becomes a %i × %i JPEG with no GPS tags', async (width, height, newWidth, newHeight) => {
-    phone.camera.photos = [{ width, height }];
-    expect(contentsOf(await pickPhotos('camera', 4))).toEqual([jpeg(newWidth, newHeight)]);
-  });
+  ])(
+    '%i × %i becomes a %i × %i JPEG, and no file keeps its GPS tags',
+    async (width, height, newWidth, newHeight) => {
+      phone.camera.photos = [{ width, height }];
+      const original = await takePhoto();
+      expect(everyFile()).toMatchObject([{ hasGps: true }]);
 
-  test('photos are opened one at a time, keep their order and are all released', async () => {
-    phone.library.photos = [LARGE, { width: 800, height: 600 }, LARGE];
-    const picked = await pickPhotos('library', 4);
-    expect(contentsOf(picked)).toEqual([jpeg(1600, 1200), jpeg(800, 600), jpeg(1600, 1200)]);
-    expect(phone.manipulator.mostPhotosOpen).toBe(1);
-    expect(phone.manipulator.unreleased.size).toBe(0);
-  });
+      const prepared = await preparePhoto(original);
+      expect([...phone.files.contents]).toEqual([
+        [prepared, { width: newWidth, height: newHeight, format: 'jpeg', quality: 0.7 }],
+      ]);
+      expect(phone.manipulator.unreleased.size).toBe(0);
+    },
+  );
 
-  test('a file that is not an image rejects, and holds no memory', async () => {
-    phone.library.photos = [LARGE, null];
-    await expect(pickPhotos('library', 4)).rejects.toThrow('Could not load the image');
+  test('a file that is not an image is refused in words, and holds no memory or space', async () => {
+    phone.camera.photos = [null];
+    await expect(preparePhoto(await takePhoto())).rejects.toThrow('could not be read as a photo');
     expect(phone.manipulator.unreleased.size).toBe(0);
+    expect(everyFile()).toEqual([]);
   });
 
   test('a full phone rejects, and is not taken for a refusal', async () => {
@@ -47,7 +55,7 @@ describe('the camera and the library', () => {
   test('with the camera refused, the library still works', async () => {
     phone.camera.answer = 'denied';
     expect(await pickPhotos('camera', 4)).toEqual({ outcome: 'denied' });
-    expect(contentsOf(await pickPhotos('library', 4))).toHaveLength(1);
+    expect((await pickPhotos('library', 4)).uris).toHaveLength(1);
     expect(phone.camera.opened).toBe(0);
   });
 
@@ -70,31 +78,38 @@ describe('the camera and the library', () => {
 
   test.each([1, 2, 4])('with %i slots left, the library gives no more than that', async (limit) => {
     phone.library.photos = Array(6).fill(LARGE);
-    expect(contentsOf(await pickPhotos('library', limit))).toHaveLength(limit);
+    expect((await pickPhotos('library', limit)).uris).toHaveLength(limit);
   });
 });
 
 describe('after Android ends the app with the camera open', () => {
-  async function takePhotoAndLoseTheApp() {
-    phone.camera.endsApp = true;
+  async function openCameraAndLoseTheApp(how) {
+    phone.camera.endsApp = how;
     void pickPhotos('camera', 4);
-    await new Promise((resolve) => setTimeout(resolve));
+    await jest.advanceTimersByTimeAsync(0);
   }
 
-  test('the photo comes back prepared, once', async () => {
-    await takePhotoAndLoseTheApp();
-    expect(phone.files.contents.get(await recoverPendingPhoto())).toEqual(jpeg(1200, 1600));
-    expect(await recoverPendingPhoto()).toBeNull();
+  test.each([true, 'kill', 'recreate'])('the photo comes back once, and no copy stays (%s)', async (how) => {
+    await openCameraAndLoseTheApp(how);
+    const uris = await recoverPhotos(4);
+    expect(contentsOf(uris)).toMatchObject([{ width: 3000, height: 4000 }]);
+
+    await preparePhoto(uris[0]);
+    expect(everyFile()).toMatchObject([{ format: 'jpeg' }]);
+    expect(await recoverPhotos(4)).toEqual([]);
   });
 
-  test('a photo that the system has purged is absent', async () => {
-    await takePhotoAndLoseTheApp();
-    phone.files.purgeCache();
-    expect(await recoverPendingPhoto()).toBeNull();
+  test('if none was taken, an older file of the picker’s does not pass for it', async () => {
+    await pickPhotos('library', 4);
+    phone.camera.photos = [];
+    await openCameraAndLoseTheApp('kill');
+
+    expect(await recoverPhotos(4)).toEqual([]);
+    expect(everyFile()).toEqual([]);
   });
 
   test('an error left by the picker is no photo', async () => {
     phone.camera.pendingResult = { code: 'ERR_FAILED_TO_PICK_MEDIA', message: 'Failed' };
-    expect(await recoverPendingPhoto()).toBeNull();
+    expect(await recoverPhotos(4)).toEqual([]);
   });
 });

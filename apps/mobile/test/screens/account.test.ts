@@ -11,6 +11,7 @@ import {
   headings,
   launchAs,
   openSheet,
+  page,
   report,
   restart,
   signIn,
@@ -55,10 +56,31 @@ it('keeps a deletion request that is made offline', async () => {
   await restart();
   await tap('Account');
   expect(control('Request data deletion')).toBeDisabled();
+  expect(page()).toContain('Request pending | Will send when online');
 
   await goOnline();
   expect(words()).toContain('Request pending');
+  expect(words()).not.toContain('Will send when online');
   expect(stored().deletionRequests).toHaveLength(1);
+});
+
+describe('signing out', () => {
+  it('asks first with no signal, since nobody could then report', async () => {
+    await goOffline();
+    await tap('Account', 'Sign out');
+    expect(page()).toMatch(/Sign out with no signal\?.*nobody can report a defect/);
+
+    await tap('Sign out anyway');
+    expect(controls()).toContain('Send code');
+  });
+
+  it('names a draft that holds a fault, and opens it', async () => {
+    await tap('Report defect', 'AB12CDE', 'Bulge', 'Back', 'Keep as draft', 'Account', 'Sign out');
+    expect(headings()).toEqual(['1 draft holds a fault that is not sent']);
+
+    await tap('Bulge', 'Send');
+    expect(stored().defects).toHaveLength(1);
+  });
 });
 
 it('offers no lock on a phone with no biometrics set up', async () => {
@@ -112,11 +134,34 @@ describe('with the lock on', () => {
     expect(control('Cut')).toBeChecked();
   });
 
+  it('waits for the camera, since hiding the sheet under it would freeze an iPhone', async () => {
+    let takePhoto;
+    phone.camera.until = new Promise((resolve) => (takePhoto = resolve));
+    await report();
+    await tap('Saved', 'Add note', 'Take photo');
+    await leaveFor(120_000);
+    expect(openSheet()).toBeDefined();
+
+    await happens(takePhoto);
+    expect(words()).toContain(LOCKED);
+    phone.biometrics.answer = 'biometric';
+    await tap('Unlock');
+    expect(words()).toContain('Photos (1 of 4)');
+  });
+
+  it('is not held open by a camera that never answered', async () => {
+    phone.camera.endsApp = 'recreate';
+    await tap('Report defect', 'Take photo');
+    await restart();
+
+    expect(words()).toContain(LOCKED);
+  });
+
   it('can be passed by e-mail, with unsent work kept', async () => {
     await goOffline();
     await report();
     await restart();
-    await tap('Sign in by e-mail instead');
+    await tap('Sign in by e-mail instead', 'Sign out anyway');
     await goOnline();
     await signIn(fleet.inspector);
 

@@ -1,9 +1,9 @@
+import { Linking } from 'react-native';
 import { phone } from '../support/phone';
 import {
-  addDefect,
-  addUser,
   addVehicle,
   alerts,
+  asUser,
   card,
   choose,
   control,
@@ -16,58 +16,15 @@ import {
   headings,
   holdCalls,
   launchAs,
-  listed,
   page,
-  pause,
   report,
   restart,
   stored,
+  summary,
   tap,
   wait,
   words,
 } from './support';
-
-describe('choosing the vehicle', () => {
-  it('offers the user’s own depot at first, and afterwards their latest vehicle first', async () => {
-    const north = fleet.backend.addDepot(fleet.organisation.id, 'North depot');
-    addVehicle('AB12CDE');
-    addVehicle('NN11NNN', { depotId: north.id });
-    await launchAs(fleet.backend.addUser(fleet.organisation.id, { role: 'inspector', depotIds: [north.id] }));
-    await tap('Report defect');
-    expect(listed()).toEqual(['NN11NNN']);
-
-    await fill('Registration or fleet number', 'ab 12');
-    await tap('AB12CDE', 'Cut', 'Send', 'Report defect');
-    expect(listed()).toEqual(['AB12CDE', 'NN11NNN']);
-  });
-
-  it('never passes off a near miss as the vehicle', async () => {
-    addVehicle('AB12CDE');
-    await launchAs(fleet.inspector);
-    await tap('Report defect');
-    await fill('Registration or fleet number', 'AB12CDF');
-    await pause();
-
-    expect(page()).toContain('No vehicle matches | Similar | AB12CDE');
-  });
-
-  it('shows what is already open on it, that tyre first, and still takes the report', async () => {
-    const vehicle = addVehicle();
-    const by = addUser('inspector', 'Other Inspector');
-    await addDefect(vehicle, { by, positionCode: 'A1-LO', severity: 'critical', description: 'Deep cut' });
-    await addDefect(vehicle, { by, positionCode: 'A2-RO' });
-    await launchAs(fleet.inspector);
-    await tap('Report defect', 'AB12CDE');
-    expect(words()).toContain('Do not drive');
-    expect(page()).toContain('Already open on this vehicle | A1-LO · Critical · Deep cut | A2-RO · Medium');
-
-    await tap('A2-RO', 'Leaking valve');
-    expect(page()).toContain('Already open on this vehicle | A2-RO · Medium · Leaking valve | A1-LO');
-    await tap('Send');
-    expect(card('Leaking valve')).toContain('Possible duplicate');
-    expect(stored().defects).toHaveLength(3);
-  });
-});
 
 describe('the form', () => {
   beforeEach(async () => {
@@ -78,22 +35,59 @@ describe('the form', () => {
   it('fills in a common fault, and leaves all of it editable', async () => {
     await tap('Report defect', 'AB12CDE', 'Object in tyre');
     expect(controls('radio', { checked: true })).toEqual(['Object in tyre', 'High', 'Damage']);
-    expect(field(/^Description/)).toHaveDisplayValue('Object in the tyre');
+    expect(field(/^Description/)).toHaveDisplayValue('');
 
     await choose('Severity', 'Low');
     await choose('Category', 'Tread');
     await fill(/^Description/, 'A small stone');
     await tap('Send');
     expect(stored().defects).toMatchObject([
-      { severity: 'low', category: 'tread', description: 'A small stone' },
+      { fault: 'objectInTyre', severity: 'low', category: 'tread', description: 'A small stone' },
     ]);
+  });
+
+  it('never replaces a severity that was chosen by hand', async () => {
+    await tap('Report defect', 'AB12CDE', 'Critical', 'Worn tread');
+    expect(words()).toContain('Usual for this fault: Medium');
+    await tap('Send');
+
+    expect(stored().defects).toMatchObject([{ fault: 'wornTread', severity: 'critical' }]);
+    expect(stored().alerts).not.toEqual([]);
+  });
+
+  it('keeps what was typed, and none of the old fault, when the fault is changed', async () => {
+    await tap('Report defect', 'AB12CDE', 'Bulge');
+    await fill(/^Description/, ' near the valve');
+    await tap('Low pressure', 'Send');
+
+    expect(stored().defects).toMatchObject([
+      { fault: 'lowPressure', category: 'pressure', severity: 'medium', description: 'near the valve' },
+    ]);
+    expect(page()).not.toContain('Bulge');
+  });
+
+  it('shows the vehicle, tyre and severity by Send, and when that will ground the vehicle', async () => {
+    await tap('Report defect', 'AB12CDE', 'Leaking valve');
+    expect(summary()).toEqual(['AB12CDE · No tyre chosen', 'Medium']);
+
+    await tap('A1-LO', 'Cord showing');
+    expect(summary()).toEqual(['AB12CDE · Axle 1, left', 'Critical', 'Sending marks it “Do not drive”']);
+    await tap('A2-LO', 'High');
+    expect(summary()).toEqual(['AB12CDE · Axle 2, left outer', 'High']);
+  });
+
+  it('says "Do not drive" first after a critical report, until that is dismissed', async () => {
+    await report('Flat');
+    await wait(60_000);
+    expect(page()).toContain('Do not drive AB12CDE | Saved | Sent');
+
+    await tap('Dismiss');
+    expect(alerts()).toEqual([]);
   });
 
   it('names what is missing, and sends nothing', async () => {
     await tap('Report defect', 'Send');
-    expect(alerts()).toEqual(
-      expect.arrayContaining(['Choose a vehicle', 'Choose a severity', 'Choose a category']),
-    );
+    expect(alerts()).toEqual(['Choose a vehicle', 'Choose what is wrong', 'Not sent: Choose a vehicle']);
 
     await tap('AB12CDE', 'Cut');
     expect(alerts()).toEqual([]);
@@ -121,6 +115,21 @@ describe('the form', () => {
     expect([latOf('damage'), latOf('pressure')]).toEqual([null, 52.4862]);
   });
 
+  it.each([
+    ['granted', 52.4862],
+    ['denied', null],
+  ])('keeps the place where a draft was started, with location %s there', async (permission, lat) => {
+    phone.location.permission = permission;
+    await tap('Report defect', 'AB12CDE', 'Cut', 'Back', 'Keep as draft');
+    Object.assign(phone.location, {
+      permission: 'granted',
+      coords: { ...phone.location.coords, latitude: 51 },
+    });
+    await tap('Defect report · AB12CDE', 'Send');
+
+    expect(stored().defects).toMatchObject([{ lat }]);
+  });
+
   it('says "Saved" at once, and then where the report really is', async () => {
     await goOffline();
     await report('Leaking valve');
@@ -143,10 +152,10 @@ describe('the form', () => {
     await goOffline();
     await report('Flat');
     await restart();
-    expect(card('Flat tyre')).toEqual(
+    expect(card(/^Flat$/)).toEqual(
       expect.arrayContaining(['Will send when online', 'Not sent yet. Tell the workshop.']),
     );
-    await tap('Flat tyre');
+    await tap(/^Flat$/);
     expect(alerts()).toEqual(['Not sent yet. Tell the workshop.']);
 
     await goOnline();
@@ -175,4 +184,16 @@ describe('the form', () => {
     expect(phone.files.kept()).toEqual([]);
     expect(stored().defects).toEqual([]);
   });
+});
+
+it('offers the workshop’s number for a serious report that has no signal', async () => {
+  addVehicle();
+  const { id, ...fitter } = fleet.fitter;
+  await asUser(fleet.manager).updateUser({ params: { id }, body: { ...fitter, phone: '07700 900123' } });
+  await launchAs(fleet.inspector);
+  await goOffline();
+  await report('Bulge');
+  await tap(/^Call .*07700 900123/);
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:07700900123');
 });

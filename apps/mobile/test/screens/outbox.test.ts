@@ -7,6 +7,7 @@ import {
   controls,
   fleet,
   goOffline,
+  goOnline,
   happens,
   holdCalls,
   kill,
@@ -37,6 +38,43 @@ it('counts a report and its photo on the badge, and no draft', async () => {
   await tap('Report defect', 'AB12CDE', 'Flat', 'Back', 'Keep as draft');
 
   expect(badge()).toBe(2);
+});
+
+it('names a draft that holds a fault, and does not say that everything is sent', async () => {
+  await tap('Report defect', 'AB12CDE', 'Bulge', 'Back', 'Keep as draft', /^Outbox/);
+  expect(alerts()).toEqual(['1 draft holds a fault that is not sent']);
+  expect(page()).toContain('Defect report · AB12CDE | Critical | Bulge');
+  expect(words()).not.toContain('Everything is sent');
+
+  await tap('Bulge', 'Send');
+  expect(words()).toContain('Everything is sent');
+});
+
+it('tells two reports on one vehicle apart by fault and reference', async () => {
+  await goOffline();
+  await report('Cut');
+  await report('Bulge');
+  await tap('Dismiss', /^Outbox/);
+  const cards = page().split('Open defect');
+  await goOnline();
+
+  for (const [fault, name] of [
+    ['cut', 'Cut'],
+    ['bulge', 'Bulge'],
+  ]) {
+    const { reference } = stored().defects.find((defect) => defect.fault === fault);
+    expect(cards.filter((text) => text.includes(name))).toEqual([expect.stringContaining(reference)]);
+  }
+});
+
+it('says "Sign in to send" once the session has ended', async () => {
+  fleet.backend.revokeSessions(fleet.inspector.id);
+  await report();
+  expect(page()).toContain('Saved | Sign in to send');
+  expect(page()).not.toContain('Will send when online');
+
+  await tap('Dismiss', /^Outbox/);
+  expect(page()).toMatch(/AB12CDE \| Sign in to send/);
 });
 
 it('shows each item’s state, age, attempts, next try and last error, and sends on "Send now"', async () => {
@@ -122,11 +160,11 @@ it('says so when a saved item is damaged, and sends the rest', async () => {
   await report('Cut');
   await report('Flat');
   await kill();
-  const [key] = [...phone.storage.values].find(([, value]) => value.includes('Cut in the tyre'));
+  const [key] = [...phone.storage.values].find(([, value]) => value.includes('"fault":"cut"'));
   phone.storage.values.set(key, '{"half');
   fleet.link.clearFaults();
   await launch();
 
   expect(alerts()).toEqual([expect.stringContaining('One saved item was damaged')]);
-  expect(stored().defects).toMatchObject([{ description: 'Flat tyre' }]);
+  expect(stored().defects).toMatchObject([{ fault: 'flat' }]);
 });

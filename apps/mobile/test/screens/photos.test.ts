@@ -18,8 +18,10 @@ import {
   launchAs,
   openSheet,
   restart,
+  rings,
   stored,
   tap,
+  tapAt,
   words,
 } from './support';
 
@@ -72,8 +74,58 @@ describe('on a report', () => {
 
     phone.library.photos = [null];
     await tap('Library');
-    expect(alerts()).toEqual(['That photo could not be read or stored. Try another.']);
+    expect(alerts()).toEqual(['That file could not be read as a photo. Try another.']);
     expect(words()).toContain('Photos (0 of 4)');
+  });
+
+  it('keeps the good photos that were picked with a bad one, and no original', async () => {
+    phone.library.photos = [SIZE, null, SIZE];
+    await tap('Library');
+
+    expect(words()).toContain('Photos (2 of 4)');
+    expect(alerts()).toEqual([
+      expect.stringMatching(/^1 of 3 photos not added\. That file could not be read/),
+    ]);
+    expect([...phone.files.contents.keys()]).toEqual(phone.files.kept());
+    expect(phone.manipulator.mostPhotosOpen).toBe(1);
+  });
+
+  it.each(['before', 'after'])(
+    'keeps four photos that are ready only %s a draft is reopened',
+    async (when) => {
+      phone.library.photos = Array(4).fill(SIZE);
+      const finishPreparing = holdPreparation();
+      await tap('Library', 'Back', 'Keep as draft');
+      if (when === 'before') await finishPreparing();
+      await tap('Defect report · AB12CDE', 'Bulge');
+      if (when === 'after') await finishPreparing();
+
+      expect(alerts()).toEqual([]);
+      await tap('Send');
+      expect(stored().defects).toMatchObject([
+        { fault: 'bulge', photoIds: { length: 4 }, pendingPhotoIds: [] },
+      ]);
+    },
+  );
+
+  it('sends one ring for a photo, where it was last tapped, and none for a removed photo', async () => {
+    async function ringAt(locationX, locationY) {
+      const frame = control('Tap the damage to ring it');
+      await happens(() => {
+        images()[0].props.onLoad({ source: { width: 1200, height: 1600 } });
+        frame.props.onLayout({ nativeEvent: { layout: { width: 300, height: 600 } } });
+      });
+      await tapAt(frame, { locationX, locationY });
+    }
+    await tap('Take photo', 'Take photo', 'Photo 1 of 2');
+    await ringAt(150, 300);
+    await tap('Next photo');
+    await ringAt(30, 200);
+    await ringAt(75, 400);
+    await tap('Done', 'Remove photo 1', 'Send');
+
+    const [defect] = stored().defects;
+    expect(defect.rings).toEqual([{ photoId: defect.photoIds[0], x: 0.25, y: 0.75 }]);
   });
 
   it('does not lose a photo by sending while it is still being prepared', async () => {
@@ -116,7 +168,7 @@ describe('from the server', () => {
 
   beforeEach(async () => {
     ids = [await addPhoto(), await addPhoto()];
-    await addDefect(addVehicle(), { photoIds: ids });
+    await addDefect(addVehicle(), { photoIds: ids, rings: [{ photoId: ids[1], x: 0.5, y: 0.5 }] });
     await launchAs(fleet.fitter);
   });
 
@@ -132,6 +184,20 @@ describe('from the server', () => {
 
     await tap('Close');
     expect(openSheet()).toBeUndefined();
+  });
+
+  it('shows the reporter’s ring on its photo, small and large', async () => {
+    const load = () => happens(() => images().forEach(({ props }) => props.onLoad({ source: SIZE })));
+    await tap('AB12CDE');
+    await load();
+    expect(rings()).toHaveLength(1);
+
+    await tap('Photo 1 of 2');
+    await load();
+    expect(rings()).toHaveLength(0);
+    await tap('Next photo');
+    await load();
+    expect(rings()).toHaveLength(1);
   });
 
   it('gives the viewer a gesture root of its own, without which Android cannot pinch', async () => {

@@ -19,6 +19,11 @@ it('offers nine layouts, each of which makes a valid vehicle', () => {
 it('names layouts and positions', () => {
   expect(['2-4', '2-4-4'].map(layoutName)).toEqual(['2-axle 6-tyre', '3-axle 10-tyre']);
   expect(positionName('A2-LI')).toBe('Axle 2, left inner');
+  expect(['A1-LO', 'A1-RO', 'A2-LO'].map((code) => positionName(code, '2-4'))).toEqual([
+    'Axle 1, left',
+    'Axle 1, right',
+    'Axle 2, left outer',
+  ]);
 });
 
 it('gives single tyres the outer places, and twins the inner ones too', () => {

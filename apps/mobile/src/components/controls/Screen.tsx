@@ -11,14 +11,13 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, MAIN_BUTTON, usePalette } from '../../theme';
-import { Banners } from '../fleet/Banners';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { ScrollArea } from './ScrollArea';
 import { Pinned, Text } from './Text';
 
 /** What the app shows under every screen's title. */
-export const BannersContext = createContext<ComponentType<{ isTab: boolean }>>(Banners);
+export const BannersContext = createContext<ComponentType<{ isTab: boolean }>>(() => null);
 
 interface Props {
   title: string;

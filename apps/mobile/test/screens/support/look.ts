@@ -62,6 +62,11 @@ export function fact(name: string) {
 
 export const history = () => words(within(inView()).getByLabelText('History'));
 
+/** What stands by the defect form's Send button. */
+export const summary = () => words(within(inView()).getByLabelText('What you are sending'));
+
+export const rings = () => within(inView()).queryAllByLabelText('Ring round the damage');
+
 export const images = () => within(inView()).queryAllByLabelText('Photo');
 
 export const badge = () => Number(words(control(/^Outbox, /))[0]);

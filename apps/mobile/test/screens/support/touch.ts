@@ -15,16 +15,16 @@ export async function countTaps(job: () => Promise<void>) {
 /** Touches have a clock of their own, so that the pause between two taps runs none of the app's timers. */
 let touchedAt = 0;
 
-async function touch(element, { afterMs = 1000, pageY = 300 } = {}) {
+async function touch(element, { afterMs = 1000, ...place } = {}) {
   touchedAt += afterMs;
-  fireEvent.press(element, { nativeEvent: { pageX: 100, pageY, timestamp: touchedAt } });
+  fireEvent.press(element, { nativeEvent: { pageX: 100, pageY: 300, ...place, timestamp: touchedAt } });
   await settle();
 }
 
-async function tapOn(element) {
+export async function tapAt(element, place = {}) {
   expect(element).toBeEnabled();
   taps += 1;
-  await touch(element);
+  await touch(element, place);
 }
 
 /** The finger lands again, on whatever is now where it last tapped. Another `pageY` is another place. */
@@ -33,10 +33,10 @@ export const tapAgain = (name: string | RegExp, options = {}) =>
 
 /** Taps each in turn. */
 export async function tap(...names: (string | RegExp)[]) {
-  for (const name of names) await tapOn(control(name));
+  for (const name of names) await tapAt(control(name));
 }
 
-export const choose = (group: string, name: string) => tapOn(control(name, group));
+export const choose = (group: string, name: string) => tapAt(control(name, group));
 
 function focusedField() {
   const label = focusedLabel();

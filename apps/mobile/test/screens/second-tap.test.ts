@@ -1,0 +1,111 @@
+import {
+  addDefect,
+  addVehicle,
+  control,
+  field,
+  fill,
+  fleet,
+  headings,
+  launchAs,
+  listed,
+  openSheet,
+  passTyres,
+  resolveDefect,
+  startInspection,
+  stored,
+  summary,
+  tap,
+  tapAgain,
+  type,
+  words,
+} from './support';
+
+let vehicle;
+beforeEach(() => {
+  vehicle = addVehicle('AB12CDE', { layoutCode: '2-2' });
+});
+
+describe('on the defect form', () => {
+  beforeEach(async () => {
+    addVehicle('NN11NNN');
+    await launchAs(fleet.inspector);
+    await tap('Report defect', 'AB12CDE');
+  });
+
+  it('does nothing to whatever has moved under the finger', async () => {
+    await tapAgain('Change');
+    await tap('Change');
+    await tapAgain('NN11NNN');
+    expect(listed()).toEqual(['AB12CDE', 'NN11NNN']);
+
+    await tap('Cut', 'AB12CDE');
+    await tapAgain('Worn tread');
+    await tap('A1-LO');
+    await tapAgain('A1-LO');
+    expect(summary()).toEqual(expect.arrayContaining(['AB12CDE · Axle 1, left', 'Critical']));
+
+    await tap('Take photo', 'Take photo', 'Remove photo 1');
+    await tapAgain('Remove photo 1');
+    expect(words()).toContain('Photos (1 of 4)');
+
+    await tap('Back', 'Keep editing');
+    await tapAgain('Send');
+    expect(stored().defects).toEqual([]);
+
+    await tap('Send');
+    await tapAgain('Vehicles');
+    expect(headings()).toContain('Sample Inspector');
+  });
+
+  it.each([
+    [{ afterMs: 80 }, 'Cut'],
+    [{ afterMs: 350, pageY: 320 }, 'Cut'],
+    [{ afterMs: 80, pageY: 360 }, 'Flat'],
+    [{ afterMs: 500 }, 'Flat'],
+  ])('counts only if it is later or elsewhere: %j leaves %s', async (second, chosen) => {
+    await tap('Cut');
+    await tapAgain('Flat', second);
+
+    expect(control(chosen)).toBeChecked();
+  });
+});
+
+it('on Finish shows the summary and submits nothing', async () => {
+  await launchAs(fleet.inspector);
+  await startInspection();
+  await passTyres(3);
+  await type('8');
+  await tap('Finish');
+  await tapAgain('Submit inspection');
+
+  expect(stored().inspections).toEqual([]);
+});
+
+it('on "Acknowledge and resolve" does not discard a kept draft', async () => {
+  await addDefect(vehicle);
+  await launchAs(fleet.fitter);
+  await tap('AB12CDE', 'Acknowledge and resolve');
+  await fill('Repair note', 'New valve');
+  await tap('Close', 'Acknowledge and resolve');
+  await tapAgain('Discard');
+
+  expect(field('Repair note')).toHaveDisplayValue('New valve');
+});
+
+it('on Reopen only opens its sheet', async () => {
+  await resolveDefect(await addDefect(vehicle));
+  await launchAs(fleet.fitter);
+  await tap('Defects', 'Resolved', 'AB12CDE', 'Reopen');
+  await tapAgain(/^Reopen/);
+
+  expect(openSheet()).toBeDefined();
+  expect(stored().defects).toMatchObject([{ status: 'resolved' }]);
+});
+
+it('on a stepper counts', async () => {
+  await launchAs(fleet.manager);
+  await tap('Reports', 'Previous month');
+  await tapAgain('Previous month');
+
+  expect(words()).toContain('January 2027');
+});
