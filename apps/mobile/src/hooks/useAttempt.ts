@@ -1,4 +1,4 @@
-import { ApiError, t } from '@fleet-tyres/shared';
+import { ApiError, explainError, t } from '@fleet-tyres/shared';
 import { useRef, useState } from 'react';
 
 export interface Attempt {
@@ -21,7 +21,7 @@ export function useAttempt(failure: string = t('app.notSaved')): Attempt {
     setIsBusy(true);
     setError(null);
     void work()
-      .catch((cause: unknown) => setError(cause instanceof ApiError ? cause.message : failure))
+      .catch((cause: unknown) => setError(cause instanceof ApiError ? explainError(cause) : failure))
       .finally(() => {
         isRunning.current = false;
         setIsBusy(false);

@@ -63,7 +63,7 @@ export function useDefectForm(draftId: string | undefined, seed: DefectSeed | un
   const needsLocation = !kept && !seed?.fix;
   useEffect(() => {
     let isOpen = true;
-    if (needsLocation) void readLocation().then((found) => isOpen && found && change({ fix: found }));
+    if (needsLocation) void readLocation().then((found) => (isOpen && found ? change({ fix: found }) : null));
     return () => {
       isOpen = false;
     };

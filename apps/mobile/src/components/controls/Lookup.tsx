@@ -1,4 +1,4 @@
-import { isRefusal, t } from '@fleet-tyres/shared';
+import { ApiError, explainError, t } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
 import { Placeholder, Spinner } from './Placeholder';
 
@@ -13,13 +13,12 @@ interface Props {
 /** Stands in for something that only the server has. */
 export function Lookup({ title, error, onRetry }: Props): ReactElement {
   if (!error) return <Spinner />;
-  return isRefusal(error) ? (
-    <Placeholder icon="alert-circle-outline" title={title} help={error.message} onRetry={onRetry} />
-  ) : (
+  const isOffline = error instanceof ApiError && error.problem.kind === 'network';
+  return (
     <Placeholder
-      icon="cloud-offline-outline"
+      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       title={title}
-      help={t('app.needsConnection')}
+      help={isOffline ? t('app.needsConnection') : explainError(error)}
       onRetry={onRetry}
     />
   );

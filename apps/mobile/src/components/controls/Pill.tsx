@@ -1,4 +1,4 @@
-import { TONE_OF, t, type ReadingStatus, type Tone } from '@fleet-tyres/shared';
+import type { Tone } from '@fleet-tyres/shared';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, usePalette } from '../../theme';
@@ -26,20 +26,6 @@ export const Pill = memo(function Pill({ label, tone, icon, isFilled }: Props): 
     </Row>
   );
 });
-
-export const READING_ICONS: Record<ReadingStatus, IconName> = {
-  ok: 'checkmark',
-  advisory: 'warning',
-  fail: 'close',
-};
-
-export function ReadingPill({ status }: { status: ReadingStatus | null }): ReactElement {
-  return status ? (
-    <Pill label={t(`readingStatus.${status}`)} tone={TONE_OF[status]} icon={READING_ICONS[status]} isFilled />
-  ) : (
-    <Pill label={t('notMeasured')} tone="neutral" />
-  );
-}
 
 const styles = StyleSheet.create({
   pill: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 3, borderRadius: RADIUS.card },

@@ -1,0 +1,18 @@
+import { fleet, goOffline, launchAs, page, tap, words } from './support';
+
+it('blames the server for a 500 and the signal for silence, and offers Retry', async () => {
+  await launchAs(fleet.manager);
+  const problem = { kind: 'foreign', status: 500 };
+  const recover = fleet.link.inject({ kind: 'problem', problem }, { calls: ['monthReport'] });
+  await tap('Reports');
+  expect(page()).toContain('The server is not working just now (error 500)');
+  expect(page()).not.toContain('needs a connection');
+
+  recover();
+  await tap('Retry');
+  expect(page()).toContain('Compliance');
+
+  await goOffline();
+  await tap('Previous month', 'Previous month');
+  expect(words()).toContain('This needs a connection.');
+});
