@@ -38,6 +38,7 @@ export const blankReading = (id: string, position: Position, unit: PressureUnit)
   removed: false,
   removedTread: '',
   readAt: null,
+  failedAt: null,
 });
 
 export const newInspectionDraft = ({ vehicle, scheduleId, unit, now, newId }: Start): InspectionDraft => ({
@@ -81,10 +82,9 @@ export const inspectionInputOf = (
   startedAt: draft.startedAt,
   odometerKm: readOdometer(draft.odometer).value,
   ...draft.fix,
-  readings: draft.readings.map((reading) => ({
-    ...checkReading(reading, settings).input,
-    readAt: reading.readAt ?? draft.startedAt,
-  })),
+  readings: draft.readings
+    .map((reading) => checkReading(reading, settings).input)
+    .map((input) => ({ ...input, readAt: input.readAt ?? draft.startedAt })),
 });
 
 export const defectsRaisedIn = <Item extends Defect>(

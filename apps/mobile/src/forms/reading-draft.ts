@@ -63,7 +63,7 @@ export function checkReading(
   settings: GradingSettings,
   tyres: readonly TyreState[] = [],
 ): CheckedReading {
-  const { id, position, tags, photoIds, rings, removed, readAt, pressureUnit } = draft;
+  const { id, position, tags, photoIds, rings, removed, readAt, failedAt, pressureUnit } = draft;
   const isSkipped = tags.includes('not accessible');
   const treads = draft.treads.map(readTread);
   const typed = treads.flatMap(({ value }) => value ?? []);
@@ -81,7 +81,6 @@ export function checkReading(
     rings,
     removed,
     removedTreadMm: removedTread.value,
-    readAt,
   };
   const soFar = typed.length > 0 ? typed : null;
   const doubtedUnit =
@@ -102,9 +101,10 @@ export function checkReading(
     doubtedTreads.length > 0 && t('app.inspection.treadUnconfirmed'),
     doubtedUnit && t('app.inspection.unitUnconfirmed'),
   ].find(Boolean);
+  const grade = gradeReading({ ...input, treadMm: soFar }, settings);
   return {
-    input,
-    grade: gradeReading({ ...input, treadMm: soFar }, settings),
+    input: { ...input, readAt: (grade.status === 'fail' && failedAt) || readAt },
+    grade,
     errors,
     doubtedUnit,
     doubtedTreads,

@@ -40,11 +40,10 @@ export function editReading(
     ...changes
   } = edit(before, draft);
   const after = { ...before, ...changes };
-  if (
-    changes.readAt === null ||
-    difference(failuresOf(after, settings), failuresOf(before, settings)).length > 0
-  )
-    after.readAt = new Date(now).toISOString();
+  const at = new Date(now).toISOString();
+  if (changes.readAt === null) Object.assign(after, { readAt: at, failedAt: null });
+  else if (difference(failuresOf(after, settings), failuresOf(before, settings)).length > 0)
+    after.failedAt = at;
   const readings = draft.readings.map((reading) => (reading === before ? after : reading));
   return { ...draft, unit, isSameTread, isAwaitingPhoto, readings };
 }

@@ -1,5 +1,5 @@
 import { describeFindings, unfinishedSteps } from '../../src/forms/finish-summary';
-import { countUnreported, hasEntries, isUnconfirmedDrop } from '../../src/forms/inspection-draft';
+import { countUnreported, doubtedOdometer, hasEntries } from '../../src/forms/inspection-draft';
 import { GOOD, WORN, inspectionWith, organisation } from './samples';
 
 it('has something to lose after any entry', () => {
@@ -15,30 +15,38 @@ it('has something to lose after any entry', () => {
   expect(entries.filter((entry) => !hasEntries(inspectionWith([{}, entry])))).toEqual([]);
 });
 
-it('counts a failed reading as reported only by a defect raised on that tyre in this inspection', () => {
-  const draft = inspectionWith([WORN, WORN, WORN, GOOD]);
+it('counts a failed reading as reported only by a defect from this inspection that names it as seriously', () => {
+  const draft = inspectionWith([WORN, WORN, WORN, { tags: ['bulge'] }]);
+  const report = { inspectionId: draft.id, category: 'tread', severity: 'high' };
   const defects = [
-    { inspectionId: draft.id, positionCode: 'A1-LO' },
-    { inspectionId: 'another', positionCode: 'A2-LO' },
+    { ...report, positionCode: 'A1-LO' },
+    { ...report, positionCode: 'A2-LO', inspectionId: 'another' },
+    { ...report, positionCode: 'A2-RO', severity: 'low' },
+    { ...report, positionCode: 'A1-RO', category: 'damage', severity: 'critical', fault: 'cut' },
   ];
 
-  expect(countUnreported(draft, organisation, defects)).toBe(2);
+  expect(countUnreported(draft, organisation, defects)).toBe(3);
 });
 
 it.each([
-  ['999', 1000, true],
-  ['0', 1000, true],
-  ['1,000', 1000, false],
-  ['', 1000, false],
-  ['5', null, false],
-])('with "%s" after %s km, whether the odometer needs confirming is %s', (odometer, previousKm, expected) => {
-  expect(isUnconfirmedDrop(inspectionWith([], { odometer }), previousKm)).toBe(expected);
+  ['154753', 7, 'lower'],
+  ['0', 7, 'lower'],
+  ['154,754', 7, null],
+  ['', 7, null],
+  ['168754', 7, null],
+  ['168755', 7, 'higher'],
+  ['1547540', 7, 'higher'],
+  ['155000', 0, null],
+])('doubts an odometer of "%s", %i days after 154,754, as %s', (odometer, days, slip) => {
+  const vehicle = { odometerKm: 154_754, odometerAt: new Date(-days * 86_400_000).toISOString() };
+  expect(doubtedOdometer(inspectionWith([], { odometer }), vehicle)).toBe(slip);
+  expect(doubtedOdometer(inspectionWith([], { odometer }), { odometerKm: null })).toBeNull();
 });
 
 it('lists every unfinished step with its reason, the odometer too', () => {
   const draft = inspectionWith([GOOD, { ...GOOD, pressure: '110' }, GOOD], { odometer: '999' });
 
-  expect(unfinishedSteps(draft, organisation, 1000)).toEqual([
+  expect(unfinishedSteps(draft, organisation, { odometerKm: 1000 })).toEqual([
     { step: 0, name: 'Odometer', problem: 'Lower than last time' },
     { step: 2, name: 'A2-LO', problem: 'Check the pressure’s unit' },
     { step: 4, name: 'A1-RO', problem: 'Enter the tread, or mark the tyre as not accessible' },

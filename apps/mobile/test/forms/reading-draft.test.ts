@@ -1,4 +1,4 @@
-import { checkReading, isWholeTread, pressureShownIn, retypedIn } from '../../src/forms/reading-draft';
+import { checkReading, isWholeTread, pressureShownIn } from '../../src/forms/reading-draft';
 import { GOOD, organisation, readingWith } from './samples';
 
 const check = (entry) => checkReading(readingWith(entry), organisation);
@@ -18,13 +18,21 @@ it('fails on one low tread, but cannot be submitted until all three are in', () 
   });
 });
 
-it('ignores the treads of a tyre that is not accessible, and still grades its pressure', () => {
-  expect(check({ treads: ['1.55', '1', ''], pressure: '700', tags: ['not accessible'] })).toMatchObject({
-    input: { treadMm: null },
-    grade: { status: 'advisory' },
-    problem: null,
-  });
-});
+it.each([
+  [['', '', '0.8'], '', [0.8, 0.8, 0.8], 'fail'],
+  [['6', '', '2'], '', [6, 2, 2], 'advisory'],
+  [['', '', ''], '700', null, 'advisory'],
+  [['', '', ''], '800', null, null],
+])(
+  'takes %j and "%s" kPa on a tyre that is not accessible as %j, %s',
+  (treads, pressure, treadMm, status) => {
+    expect(check({ treads, pressure, tags: ['not accessible'] })).toMatchObject({
+      input: { treadMm },
+      grade: { status },
+      problem: null,
+    });
+  },
+);
 
 it('reads the tread at removal only while the tyre is marked as removed', () => {
   expect(check({ ...GOOD, removedTread: '99' })).toMatchObject({
@@ -54,17 +62,11 @@ it('shows a pressure in the other unit, and leaves alone what it cannot read', (
   expect(pressureShownIn('psi', readingWith({ pressure: '8..' }))).toBe('8..');
 });
 
-it('turns bar into kPa with no rounding noise', () => {
-  expect(retypedIn('bar', readingWith({ pressure: '8,2' }))).toEqual({
-    pressure: '820',
-    pressureUnit: 'kPa',
-  });
-});
-
 it('counts a tread as whole only once its decimal is typed and it is in range', () => {
-  expect(['1', '1.', '1.5', '1,5', '1.55', '12.0', '31.0'].filter(isWholeTread)).toEqual([
+  expect(['1', '1.', '1.5', '1,5', '1.55', '12.0', '31.0', '١٫٢'].filter(isWholeTread)).toEqual([
     '1.5',
     '1,5',
     '12.0',
+    '١٫٢',
   ]);
 });

@@ -46,7 +46,7 @@ it('jumps between tyres on the diagram, and cannot be submitted with any left ou
   await passTyres(4);
   await tap('Go to a tyre');
   expect(controls()).toEqual(
-    expect.arrayContaining(['A1-LO, Axle 1, left outer, OK', 'A1-RO, Axle 1, right outer, Not measured']),
+    expect.arrayContaining(['A1-LO, Axle 1, left, OK', 'A1-RO, Axle 1, right, Not measured']),
   );
   await tap('A1-RO');
   await passTyres(1);

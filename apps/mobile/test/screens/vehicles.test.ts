@@ -1,9 +1,12 @@
+import { positionsWith } from '@fleet-tyres/shared';
 import {
   addDefect,
   addInspection,
   addSchedule,
   addVehicle,
   alerts,
+  asUser,
+  card,
   controls,
   day,
   fact,
@@ -12,6 +15,7 @@ import {
   headings,
   launchAs,
   listed,
+  nextPull,
   openVehicle,
   page,
   pause,
@@ -73,17 +77,16 @@ it('shows each tyre’s last reading, a repair since, and the last and next insp
   await openVehicle();
 
   expect(controls().filter((name) => /^A\d-/.test(name))).toEqual([
-    'A1-LO, Axle 1, left outer, Fail, repaired since',
-    'A1-RO, Axle 1, right outer, Advisory',
-    'A2-LO, Axle 2, left outer, Not measured',
-    'A2-RO, Axle 2, right outer, OK',
+    'A1-LO, Axle 1, left, Fail, repaired since',
+    'A1-RO, Axle 1, right, Advisory',
+    'A2-LO, Axle 2, left, Not measured',
+    'A2-RO, Axle 2, right, OK',
   ]);
   expect(fact('Last inspection')).toBe('16 Mar 2027, Sample Inspector');
   expect(fact('Next scheduled')).toBe('27 Mar 2027');
 
   await tap('A1-LO');
-  expect(fact('Tread')).toBe('1.2/2.0/2.1 mm');
-  expect(alerts()).toEqual(['Repaired on 17 Mar 2027, since this reading.']);
+  expect(words()).toContain('Last read 16 Mar 2027: 1.2/2.0/2.1 mm, 800 kPa. Repaired since, on 17 Mar 2027');
 });
 
 it('flags a tyre that read well but has a defect open since', async () => {
@@ -93,11 +96,77 @@ it('flags a tyre that read well but has a defect open since', async () => {
   await launchAs(fleet.inspector);
   await openVehicle();
 
-  await tap('A1-LO, Axle 1, left outer, OK, has an open defect');
-  expect(alerts()).toEqual(['Critical defect open: Bulge']);
+  await tap('A1-LO, Axle 1, left, Critical defect, has an open defect');
+  expect(page()).toContain('Critical defect open: Bulge | Last read 17 Mar 2027: 8.0/8.0/8.0 mm');
+});
+
+it('stays red when a failed tyre is skipped next time, until a refit', async () => {
+  const vehicle = addVehicle();
+  await addInspection(vehicle, {
+    finishedAt: `${day(-2)}T10:00:00Z`,
+    tyres: { 'A1-LO': { treadMm: [1.2, 2, 2] } },
+  });
+  await addInspection(vehicle, { tyres: { 'A1-LO': { treadMm: null, tags: ['not accessible'] } } });
+  await launchAs(fleet.inspector);
+  await tap('Vehicles');
+  expect(card('AB12CDE')).toContain('Fail');
+
+  await resolveDefect(stored().defects[0], { repair: { outcome: 'replaced', treadMm: 14 } });
+  await nextPull();
+  expect(card('AB12CDE')).toContain('OK');
+  await tap('AB12CDE', 'A1-LO, Axle 1, left, OK');
+  expect(words()).toContain('Replaced 17 Mar 2027: 14.0/14.0/14.0 mm');
+});
+
+it('reports from a tyre in three taps', async () => {
+  addVehicle();
+  await launchAs(fleet.inspector);
+  await openVehicle();
+  await tap('A2-LI', 'Bulge', 'Send');
+
+  expect(stored().defects).toMatchObject([{ positionCode: 'A2-LI', fault: 'bulge', severity: 'critical' }]);
 });
 
 describe('a manager', () => {
+  it('keeps the target that a colleague saved while the form was open', async () => {
+    const vehicle = addVehicle();
+    await launchAs(fleet.manager);
+    await openVehicle();
+    await tap('Edit');
+    const positions = positionsWith('2-4', [900, 800]);
+    const body = { positions, updatedAt: new Date().toISOString(), baseUpdatedAt: vehicle.updatedAt };
+    await asUser(fleet.manager).updateVehicle({ params: { id: vehicle.id }, body });
+    await nextPull();
+    await fill(/^Fleet number/, '7');
+    await tap('Save');
+
+    expect(stored().vehicles).toMatchObject([{ fleetNumber: '7', positions }]);
+  });
+
+  it('completes a "Not listed" vehicle, from its type’s usual layout', async () => {
+    await addDefect({}, { registration: 'HI12RED' });
+    await launchAs(fleet.manager);
+    await openVehicle('HI12RED');
+    expect(controls()).not.toContain('Start inspection');
+    await tap('Complete vehicle', 'Van', 'Save');
+
+    expect(controls()).toContain('Start inspection');
+    expect(stored().vehicles).toMatchObject([{ unlisted: false, type: 'van', layoutCode: '2-2' }]);
+  });
+
+  it('is offered the archived vehicle that has a registration', async () => {
+    const vehicle = addVehicle();
+    await addInspection(vehicle);
+    await asUser(fleet.manager).removeVehicle({ params: { id: vehicle.id } });
+    await launchAs(fleet.manager);
+    await tap('Vehicles', 'Add vehicle');
+    await fill('Registration', 'ab12 cde');
+    await tap('Save', 'Restore it');
+
+    expect(controls()).toContain('Start inspection');
+    expect(stored().vehicles).toMatchObject([{ id: vehicle.id, archived: false }]);
+  });
+
   it('is told what is wrong with a new vehicle, beside each field', async () => {
     await launchAs(fleet.manager);
     await tap('Vehicles', 'Add vehicle');

@@ -103,6 +103,7 @@ export async function importVehicles(
   const context = { ...list, defaults: options, activeDepots };
   for (const batch of chunk(rows, BATCH_ROWS)) {
     const listed = batch.flatMap((row) => readRow(row, context) ?? []);
+    if (listed.length === 0) continue;
     const sort = (scope: Scope): Promise<Entry[]> =>
       sortRows(scope, listed, tally, timeOf(caller.backend.now()));
     if (options.dryRun) await readAs(caller, sort);

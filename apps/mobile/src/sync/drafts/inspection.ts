@@ -24,8 +24,10 @@ const readingDraftSchema = z.object({
   rings: z.array(z.object({ photoId: text, x: z.number(), y: z.number() })).default([]),
   removed: z.boolean(),
   removedTread: text,
-  /** Null until a tread is typed or a failure is found. */
+  /** When a tread was last typed. */
   readAt: text.nullable().default(null),
+  /** When a failure was last found. It dates the reading only for as long as that fails. */
+  failedAt: text.nullable().default(null),
 });
 export type ReadingDraft = z.infer<typeof readingDraftSchema>;
 
