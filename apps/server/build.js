@@ -1,10 +1,11 @@
-/** Bundles the command into one file. Only the native libraries are left to be installed beside it. */
+/** Bundles the command, and its worker thread. Only the native libraries are left to be installed beside it. */
 import { build } from 'esbuild';
 
 await build({
-  entryPoints: ['src/cli/main.ts'],
+  entryPoints: ['src/cli/main.ts', 'src/fleet-list/sheet-worker.js'],
   // As deep as the source, so that both find the portal and the browser app by the same relative path.
-  outfile: 'dist/cli/main.js',
+  outdir: 'dist',
+  outbase: 'src',
   bundle: true,
   platform: 'node',
   format: 'esm',

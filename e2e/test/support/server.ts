@@ -10,7 +10,6 @@ import { createHttpClient } from '@fleet-tyres/shared';
 
 const root = fileURLToPath(new URL('../../..', import.meta.url));
 const { bin } = JSON.parse(await readFile(join(root, 'package.json'), 'utf8'));
-const command = join(root, bin['fleet-tyres']);
 
 function addressOf(child) {
   return new Promise((resolve, reject) => {
@@ -26,7 +25,8 @@ function addressOf(child) {
   });
 }
 
-export async function startServer(settings = {}, mode = 'serve') {
+export async function startServer(settings = {}, mode = 'serve', checkout = root) {
+  const command = join(checkout, bin['fleet-tyres']);
   const dataDir = await mkdtemp(join(tmpdir(), 'fleet-tyres-e2e-'));
   // None of the developer's own settings, such as a real database or mail server, may reach it.
   const env = { PATH: process.env.PATH, DATA_DIR: dataDir, PORT: '0', ...settings };

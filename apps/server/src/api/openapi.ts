@@ -1,5 +1,14 @@
 import swagger from '@fastify/swagger';
-import { errorBodySchema, idSchema, okSchema, photoReceiptSchema, t, type Call } from '@fleet-tyres/shared';
+import {
+  errorBodySchema,
+  idSchema,
+  importOptionsSchema,
+  okSchema,
+  photoReceiptSchema,
+  t,
+  vehicleImportSchema,
+  type Call,
+} from '@fleet-tyres/shared';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -22,6 +31,11 @@ const NOT_IN_TABLE: Partial<Record<RouteName, FastifySchema>> = {
     consumes: ['multipart/form-data'],
     body: z.object({ id: idSchema, file }),
     response: { 200: photoReceiptSchema, 201: photoReceiptSchema },
+  },
+  importVehicles: {
+    consumes: ['multipart/form-data'],
+    body: importOptionsSchema.extend({ file }),
+    response: { 200: vehicleImportSchema },
   },
   downloadPhoto: { response: fileReply('image/jpeg') },
   downloadDefectsCsv: { response: fileReply('text/csv') },

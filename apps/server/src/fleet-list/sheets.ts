@@ -40,7 +40,7 @@ const SHEET_LIMITS = {
   unpackedBytes: LIMITS.importUnpackedBytes,
 };
 
-export function fileRefusal(problem: FileProblem, row?: number): ApiError {
+export function fileRefusal(problem: FileProblem, row = 0): ApiError {
   const message = t(`vehicleImport.file.${problem}`, { row });
   const isSize = SIZE_PROBLEMS.some((each) => each === problem);
   return refusal(isSize ? 'too_large' : 'invalid', message, { fields: { file: message } });

@@ -77,7 +77,7 @@ async function storeEntries(change: Change, entries: Entry[]): Promise<void> {
       added.map(({ vehicle }) => newVehicleRow(change, vehicle, today)),
     );
   for (const { vehicle } of completed)
-    await storeEdit(change, vehicleOf(await liveVehicle(change, vehicle.id)), vehicle, null);
+    await storeEdit(change, vehicleOf(await liveVehicle(change, vehicle.id)), vehicle);
 }
 
 /** Existing vehicles are left alone, so an import that was cut short is finished by running it again. */

@@ -2,6 +2,7 @@ import { formatAge, t } from '@fleet-tyres/shared';
 import { memo, type ReactElement } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Callout } from '../../components/controls/Callout';
+import { Text } from '../../components/controls/Text';
 import type { DraftEditor } from '../../hooks/useDraft';
 import { useNow } from '../../hooks/useNow';
 import type { InspectionDraft } from '../../sync/drafts';

@@ -8,7 +8,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import type { LeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLive, useMe } from '../../hooks/useLive';
 import { useReadingEditor } from '../../hooks/useReadingEditor';
-import { useLastReport } from '../../providers/last-report';
+import { useShowReport } from '../../providers/last-report';
 import { useWorkspace } from '../../providers/workspace';
 import type { StepProps } from './StepScreen';
 import { UnitQuestion } from './UnitQuestion';
@@ -16,7 +16,7 @@ import { UnitQuestion } from './UnitQuestion';
 export function LeaveInspection({ editor, guard }: StepProps & { guard: LeaveGuard }): ReactElement {
   const { draft } = editor;
   const workspace = useWorkspace();
-  const lastReport = useLastReport();
+  const showReport = useShowReport();
   const { run, error } = useAttempt();
   const [question, setQuestion] = useState<'leave' | 'discard' | 'unit'>('leave');
   const unreported = unreportedReadings(draft, useMe().organisation, useLive(workspace.defects));
@@ -30,7 +30,7 @@ export function LeaveInspection({ editor, guard }: StepProps & { guard: LeaveGua
   async function reportAll(): Promise<void> {
     const inputs = reports.map((report) => ({ ...report, id: workspace.newId() }));
     for (const input of inputs) await workspace.reportDefect(input);
-    lastReport.show(inputs[0]?.id ?? null);
+    showReport(inputs[0]?.id ?? null);
     await workspace.saveDraft(draft);
     guard.leaveSaved();
   }

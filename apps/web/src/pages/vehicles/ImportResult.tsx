@@ -75,7 +75,7 @@ export function ImportResult({ result, isDone }: { result: VehicleImport; isDone
   const counted = (count: number) => ({ count, number: formatCount(count) });
   const remarks = [
     unchanged > 0 && t('portal.vehicles.import.unchanged', counted(unchanged)),
-    archived.length > 0 &&
+    archived[0] &&
       t('portal.vehicles.import.archived', { ...counted(archived.length), registration: archived[0] }),
     problems.length > 0 && t('portal.vehicles.import.leftOut', counted(problems.length)),
     otherSheets.length > 0 && t('portal.vehicles.import.otherSheets', { names: otherSheets.join(', ') }),
