@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { OWN_HEADERS, ROOT, announce, fail, pnpm } from './shell.js';
+import { OWN_HEADERS, ROOT, announce, fail, pnpm, run } from './shell.js';
 
 const PACKAGES = ['packages/shared', 'apps/server', 'apps/web', 'apps/mobile', 'e2e'];
 
@@ -66,7 +66,8 @@ export function build() {
     if (stampOf(name) === wanted && existsSync(join(ROOT, folder, output))) continue;
     announce(`Building the ${name}`);
     rmSync(join(STAMPS, name), { force: true });
-    if (!pnpm(['--dir', folder, 'run', 'build'], toStandardError)) fail(`The ${name} did not build.`);
+    if (!run('npm', ['run', 'build'], { ...toStandardError, cwd: join(ROOT, folder) }))
+      fail(`The ${name} did not build.`);
     stamp(name, wanted);
   }
 }
