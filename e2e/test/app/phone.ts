@@ -42,6 +42,13 @@ export function phoneOn(page) {
       phone.taps = 0;
     },
 
+    /** The browser's own setting, which the app reads when it starts. */
+    async setTextSize(percent) {
+      const settings = await page.context().newCDPSession(page);
+      await settings.send('Page.setFontSizes', { fontSizes: { standard: (16 * percent) / 100 } });
+      await page.reload();
+    },
+
     /** A browser's camera is a file chooser. */
     async addPhoto(file) {
       const thumbnails = visible(page.getByRole('button', { name: /^Remove photo/ }));

@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 import { expect } from 'vitest';
+import { button, dialog } from '../portal/controls';
+import { expectText } from '../support/checks';
 import { samplePhoto } from '../support/fleet';
 import { defectsOf, test, waitForPhotos } from './fixtures';
 
@@ -28,7 +30,7 @@ test('photos arrive upright, shrunk but never enlarged, and with no metadata', a
   const stored = await Promise.all(
     photoIds.map(async (id) => {
       const photo = await fleet.manager.api.downloadPhoto({ id, size: 'full' });
-      const { width, height, exif } = await sharp(await photo.arrayBuffer()).metadata();
+      const { width, height, exif } = await sharp(photo).metadata();
       return { width, height, exif };
     }),
   );
@@ -38,13 +40,64 @@ test('photos arrive upright, shrunk but never enlarged, and with no metadata', a
   ]);
 });
 
-test('a file that is no picture is refused in words, and the form stays', async ({ fleet, openApp }) => {
+/** The first box of an iPhone's photo, with no type, as Windows gives it. Chromium cannot decode a whole one either. */
+const HEIC = {
+  name: 'IMG_0001.HEIC',
+  mimeType: 'application/octet-stream',
+  buffer: Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'),
+};
+
+const clearPng = async () => ({
+  name: 'clear.png',
+  mimeType: 'image/png',
+  buffer: await sharp({ create: { width: 40, height: 40, channels: 4, background: '#00000000' } })
+    .png()
+    .toBuffer(),
+});
+
+const firstPixel = async (bytes) => [...(await sharp(bytes).raw().toBuffer()).subarray(0, 3)];
+
+test('the app keeps the good files, names HEIC, and leaves a transparent PNG white', async ({
+  fleet,
+  openApp,
+}) => {
+  await fleet.addVehicle('AB12CDE');
   const phone = await openApp(fleet.manager);
   await phone.tap('Report defect');
-  const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tap('Library')]);
-  await chooser.setFiles({ name: 'tyre.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a picture') });
-  await phone.sees('That photo could not be read or stored. Try another.');
-  expect(await phone.text('Photos (0 of 4)').isVisible()).toBe(true);
+  await phone.tap('AB12CDE');
+  await phone.choose('Cut');
+  const jpeg = (buffer) => ({ name: 'tyre.jpg', mimeType: 'image/jpeg', buffer });
+  async function pick(...files) {
+    const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tap('Library')]);
+    await chooser.setFiles(files);
+  }
+
+  await pick(jpeg(Buffer.from('not a picture')));
+  await phone.sees('That file could not be read as a photo. Try another.');
+  await pick(await clearPng(), HEIC, jpeg(await samplePhoto()));
+  await phone.sees(/^1 of 3 photos not added\. This browser cannot open HEIC photos\. Export it as a JPEG/);
+  await phone.tap('Send');
+  await phone.sees('Sent');
+  await phone.badge(0);
+
+  const [{ photoIds }] = await defectsOf(fleet);
+  expect(photoIds).toHaveLength(2);
+  expect(await firstPixel(await fleet.manager.api.downloadPhoto({ id: photoIds[0], size: 'full' }))).toEqual([
+    255, 255, 255,
+  ]);
+});
+
+test('so does the portal', async ({ fleet, openPortal }) => {
+  const { id } = await fleet.manager.raise(await fleet.addVehicle('AB12CDE'));
+  const page = await openPortal(fleet.manager, `/defects/${id}`);
+  await button(page, 'Add note').click();
+  const form = dialog(page, 'Add note');
+  await form.locator('input[type=file]').setInputFiles(HEIC);
+  await expectText(form, 'This browser cannot open HEIC photos');
+
+  await form.locator('input[type=file]').setInputFiles(await clearPng());
+  const [, base64] = (await form.getByAltText('Photo 1').getAttribute('src')).split(',');
+  expect(await firstPixel(Buffer.from(base64, 'base64'))).toEqual([255, 255, 255]);
 });
 
 test('the viewer turns with a swipe and zooms with a pinch', async ({ fleet, openApp }) => {

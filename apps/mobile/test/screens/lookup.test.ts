@@ -1,4 +1,4 @@
-import { fleet, goOffline, launchAs, page, tap, words } from './support';
+import { addVehicle, fleet, goOffline, holdCalls, launchAs, page, tap, words } from './support';
 
 it('blames the server for a 500 and the signal for silence, and offers Retry', async () => {
   await launchAs(fleet.manager);
@@ -15,4 +15,14 @@ it('blames the server for a 500 and the signal for silence, and offers Retry', a
   await goOffline();
   await tap('Previous month', 'Previous month');
   expect(words()).toContain('This needs a connection.');
+});
+
+it('shows how far the first pull has come', async () => {
+  for (let number = 10; number < 22; number += 1) addVehicle(`AB${number}CDE`);
+  const answer = holdCalls('scheduleFeed');
+  await launchAs(fleet.inspector);
+  expect(words()).toContain('Loading your fleet. Records so far: 12');
+
+  await answer();
+  expect(page()).not.toContain('Loading');
 });

@@ -1,5 +1,6 @@
 import { phone } from '../support/phone';
 import {
+  addNote,
   addVehicle,
   alerts,
   badge,
@@ -15,6 +16,7 @@ import {
   launchAs,
   page,
   report,
+  signIn,
   stored,
   tap,
   wait,
@@ -152,6 +154,58 @@ describe('a report that the server refuses', () => {
     expect(badge()).toBe(0);
     expect(words()).not.toContain('AB12CDE');
     expect(stored().defects).toEqual([]);
+  });
+});
+
+it('discards a refused report with its note', async () => {
+  fleet.link.inject(refusal(422, 'invalid', 'Sample refusal'), { calls: ['addDefect'] });
+  await report();
+  await tap('Saved');
+  await addNote('By the gate');
+  await tap('Back', /^Outbox/, 'Discard');
+  expect(words()).toContain('1 note, action or photo goes with it.');
+
+  await tap('Discard for good');
+  expect(words()).toContain('Everything is sent');
+  expect(callsTo('addDefectEvent')).toEqual([]);
+});
+
+it('stops the workshop waiting for a refused photo that is discarded', async () => {
+  fleet.link.inject(refusal(422, 'invalid', 'Sample refusal'), { calls: ['uploadPhoto'] });
+  await tap('Report defect', 'AB12CDE', 'Cut', 'Take photo', 'Send');
+  expect(stored().defects).toMatchObject([{ pendingPhotoIds: { length: 1 } }]);
+
+  await tap(/^Outbox/, 'Discard', 'Discard for good');
+  expect(stored().defects).toMatchObject([{ pendingPhotoIds: [] }]);
+});
+
+describe('what a leaver left unsent', () => {
+  beforeEach(async () => {
+    await goOffline();
+    await tap('Report defect', 'AB12CDE', 'Cut', 'Take photo', 'Send', 'Saved');
+    await addNote('By the gate');
+    await tap('Back', 'Account', 'Sign out', 'Sign out anyway');
+    await goOnline();
+    await signIn(fleet.manager);
+  });
+
+  it('is sent by a manager, with its note and photo', async () => {
+    await tap('Send their defect as mine');
+
+    expect(page()).not.toContain('another user');
+    expect(stored().photoIds).toHaveLength(1);
+    expect(
+      stored()
+        .defects[0].events.map(({ note }) => note)
+        .join(),
+    ).toContain('By the gate');
+  });
+
+  it('is cleared after a question, all but the report', async () => {
+    await tap('Clear their notes and photos', 'Discard for good');
+
+    expect(alerts()).toEqual(['1 unsent item belongs to another user']);
+    expect(phone.files.kept()).toEqual([]);
   });
 });
 

@@ -40,7 +40,7 @@ export const photoQuery = (
   queryOptions({
     queryKey: ['photo', id, size, ring],
     queryFn: async () => {
-      const photo = await api.downloadPhoto({ id, size });
+      const photo = new Blob([await api.downloadPhoto({ id, size })], { type: 'image/jpeg' });
       return dataUrlOf(ring ? await withRing(photo, ring) : photo);
     },
     staleTime: 'static',

@@ -1,5 +1,5 @@
 /** The strips under every screen's title, which say where the user's work is. */
-import { formatAge, t } from '@fleet-tyres/shared';
+import { formatAge, formatCount, t } from '@fleet-tyres/shared';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useLive } from '../../hooks/useLive';
@@ -10,6 +10,8 @@ import { Strip } from '../controls/Strip';
 import { Text } from '../controls/Text';
 import { Alerts } from './Alerts';
 import { LastReport } from './LastReport';
+
+const FEWEST_WORTH_COUNTING = 10;
 
 function Offline({ lastSyncAt }: { lastSyncAt: number | null }): ReactElement {
   const now = useNow();
@@ -38,10 +40,17 @@ function Paused(): ReactElement | null {
 }
 
 function Connection(): ReactElement | null {
-  const { isOffline, isPaused, lastSyncAt } = useLive(useWorkspace().status);
+  const { isOffline, isPaused, lastSyncAt, firstPull } = useLive(useWorkspace().status);
   if (isPaused) return <Paused />;
   if (isOffline) return <Offline lastSyncAt={lastSyncAt} />;
-  return null;
+  // A small fleet comes all at once, and a strip that came and went would only make the screen jump.
+  return firstPull && firstPull.loaded >= FEWEST_WORTH_COUNTING ? (
+    <Strip tone="brand" icon="cloud-download-outline">
+      <Text variant="label" tone="brand">
+        {t('app.banner.firstPull', { loaded: formatCount(firstPull.loaded) })}
+      </Text>
+    </Strip>
+  ) : null;
 }
 
 export const Banners = memo(function Banners({ isTab }: { isTab: boolean }): ReactElement {

@@ -3,11 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Callout } from '../../components/controls/Callout';
 import { Card, Fact } from '../../components/controls/Card';
+import { Row } from '../../components/controls/Layout';
 import { Body, Screen } from '../../components/controls/Screen';
 import { Question } from '../../components/controls/Sheet';
 import { Text } from '../../components/controls/Text';
+import { DeliveryPill } from '../../components/fleet/Delivery';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useMe } from '../../hooks/useLive';
+import { useLive, useMe } from '../../hooks/useLive';
 import { useWorkspace } from '../../providers/workspace';
 import { PhoneSettings } from './PhoneSettings';
 import { SignOutButton } from './SignOutButton';
@@ -18,6 +20,11 @@ export function Account(): ReactElement {
   const { run, error } = useAttempt();
   const [isAsking, setIsAsking] = useState(false);
   const isDeletionPending = deletionRequest?.status === 'pending';
+  const unsentRequest = useLive(workspace.outbox).find(({ id }) => id === deletionRequest?.id);
+  const hasOtherManager = useLive(workspace.users).some(
+    ({ id, role }) => role === 'manager' && id !== user.id,
+  );
+  const mustWait = user.role === 'manager' && !hasOtherManager && <Text>{t('people.deletionWaits')}</Text>;
   const close = (): void => setIsAsking(false);
   const requestDeletion = (): void => {
     close();
@@ -43,7 +50,14 @@ export function Account(): ReactElement {
           disabled={isDeletionPending}
           onPress={() => setIsAsking(true)}
         />
-        <Callout tone="brand" message={isDeletionPending ? t('app.account.deletionPending') : null} />
+        <Callout tone="brand" message={isDeletionPending ? t('app.account.deletionPending') : null}>
+          {unsentRequest && (
+            <Row>
+              <DeliveryPill delivery={unsentRequest.state} />
+            </Row>
+          )}
+          {mustWait}
+        </Callout>
       </Body>
       {isAsking && (
         <Question
@@ -57,7 +71,9 @@ export function Account(): ReactElement {
             },
           ]}
           onClose={close}
-        />
+        >
+          {mustWait}
+        </Question>
       )}
     </Screen>
   );

@@ -54,7 +54,7 @@ export function OutboxCard({ entry, now }: { entry: OutboxEntry; now: number }):
       <Text variant="small" tone="neutral">
         {progressOf(entry, now)}
       </Text>
-      {reason && (
+      {reason && !awaitsSignIn && (
         <Text variant="label" tone={DELIVERY_LOOK[state].tone}>
           {reason}
         </Text>
@@ -88,7 +88,11 @@ export function OutboxCard({ entry, now }: { entry: OutboxEntry; now: number }):
           help={t('app.outbox.discardHelp', { title })}
           answers={[{ label: t('app.outbox.discardConfirm'), tone: 'danger', onPress: discard }]}
           onClose={() => setIsAsking(false)}
-        />
+        >
+          {entry.alsoDiscards > 0 && (
+            <Text>{t('app.outbox.alsoDiscards', { count: entry.alsoDiscards })}</Text>
+          )}
+        </Question>
       )}
     </Card>
   );

@@ -14,6 +14,13 @@ export async function signIn({ email }) {
 export const report = (fault = 'Leaking valve', registration = 'AB12CDE') =>
   tap('Report defect', registration, fault, 'Send');
 
+/** On the defect that is open. */
+export async function addNote(text: string) {
+  await tap('Add note');
+  await fill(/^Note/, text);
+  await tap('Add note');
+}
+
 export const openVehicle = (registration = 'AB12CDE') => tap('Vehicles', registration);
 
 /** As far as the first tyre. */

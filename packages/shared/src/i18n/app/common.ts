@@ -23,6 +23,7 @@ export const common = {
     offline: 'Offline. Last sync {{age}}.',
     offlineNeverSynced: 'Offline. Not synced yet.',
     paused: 'Your session has ended. Sign in to send your work.',
+    firstPull: 'Loading your fleet. Records so far: {{loaded}}',
     saved: 'Saved',
     doNotDrive: 'Do not drive {{registration}}',
   },

@@ -22,12 +22,20 @@ export const outbox = {
     discardTitle: 'Discard this for good?',
     discardConfirm: 'Discard for good',
     discardHelp: '{{title}} never reached the server. It cannot be brought back.',
+    alsoDiscards_one: '{{count}} note, action or photo goes with it.',
+    alsoDiscards_other: '{{count}} notes, actions or photos go with it.',
     changeRegistration: 'Change registration',
     useExisting: 'Use the existing vehicle',
     stranded_one: '{{count}} unsent item belongs to another user',
     stranded_other: '{{count}} unsent items belong to another user',
     adopt_one: 'Send their defect as mine',
     adopt_other: 'Send their {{count}} defects as mine',
-    adoptHelp: 'Do this only if they will not sign in here again. Each defect gets a note naming its author.',
+    adoptExtras: 'Send their notes and photos as mine',
+    adoptHelp:
+      'Do this only if they will not sign in here again. Their notes and photos go too, and the history names the author.',
+    clear: 'Clear their notes and photos',
+    clearTitle: 'Discard {{count}} of their items for good?',
+    clearHelp:
+      'Their unsent notes, actions and photos cannot be brought back. Their defect reports and inspections stay.',
   },
 } as const;

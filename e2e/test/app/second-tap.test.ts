@@ -1,0 +1,86 @@
+import { expect } from 'vitest';
+import { createFleet, samplePhoto } from '../support/fleet';
+import { defectsOf, test as base } from './fixtures';
+import { twinPhones } from './twin-phones';
+
+const SMALL = { viewport: { width: 360, height: 640 } };
+
+/** `prepare` fills each fleet, and gives the person who holds its phone. */
+const test = base.extend('openTwins', ({ server, openApp }) => async (prepare) => {
+  const photo = { name: 'tyre.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() };
+  const fleets = await Promise.all([createFleet(server), createFleet(server)]);
+  const phones = await Promise.all(fleets.map(async (fleet) => openApp(await prepare(fleet), SMALL)));
+  for (const { page } of phones) page.on('filechooser', (chooser) => chooser.setFiles(photo));
+  const twins = await twinPhones(...phones);
+  return {
+    ...twins,
+    sees: (words) => twins.both((phone) => phone.sees(words)),
+    defects: () => defectsOf(fleets[1]),
+  };
+});
+
+test('on the defect form, two taps do what one does', async ({ openTwins }) => {
+  const { both, sees, tap, tapChoices, expectAllTapped, defects } = await openTwins(async (fleet) => {
+    for (const registration of ['AB12CDE', 'NN11NNN'])
+      await fleet.addVehicle(registration, { layoutCode: '2-2' });
+    return fleet.manager;
+  });
+  await tap('Report defect', 'Send', 'NN11NNN', 'Change');
+  await both((phone) => phone.fill('Registration or fleet number', 'AB1'));
+  await tap('Use AB1 (not listed)', 'Change');
+  await both((phone) => phone.fill('Registration or fleet number', 'AB1'));
+  await tap('AB12CDE', 'Take photo');
+  await sees('Photos (1 of 4)');
+  await tap('Library');
+  await sees('Photos (2 of 4)');
+  await tapChoices();
+  await tap('Photo 1 of 2', 'Tap the damage to ring it', 'Remove ring', 'Done', 'Photo 2 of 2', 'Close');
+  await tap('Take photo');
+  await sees('Photos (3 of 4)');
+  await tap(
+    'Remove photo 2',
+    'Remove photo 1',
+    'Back',
+    'Keep editing',
+    'Back',
+    'Close',
+    'Back',
+    'Keep as draft',
+  );
+  await tap(/Defect report/, 'Send');
+  await sees('Sent');
+  await tap('Report defect', 'Cut', 'Back', 'Discard');
+
+  expectAllTapped();
+  expect(await defects()).toMatchObject([
+    { registration: 'AB12CDE', positionCode: 'A2-RO', severity: 'critical', photoIds: { length: 1 } },
+  ]);
+});
+
+test('in an inspection, two taps do what one does', async ({ openTwins }) => {
+  const { both, sees, tap, tapChoices, expectAllTapped } = await openTwins(async (fleet) => {
+    const vehicle = await fleet.addVehicle('AB12CDE', { layoutCode: '2-2' });
+    await fleet.manager.inspect(vehicle, {}, { odometerKm: 5000 });
+    return fleet.manager;
+  });
+  await both((phone) => phone.tab('Vehicles'));
+  await tap(/AB12CDE/, 'Start inspection');
+  await both((phone) => phone.fill('Odometer (km)', '500'));
+  await tap('Next', 'Correct it', 'Next', 'It is right', 'Same for all three');
+  await both((phone) => phone.fill('Tread (mm)', '12').then(() => phone.fill('Pressure (kPa)', '110')));
+  await tap('Next', 'New tyre', 'Next', /^Use 110/);
+  await tapChoices('Same for all three', 'Defect');
+  await tap('kPa', 'Take photo');
+  await sees('Photos (1 of 2)');
+  await tap('Library');
+  await sees('Photos (2 of 2)');
+  await tap('Defect', 'Back', 'Discard', 'Next', 'Previous', 'Go to a tyre', /^A2-LO/);
+  await both((phone) => phone.readHealthyTyres(2).then(() => phone.type('Tread (mm)', '8')));
+  await tap('Back', 'Discard', 'Keep editing', 'Back', 'Report them now');
+  await sees('Sent');
+  await tap('Dismiss', /Inspection · AB12CDE/, 'Finish');
+  await sees('Summary');
+  await tap('Submit inspection', 'Done');
+
+  expectAllTapped();
+});
