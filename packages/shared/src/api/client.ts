@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import type { z } from 'zod';
 import type { PhotoReceipt, defectFilterSchema } from '../types/defect';
 import type { Page } from '../types/transport';
