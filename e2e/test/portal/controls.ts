@@ -21,3 +21,17 @@ export async function confirm(form, name) {
   await button(form, name).click();
   await form.waitFor({ state: 'detached' });
 }
+
+/** Presses the button, and lets its POST take effect but loses the reply. */
+export async function loseReply(form, name, path) {
+  const page = form.page();
+  const isCall = (url) => url.pathname === path;
+  await page.route(isCall, async (route) => {
+    if (route.request().method() !== 'POST') return route.fallback();
+    await route.fetch();
+    await route.abort();
+  });
+  await button(form, name).click();
+  await form.getByText('It may have been saved').waitFor();
+  await page.unroute(isCall);
+}

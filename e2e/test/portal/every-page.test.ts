@@ -64,7 +64,7 @@ test('on a phone the pages are in a menu', async ({ fleet, openPortal }) => {
   await button(page, 'Pages').click();
   await expectAccessible(page);
   await page.getByRole('link', { name: 'Reports' }).click();
-  await expectText(page.getByRole('main'), 'Contract adherence');
+  await expectText(page.getByRole('main'), 'contract adherence');
   await expectCount(page.getByRole('dialog'), 0);
 });
 
@@ -96,5 +96,5 @@ test('a page whose script cannot be fetched offers a reload', async ({ fleet, op
   await page.route('**/assets/MonthEnd*', (route) => route.abort(), { times: 1 });
   await page.getByRole('link', { name: 'Reports' }).click();
   await button(page, 'Reload').click();
-  await expectText(page.getByRole('main'), 'Contract adherence');
+  await expectText(page.getByRole('main'), 'contract adherence');
 });

@@ -16,10 +16,13 @@ test('the month report shows its figures and prints them', async ({ fleet, openP
 
   const page = await openPortal(manager, '/reports');
   const main = page.getByRole('main');
-  await expectText(main, 'Contract adherence 75.0% 3 of 4 scheduled inspections completed');
+  await expectText(
+    main,
+    'Compliance (contract adherence) 75.0% 3 of 4 scheduled inspections completed Due so far 75.0%',
+  );
   await expectText(main, 'Service efficiency — Mean time to resolve Defects raised 1 Defects resolved 0');
   await expectText(main, /Overlooked vehicles \(1\) .* DD44DDD No inspection in the month/);
-  await expectText(main, /Fuel waste \(estimate\) An estimate summed over 3 .* 6\.0% —/);
+  await expectText(main, /Fuel waste, summed \(estimate\) An estimate summed over 3 .* 6\.0% —/);
   await expectCount(
     page.getByRole('img', { name: 'Scheduled: 4, Completed: 3' }).locator('.recharts-bar-rectangle'),
     2,
@@ -42,7 +45,7 @@ test('the month report shows its figures and prints them', async ({ fleet, openP
     expect(text).toContain(phrase);
 
   await button(page, 'Previous month').click();
-  await expectText(main, 'Contract adherence — No inspections were due');
+  await expectText(main, 'Compliance (contract adherence) — No inspections were due');
   expect(page.url()).toContain(`month=${addMonths(monthOf(today), -1)}`);
 });
 
@@ -57,7 +60,7 @@ test('a manager adds, edits and deletes an e-mail schedule', async ({ fleet, ope
   await expectText(form, /Fill this in .* two\.example\.com: Enter an e-mail address/);
   await expectAccessible(page);
   await field(form, 'Name').fill('Month end');
-  await field(form, 'Recipients').fill('One@Example.com; two@example.com\none@example.com\n');
+  await field(form, 'Recipients').fill('"Sample, One" <One@Example.com>; two@example.com\none@example.com\n');
   await confirm(form, 'Save');
   await expectText(rows(page), 'Month end one@example.com, two@example.com Monthly');
 
@@ -65,6 +68,9 @@ test('a manager adds, edits and deletes an e-mail schedule', async ({ fleet, ope
   await form.getByRole('radio', { name: 'Weekly' }).check();
   await confirm(form, 'Save');
   await expectText(rows(page), 'Weekly');
+
+  await button(page, 'Send now: Month end').click();
+  await expectText(rows(page), /Next: .* Saved, not sent/);
 
   await button(page, 'Delete: Month end').click();
   await confirm(dialog(page, 'Delete “Month end”?'), 'Delete');

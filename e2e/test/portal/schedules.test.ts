@@ -2,7 +2,7 @@ import { addDays } from '@fleet-tyres/shared';
 import { expect } from 'vitest';
 import { expectAccessible, expectCount, expectText } from '../support/checks';
 import { test } from '../support/fixtures';
-import { button, choose, confirm, dialog, field, openTab, rows } from './controls';
+import { button, choose, confirm, dialog, field, loseReply, openTab, rows } from './controls';
 
 const openSchedules = async ({ manager }) =>
   (await manager.api.searchSchedules({ query: { view: 'open' } })).items;
@@ -32,14 +32,31 @@ test('a manager schedules a whole depot and sees its progress', async ({ fleet, 
   expect(await openSchedules(fleet)).toMatchObject([planned, planned]);
 
   await inspector.inspect(first);
+  await fleet.addVehicle('NE11NEW');
   await page.goto('/portal/schedules?view=done');
   await expectText(
     page.getByRole('main'),
     /1 of 2 scheduled inspections completed 50\.0% .* AB12CDE .* Done/,
   );
+
+  await openTab(page, 'Open');
+  await button(page, 'Schedule inspections').click();
+  await choose(form, 'Add a whole depot', 'Main depot');
+  await choose(form, 'Assigned to', 'Sample Manager');
+  await repeat.fill('56');
+  await expectText(form, '2 vehicles are already scheduled. Only 1 will be added.');
+  await confirm(form, 'Schedule');
+  await expectCount(rows(page), 3);
+
+  await choose(page, 'Assignee', 'Sample Inspector');
+  await expectCount(rows(page), 2);
+  await button(page, 'Select all').click();
+  await button(page, 'Cancel 2 selected').click();
+  await confirm(dialog(page, 'Cancel 2 inspections?'), 'Cancel inspections');
+  expect(await openSchedules(fleet)).toMatchObject([{ registration: 'NE11NEW' }]);
 });
 
-test('one inspection needs a due date, and no repeat', async ({ fleet, openPortal }) => {
+test('a past date is questioned, and can be corrected after a lost reply', async ({ fleet, openPortal }) => {
   await fleet.addVehicle('AB12CDE');
   const page = await openPortal(fleet.manager, '/schedules');
   await button(page, 'Schedule inspections').click();
@@ -48,8 +65,13 @@ test('one inspection needs a due date, and no repeat', async ({ fleet, openPorta
   await field(form, 'Due date').clear();
   await button(form, 'Schedule').click();
   await expectText(form, 'Enter a real date');
-  await field(form, 'Due date').fill('2099-05-04');
+  await field(form, 'Due date').fill('2009-05-04');
   await choose(form, 'Assigned to', 'Sample Manager');
+  await button(form, 'Schedule').click();
+  await confirm(dialog(page, '4 May 2009 is in the past'), 'Keep editing');
+  await field(form, 'Due date').fill('2099-04-05');
+  await loseReply(form, 'Schedule', '/schedules');
+  await field(form, 'Due date').fill('2099-05-04');
   await confirm(form, 'Schedule');
   expect(await openSchedules(fleet)).toMatchObject([{ dueDate: '2099-05-04', repeatDays: null }]);
 });
@@ -71,7 +93,7 @@ test('a manager reassigns and cancels, and an inspector only looks', async ({ fl
 
   await button(page, 'Cancel: AB12CDE').click();
   const question = dialog(page, 'Cancel the inspection of AB12CDE?');
-  await expectText(question, /still counts against contract adherence.* ends its repeats/);
+  await expectText(question, /still counts against compliance.* ends its repeats/);
   await confirm(question, 'Cancel inspection');
   await openTab(page, 'Cancelled or missed');
   await expectText(rows(page), /AB12CDE .* Cancelled/);
