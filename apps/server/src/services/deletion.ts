@@ -14,7 +14,6 @@ import { Created, OK, readAs, writeAs, type Caller, type Change, type Stored } f
 import { mentionOf, type Mention } from './mentions';
 import { KEY_PART, pageBy, type Ordering, type PageQuery } from './pages';
 import { notFound, owned, storedIds } from './refusals';
-import { endSessionsOf } from './sessions';
 import { changeUser, dismiss, keepAManager } from './users';
 
 const NEWEST_FIRST: Ordering<DeletionRequest> = {
@@ -48,7 +47,6 @@ async function eraseRows(change: Change, caller: Caller, person: UserRow): Promi
   const { db, orgId } = change;
   await keepAManager(change, person.id, t('people.deletionWaits'));
   await dismiss(change, caller, person);
-  await endSessionsOf(db, person.id);
   await eraseCoordinates(db, orgId, person.id);
   for (const { like, pattern } of mentionsOf(person))
     await rewriteTexts(change, like, (text) => text.replace(pattern, t('formerUser')));

@@ -117,10 +117,7 @@ export const updateUser = (
     return changeUser(change, person, { ...fields, depotIds: depotIds && JSON.stringify(depotIds) });
   });
 
-/**
- * The row stays, for the history that names the person. Their tokens open nothing from now on, and are kept
- * only so that their phone can be told why.
- */
+/** The row stays, for the history that names the person, and so that they are told whom to ask. */
 export async function dismiss(
   change: Change,
   caller: Caller,
@@ -132,6 +129,7 @@ export async function dismiss(
     await replaceRecipient(change, person.email, null);
     await deleteMailTo(change.db, change.orgId, person.email);
   }
+  await endSessionsOf(change.db, person.id);
   await changeUser(change, person, { removed: 1 });
 }
 
