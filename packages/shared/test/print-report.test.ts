@@ -107,8 +107,8 @@ test('ESG figures stand beside last month’s, and the fuel figure says what it 
     ['Early removals', '0', '0'],
     ['Regrooved tyres', '0', '0'],
     ['Under-inflated readings', '50.0%', '—'],
-    ['Fuel waste (estimate)', '3.3%', '—'],
     ['Fuel waste per measured tyre (estimate)', '0.8%', '—'],
+    ['Fuel waste, summed (estimate)', '3.3%', '—'],
   ]);
-  expect(rows[3].note).toContain('An estimate summed over 2 under-inflated readings');
+  expect(rows[4].note).toContain('An estimate summed over 2 under-inflated readings');
 });
