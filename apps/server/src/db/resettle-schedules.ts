@@ -87,7 +87,7 @@ function corrected(chain: Chain, visits: Visit[]): Row[] {
     )
       return { ...before, seriesStart: row.seriesStart, missedUntil: row.missedUntil };
     const { assigneeId } =
-      chain.findLast(({ dueDate }) => row.status === 'open' || dueDate <= row.dueDate) ?? row;
+      chain.filter(({ dueDate }) => row.status === 'open' || dueDate <= row.dueDate).at(-1) ?? row;
     return { ...row, assigneeId, id: before?.id ?? derivedId(first.id, row.dueDate) };
   });
   const unreached = chain

@@ -19,7 +19,7 @@ export async function recordReportOutcome(
     sent: null,
     saved: null,
     waiting: t('server.mail.retrying'),
-    failed: t('server.mail.refused', { recipient, code: replyCode }),
+    failed: t('server.mail.refused', { recipient, code: replyCode ?? '?' }),
   };
   const others = fromJson(row.results).filter((result) => result.recipient !== recipient);
   const results = JSON.stringify([...others, { recipient, at, outcome, detail: details[outcome] }]);

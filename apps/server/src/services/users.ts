@@ -26,7 +26,7 @@ import { endSessionsOf } from './sessions';
 export async function keepAManager(
   { db, orgId }: Scope,
   leavingId: string,
-  refusal = t('server.lastManager'),
+  refusal: string = t('server.lastManager'),
 ): Promise<void> {
   const managers = await membersInRole(db, { orgId, role: 'manager' });
   if (managers.every(({ id }) => id === leavingId)) throw invalidField('role', refusal);

@@ -17,7 +17,7 @@ function InviteAgain({ person: { id, name, email } }: { person: User }): ReactNo
   const { message } = App.useApp();
   const task = useTask(async () => {
     await api.sendInvitation({ params: { id } });
-    void message.success(t('portal.people.invited', { name, email }));
+    void message.success(t('portal.people.invited', { name, email: email ?? '' }));
   });
   return <RowAction label={t('portal.people.inviteAgain')} name={name} {...task} />;
 }

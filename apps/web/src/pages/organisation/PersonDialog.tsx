@@ -46,7 +46,8 @@ export function PersonDialog({ person, returning, onClose }: Props): ReactNode {
       schema={userInputSchema}
       question={({ role }) => isMe && role !== 'manager' && STEP_DOWN}
       save={async (...entry) => {
-        const { name, email } = await store(...entry);
+        await store(...entry);
+        const [{ name, email }] = entry;
         if (!isMe && email !== person?.email)
           void message.success(t('portal.people.invited', { name, email }));
       }}

@@ -33,7 +33,7 @@ interface Props extends Changing {
 export function ScheduleChange({ action, schedules, onDone, onClose }: Props): ReactNode {
   const { today } = useMe();
   const { message, modal } = App.useApp();
-  const subject = { count: schedules.length, registration: schedules[0]?.registration };
+  const subject = { count: schedules.length, registration: schedules[0]?.registration ?? '' };
 
   async function change(call: (ids: string[]) => Promise<{ items: Schedule[] }>): Promise<void> {
     const answers = await inCalls(
