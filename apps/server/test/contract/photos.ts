@@ -12,7 +12,7 @@ export function photos(target: () => Target): void {
       remoteKey: expect.stringContaining(id),
     });
     for (const size of ['full', 'thumb']) {
-      const bytes = new Uint8Array(await (await fitter.downloadPhoto({ id, size })).arrayBuffer());
+      const bytes = await fitter.downloadPhoto({ id, size });
       expect([...bytes.slice(0, 2), ...bytes.slice(-2)]).toEqual([0xff, 0xd8, 0xff, 0xd9]);
     }
   });

@@ -61,7 +61,7 @@ describe('the demo', SLOW, () => {
     );
     expect(items.flatMap(({ pendingPhotoIds }) => pendingPhotoIds)).toEqual([]);
     const [id] = items.flatMap(({ photoIds }) => photoIds);
-    expect((await manager.downloadPhoto({ id, size: 'full' })).size).toBeGreaterThan(5000);
+    expect((await manager.downloadPhoto({ id, size: 'full' })).length).toBeGreaterThan(5000);
   });
 
   it('has work that is due and overdue, and a report for last month', async () => {

@@ -25,7 +25,7 @@ export interface DefectRecord {
 const fact = (label: string, value: string | null | false): Markup =>
   markup`${
     value &&
-    markup`<tr><th scope="row" width="110" style="${CELL}">${label}</th>
+    markup`<tr><th scope="row" width="130" style="${CELL}">${label}</th>
 <td style="${CELL};white-space:pre-wrap">${value}</td></tr>\n`
   }`;
 

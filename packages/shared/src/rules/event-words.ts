@@ -65,7 +65,11 @@ export function eventFacts(event: DefectEvent, unit: PressureUnit): string[] {
     relatedDefectId &&
     (action === 'amend' || action === 'raise') &&
     t(`history.related.${action}`, { reference: referenceOf(relatedDefectId) });
-  return [...changeFacts(event), ...(repair ? repairFacts(repair, unit) : []), ...(link ? [link] : [])];
+  return [
+    ...changeFacts(event),
+    ...(repair ? repairFacts(repair, unit).filter((fact) => fact !== event.note) : []),
+    ...(link ? [link] : []),
+  ];
 }
 
 /** Why an event in the history changed nothing. Null if it applied. */

@@ -17,7 +17,7 @@ export interface EventContext extends Receipt {
   settings: GradingSettings;
   /** Only a `reject` reads these. They must include the defect that it names. */
   defects: readonly Defect[];
-  findVehicle: (id: string) => (VehicleRef & Pick<Vehicle, 'positions' | 'tyres'>) | undefined;
+  findVehicle: (id: string) => (VehicleRef & Pick<Vehicle, 'positions' | 'tyres' | 'unlisted'>) | undefined;
   findUser: (id: string) => Author | undefined;
 }
 

@@ -4,18 +4,25 @@ import type { Repair, RepairInput } from '../types/repair';
 import type { Vehicle } from '../types/vehicle';
 import { gradeReading, type Grade, type GradingSettings, type Measurement } from './grading';
 
-type Tyres = Pick<Vehicle, 'positions' | 'tyres'>;
+type Tyres = Pick<Vehicle, 'positions' | 'tyres' | 'unlisted'>;
 
-/** Grades figures like a reading of that position. With no target to go by, a pressure is not judged. */
+/**
+ * Grades figures like a reading of that position. With no position, the vehicle's lowest target stands in. A
+ * vehicle that is not listed has no true target, so its pressure is not judged.
+ */
 export function gradeAtPosition(
   figures: Omit<Measurement, 'targetKpa'>,
   positionCode: string | null,
-  vehicle: Pick<Vehicle, 'positions'> | undefined,
+  vehicle: Tyres | undefined,
   settings: GradingSettings,
 ): Grade {
-  const position = vehicle?.positions.find(({ code }) => code === positionCode);
-  const pressureKpa = position ? figures.pressureKpa : null;
-  return gradeReading({ ...figures, pressureKpa, targetKpa: position?.targetKpa ?? 0 }, settings);
+  if (!vehicle || vehicle.unlisted)
+    return gradeReading({ ...figures, pressureKpa: null, targetKpa: 0 }, settings);
+  const { positions } = vehicle;
+  const targetKpa =
+    positions.find(({ code }) => code === positionCode)?.targetKpa ??
+    Math.min(...positions.map((each) => each.targetKpa));
+  return gradeReading({ ...figures, targetKpa }, settings);
 }
 
 /** A repair whose grade is "fail" cannot resolve a defect. The grade's causes say why. */

@@ -66,6 +66,12 @@ describe('a repair', () => {
     },
   );
 
+  it('has its pressure judged with no tyre named, but not against an unlisted vehicle’s guessed target', () => {
+    const statusOn = (on) =>
+      repair(raise({ positionCode: null }), { on, repair: { outcome: 'repaired', pressureKpa: 450 } }).status;
+    expect([VEHICLE, { ...VEHICLE, unlisted: true }].map(statusOn)).toEqual(['acknowledged', 'resolved']);
+  });
+
   it('takes off the last reading’s tread unless one is given, and nothing unless it replaces', () => {
     const takenOff = (figures) =>
       mended({ tags: ['cut'], treadMm: [9, 8, 8.5] }, figures).defect.repair.removedTreadMm;

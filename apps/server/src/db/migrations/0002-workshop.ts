@@ -13,6 +13,8 @@ const STATEMENTS = `
   alter table defects add column "duplicateOf" text;
   alter table defects add column "chaseFrom" text;
   create index defects_to_chase on defects ("chaseFrom") where "chaseFrom" is not null;
+  drop index defects_queue;
+  create index defects_queue on defects ("orgId", status, priority, "raisedAt", id, "vehicleId", "referenceKey");
 
   alter table defect_events add column "assigneeId" text references users (id);
   alter table defect_events add column details text not null default '{}';
