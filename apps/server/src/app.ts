@@ -66,7 +66,9 @@ export async function buildApp(backend: Backend, options: AppOptions = {}): Prom
     ...loggingOptions(log),
     trustProxy,
     bodyLimit: LIMITS.jsonBytes,
-    requestTimeout: 2 * LIMITS.photoDeadlineMs,
+    // A photo on a weak link takes many minutes, so only silence ends a request early.
+    requestTimeout: 30 * 60_000,
+    connectionTimeout: 2 * 60_000,
     frameworkErrors: answerError,
   });
   app.setErrorHandler(answerError);

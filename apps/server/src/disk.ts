@@ -1,4 +1,4 @@
-import { readdir, rm, stat } from 'node:fs/promises';
+import { open, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 /** Null when the file or folder is not there. Any other failure is passed on. */
@@ -15,5 +15,16 @@ export async function removeFilesOlderThan(folder: string, ageMs: number): Promi
   for (const name of await entriesOf(folder)) {
     const file = await ifPresent(stat(join(folder, name)));
     if (file?.isFile() && Date.now() - file.mtimeMs > ageMs) await rm(join(folder, name), { force: true });
+  }
+}
+
+export async function syncFolder(path: string): Promise<void> {
+  // Windows cannot open a folder to sync it, and journals its entries itself.
+  if (process.platform === 'win32') return;
+  const folder = await open(path, 'r');
+  try {
+    await folder.sync();
+  } finally {
+    await folder.close();
   }
 }

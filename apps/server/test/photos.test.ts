@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, utimes, writeFile } from 'node:fs/promises';
-import { request } from 'node:http';
+import { once } from 'node:events';
+import { mkdir, readdir, rm, utimes, writeFile } from 'node:fs/promises';
+import { Agent, request } from 'node:http';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { entriesOf } from '../src/disk';
 import { removeAbandonedParts } from '../src/photos/files';
 import { addFleet, startFleet } from './support/fleet';
 import { markedImage, noisyJpeg, redCorner } from './support/images';
@@ -33,6 +35,20 @@ async function setUp() {
 async function sizeOf(jpeg: Buffer) {
   const { width, height } = await sharp(jpeg).metadata();
   return `${width}×${height}`;
+}
+
+async function formOf({ session }, id: string, file: Buffer) {
+  const form = new FormData();
+  form.append('id', id);
+  form.append('file', new Blob([file]), 'photo.jpg');
+  const encoded = new Response(form);
+  const body = Buffer.from(await encoded.arrayBuffer());
+  const headers = {
+    authorization: `Bearer ${session.accessToken}`,
+    'content-type': encoded.headers.get('content-type'),
+    'content-length': body.length,
+  };
+  return { body, headers };
 }
 
 function segment(marker: number, text: string) {
@@ -143,38 +159,75 @@ describe('a file that is not a whole JPEG', () => {
         'The file is not a whole JPEG',
       ]);
     }
-    expect(await readdir(server.backend.paths.photos, { recursive: true })).toEqual(['incoming']);
+    expect(await readdir(server.backend.paths.photos, { recursive: true })).toEqual([]);
   });
 
-  it('is never served when the upload is cut at 60%, and can be sent again', async () => {
+  it.each([
+    ['in memory', 0],
+    ['on disk', 2_000_000],
+  ])('is never served when an upload that waits %s is cut at 60%%', async (_where, padding) => {
     const { server, inspector } = await setUp();
     const [id, photo] = [randomUUID(), await noisyJpeg(800, 600)];
-    const form = new FormData();
-    form.append('id', id);
-    form.append('file', new Blob([photo]), 'photo.jpg');
-    const encoded = new Response(form);
-    const body = Buffer.from(await encoded.arrayBuffer());
-    const headers = {
-      authorization: `Bearer ${inspector.session.accessToken}`,
-      'content-type': encoded.headers.get('content-type'),
-      'content-length': body.length,
-    };
-    const parts = () => readdir(join(server.backend.paths.photos, 'incoming'));
-    const upload = request(`${server.url}/photos`, { method: 'POST', headers }).on('error', () => {});
-    upload.write(body.subarray(0, body.length * 0.6));
-    await vi.waitFor(async () => expect(await parts()).toHaveLength(1), 10_000);
-    upload.destroy();
+    const { body, headers } = await formOf(inspector, id, Buffer.concat([photo, Buffer.alloc(padding)]));
+    const parts = () => entriesOf(join(server.backend.paths.photos, 'incoming'));
+    async function sendPart() {
+      const upload = request(`${server.url}/photos`, { method: 'POST', headers }).on('error', () => {});
+      upload.write(body.subarray(0, body.length * 0.6));
+      const [arrived] = await once(server.app.server, 'request');
+      await vi.waitFor(() => expect(arrived.readableDidRead).toBe(true), { interval: 1, timeout: 10_000 });
+      await vi.waitFor(async () => expect(await parts()).toHaveLength(padding ? 1 : 0), 10_000);
+      upload.destroy();
+    }
+    // More than there are places in memory, each of which must be given back.
+    for (let count = 0; count < (padding ? 1 : 40); count += 1) await sendPart();
     await vi.waitFor(async () => expect(await parts()).toEqual([]), 10_000);
+    expect(await readdir(server.backend.paths.photos)).toEqual(padding ? ['incoming'] : []);
 
     expect((await inspector.send(`/photos/${id}`)).status).toBe(404);
     expect((await inspector.upload(id, photo)).status).toBe(201);
   });
 });
 
+it('answers the next request on a connection that brought 10.6 MB', async () => {
+  const { server, inspector } = await setUp();
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  onTestFinished(() => agent.destroy());
+  const { body, headers } = await formOf(inspector, randomUUID(), Buffer.alloc(10.6 * 2 ** 20));
+  const calls = [
+    request(`${server.url}/photos`, { method: 'POST', headers, agent }).end(body),
+    request(`${server.url}/health`, { agent }).end(),
+  ];
+  const statuses = calls.map(async (call) => (await once(call, 'response'))[0].resume().statusCode);
+  expect(await Promise.all(statuses)).toEqual([413, 200]);
+});
+
+it('answers 5xx when the decoder runs out of memory, so that the phone tries again', async () => {
+  const { inspector } = await setUp();
+  const [id, photo] = [randomUUID(), await markedImage(2000, 100).jpeg().toBuffer()];
+  const toBuffer = vi.spyOn(sharp.prototype, 'toBuffer');
+  onTestFinished(() => toBuffer.mockRestore());
+  for (const message of ['VipsJpeg: Insufficient memory (case 4)', 'std::bad_alloc', 'Unknown error']) {
+    toBuffer.mockRejectedValueOnce(new Error(message));
+    expect((await inspector.upload(id, photo)).status).toBe(500);
+  }
+  expect((await inspector.upload(id, photo)).status).toBe(201);
+});
+
+it('says so when a photo’s file is lost, and takes the photo again', async () => {
+  const { server, inspector, download } = await setUp();
+  const [id, photo] = [randomUUID(), await noisyJpeg(64, 48)];
+  const { remoteKey } = await (await inspector.upload(id, photo)).json();
+  await rm(join(server.backend.paths.photos, remoteKey));
+  const reply = await inspector.send(`/photos/${id}?size=thumb`);
+  expect([reply.status, (await reply.json()).error.message]).toEqual([404, expect.stringMatching(/missing/)]);
+  expect((await inspector.upload(id, photo)).status).toBe(201);
+  expect((await download(id)).equals(photo)).toBe(true);
+});
+
 it('clears away old part files, and leaves those that may still be written', async () => {
   const { server } = await startFleet();
   const root = server.backend.paths.photos;
-  await removeAbandonedParts(root);
+  await mkdir(join(root, 'incoming'));
   for (const name of ['old', 'new']) await writeFile(join(root, 'incoming', name), 'part');
   await utimes(join(root, 'incoming', 'old'), 0, 0);
   await removeAbandonedParts(root);

@@ -7,7 +7,7 @@ import { sendDueMail, startMailServer } from './support/mail';
 
 async function setUp() {
   const mail = await startMailServer();
-  const fleet = await startFleet(mail.settings);
+  const fleet = await startFleet({ ...mail.settings, publicUrl: 'https://tyres.example.com' });
   const post = (url: string, payload: object, remoteAddress = '127.0.0.1') =>
     fleet.server.app.inject({ method: 'POST', url, payload, remoteAddress });
   const { email } = fleet.inspector;
@@ -16,15 +16,19 @@ async function setUp() {
     mail,
     email,
     post,
-    request: (address = email) => post('/auth/request-code', { email: address }),
-    verify: async (code: string) => (await post('/auth/verify', { email, code })).statusCode,
+    request: (address = email, deviceKey?: string) =>
+      post('/auth/request-code', { email: address, deviceKey }),
+    verify: async (code: string, deviceKey?: string) =>
+      (await post('/auth/verify', { email, code, deviceKey })).statusCode,
     async mailedCode() {
       await sendDueMail(fleet.server.backend);
-      return /\b\d{6}\b/.exec(mail.inbox.at(-1).body)[0];
+      return /code is (\d{6})/.exec(mail.inbox.at(-1).body)[1];
     },
   };
 }
 
+const [PHONE, OTHER_PHONE] = ['the-key-of-their-own-phone', 'the-key-of-another-phone'];
+const times = (length: number, task) => Promise.all(Array.from({ length }, task));
 const otherThan = (code: string) => (code === '000000' ? '000001' : '000000');
 
 describe('a sign-in code', () => {
@@ -71,13 +75,38 @@ describe('a sign-in code', () => {
     expect(stored).not.toContain(inspector.session.refreshToken);
   });
 
-  it('from the operator is not replaced by a mail that was still waiting', async () => {
-    const { server, email, request, verify, mail } = await setUp();
-    await request();
-    const code = await server.codeFor(email);
+  it('stays valid when another is asked for, and a wrong try counts against them all', async () => {
+    const { request, verify, mailedCode } = await setUp();
+    const codes = [];
+    while (codes.length < 3) codes.push(await request().then(mailedCode));
+    expect(await verify(codes[0])).toBe(200);
+    await times(5, () => verify(codes[0]));
+    expect([await verify(codes[1]), await verify(codes[2])]).toEqual([400, 400]);
+  });
+
+  it('works when the mail server took it and dropped the line, and only once', async () => {
+    const { server, email, request, verify, mailedCode, mail, clock } = await setUp();
+    mail.mishaps.set(email, 'drop');
+    const code = await request().then(mailedCode);
+    clock.advance(MINUTE);
     await sendDueMail(server.backend);
-    expect(mail.inbox).toEqual([]);
+    expect(mail.inbox.map(({ body }) => body.includes(code))).toEqual([true, true]);
     expect(await verify(code)).toBe(200);
+    clock.advance(MINUTE);
+    expect(await verify(await mailedCode())).toBe(400);
+  });
+
+  it('can be repeated after a lost reply, from that device alone, until it signs out', async () => {
+    const { server, email, verify, post } = await setUp();
+    const code = await server.codeFor(email);
+    expect(await verify(code, PHONE)).toBe(200);
+    expect([await verify(code), ...(await times(5, () => verify(code, OTHER_PHONE)))]).toEqual(
+      Array(6).fill(400),
+    );
+    const repeat = await post('/auth/verify', { email, code, deviceKey: PHONE });
+    expect(repeat.json().user.email).toBe(email);
+    await post('/auth/sign-out', repeat.json());
+    expect(await verify(code, PHONE)).toBe(400);
   });
 
   it('is not sent once it has lapsed in the queue', async () => {
@@ -87,6 +116,60 @@ describe('a sign-in code', () => {
     await sendDueMail(server.backend);
     expect(mail.inbox).toEqual([]);
     expect((await dumpTables(server)).mail).toBe('[]');
+  });
+});
+
+describe('someone who uses up a colleague’s codes and tries', () => {
+  it('cannot lock them out of a phone that they have signed in on', async () => {
+    const { server, email, request, verify, mailedCode } = await setUp();
+    await verify(await server.codeFor(email), PHONE);
+    await times(5, () => request(email, OTHER_PHONE)).then(mailedCode);
+    expect((await request(email, OTHER_PHONE)).statusCode).toBe(429);
+
+    expect((await request(email, PHONE)).statusCode).toBe(200);
+    const code = await mailedCode();
+    await times(5, () => verify(otherThan(code), OTHER_PHONE));
+    expect([await verify(code, OTHER_PHONE), await verify(code, PHONE)]).toEqual([400, 200]);
+  });
+
+  it('cannot stop a code from the operator or an invitation, even from the same network', async () => {
+    const { server, manager, inspector, email, request, verify, mailedCode } = await setUp();
+    const spoilt = await request().then(mailedCode);
+    await times(600, () => verify(otherThan(spoilt)));
+    expect(await verify(spoilt)).toBe(429);
+
+    expect(await verify(await server.codeFor(email))).toBe(200);
+    await manager.api.sendInvitation({ params: inspector });
+    expect(await verify(await mailedCode())).toBe(200);
+  });
+});
+
+describe('an invitation', () => {
+  it('brings a new person the app’s link and a code that no manager sees', async () => {
+    const { manager, post, mailedCode, mail } = await setUp();
+    const person = {
+      name: 'Sample Driver',
+      email: 'new+driver@example.com',
+      role: 'inspector',
+      depotIds: [],
+    };
+    const reply = await (await manager.post('/users', person)).text();
+    const code = await mailedCode();
+    expect(mail.inbox).toMatchObject([{ to: [person.email], subject: 'Join Sample Haulage on Fleet Tyres' }]);
+    expect(mail.inbox[0].body).toContain('https://tyres.example.com/app/#email=new%2Bdriver%40example.com');
+    expect(reply).not.toMatch(new RegExp(`\\b${code}\\b`));
+    expect((await post('/auth/verify', { email: person.email, code })).json().user.name).toBe(person.name);
+  });
+
+  it('is sent again five times in 15 minutes, and never to someone who has left', async () => {
+    const { server, manager, inspector, mail } = await setUp();
+    const invite = () => manager.api.sendInvitation({ params: inspector });
+    expect(await times(5, invite)).toEqual(Array(5).fill({ ok: true }));
+    await expect(invite()).rejects.toMatchObject(refusedWith(429));
+    await manager.api.removeUser({ params: inspector, query: {} });
+    await expect(invite()).rejects.toMatchObject(refusedWith(404));
+    await sendDueMail(server.backend);
+    expect(mail.inbox).toEqual([]);
   });
 });
 
@@ -159,8 +242,21 @@ describe('tokens', () => {
     expect(await refresh()).toBe(401);
 
     clock.advance(60 * DAY);
-    await pruneSignIn(server.backend);
+    await pruneSignIn(server.backend, clock.now());
     expect((await dumpTables(server)).tokens).toBe('[]');
+  });
+
+  it('tell a leaver’s phone why they have ended, and stay ended if the person comes back', async () => {
+    const { manager, inspector, post } = await setUp();
+    const errors = async () => [
+      (await (await inspector.send('/me')).json()).error,
+      (await post('/auth/refresh', inspector.session)).json().error,
+    ];
+    const ended = { code: 'unauthorised', message: 'Sign in again' };
+    await manager.api.removeUser({ params: inspector, query: {} });
+    expect(await errors()).toEqual(Array(2).fill({ ...ended, fields: { account: 'removed' } }));
+    await manager.api.addUser({ body: { ...inspector.session.user, id: null } });
+    expect(await errors()).toEqual([ended, ended]);
   });
 
   it('keep the portal’s refresh token in a cookie that scripts cannot read', async () => {

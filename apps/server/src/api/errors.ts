@@ -23,6 +23,8 @@ export function answerError(
   if (status >= 500) request.log.error({ err: thrown, route: request.routeOptions.url }, 'A request failed');
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   if (retryAfterMs) reply.header('retry-after', Math.ceil(retryAfterMs / 1000));
+  // The next request on this connection lies behind whatever is left of a refused upload.
+  request.raw.unpipe().resume();
   reply.code(status).type('application/json').header('cache-control', 'no-store');
   reply.send({ error: { code, message: error.message, fields }, current });
 }

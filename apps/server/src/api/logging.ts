@@ -1,7 +1,7 @@
 /** Logs name routes and outcomes. They never hold an address, a header, a query or a body. */
 import { LogController, type FastifyReply, type FastifyRequest, type FastifyServerOptions } from 'fastify';
 
-export type LogTarget = boolean | { write(line: string): void };
+export type LogTarget = false | { write(line: string): void };
 
 /** Mail servers and databases quote addresses in their errors. */
 const withoutAddresses = (text: string): string =>
@@ -22,7 +22,7 @@ export function loggingOptions(log: LogTarget): Pick<FastifyServerOptions, 'logg
   return {
     logController: new RouteLog(),
     logger: {
-      ...(log !== true && { stream: log }),
+      stream: log,
       serializers: {
         req: ({ method }) => ({ method }),
         err: ({ name, code, message, stack = '' }) => ({

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { version } from '../../package.json';
 import { backUp } from '../backup/back-up';
 import { restore } from '../backup/restore';
-import { changeEpoch } from '../services/epoch';
+import { recoverFromRestore } from '../services/epoch';
 import { createOrganisation } from '../services/organisations';
 import { issueCode } from '../services/sign-in';
 import { readSettings, type Environment } from '../settings';
@@ -18,6 +18,11 @@ const folderSchema = z
   .string()
   .min(1)
   .transform((path) => resolve(path));
+
+function nameMissing(photos: string[]): void {
+  if (photos.length > 0)
+    console.log(t('cli.backup.missing', { count: photos.length, names: photos.join('\n') }));
+}
 
 const COMMANDS = {
   demo: command({}, demo),
@@ -49,20 +54,27 @@ const COMMANDS = {
 
   backup: command({ DIR: folderSchema }, async (environment, { DIR: folder }) => {
     const dataDir = embeddedDataDir(requireDatabase(readSettings(environment)));
-    const count = await backUp(dataDir, folder);
+    const { count, missing } = await backUp(dataDir, folder);
     console.log(t('cli.backup.done', { count, folder }));
+    nameMissing(missing);
   }),
 
   restore: command({ DIR: folderSchema }, async (environment, { DIR: folder }) => {
-    const dataDir = embeddedDataDir(readSettings(environment));
+    const settings = readSettings(environment);
+    const { dataDir, databaseUrl } = settings;
     makePrivate(dataDir);
-    await restore(folder, dataDir);
-    console.log(t('cli.backup.restored', { dataDir }));
+    const missing = databaseUrl
+      ? await withBackend(settings, ({ db }) => restore(folder, dataDir, db))
+      : await restore(folder, dataDir);
+    console.log(t(databaseUrl ? 'cli.backup.restoredToPostgres' : 'cli.backup.restored', { dataDir }));
+    console.log(t('cli.newEpoch'));
+    nameMissing(missing);
   }),
 
   'new-epoch': command({}, async (environment) => {
-    await withBackend(requireDatabase(readSettings(environment)), changeEpoch);
+    const missing = await withBackend(requireDatabase(readSettings(environment)), recoverFromRestore);
     console.log(t('cli.newEpoch'));
+    nameMissing(missing);
   }),
 };
 

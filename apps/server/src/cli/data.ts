@@ -16,9 +16,12 @@ export async function openData(options: BackendOptions): Promise<Backend> {
     makePrivate(options.dataDir);
     return await openBackend(options);
   } catch (cause) {
+    const reason = reasonOf(cause);
     const isFolderFault = !options.databaseUrl || (cause instanceof Error && 'path' in cause);
+    if (!isFolderFault && /SSL|TLS|certificate/.test(reason))
+      throw new Error(t('cli.setting.databaseTls', { reason }), { cause });
     const setting = isFolderFault ? 'DATA_DIR' : 'DATABASE_URL';
-    throw new Error(t('cli.setting.cannotOpen', { setting, reason: reasonOf(cause) }), { cause });
+    throw new Error(t('cli.setting.cannotOpen', { setting, reason }), { cause });
   }
 }
 

@@ -3,7 +3,9 @@ import { isIPv6, type AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { t } from '@fleet-tyres/shared';
 import type { FastifyInstance } from 'fastify';
+import type { LogTarget } from '../api/logging';
 import { buildApp } from '../app';
+import { isLoopback } from '../loopback';
 import { startMailWorker } from '../mail/worker';
 import type { BackendOptions } from '../services/backend';
 import type { Settings } from '../settings';
@@ -45,7 +47,7 @@ async function drain(app: FastifyInstance): Promise<void> {
 /** Resolves with the address once it listens. A signal ends it, after the requests in flight. */
 export async function listen(
   settings: Settings,
-  { log, onCode }: { log: boolean; onCode?: BackendOptions['onCode'] },
+  { log, onCode }: { log: LogTarget; onCode?: BackendOptions['onCode'] },
 ): Promise<string> {
   const { host, port, tls, trustProxy, rateLimitPerMinute } = settings;
   const backend = await openData({ ...settings, onCode });
@@ -64,6 +66,10 @@ export async function listen(
     await backend.close();
     throw explained(error, settings);
   }
+  const bound = app.server.address() as AddressInfo;
+  const address = `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${bound.port}`;
+  // With no proxy in front, a server on loopback has no other address for mail to link to.
+  if (isLoopback(host) && !trustProxy) backend.options.publicUrl ??= address;
   const worker = startMailWorker(backend, app.log);
 
   // The handlers stay on, because Ctrl-C under npm arrives twice.
@@ -71,11 +77,11 @@ export async function listen(
     .then(() => drain(app))
     .then(() => worker.stop())
     .then(() => backend.close())
+    // A mail server that hangs, or a log that nobody reads, would otherwise keep the process alive.
+    .then(() => setTimeout(() => process.exit(), 500).unref())
     .catch((error: unknown) => {
       console.error(reasonOf(error));
       process.exit(1);
     });
-
-  const bound = app.server.address() as AddressInfo;
-  return `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${bound.port}`;
+  return address;
 }

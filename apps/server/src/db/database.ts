@@ -10,6 +10,8 @@ export type Queries = Kysely<Tables>;
 export type Work<Result> = (db: Queries) => Promise<Result>;
 
 export interface Database {
+  /** Runs a single query, which needs no transaction. */
+  lookUp<Result>(query: Work<Result>): Promise<Result>;
   /** Runs the work against one snapshot. */
   read<Result>(work: Work<Result>): Promise<Result>;
   /**
@@ -17,5 +19,12 @@ export interface Database {
    * that the work locks first, so that writes which would wait for each other can share a commit.
    */
   write<Result>(work: Work<Result>, lock?: string): Promise<Result>;
+  /** Clears erased text out of SQLite's log. PostgreSQL clears its own files as it vacuums. */
+  scrub(): Promise<void>;
   close: () => Promise<void>;
 }
+
+/** How many statements a connection keeps prepared. */
+export const PREPARED_STATEMENTS = 300;
+/** Longer statements carry long lists of parameters, and seldom come again. */
+export const PREPARED_SQL_LENGTH = 2500;

@@ -3,6 +3,7 @@ import type { Backend } from '../services/backend';
 import { alertLetter } from './letters/alert';
 import type { Content } from './letters/content';
 import { reportLetter } from './letters/report';
+import { restoredLetter } from './letters/restored';
 import { codeLetter, invitationLetter } from './letters/sign-in';
 
 /** What a queued mail says now. Null when there is no longer any reason to send it. */
@@ -13,6 +14,8 @@ export function compose(backend: Backend, mail: QueuedMail): Promise<Content | n
       return codeLetter(backend, { ...mail, topic });
     case 'invitation':
       return invitationLetter(backend, { ...mail, topic });
+    case 'restored':
+      return restoredLetter(backend);
     case 'alert':
       return alertLetter(backend, topic);
     case 'report':

@@ -2,16 +2,24 @@
  * Holds requests until their organisation changes. One query a tick reads the change counters of all who
  * wait, so a change made by another process is seen as soon as one of our own.
  */
+import { performance } from 'node:perf_hooks';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { CallArguments, CallReply, User } from '@fleet-tyres/shared';
-import { feedHeads } from '../db/queries/organisations';
+import { feedHead, feedHeads } from '../db/queries/organisations';
 import type { Backend } from './backend';
 
 const LOOK_EVERY_MS = 100;
 
+// Everyone who is answered pulls. So a crowd is answered a few at a time, leaving the server free for reports.
+const ANSWERS_AT_ONCE = 4;
+const BUSY_SHARE = 0.4;
+const LONGEST_PAUSE_MS = 50;
+
 interface Waiter {
-  orgId: string;
-  since: string;
-  release: (marker: string) => void;
+  user: User;
+  /** The latest marker that is known, and so the answer. */
+  marker: string;
+  answer: () => void;
 }
 
 export interface ChangeWatch {
@@ -23,57 +31,85 @@ export interface ChangeWatch {
   close(): void;
 }
 
-export function watchChanges(backend: Backend): ChangeWatch {
-  const waiters = new Set<Waiter>();
-  let isLooking = false;
-  let isClosed = false;
+const markerOf = ({ epoch, seq }: { epoch: string; seq: number }): string => `${epoch}.${seq}`;
 
-  async function readMarkers(orgIds: string[]): Promise<Map<string, string>> {
-    const heads = await backend.db.read((db) => feedHeads(db, orgIds));
-    return new Map(heads.map(({ id, epoch, seq }) => [id, `${epoch}.${seq}`]));
+async function pauseWhileBusy(): Promise<void> {
+  const start = performance.eventLoopUtilization();
+  for (;;) {
+    await sleep(2);
+    const { utilization, active, idle } = performance.eventLoopUtilization(start);
+    if (utilization < BUSY_SHARE || active + idle > LONGEST_PAUSE_MS) return;
   }
+}
 
-  const releaseAll = (): void => waiters.forEach(({ release, since }) => release(since));
+export function watchChanges({ db }: Backend): ChangeWatch {
+  const upToDate = new Set<Waiter>();
+  const behind = { workshop: new Set<Waiter>(), inspectors: new Set<Waiter>() };
+  const queueOf = ({ role }: User): Set<Waiter> =>
+    role === 'inspector' ? behind.inspectors : behind.workshop;
+  let [isLooking, isAnswering, isClosed] = [false, false, false];
+
+  async function answerThoseBehind(): Promise<void> {
+    if (isAnswering) return;
+    isAnswering = true;
+    for (let count = 1; ; count += 1) {
+      const [next] = behind.workshop.size > 0 ? behind.workshop : behind.inspectors;
+      if (!next) break;
+      next.answer();
+      if (count % ANSWERS_AT_ONCE === 0) await pauseWhileBusy();
+    }
+    isAnswering = false;
+  }
 
   async function look(): Promise<void> {
-    isLooking = waiters.size > 0;
-    if (!isLooking) return;
-    try {
-      const asked = [...waiters];
-      const markers = await readMarkers([...new Set(asked.map(({ orgId }) => orgId))]);
-      for (const { orgId, since, release } of asked) {
-        const marker = markers.get(orgId) ?? since;
-        if (marker !== since) release(marker);
-      }
-    } catch {
-      // Each client's next request meets the failure, and is answered and logged like any other.
-      releaseAll();
+    const waiters = [...upToDate];
+    const orgIds = [...new Set(waiters.map(({ user }) => user.orgId))];
+    const heads = await db.lookUp((queries) => feedHeads(queries, orgIds));
+    const markers = new Map(heads.map((head) => [head.id, markerOf(head)]));
+    for (const waiter of waiters) {
+      const marker = markers.get(waiter.user.orgId) ?? '';
+      if (marker === waiter.marker || !upToDate.delete(waiter)) continue;
+      waiter.marker = marker;
+      queueOf(waiter.user).add(waiter);
     }
-    setTimeout(() => void look(), LOOK_EVERY_MS).unref();
+    void answerThoseBehind();
   }
 
-  const hold = (orgId: string, since: string, waitMs: number): Promise<string> =>
+  async function keepLooking(): Promise<void> {
+    if (isLooking) return;
+    isLooking = true;
+    for (;;) {
+      await sleep(LOOK_EVERY_MS);
+      if (upToDate.size === 0) break;
+      // Each client's next request meets the failure, and is answered and logged like any other.
+      await look().catch(() => upToDate.forEach(({ answer }) => answer()));
+    }
+    isLooking = false;
+  }
+
+  const hold = (user: User, marker: string, isBehind: boolean, waitMs: number): Promise<string> =>
     new Promise((resolve) => {
-      const timer = setTimeout(release, waitMs, since);
-      const waiter = { orgId, since, release };
-      function release(marker: string): void {
+      const timer = setTimeout(answer, waitMs);
+      const waiter = { user, marker, answer };
+      function answer(): void {
         clearTimeout(timer);
-        waiters.delete(waiter);
-        resolve(marker);
+        upToDate.delete(waiter);
+        queueOf(user).delete(waiter);
+        resolve(waiter.marker);
       }
-      waiters.add(waiter);
-      if (!isLooking) void look();
+      (isBehind ? queueOf(user) : upToDate).add(waiter);
+      void (isBehind ? answerThoseBehind() : keepLooking());
     });
 
   return {
-    async waitForChange({ orgId }, { since, wait }) {
-      let marker = (await readMarkers([orgId])).get(orgId) ?? '';
-      if (marker === since && wait > 0 && !isClosed) marker = await hold(orgId, since, wait * 1000);
+    async waitForChange(user, { since, wait }) {
+      let marker = markerOf(await db.lookUp((queries) => feedHead(queries, user.orgId)));
+      if (wait > 0 && !isClosed) marker = await hold(user, marker, marker !== since, wait * 1000);
       return { marker, changed: marker !== since };
     },
     close() {
       isClosed = true;
-      releaseAll();
+      for (const { answer } of [...upToDate, ...behind.workshop, ...behind.inspectors]) answer();
     },
   };
 }

@@ -1,14 +1,16 @@
-import { DAY_MS, type Session, type User } from '@fleet-tyres/shared';
+import { DAY_MS, refusal, t, type ApiError, type Session, type User } from '@fleet-tyres/shared';
 import type { Queries } from '../db/database';
 import { deleteCodesAndDevices, updateCode } from '../db/queries/codes';
 import { deleteSignInMail } from '../db/queries/mail';
 import { lockSignIn } from '../db/queries/organisations';
 import {
+  deleteSession,
   deleteSuperseded,
-  deleteTokens,
+  endTokensOf,
   findAccessHolder,
   findRefreshToken,
   insertTokens,
+  isLeaversToken,
 } from '../db/queries/sign-in';
 import { findUser, userOf, type UserRow } from '../db/queries/users';
 import { timeOf, type Backend } from './backend';
@@ -48,12 +50,18 @@ export async function grantTokens(
   };
 }
 
+/** A leaver's phone is told so, and then drops the organisation's records. */
+async function refusalOf(db: Queries, token: string): Promise<ApiError> {
+  if (!(await isLeaversToken(db, digestOf(token)))) return unauthorised();
+  return refusal('unauthorised', t('server.unauthorised'), { fields: { account: 'removed' } });
+}
+
 /** Looks the token up on every call, so that a removed person loses access at once. */
 export async function authenticate(backend: Backend, accessToken: string): Promise<User> {
-  const holder = await backend.db.read((db) =>
+  const holder = await backend.db.lookUp((db) =>
     findAccessHolder(db, digestOf(accessToken), timeOf(backend.now())),
   );
-  if (!holder || holder.removed) throw unauthorised();
+  if (!holder || holder.removed) throw await backend.db.lookUp((db) => refusalOf(db, accessToken));
   return userOf(holder);
 }
 
@@ -62,7 +70,7 @@ export const refreshSession = (backend: Backend, refreshToken: string): Promise<
   writeSignIn(backend, async (db, nowMs) => {
     const token = await findRefreshToken(db, digestOf(refreshToken));
     const person = token && token.expiresAt > timeOf(nowMs) && (await findUser(db, 'id', token.userId));
-    if (!person) throw unauthorised();
+    if (!person) throw await refusalOf(db, refreshToken);
     await deleteSuperseded(db, token);
     return grantTokens(db, person, { sessionId: token.sessionId, generation: token.generation + 1 }, nowMs);
   });
@@ -71,7 +79,7 @@ export const signOut = (backend: Backend, refreshToken: string): Promise<typeof 
   writeSignIn(backend, async (db) => {
     const token = await findRefreshToken(db, digestOf(refreshToken));
     if (!token) return OK;
-    await deleteTokens(db, 'sessionId', token.sessionId);
+    await deleteSession(db, token.sessionId);
     // The code that opened the session could otherwise be repeated on this device.
     await updateCode(db, token.sessionId, { device: null });
     return OK;
@@ -79,7 +87,7 @@ export const signOut = (backend: Backend, refreshToken: string): Promise<typeof 
 
 export async function endSessionsOf(db: Queries, userId: string): Promise<void> {
   await lockSignIn(db);
-  await deleteTokens(db, 'userId', userId);
+  await endTokensOf(db, userId);
   await deleteCodesAndDevices(db, userId);
   await deleteSignInMail(db, userId);
 }

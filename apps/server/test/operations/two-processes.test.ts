@@ -23,7 +23,8 @@ beforeAll(async () => {
 }, SLOW.timeout);
 
 const times = (count: number, task) => Promise.all(Array.from({ length: count }, (_, index) => task(index)));
-const mailTo = ({ user }) => mail.received.filter(({ to }) => to.includes(user.email));
+const mailTo = ({ user }) =>
+  mail.received.filter(({ to, body }) => to.includes(user.email) && !body.includes('Subject: Join'));
 
 describe('across processes', SLOW, () => {
   it('sends each mail once', async () => {
@@ -38,6 +39,15 @@ describe('across processes', SLOW, () => {
       mailTo(fitter).filter(({ body }) => body.includes(reference)),
     );
     expect(copies.map(({ length }) => length)).toEqual(defects.map(() => 1));
+  });
+
+  it('answers a request held by one when the other makes a change', async () => {
+    const { fitter, raise } = await newFleet(target);
+    const { marker: since } = await fitter.waitForChange({ query: {} });
+    const held = times(2, () => fitter.waitForChange({ query: { since } }));
+    expect((await fitter.waitForChange({ query: { since, wait: 0.2 } })).changed).toBe(false);
+    await raise();
+    expect(await held).toMatchObject([{ changed: true }, { changed: true }]);
   });
 
   it('gives an address five codes in all', async () => {

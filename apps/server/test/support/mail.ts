@@ -24,10 +24,13 @@ export function readMail(raw: string, to: string[] = []): ReceivedMail {
   return { to, headers, subject: /^Subject: (.*)$/m.exec(headers)?.[1] ?? '', body };
 }
 
-/** A real SMTP server on loopback, which can be taken down and can refuse chosen recipients. */
-export async function startMailServer() {
+/** A real SMTP server on loopback. It can be taken down, and can refuse, hang on or cut off chosen recipients. */
+export async function startMailServer(options = {}) {
   const inbox: ReceivedMail[] = [];
   const refusals = new Map<string, number>();
+  const mishaps = new Map<string, 'hang' | 'drop'>();
+  const tried: string[] = [];
+  const sockets = new Map();
   let smtp: SMTPServer | undefined;
   let port = 0;
 
@@ -38,16 +41,22 @@ export async function startMailServer() {
       disableReverseLookup: true,
       closeTimeout: 100,
       onRcptTo({ address }, _session, done) {
+        tried.push(address);
         const responseCode = refusals.get(address);
         done(responseCode ? Object.assign(new Error(`<${address}> refused`), { responseCode }) : null);
       },
-      async onData(stream, { envelope }, done) {
+      async onData(stream, { envelope, remotePort }, done) {
         const raw = Buffer.concat(await stream.toArray()).toString();
         const to = envelope.rcptTo.map(({ address }) => address);
+        if (mishaps.get(to[0]) === 'hang') return;
         inbox.push(readMail(raw, to));
-        done();
+        if (mishaps.get(to[0]) === 'drop') sockets.get(remotePort).destroy();
+        else done();
       },
+      ...options,
     });
+    server.on('error', () => undefined);
+    server.server.on('connection', (socket) => sockets.set(socket.remotePort, socket));
     await new Promise<void>((listening) => server.listen(port, '127.0.0.1', listening));
     port = (server.server.address() as AddressInfo).port;
     smtp = server;
@@ -61,7 +70,7 @@ export async function startMailServer() {
   await start();
   onTestFinished(stop);
   const settings = { smtpUrl: `smtp://127.0.0.1:${port}`, mailFrom: 'Tyres <tyres@example.com>' };
-  return { inbox, refusals, start, stop, settings };
+  return { inbox, refusals, mishaps, tried, start, stop, settings };
 }
 
 /** What the worker does in one round, without its timer. */

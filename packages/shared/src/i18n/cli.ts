@@ -17,6 +17,8 @@ export const cli = {
     portTaken: 'PORT {{port}} is in use. Stop what is using it, or set another PORT.',
     portForbidden: 'PORT {{port}} needs privileges that this user lacks. Set a PORT above 1023.',
     hostAbsent: 'HOST {{host}} is not an address of this machine.',
+    databaseTls:
+      'DATABASE_URL could not be opened with verified TLS: {{reason}}. Add ?sslrootcert=FILE for a private certificate authority, or ?sslmode=disable to connect without encryption.',
     cannotOpen: '{{setting}} could not be opened: {{reason}}',
   },
 
@@ -40,8 +42,8 @@ Settings, read from the environment:
     'create-org': 'Makes an organisation, its "Main depot" and its first manager',
     code: 'Prints a sign-in code for that person',
     backup: 'Copies the SQLite database and the photos to DIR, which must be new or empty',
-    restore: 'Fills a DATA_DIR that holds no data from the backup in DIR',
-    'new-epoch': 'Makes every phone pull afresh and resend. Run it after restoring PostgreSQL.',
+    restore: 'Loads the backup in DIR into an empty DATA_DIR, and an empty DATABASE_URL if that is set',
+    'new-epoch': 'Signs everyone out, and makes every phone pull afresh and resend. Run it after pg_restore.',
   },
   usage: '{{problem}}\nUsage: fleet-tyres {{usage}}',
   unknownCommand: 'There is no command "{{name}}". Run "fleet-tyres help" for the list.',
@@ -51,7 +53,8 @@ Settings, read from the environment:
   noDatabase: 'There is no database in {{dataDir}}. Set DATA_DIR, or start with "fleet-tyres create-org".',
   created: 'Made "{{name}}". {{email}} can now sign in as its manager.',
   unknownPerson: 'Nobody has the address {{email}}. A manager adds people in the portal.',
-  newEpoch: 'Every phone will pull afresh, and send again what this database lacks.',
+  newEpoch:
+    'Everyone is signed out. Once signed in, each phone will pull afresh and send again what this database lacks.\nRemovals and erasures since the backup are undone, so managers are mailed to check People.',
 
   listening: 'Fleet Tyre Inspection is listening on {{address}}',
   noMailServer: 'SMTP_URL is not set, so mail, sign-in codes included, is written to {{folder}}',
@@ -77,12 +80,19 @@ Ctrl-C stops it. To start afresh, delete {{dataDir}}
     postgres: 'DATABASE_URL is set. PostgreSQL has its own tools for this: see "Backup" in docs/running.md.',
     notEmpty: '{{folder}} is not empty. Give a new or empty folder.',
     insidePhotos: '{{folder}} is inside the photo folder. Give a folder outside it.',
-    done_one: 'Backed up the database and {{count}} photo file to {{folder}}',
-    done_other: 'Backed up the database and {{count}} photo files to {{folder}}',
+    done_one: 'Backed up the database and {{count}} photo to {{folder}}',
+    done_other: 'Backed up the database and {{count}} photos to {{folder}}',
     notABackup: '{{folder}} holds no finished backup.',
     damaged: 'The database in {{folder}} is damaged. Nothing was restored.',
     wouldOverwrite:
       '{{dataDir}} already holds data, which a restore never overwrites. Stop the server and move that folder away, or set another DATA_DIR.',
-    restored: 'Restored to {{dataDir}}. Phones will pull afresh, and send again what the backup lacks.',
+    restored: 'Restored to {{dataDir}}.',
+    restoredToPostgres: 'Restored to PostgreSQL, with the photos in {{dataDir}}.',
+    databaseInUse:
+      'The database at DATABASE_URL already holds data, which a restore never overwrites. Give an empty one.',
+    missing_one:
+      '{{count}} photo is missing or damaged. A phone that still has it can send it again:\n{{names}}',
+    missing_other:
+      '{{count}} photos are missing or damaged. A phone that still has one can send it again:\n{{names}}',
   },
 } as const;

@@ -1,5 +1,5 @@
-import { OK } from '../../services/change';
 import type { ChangeWatch } from '../../services/change-watch';
+import { checkHealth } from '../../services/health';
 import type { Handlers } from '../handler';
 
 declare module 'fastify' {
@@ -9,7 +9,7 @@ declare module 'fastify' {
 }
 
 export const statusHandlers = {
-  health: ({ db }) => db.read(async () => OK),
+  health: checkHealth,
   openApi: async (_backend, { request }) => request.server.swagger(),
   waitForChange: ({ user }, { query, request }) => request.server.changes.waitForChange(user, query),
 } satisfies Partial<Handlers>;

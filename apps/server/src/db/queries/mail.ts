@@ -15,7 +15,13 @@ export interface DueTimes {
   latest: string;
 }
 
-export const PRIORITY: Record<Topic['kind'], number> = { code: 0, invitation: 0, alert: 1, report: 2 };
+export const PRIORITY: Record<Topic['kind'], number> = {
+  code: 0,
+  invitation: 0,
+  alert: 1,
+  restored: 1,
+  report: 2,
+};
 
 const insertMail = insertInto('mail');
 

@@ -26,6 +26,9 @@ export async function beginChange(db: Queries, id: string): Promise<Organisation
 export const getOrganisation = (db: Queries, orgId: string): Promise<OrganisationRow> =>
   db.selectFrom('organisations').selectAll().where('id', '=', orgId).executeTakeFirstOrThrow();
 
+export const hasOrganisations = async (db: Queries): Promise<boolean> =>
+  (await db.selectFrom('organisations').select('id').limit(1).execute()).length > 0;
+
 export async function saveOrganisation(db: Queries, row: OrganisationRow): Promise<void> {
   const { id, ...fields } = row;
   await db
@@ -35,22 +38,25 @@ export async function saveOrganisation(db: Queries, row: OrganisationRow): Promi
     .execute();
 }
 
-export const feedHead = (db: Queries, orgId: string): Promise<{ epoch: string; seq: number }> =>
-  db
-    .selectFrom(['installation', 'organisations'])
-    .select(['epoch', 'seq'])
-    .where('id', '=', orgId)
-    .executeTakeFirstOrThrow();
+interface FeedHead {
+  id: string;
+  epoch: string;
+  seq: number;
+}
 
-export const feedHeads = (
-  db: Queries,
-  orgIds: readonly string[],
-): Promise<{ id: string; epoch: string; seq: number }[]> =>
-  db
-    .selectFrom(['installation', 'organisations'])
-    .select(['id', 'epoch', 'seq'])
-    .where('id', 'in', orgIds)
-    .execute();
+const heads = (db: Queries) =>
+  db.selectFrom(['installation', 'organisations']).select(['id', 'epoch', 'seq']);
+
+const headsWithId = prepared((db, { id }: { id: string }) => heads(db).where('id', '=', id));
+
+export async function feedHead(db: Queries, id: string): Promise<FeedHead> {
+  const [head] = await headsWithId(db, { id });
+  if (!head) throw new Error(`No organisation has the id ${id}`);
+  return head;
+}
+
+export const feedHeads = (db: Queries, orgIds: readonly string[]): Promise<FeedHead[]> =>
+  heads(db).where('id', 'in', orgIds).execute();
 
 export async function replaceEpoch(db: Queries): Promise<void> {
   await db.updateTable('installation').set({ epoch: randomUUID() }).execute();

@@ -47,8 +47,22 @@ export async function deleteSuperseded(
     .execute();
 }
 
-export async function deleteTokens(db: Queries, by: 'sessionId' | 'userId', id: string): Promise<void> {
-  await db.deleteFrom('tokens').where(by, '=', id).execute();
+export async function deleteSession(db: Queries, sessionId: string): Promise<void> {
+  await db.deleteFrom('tokens').where('sessionId', '=', sessionId).execute();
+}
+
+export async function endTokensOf(db: Queries, userId: string): Promise<void> {
+  await db.updateTable('tokens').set({ kind: 'ended' }).where('userId', '=', userId).execute();
+}
+
+export async function isLeaversToken(db: Queries, hash: string): Promise<boolean> {
+  const holder = await db
+    .selectFrom('tokens')
+    .innerJoin('users', 'users.id', 'tokens.userId')
+    .select('removed')
+    .where('hash', '=', hash)
+    .executeTakeFirst();
+  return holder?.removed === 1;
 }
 
 /** The time of a counter's nth latest attempt, of those stamped no later than `until`. */

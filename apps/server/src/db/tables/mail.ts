@@ -10,7 +10,7 @@ export interface SignInTopic {
 }
 
 /** What a mail is about. Its text is written when it is sent, so the queue holds no code and no name. */
-export type Topic = SignInTopic | AlertTopic | ReportTopic;
+export type Topic = SignInTopic | AlertTopic | ReportTopic | { kind: 'restored' };
 
 interface MailRow extends Owned {
   /** Sign-in codes are 0, alerts 1 and reports 2. None waits for another. */

@@ -2,7 +2,8 @@ import type { Flag } from './columns';
 
 interface TokenRow {
   hash: string;
-  kind: 'access' | 'refresh';
+  /** An ended token opens nothing. It is kept so that a leaver's phone can be told why. */
+  kind: 'access' | 'refresh' | 'ended';
   userId: string;
   sessionId: string;
   /** How many refreshes lie between the sign-in and this token. */

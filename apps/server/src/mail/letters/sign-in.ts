@@ -1,4 +1,4 @@
-import { t } from '@fleet-tyres/shared';
+import { appLink, t } from '@fleet-tyres/shared';
 import type { QueuedMail } from '../../db/queries/mail';
 import { getOrganisation } from '../../db/queries/organisations';
 import { findUser } from '../../db/queries/users';
@@ -32,7 +32,7 @@ export async function invitationLetter(
   const paragraphs = [
     t('server.mail.invitation.greeting', { name, organisation, role: t(`role.${role}`) }),
     publicUrl
-      ? t('server.mail.invitation.link', { url: `${publicUrl}/app/#email=${encodeURIComponent(email)}` })
+      ? t('server.mail.invitation.link', { url: appLink(publicUrl, email) })
       : t('server.mail.invitation.noLink'),
     t('server.mail.invitation.code', { email, code, minutes: CODE_MINUTES }),
     publicUrl && role !== 'inspector' && t('server.mail.invitation.portal', { url: `${publicUrl}/portal/` }),

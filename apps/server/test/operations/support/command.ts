@@ -33,13 +33,14 @@ export function newFolder(): string {
 }
 
 /** The process sees these settings and none of the developer's own. */
-function launch(args: string[], settings) {
+export function launch(args: string[], settings, stdout: 'pipe' | number = 'pipe') {
   const child = spawn(process.execPath, [...FROM_SOURCE, ...args], {
     cwd: newFolder(),
+    stdio: ['ignore', stdout, 'pipe'],
     env: { PORT: '0', ...settings },
   });
   const output = { stdout: '', stderr: '' };
-  child.stdout.on('data', (chunk) => (output.stdout += chunk));
+  child.stdout?.on('data', (chunk) => (output.stdout += chunk));
   child.stderr.on('data', (chunk) => (output.stderr += chunk));
   const ended = once(child, 'close').then(([status]) => ({ status, ...output }));
   const stop = (signal = 'SIGTERM') => (child.kill(signal), ended);
@@ -61,7 +62,7 @@ export async function startProcess(name: 'serve' | 'demo', settings, transport =
   });
   const connect = (accessToken) =>
     createHttpClient({ baseUrl: url, accessToken, transport: { proxy: false, ...transport } });
-  return { url, output, stop, connect };
+  return { url, child, output, stop, connect };
 }
 
 export const createOrg = (settings, email = 'manager@example.com') =>
