@@ -165,7 +165,7 @@ describe('a file that is not a whole JPEG', () => {
   it.each([
     ['in memory', 0],
     ['on disk', 2_000_000],
-  ])('is never served when an upload that waits %s is cut at 60%%', async (_where, padding) => {
+  ])('is never served when an upload that waits %s is cut short', async (_where, padding) => {
     const { server, inspector } = await setUp();
     const [id, photo] = [randomUUID(), await noisyJpeg(800, 600)];
     const { body, headers } = await formOf(inspector, id, Buffer.concat([photo, Buffer.alloc(padding)]));

@@ -25,8 +25,10 @@ function isMetadata(marker: number, segment: Buffer): boolean {
 function endOfScan(file: Buffer, from: number): number {
   for (let at = from; at < file.length - 1; at += 1) {
     if (file[at] !== 0xff) continue;
-    const marker = file[at + 1] ?? 0;
-    if (marker !== 0 && marker !== 0xff && !isRestart(marker)) return at;
+    const start = at;
+    while (file[at] === 0xff) at += 1;
+    const marker = file[at] ?? 0;
+    if (marker !== 0 && !isRestart(marker)) return start;
   }
   return file.length;
 }
