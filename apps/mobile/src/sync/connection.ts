@@ -1,14 +1,22 @@
-import { ApiError, isRefusal, refusal, t, withRenewal, type ApiClient } from '@fleet-tyres/shared';
-import { createVariable, type Variable } from './live';
-import { failureOf } from './outbox/failure';
+import {
+  ApiError,
+  aroundEachCall,
+  isRefusal,
+  refusal,
+  t,
+  withRenewal,
+  type ApiClient,
+} from '@fleet-tyres/shared';
+import { noop } from 'es-toolkit';
+import { atom, type WritableAtom } from 'nanostores';
+import { sendFailureOf } from './outbox/failure';
 import type { Platform, Tokens } from './platform';
-import { ignore } from './tasks';
 
-/** One user's line to the server. It holds that user's tokens and no others. */
+/** One user's connection to the server. It holds that user's tokens and no others. */
 export interface Connection {
   api: ApiClient;
-  isOffline: Variable<boolean>;
-  isPaused: Variable<boolean>;
+  isOffline: WritableAtom<boolean>;
+  isPaused: WritableAtom<boolean>;
   accessToken: () => string | null;
   /** Rejects if the keychain is locked, in which case the next call asks again. */
   readTokens: () => Promise<void>;
@@ -16,20 +24,14 @@ export interface Connection {
   resume: (tokens: Tokens) => void;
 }
 
-type AnyCall = (input?: unknown) => Promise<unknown>;
-
-function aroundEachCall(
-  api: ApiClient,
-  around: (call: () => Promise<unknown>) => Promise<unknown>,
-): ApiClient {
-  const calls = Object.entries(api) as [string, AnyCall][];
-  const wrapped = calls.map(([name, call]) => [name, (input: unknown) => around(() => call(input))]);
-  return Object.fromEntries(wrapped) as ApiClient;
-}
-
-export function createConnection(platform: Platform, userId: string, isClosed: () => boolean): Connection {
-  const isOffline = createVariable(false);
-  const isPaused = createVariable(false);
+export function createConnection(
+  platform: Platform,
+  userId: string,
+  closed: AbortSignal,
+  onRemoved: () => void,
+): Connection {
+  const isOffline = atom(false);
+  const isPaused = atom(false);
   let tokens: Tokens | null | undefined;
   let signIns = 0;
 
@@ -37,13 +39,15 @@ export function createConnection(platform: Platform, userId: string, isClosed: (
   const sessionEnded = (): ApiError => refusal('unauthorised', t('outbox.sessionEnded'));
 
   function assertOpen(): void {
-    if (isClosed()) throw new ApiError({ kind: 'network' });
+    if (closed.aborted) throw new ApiError({ kind: 'network' });
   }
 
-  const plain = aroundEachCall(platform.connect(accessToken), async (call) => {
+  const plain = aroundEachCall(platform.connect(accessToken, closed), async (call, name) => {
     assertOpen();
     const reply = await call().catch((error: unknown) => {
-      if (error instanceof ApiError) isOffline.set(!isRefusal(error));
+      if (isRefusal(error, 'unauthorised') && error.problem.fields?.account === 'removed') onRemoved();
+      // Some proxies cut a held request, which says nothing about the signal.
+      if (error instanceof ApiError && name !== 'waitForChange') isOffline.set(!isRefusal(error));
       throw error;
     });
     // A reply that outlives its workspace is dropped, and the request is repeated when its author returns.
@@ -81,13 +85,14 @@ export function createConnection(platform: Platform, userId: string, isClosed: (
       .refresh({ body: { refreshToken: used.refreshToken } })
       .catch((error: unknown) => {
         // However it is worded, a final refusal is about the session, and not about the item that was being sent.
-        throw failureOf(error).state === 'refused' ? sessionEnded() : error;
+        throw sendFailureOf(error).state === 'refused' ? sessionEnded() : error;
       });
     if (tokens !== used) return;
+    if (user.id === userId && user.orgId === null) onRemoved();
     if (user.id !== userId || user.orgId === null) throw sessionEnded();
     tokens = fresh;
     // If the keychain refuses them they still serve this run, and the next launch asks for sign-in at worst.
-    await platform.tokens.write(userId, fresh).catch(ignore);
+    await platform.tokens.write(userId, fresh).catch(noop);
   }
 
   return {

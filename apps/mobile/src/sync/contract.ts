@@ -1,20 +1,19 @@
 /** The sync engine as the screens see it. Reads are from memory, and no write waits for the network. */
 import type {
   ApiClient,
-  Defect,
-  DefectAction,
   DefectInput,
-  Depot,
-  Inspection,
+  EventInput,
   InspectionInput,
   Me,
-  Schedule,
   ScheduleInput,
-  User,
   Vehicle,
   VehicleInput,
 } from '@fleet-tyres/shared';
 import type { Draft } from './drafts';
+import type { ListName, ShownRecords } from './lists';
+import type { OutboxState } from './local-defect';
+
+export type { LocalDefect, OutboxState } from './local-defect';
 
 /** A value for `useSyncExternalStore`. `get` gives the same object until it changes. Neither uses `this`. */
 export interface Live<Value> {
@@ -29,19 +28,12 @@ export interface Records<Item> extends Live<readonly Item[]> {
   isLoaded: () => boolean;
 }
 
-/** "held" waits for another item that is stuck, and "failed" needs the user. */
-export type OutboxState = 'waiting' | 'sending' | 'held' | 'failed';
-
-export type LocalDefect = Defect & {
-  /** Where the report itself is. An automatic defect travels with its inspection. */
-  delivery: OutboxState | 'sent';
-  /** Events in `events` that the server has not confirmed. */
-  unsentEventIds: readonly string[];
-};
+/** `inspections` are this user's own recent and unsent ones. `depots` and `users` are in order of name. */
+export type RecordLists = { [Name in ListName]: Records<ShownRecords[Name]> };
 
 export interface OutboxEntry {
   id: string;
-  /** What it is, in plain words: "Defect on AB12CDE", and under it "Critical · A1-LO". */
+  /** What it is, in plain words: "Defect on AB12CDE", and under it "Bulge · Critical · A1-LO · 7K3-M9Q". */
   title: string;
   detail: string;
   state: OutboxState;
@@ -55,8 +47,12 @@ export interface OutboxEntry {
   progress: number | null;
   /** The defect to open from this entry. */
   defectId: string | null;
+  /** Set for a photo's upload. */
+  photoId: string | null;
   /** The server refused it for good, or its photo is gone, so the user may discard it. */
   canDiscard: boolean;
+  /** How many notes, actions and photos would be discarded with it. */
+  alsoDiscards: number;
 }
 
 export type Notice = { id: string; message: string } & (
@@ -77,6 +73,8 @@ interface SendingStatus {
   isPaused: boolean;
   /** Null until the first pull has finished. */
   lastSyncAt: number | null;
+  /** How many records the first pull has brought so far. Null once it has finished. */
+  firstPull: { loaded: number } | null;
 }
 
 /** Unsent work that another user left on this phone. */
@@ -85,32 +83,29 @@ export interface StrandedWork {
   unsent: number;
   /** Defects that the signed-in user may send as their own: 0 unless they manage the same organisation. */
   adoptableDefects: number;
+  /** Notes, rises in severity and photos that `adoptDefects` sends too. */
+  adoptableExtras: number;
+  /** Notes, actions and photos that `clearStranded` deletes. Never a report, an inspection or a rise in severity. */
+  clearable: number;
 }
 
-interface ActionRequest {
+/** With no `revision`, the user is taken to have seen the server's copy as the phone now has it. */
+interface ActionRequest extends Partial<Omit<EventInput, 'at'>> {
   /** The draft's id, or a new one. A repeat of an id does nothing. */
   id: string;
   defectId: string;
   /** Resolving an open defect queues an acknowledge first, in the same write. */
-  action: DefectAction;
-  revision: number;
-  note?: string;
-  photoIds?: string[];
+  action: EventInput['action'];
 }
 
 /**
  * One signed-in user's data. Each write resolves once it is stored, and rejects if it is not. A capture
  * takes the place of the draft with its id, and repeating a capture's id does nothing.
  */
-export interface Workspace {
+export interface Workspace extends RecordLists {
   me: Live<Me>;
-  depots: Live<readonly Depot[]>;
-  users: Live<readonly User[]>;
-  vehicles: Records<Vehicle>;
-  schedules: Records<Schedule>;
-  defects: Records<LocalDefect>;
-  /** This user's own recent and unsent inspections. */
-  inspections: Records<Inspection>;
+  /** The ids of the vehicles marked "Do not drive". Unsent work can add one, and only the server lifts one. */
+  groundedVehicles: Live<ReadonlySet<string>>;
   drafts: Records<Draft>;
   /** Vehicles that this user last reported on or inspected, latest first. */
   recentVehicles: Live<readonly Pick<Vehicle, 'id' | 'registration'>[]>;
@@ -162,6 +157,7 @@ export interface Workspace {
   /** Moves the records held behind a refused new vehicle to the one that has its registration. */
   switchToExistingVehicle: (refusedVehicleId: string, existingVehicleId: string) => Promise<void>;
   adoptDefects: (fromUserId: string) => Promise<void>;
+  clearStranded: (fromUserId: string) => Promise<void>;
 }
 
 export interface Preferences {
@@ -174,7 +170,7 @@ export type SessionState =
   | { kind: 'starting' }
   /** Storage could not be read. `start` tries again. */
   | { kind: 'unreadable' }
-  | { kind: 'signedOut'; lastEmail: string; unsentOnPhone: number }
+  | { kind: 'signedOut'; lastEmail: string; isAwaitingCode: boolean; unsentOnPhone: number }
   | { kind: 'signedIn'; workspace: Workspace };
 
 export interface Sessions {
@@ -186,6 +182,12 @@ export interface Sessions {
   signIn: (email: string, code: string) => Promise<'signedIn' | 'noAccess'>;
   /** Keeps unsent work, and needs no network. */
   signOut: () => Promise<void>;
+  /**
+   * Tries each unsent item once, through the open workspace, or else with no screen as the signed-in user.
+   * `start` and `stop` end such a run. Resolves after its last write, with how many items a later run could
+   * send. Never rejects.
+   */
+  sendOutboxOnce: () => Promise<{ waiting: number }>;
   /** Ends timers and requests, and leaves the user signed in. */
   stop: () => void;
 }

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { Live } from './contract';
 
 export interface Signal<Args extends unknown[] = []> {
@@ -18,43 +19,19 @@ export function createSignal<Args extends unknown[] = []>(): Signal<Args> {
   };
 }
 
-const isObject = (value: unknown): value is Record<string, unknown> =>
-  typeof value === 'object' && value !== null;
-
-/** Compares plain data. Parts that are the same object are not looked into, which keeps it quick. */
-export function isSame(a: unknown, b: unknown): boolean {
-  if (a === b) return true;
-  if (!isObject(a) || !isObject(b)) return false;
-  const keys = Object.keys(a);
-  return keys.length === Object.keys(b).length && keys.every((key) => isSame(a[key], b[key]));
-}
-
 export const hasSameItems = (a: readonly unknown[], b: readonly unknown[]): boolean =>
   a.length === b.length && a.every((item, index) => item === b[index]);
 
-export type Variable<Value> = Live<Value> & { set: (value: Value) => void };
-
-export function createVariable<Value>(initial: Value): Variable<Value> {
-  const changed = createSignal();
-  let value = initial;
-  return {
-    get: () => value,
-    subscribe: changed.subscribe,
-    set(next) {
-      if (next === value) return;
-      value = next;
-      changed.emit();
-    },
-  };
-}
-
 type Source = { subscribe: (listener: () => void) => unknown };
 
-/** Worked out only when read, so that a value which no screen shows costs nothing. */
+/**
+ * Worked out only when read. nanostores' `computed` runs on every change while anything listens, which would
+ * rebuild the whole outbox for each item sent.
+ */
 export function derive<Value>(
   sources: readonly Source[],
   compute: () => Value,
-  isUnchanged: (before: Value, after: Value) => boolean = isSame,
+  isUnchanged: (before: Value, after: Value) => boolean = isEqual,
 ): Live<Value> {
   const changed = createSignal();
   let last: { value: Value } | null = null;

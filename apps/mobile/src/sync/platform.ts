@@ -16,6 +16,10 @@ export interface KeyValueStore {
 export interface PhotoFiles {
   /** Moves a prepared JPEG out of the cache. Afterwards it is there whole, or the call has rejected. */
   keep(userId: string, photoId: string, temporaryUri: string): Promise<void>;
+  /** Stores a downloaded photo, whole or not at all. */
+  save(userId: string, photoId: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** In bytes. 0 if the file is gone. */
+  sizeOf(userId: string, photoId: string): Promise<number>;
   /** For upload. Null if the file is gone. */
   read(userId: string, photoId: string): Promise<PhotoFile | null>;
   /** For display. Null if the file is gone. */

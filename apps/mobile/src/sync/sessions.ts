@@ -1,46 +1,73 @@
-import { checked, codeEntrySchema, type Me, type Session } from '@fleet-tyres/shared';
+import type { Me } from '@fleet-tyres/shared';
+import { noop } from 'es-toolkit';
+import { atom } from 'nanostores';
+import pLimit from 'p-limit';
 import { z } from 'zod';
-import { countUnsentOnPhone } from './actions/stranded';
+import { openBackgroundSender, type BackgroundSender } from './background-sender';
 import type { SessionState, Sessions } from './contract';
-import { createVariable } from './live';
 import type { Platform, Tokens } from './platform';
-import { REMEMBERED_ADDRESS_KEY, SIGNED_IN_KEY, keysUnder, userKey } from './store/keys';
-import { clockOffset, profileSchema, type Profile } from './store/personal';
-import { readSlot } from './store/slot';
-import { createLane, ignore } from './tasks';
+import { createSignIn } from './sign-in';
+import type { OpenOptions } from './state';
+import { encode } from './store/format';
+import { SIGNED_IN_KEY, keysUnder, userKey } from './store/keys';
+import { countUnsentOnPhone } from './store/left-work';
+import { forgetRemovedUser } from './store/removed-user';
+import { readValue } from './store/stored-value';
+import { clockOffset, readUserRecord, type Profile } from './store/user-records';
 import { openWorkspace, type OpenWorkspace } from './workspace';
+
+async function storeProfile({ store }: Platform, me: Me, clockOffsetMs: number): Promise<void> {
+  const before = await readUserRecord(store, me.user.id, 'profile');
+  const isSameOrganisation = before?.me.organisation.id === me.organisation.id;
+  if (before && !isSameOrganisation) {
+    await store.multiRemove(keysUnder(await store.getAllKeys(), userKey(me.user.id, 'cache/')));
+    await store.removeItem(userKey(me.user.id, 'recent'));
+  }
+  const profile: Profile = { me, clockOffsetMs, lastSyncAt: isSameOrganisation ? before.lastSyncAt : null };
+  await store.setItem(userKey(me.user.id, 'profile'), encode(profile));
+}
 
 export function createSessions(platform: Platform): Sessions {
   const { store, tokens: keychain, clock } = platform;
-  const anonymous = platform.connect(() => null);
-  const state = createVariable<SessionState>({ kind: 'starting' });
-  const inTurn = createLane();
-  const writes = createLane();
+  const signIn = createSignIn(platform);
+  const state = atom<SessionState>({ kind: 'starting' });
+  const changeSession = pLimit(1);
+  const inTurn = pLimit(1);
+  // At most one of these two is open, so two senders never write at once.
   let current: OpenWorkspace | null = null;
+  let background: BackgroundSender | null = null;
   let stops = 0;
-  // A code works once, so its session is kept for another try if what follows it fails.
-  let verified: { entry: string; session: Session } | null = null;
 
-  const readProfile = (userId: string): Promise<Profile | undefined> =>
-    readSlot(store, userKey(userId, 'profile'), profileSchema);
+  const readSignedIn = (): Promise<string | undefined> =>
+    readValue(store, SIGNED_IN_KEY, { name: 'signed-in', schema: z.string() });
 
   function close(): void {
     current?.close();
-    current = null;
+    background?.close();
+    current = background = null;
   }
 
-  async function showSignedOut(): Promise<void> {
-    const lastEmail = (await readSlot(store, REMEMBERED_ADDRESS_KEY, z.string())) ?? '';
-    state.set({ kind: 'signedOut', lastEmail, unsentOnPhone: await writes(() => countUnsentOnPhone(store)) });
+  /** Null if nobody is signed in. */
+  async function readOpenOptions(): Promise<OpenOptions | null> {
+    const userId = await readSignedIn();
+    const profile = userId && (await inTurn(() => readUserRecord(store, userId, 'profile')));
+    return profile ? { platform, inTurn, profile, onRemoved: () => void forgetRemoved(userId) } : null;
   }
 
   /** Shows what storage says. A failed read is never taken for being signed out. */
   async function open(stopsBefore: number): Promise<void> {
+    close();
     try {
-      const userId = await readSlot(store, SIGNED_IN_KEY, z.string());
-      const profile = userId && (await writes(() => readProfile(userId)));
-      if (!profile) return await showSignedOut();
-      const opened = await openWorkspace(platform, writes, profile);
+      const options = await readOpenOptions();
+      if (!options) {
+        const progress = await signIn.readProgress();
+        return state.set({
+          kind: 'signedOut',
+          ...progress,
+          unsentOnPhone: await inTurn(() => countUnsentOnPhone(store)),
+        });
+      }
+      const opened = await openWorkspace(options);
       if (stops !== stopsBefore) return opened.close();
       current = opened;
       opened.begin();
@@ -52,71 +79,98 @@ export function createSessions(platform: Platform): Sessions {
 
   /** The server is told if it can be reached. Either way the phone no longer has the tokens. */
   async function forgetTokens(userId: string): Promise<void> {
-    const held = await keychain.read(userId).catch(ignore);
-    await keychain.remove(userId).catch(ignore);
-    if (held) anonymous.signOut({ body: { refreshToken: held.refreshToken } }).catch(ignore);
+    const held = await keychain.read(userId).catch(() => null);
+    await keychain.remove(userId).catch(noop);
+    if (held)
+      platform
+        .connect(() => null)
+        .signOut({ body: { refreshToken: held.refreshToken } })
+        .catch(noop);
   }
 
-  async function storeProfile(me: Me, clockOffsetMs: number): Promise<void> {
-    const before = await readProfile(me.user.id);
-    const isSameOrganisation = before?.me.organisation.id === me.organisation.id;
-    if (before && !isSameOrganisation) {
-      await store.multiRemove(keysUnder(await store.getAllKeys(), userKey(me.user.id, 'cache/')));
-      await store.removeItem(userKey(me.user.id, 'recent'));
-    }
-    const profile: Profile = { me, clockOffsetMs, lastSyncAt: isSameOrganisation ? before.lastSyncAt : null };
-    await store.setItem(userKey(me.user.id, 'profile'), JSON.stringify(profile));
+  /** The records go before the session, so that after a kill the next launch hears again and finishes the job. */
+  function forgetRemoved(userId: string): Promise<void> {
+    const stopsBefore = stops;
+    return changeSession(async () => {
+      const isSignedIn = (await readSignedIn()) === userId;
+      const wasShown = isSignedIn && current !== null;
+      if (isSignedIn) close();
+      try {
+        await inTurn(() => forgetRemovedUser(platform, userId));
+        if (isSignedIn) await store.removeItem(SIGNED_IN_KEY);
+        await forgetTokens(userId);
+      } finally {
+        if (wasShown) await open(stopsBefore);
+      }
+    }).catch(noop);
   }
 
-  async function enter(email: string, tokens: Tokens, me: Me, clockOffsetMs: number): Promise<void> {
+  async function enter(tokens: Tokens, me: Me, clockOffsetMs: number): Promise<void> {
     const stopsBefore = stops;
     const previous = current?.workspace.me.get().user;
     await keychain.write(me.user.id, tokens);
     if (previous?.id === me.user.id && previous.orgId === me.user.orgId) return current?.resume(tokens);
     close();
     try {
-      await writes(() => storeProfile(me, clockOffsetMs));
-      await store.setItem(REMEMBERED_ADDRESS_KEY, JSON.stringify(email));
-      await store.setItem(SIGNED_IN_KEY, JSON.stringify(me.user.id));
+      await inTurn(() => storeProfile(platform, me, clockOffsetMs));
+      await store.setItem(SIGNED_IN_KEY, encode(me.user.id));
       if (previous && previous.id !== me.user.id) await forgetTokens(previous.id);
     } finally {
       await open(stopsBefore);
     }
   }
 
+  async function findSender(stopsBefore: number): Promise<BackgroundSender | null> {
+    if (current ?? background) return current ?? background;
+    const options = await readOpenOptions();
+    const opened = options && (await openBackgroundSender(options));
+    if (stops === stopsBefore) background = opened;
+    else opened?.close();
+    return opened;
+  }
+
   return {
     state,
     start() {
       const stopsBefore = stops;
-      return inTurn(async () => {
-        if (!current) await open(stopsBefore);
-      });
+      return changeSession(() => (current ? undefined : open(stopsBefore)));
     },
-    async requestCode(email) {
-      await anonymous.requestCode({ body: { email } });
-    },
+    requestCode: signIn.requestCode,
     async signIn(email, code) {
-      const body = checked(codeEntrySchema, { email, code });
-      const entry = JSON.stringify(body);
-      const session = verified?.entry === entry ? verified.session : await anonymous.verifyCode({ body });
-      const { user, ...tokens } = session;
-      if (user.orgId === null) return 'noAccess';
-      verified = { entry, session };
+      const { user, ...tokens } = await signIn.verifyCode(email, code);
+      if (user.orgId === null) {
+        await signIn.finish(email);
+        await forgetRemoved(user.id);
+        return 'noAccess';
+      }
       const me = await platform.connect(() => tokens.accessToken).me();
       const clockOffsetMs = clockOffset(me, clock.now());
-      await inTurn(() => enter(body.email, tokens, me, clockOffsetMs));
-      verified = null;
+      await changeSession(() => enter(tokens, me, clockOffsetMs));
+      await signIn.finish(email);
       return 'signedIn';
     },
     signOut() {
       const stopsBefore = stops;
-      return inTurn(async () => {
+      return changeSession(async () => {
         const userId = current?.workspace.me.get().user.id;
         await store.removeItem(SIGNED_IN_KEY);
         close();
         if (userId) await forgetTokens(userId);
         await open(stopsBefore);
       });
+    },
+    async sendOutboxOnce() {
+      const stopsBefore = stops;
+      try {
+        const sender = await changeSession(() => findSender(stopsBefore));
+        const waiting = (await sender?.sendOnce()) ?? 0;
+        if (sender && sender === background) close();
+        await changeSession(() => inTurn(noop));
+        return { waiting };
+      } catch {
+        // Storage could not be read, and may hold a report.
+        return { waiting: 1 };
+      }
     },
     stop() {
       stops += 1;

@@ -1,52 +1,48 @@
+import { noop } from 'es-toolkit';
+import { createCaptureActions } from './actions/captures';
 import { discard } from './actions/discard';
 import { createOfficeActions } from './actions/office';
-import { createReportActions } from './actions/reports';
 import { createStranded } from './actions/stranded';
 import { applyQueuedCorrections, createVehicleActions } from './actions/vehicles';
+import { sendOnce, type BackgroundSender } from './background-sender';
 import type { Workspace } from './contract';
-import { openCore } from './core';
+import { LIST_NAMES } from './lists';
 import { createSender } from './outbox/sender';
-import type { Platform, Tokens } from './platform';
+import { createPhotoKeeper } from './photos/photo-keeper';
+import type { Tokens } from './platform';
 import { createPuller } from './pull/puller';
-import type { Profile } from './store/personal';
-import { createPhotoKeeper } from './store/photo-keeper';
-import { ignore, type Lane } from './tasks';
+import { retryWhenRecordsReturn } from './restore/requeue';
+import { openState, type OpenOptions } from './state';
 import { createOutboxView } from './views/outbox';
 import { createRecordViews } from './views/records';
 import { createSummaries } from './views/summaries';
 
-export interface OpenWorkspace {
+export interface OpenWorkspace extends BackgroundSender {
   workspace: Workspace;
   /** Reads the long lists, and starts sending and pulling. */
   begin: () => void;
   /** The same user has signed in again. */
   resume: (tokens: Tokens) => void;
-  close: () => void;
 }
 
-export async function openWorkspace(
-  platform: Platform,
-  lane: Lane,
-  profile: Profile,
-): Promise<OpenWorkspace> {
-  const { store } = platform;
-  let isClosed = false;
+export async function openWorkspace(options: OpenOptions): Promise<OpenWorkspace> {
+  const state = await openState(options);
+  const { platform, storage, caches, work, userRecords, connection } = state;
   let isConnected = true;
-  // Through the lane, so that the last writes of a closed workspace are there to be read.
-  const keys = await lane(() => store.getAllKeys());
-  const disk = { store, userId: profile.me.user.id, keys, lane, isClosed: () => isClosed };
-  const core = await openCore(platform, disk, profile);
-  const { caches, work, personal, connection } = core;
 
-  const views = createRecordViews(core);
-  const { sweep, ...photos } = createPhotoKeeper(core);
-  const { look, ...stranded } = createStranded(core);
-  const puller = createPuller(core, () => sender.reconnect());
-  const sender = createSender(core, () => void puller.pull());
-  applyQueuedCorrections(core);
+  const lists = createRecordViews(state);
+  const captures = createCaptureActions(state, lists);
+  const { findStranded, ...stranded } = createStranded(state);
+  const sender = createSender(state, () => void puller.pull());
+  const { tidy, download, withRoom, ...photos } = createPhotoKeeper(state, sender.idle);
+  const puller = createPuller(state, (followsFailure) => {
+    if (followsFailure) sender.reconnect();
+    void download();
+  });
+  applyQueuedCorrections(state);
 
   async function syncNow(): Promise<void> {
-    if (isClosed) return;
+    if (storage.isClosed()) return;
     await work.read();
     sender.reconnect();
     await puller.pull();
@@ -55,31 +51,33 @@ export async function openWorkspace(
   }
 
   async function readTheRest(): Promise<void> {
-    await Promise.all([caches.defects.load(), caches.inspections.load(), caches.schedules.load()]);
-    await look(keys).catch(ignore);
-    await caches.vehicles.load();
-    await sweep().catch(ignore);
+    for (const name of LIST_NAMES) await caches[name].load();
+    retryWhenRecordsReturn(state);
+    await findStranded(storage.keys).catch(noop);
+    await tidy();
   }
 
   const workspace: Workspace = {
-    ...views,
-    ...createSummaries(core),
-    ...createReportActions(core, views),
-    ...createVehicleActions(core, views),
-    ...createOfficeActions(core, views),
+    ...lists,
+    ...createSummaries(state, lists),
+    ...createVehicleActions(state, lists),
+    ...createOfficeActions(state, lists),
     ...photos,
     ...stranded,
     drafts: work.drafts,
-    outbox: createOutboxView(core),
-    recentVehicles: personal.recent,
-    preferences: personal.preferences,
+    outbox: createOutboxView(state),
+    recentVehicles: userRecords.recent,
+    preferences: userRecords.preferences,
     api: connection.api,
     accessToken: connection.accessToken,
     fetchDefect: puller.fetchDefect,
-    now: core.now,
+    now: state.now,
     newId: () => platform.newId(),
     saveDraft: work.saveDraft,
     discardDraft: work.discardDraft,
+    reportDefect: (input) => withRoom(() => captures.reportDefect(input)),
+    actOnDefect: (request) => withRoom(() => captures.actOnDefect(request)),
+    finishInspection: (input) => withRoom(() => captures.finishInspection(input)),
     syncNow,
     refresh: puller.pull,
     setConnected(isConnectedNow) {
@@ -89,8 +87,9 @@ export async function openWorkspace(
       else connection.isOffline.set(true);
     },
     retry: sender.retry,
-    discard: (itemId) => discard(core, views, itemId),
-    dismissNotice: (id) => personal.notices.note((notices) => notices.filter((notice) => notice.id !== id)),
+    discard: (itemId) => discard(state, lists, itemId),
+    dismissNotice: (id) =>
+      userRecords.notices.saveBestEffort((notices) => notices.filter((notice) => notice.id !== id)),
   };
 
   return {
@@ -103,8 +102,9 @@ export async function openWorkspace(
       connection.resume(tokens);
       void syncNow();
     },
+    sendOnce: () => sendOnce(state, sender),
     close() {
-      isClosed = true;
+      state.close();
       sender.stop();
       puller.stop();
     },

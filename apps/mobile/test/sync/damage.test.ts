@@ -92,3 +92,36 @@ test.each(['corrupt', 'unreadable'])(
     expect(phone.app.vehicles.get()).toMatchObject([{ registration: 'AB12CDE' }]);
   },
 );
+
+test('a record that iOS drops after one failed read counts as unread, and its photo outlives the next launch', async () => {
+  const { phone, ids, faults, records } = await threeUnsentReports();
+  faults.isUnreadable = (key) => key.endsWith(ids[0]) && records.delete(key);
+  await phone.relaunch();
+  await phone.goOnline();
+  expect([phone.unsent(), phone.platform.files.size]).toEqual([1, 1]);
+
+  await phone.relaunch();
+  expect(phone.platform.files.size).toBe(1);
+  expect(phone.app.notices.get()).toMatchObject([{ message: expect.stringContaining('enter again') }]);
+});
+
+test('a record in a later release’s format is left exactly as it is, with its photo', async () => {
+  const { yard, phone, ids, keyLike, records } = await threeUnsentReports();
+  const newer = JSON.stringify({ format: 99, value: { anything: true } });
+  records.set(keyLike(ids[0]), newer);
+  await phone.relaunch();
+  await phone.goOnline();
+  expect([yard.stored().defects.length, phone.unsent(), phone.platform.files.size]).toEqual([2, 1, 1]);
+  expect([records.get(keyLike(ids[0])), keyLike('/aside/')]).toEqual([newer, '']);
+});
+
+test('a queued report that today’s rules would refuse is not taken for damage', async () => {
+  const { phone, ids, keyLike, records } = await threeUnsentReports();
+  records.set(keyLike(ids[1]), records.get(keyLike(ids[1])).replace('Leaking valve', 'x'.repeat(600)));
+  await phone.relaunch();
+  await phone.goOnline();
+  expect(phone.app.outbox.get()).toMatchObject([
+    { id: ids[1], state: 'failed', reason: expect.stringContaining('500') },
+  ]);
+  expect([phone.app.defects.get().length, phone.app.notices.get()]).toEqual([3, []]);
+});

@@ -1,3 +1,4 @@
+import { positionsFor } from '@fleet-tyres/shared';
 import { describe, expect, test } from 'vitest';
 import { settle } from './support/manual-clock';
 import { WORN, defectDraft } from './support/samples';
@@ -128,6 +129,37 @@ describe('two edits of one vehicle', () => {
       expect(phone.unsent()).toBe(0);
     },
   );
+
+  test('to different fields and axles are all kept, with no notice', async () => {
+    const yard = createYard();
+    const [phone, other] = [
+      await yard.phoneOf(yard.manager),
+      await yard.phoneOf(yard.addUser('manager', 'Deputy')),
+    ];
+    const targets = (...kpa) => positionsFor('2-4', (axle) => kpa[axle - 1]);
+    phone.goOffline();
+    await other.app.saveVehicle({ ...yard.vehicle, positions: targets(900, 800) });
+    await yard.clock.advance(60_000);
+    await phone.app.saveVehicle({ ...yard.vehicle, fleetNumber: '12' });
+    await phone.app.saveVehicle({ ...yard.vehicle, fleetNumber: '12', positions: targets(800, 700) });
+    await phone.goOnline();
+
+    const merged = [{ fleetNumber: '12', positions: targets(900, 700) }];
+    expect([yard.stored().vehicles, phone.app.vehicles.get(), phone.app.notices.get()]).toMatchObject([
+      merged,
+      merged,
+      [],
+    ]);
+    expect(Object.keys(phone.sent('updateVehicle')[0].input.body)).toEqual([
+      'fleetNumber',
+      'updatedAt',
+      'baseUpdatedAt',
+    ]);
+
+    await phone.app.saveVehicle({ ...phone.app.vehicles.get()[0], fleetNumber: undefined });
+    await settle();
+    expect(yard.stored().vehicles).toMatchObject([{ fleetNumber: null }]);
+  });
 
   test('by the same phone are no conflict, even with lost replies and a wrong clock', async () => {
     const yard = createYard();

@@ -4,6 +4,7 @@ export const outbox = {
     defect: 'Defect on {{registration}}',
     event: '{{event}} on {{registration}}',
     photo: 'Photo of {{registration}}',
+    photoWithdrawal: 'Lost photo of {{registration}}',
     inspection: 'Inspection of {{registration}}',
     addVehicle: 'New vehicle {{registration}}',
     editVehicle: 'Changes to {{registration}}',
@@ -13,7 +14,7 @@ export const outbox = {
     deletion: 'Data deletion request',
   },
   reference: 'Defect {{reference}}',
-  photoOfDefect: 'For a defect',
+  photoOfDefect: 'For defect {{reference}}',
   photoOfInspection: 'For an inspection',
   tyres_one: '{{count}} tyre',
   tyres_other: '{{count}} tyres',
@@ -21,6 +22,8 @@ export const outbox = {
   archivedIfUsed: 'Archived if it has history',
   toManager: 'For your manager to complete',
   removedVehicle: 'a removed vehicle',
+  unknownVehicle: 'a vehicle',
+  signInToSend: 'Sign in to send',
   goesAfter: 'Goes after “{{title}}”',
   heldBehind: 'Held until “{{title}}” is sent',
   error: {
@@ -40,18 +43,16 @@ export const outbox = {
   cannotDiscard: 'This can still be sent, so it is kept',
   vehicleHoldsRecords:
     'Reports are waiting for this vehicle. Change its registration, or move them to the existing vehicle.',
-  tooLate:
-    '“{{action}}” on {{registration}} ({{reference}}) arrived after the defect had changed, so it is {{status}}. What you added is kept in its history.',
   conflictWon: 'Someone else also edited {{registration}}. Your edit was later, so it now has {{changes}}.',
   conflictLost: 'Someone else edited {{registration}} after you, so it has {{changes}}.',
   change: '{{field}} {{kept}}, not {{lost}}',
   field: {
     registration: 'registration',
     fleetNumber: 'fleet number',
-    depot: 'depot',
+    depotId: 'depot',
     type: 'type',
-    layout: 'layout',
-    pressures: 'target pressures',
+    layoutCode: 'layout',
+    positions: 'target pressures',
   },
   none: 'none',
   anotherDepot: 'another depot',
@@ -67,4 +68,5 @@ export const outbox = {
   photosLost_one: '{{count}} photo was lost and will not arrive.',
   photosLost_other: '{{count}} photos were lost and will not arrive.',
   adopted: 'Reported by {{name}}, and left unsent on a shared phone.',
+  adoptedNote: 'Added by {{name}}, and left unsent on a shared phone.',
 } as const;

@@ -5,11 +5,10 @@ import {
   scheduleBatchSchema,
   type ScheduleInput,
 } from '@fleet-tyres/shared';
-import type { Preferences, Workspace } from '../contract';
-import type { Core } from '../core';
-import { capture, toItems } from '../outbox/parcels';
-import { inBatches } from '../tasks';
-import type { RecordViews } from '../views/records';
+import { chunk, groupBy } from 'es-toolkit';
+import type { Preferences, RecordLists, Workspace } from '../contract';
+import type { WorkspaceState } from '../state';
+import { placeItems, saveCapture } from '../outbox/new-items';
 import { assertAllowed } from './checks';
 
 /** Half the API's limit, and about 100 kB as a request and as a stored value. */
@@ -17,21 +16,17 @@ const SCHEDULES_PER_ITEM = 500;
 const MAX_SEEN_DEFECTS = 2000;
 
 export function createOfficeActions(
-  core: Core,
-  { defects, schedules }: RecordViews,
+  state: WorkspaceState,
+  { defects, schedules }: RecordLists,
 ): Pick<Workspace, 'addSchedules' | 'requestDeletion' | 'setPreferences'> {
-  const { caches, queue, work, personal, platform, me } = core;
+  const { caches, outbox, work, userRecords, platform, me } = state;
 
-  /** A vehicle that the server may yet refuse has a batch to itself, so that it holds up no other. */
+  /** The server may refuse a vehicle that is still unsent, so its schedules are kept apart from the others. */
   function batchesOf(inputs: readonly ScheduleInput[]): ScheduleInput[][] {
-    const groups = new Map<string, ScheduleInput[]>();
-    for (const input of inputs) {
-      const name = queue.provider(`vehicle/${input.vehicleId}`) ? input.vehicleId : 'known';
-      const group = groups.get(name) ?? [];
-      group.push(input);
-      groups.set(name, group);
-    }
-    return [...groups.values()].flatMap((group) => inBatches(group, SCHEDULES_PER_ITEM));
+    const groups = groupBy(inputs, ({ vehicleId }) =>
+      outbox.providers(`vehicle/${vehicleId}`)[0] ? vehicleId : 'sent',
+    );
+    return Object.values(groups).flatMap((group) => chunk(group, SCHEDULES_PER_ITEM));
   }
 
   function bounded({ isLockOn, seenDefects }: Preferences): Preferences {
@@ -51,18 +46,19 @@ export function createOfficeActions(
       const fresh = inputs.filter(({ id }) => !schedules.find(id));
       for (const payload of batchesOf(fresh).map((items) => checked(scheduleBatchSchema, { items }))) {
         const id = payload.items[0]?.id;
-        if (id) await capture(core, id, [{ id, kind: 'schedules', payload }]);
+        if (id) await saveCapture(state, id, [{ id, kind: 'schedules', payload }]);
       }
     },
 
     async requestDeletion() {
       const id = platform.newId();
       await work.save(id, (items) => {
-        const isPending = me().deletionRequest?.status === 'pending' || queue.provider('deletion');
-        return isPending ? items : toItems(core, [{ id, kind: 'deletion', payload: { id } }]);
+        const isPending =
+          me().deletionRequest?.status === 'pending' || outbox.providers('deletion').length > 0;
+        return isPending ? items : placeItems(state, [{ id, kind: 'deletion', payload: { id } }]);
       });
     },
 
-    setPreferences: (changes) => personal.preferences.save((held) => bounded({ ...held, ...changes })),
+    setPreferences: (changes) => userRecords.preferences.save((held) => bounded({ ...held, ...changes })),
   };
 }

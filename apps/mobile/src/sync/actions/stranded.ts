@@ -1,114 +1,132 @@
-/** Unsent work that other users left on a shared phone. */
-import { t } from '@fleet-tyres/shared';
+/** What a manager can do about the unsent work that another user left on a shared phone. */
+import { LIMITS, countCharacters, t } from '@fleet-tyres/shared';
+import { intersection, isEqual, noop, pick } from 'es-toolkit';
+import { atom } from 'nanostores';
+import pLimit from 'p-limit';
 import type { StrandedWork, Workspace } from '../contract';
-import type { Core } from '../core';
-import type { OutboxItem } from '../kinds';
-import { createVariable } from '../live';
-import { noteParcel, toItems } from '../outbox/parcels';
-import type { KeyValueStore } from '../platform';
-import { userKey, usersWithWork } from '../store/keys';
-import { profileSchema } from '../store/personal';
-import { readSlot } from '../store/slot';
-import { readWorkOf } from '../store/work-records';
+import { kindOf, type NewOutboxItem, type OutboxItem } from '../kinds';
+import { noteItem, photoItem, placeItems, withPhotoItems, withdrawalItem } from '../outbox/new-items';
+import type { WorkspaceState } from '../state';
+import { usersWithWork } from '../store/keys';
+import { readLeftWork } from '../store/left-work';
+import { readUserRecord } from '../store/user-records';
+import { removeUnusedPhotos, writeWork } from '../store/work-records';
 import { assertAllowed } from './checks';
 
-interface Left {
-  unsent: number;
-  captures: { key: string; items: OutboxItem[] }[];
+/** The item as the manager sends it. It keeps its id, so it is stored once even if the author's post did arrive. */
+function adopted(
+  state: WorkspaceState,
+  item: OutboxItem,
+  name: string,
+  heldPhotoIds: string[],
+): NewOutboxItem[] {
+  const { id, kind, payload } = item;
+  if (kind === 'photo' && heldPhotoIds.includes(id)) return [photoItem(payload)];
+  if (kind === 'photo' || kind === 'photoWithdrawal') return [withdrawalItem(payload)];
+  if (kind !== 'defect' && kind !== 'event') return [];
+
+  const photoIds = intersection(payload.input.photoIds, heldPhotoIds);
+  if (kind === 'defect') {
+    const defect = { ...payload.input, ...pick(payload, ['vehicleId', 'registration']) };
+    return [
+      { id, kind, payload: { ...payload, input: { ...payload.input, photoIds } } },
+      noteItem(state, defect, 'adopted', t('outbox.adopted', { name })),
+    ];
+  }
+  const credit = t('outbox.adoptedNote', { name });
+  const credited = [payload.input.note, credit].filter(Boolean).join('\n');
+  const hasRoom = countCharacters(credited) <= LIMITS.noteLength;
+  const changes = payload.input.changes && pick(payload.input.changes, ['severity']);
+  const input = { ...payload.input, photoIds, changes, ...(hasRoom && { note: credited }) };
+  const event = { id, kind, payload: { ...payload, input } };
+  return hasRoom
+    ? [event]
+    : [event, noteItem(state, { ...payload, id: payload.defectId }, `adopted/${id}`, credit)];
 }
 
-async function leftBy(store: KeyValueStore, userId: string, keys: readonly string[]): Promise<Left> {
-  const { records, corrupt, unread } = await readWorkOf(store, userId, keys);
-  const captures = [...records].flatMap(([key, record]) => ('items' in record ? [{ key, ...record }] : []));
-  const unsent = captures.flatMap(({ items }) => items).filter(({ state }) => state !== 'sent');
-  return { unsent: unsent.length + corrupt.size + unread.length, captures };
-}
-
-export async function countUnsentOnPhone(store: KeyValueStore): Promise<number> {
-  const keys = await store.getAllKeys();
-  const left = await Promise.all(usersWithWork(keys).map((userId) => leftBy(store, userId, keys)));
-  return left.reduce((sum, { unsent }) => sum + unsent, 0);
-}
-
-type Report = { key: string; items: OutboxItem[]; report: OutboxItem & { kind: 'defect' } };
-
-/** A defect on a vehicle that only its author's outbox knows would be refused, so it stays with them. */
-function reportsIn({ captures }: Left): Report[] {
-  const newVehicles = captures.flatMap(({ items }) => items.filter(({ kind }) => kind === 'addVehicle'));
-  return captures.flatMap(({ key, items }) =>
-    items.flatMap((report) =>
-      report.kind === 'defect' && !newVehicles.some(({ id }) => id === report.payload.input.vehicleId)
-        ? [{ key, items, report }]
-        : [],
-    ),
+/** The workshop stops waiting for the photos of records that it already has. */
+const withdrawalsFor = (items: OutboxItem[]): NewOutboxItem[] =>
+  items.flatMap(({ kind, payload }) =>
+    (kind === 'photo' || kind === 'photoWithdrawal') && !items.some(({ id }) => id === payload.ownerId)
+      ? withdrawalItem(payload)
+      : [],
   );
+
+interface Stranded extends Pick<Workspace, 'stranded' | 'adoptDefects' | 'clearStranded'> {
+  findStranded: (keys: readonly string[]) => Promise<void>;
 }
 
-export function createStranded(
-  core: Core,
-): Pick<Workspace, 'stranded' | 'adoptDefects'> & { look: (keys: readonly string[]) => Promise<void> } {
-  const { disk, work, platform, me } = core;
+export function createStranded(state: WorkspaceState): Stranded {
+  const { storage, outbox, work, platform, me } = state;
   const { store, photos } = platform;
-  const stranded = createVariable<readonly StrandedWork[]>([]);
+  const stranded = atom<readonly StrandedWork[]>([]);
+  const oneAtATime = pLimit(1);
+
+  const photoIdsOf = (items: OutboxItem[]): string[] =>
+    items.flatMap((item) => kindOf(item).plan(item.payload, me()).photos?.ids ?? []);
 
   /** The author's name, if the signed-in user manages their organisation. */
   async function managedName(userId: string): Promise<string | null> {
     const { role, orgId } = me().user;
-    if (role !== 'manager' || userId === disk.userId) return null;
-    const author = (await readSlot(store, userKey(userId, 'profile'), profileSchema))?.me.user;
+    if (role !== 'manager' || userId === storage.userId) return null;
+    const author = (await readUserRecord(store, userId, 'profile'))?.me.user;
     return author?.orgId === orgId ? author.name : null;
   }
 
-  async function look(keys: readonly string[]): Promise<void> {
+  async function findStranded(keys: readonly string[]): Promise<void> {
     const found: StrandedWork[] = [];
-    for (const userId of usersWithWork(keys)) {
-      if (userId === disk.userId) continue;
-      const left = await leftBy(store, userId, keys);
-      const adoptableDefects = (await managedName(userId)) === null ? 0 : reportsIn(left).length;
-      if (left.unsent > 0) found.push({ userId, unsent: left.unsent, adoptableDefects });
+    for (const userId of usersWithWork(keys).filter((id) => id !== storage.userId)) {
+      const left = await readLeftWork(store, userId, keys);
+      const isManaged = (await managedName(userId)) !== null;
+      const adoptable = isManaged ? [...left.adoptable] : [];
+      const adoptableDefects = adoptable.filter(({ kind }) => kind === 'defect').length;
+      const adoptableExtras = adoptable.length - adoptableDefects;
+      const clearable = isManaged ? left.clearable.size : 0;
+      if (left.unsent > 0)
+        found.push({ userId, unsent: left.unsent, adoptableDefects, adoptableExtras, clearable });
     }
-    if (found.length > 0 || stranded.get().length > 0) stranded.set(found);
+    if (!isEqual(found, stranded.get())) stranded.set(found);
   }
 
-  /** The defect keeps its id, so it is stored once even if its author's own post did arrive. */
-  async function adopt(fromUserId: string, name: string, { key, items, report }: Report): Promise<void> {
-    const { input, registration } = report.payload;
-    const photoIds: string[] = [];
-    for (const id of input.photoIds) {
-      if ((await photos.displayUri(fromUserId, id)) === null) continue;
-      await photos.copy(fromUserId, disk.userId, id);
-      photoIds.push(id);
+  /** Queues what replaces the author's items before it deletes them, so that a kill loses nothing. */
+  async function takeOver(
+    fromUserId: string,
+    which: 'adoptable' | 'clearable',
+    replace: (taken: OutboxItem[], name: string) => NewOutboxItem[] | Promise<NewOutboxItem[]>,
+  ): Promise<void> {
+    const name = await managedName(fromUserId);
+    assertAllowed(name !== null);
+    const left = await readLeftWork(store, fromUserId, await store.getAllKeys());
+    for (const { key, items } of left.captures) {
+      const taken = items.filter((item) => left[which].has(item));
+      if (taken.length === 0) continue;
+      const replacements = await replace(taken, name);
+      const unqueued = (): NewOutboxItem[] =>
+        withPhotoItems(state, replacements).filter(({ id }) => !outbox.find(id));
+      if (replacements[0])
+        await work.save(replacements[0].id, (own) => [...own, ...placeItems(state, unqueued())]);
+      await storage.inTurn(() =>
+        writeWork(store, key, { items: items.filter((item) => !taken.includes(item)) }),
+      );
     }
-    const note = noteParcel(core, { ...input, registration }, 'adopted', t('outbox.adopted', { name }));
-    const payload = { input: { ...input, photoIds }, registration };
-    await work.save(input.id, (own) =>
-      own.length > 0 ? own : toItems(core, [{ id: input.id, kind: 'defect', payload }, note]),
-    );
-    const rest = items.filter((item) => item !== report && item.kind !== 'photo');
-    await disk.lane(() =>
-      rest[0] ? store.setItem(key, JSON.stringify({ items: rest })) : store.removeItem(key),
-    );
+    await findStranded(await store.getAllKeys());
+    await removeUnusedPhotos(platform, fromUserId, photoIdsOf([...left[which]])).catch(noop);
   }
 
   return {
     stranded,
-    look,
-    async adoptDefects(fromUserId) {
-      const name = await managedName(fromUserId);
-      assertAllowed(name !== null);
-      const reports = reportsIn(await leftBy(store, fromUserId, await store.getAllKeys()));
-      reports.sort((a, b) => a.report.order - b.report.order);
-      for (const report of reports) await adopt(fromUserId, name, report);
-      const keys = await store.getAllKeys();
-      await look(keys);
-      // A leaver never signs in again, so their own clean-up would never run.
-      const { records, corrupt, unread } = await readWorkOf(store, fromUserId, keys);
-      const stillNamed = JSON.stringify([...records.values(), ...corrupt.values()]);
-      for (const id of unread.length > 0
-        ? []
-        : reports.flatMap(({ report }) => report.payload.input.photoIds)) {
-        if (!stillNamed.includes(id)) await photos.remove(fromUserId, id);
-      }
-    },
+    findStranded,
+    adoptDefects: (fromUserId) =>
+      oneAtATime(() =>
+        takeOver(fromUserId, 'adoptable', async (taken, name) => {
+          const held = intersection(await photos.list(fromUserId), photoIdsOf(taken));
+          for (const id of held) {
+            work.expectPhoto(id);
+            await photos.copy(fromUserId, storage.userId, id);
+          }
+          return taken.flatMap((item) => adopted(state, item, name, held));
+        }),
+      ),
+    clearStranded: (fromUserId) => oneAtATime(() => takeOver(fromUserId, 'clearable', withdrawalsFor)),
   };
 }

@@ -9,11 +9,10 @@ import {
   vehicleInputSchema,
   type VehicleInput,
 } from '@fleet-tyres/shared';
-import type { Workspace } from '../contract';
-import type { Core } from '../core';
-import { UNTRIED, kindOf, type OutboxItem, type Parcel } from '../kinds';
-import { toItems } from '../outbox/parcels';
-import type { RecordViews } from '../views/records';
+import type { RecordLists, Workspace } from '../contract';
+import type { WorkspaceState } from '../state';
+import { UNTRIED, kindOf, type OutboxItem, type NewOutboxItem } from '../kinds';
+import { placeItems } from '../outbox/new-items';
 import { assertAllowed } from './checks';
 
 /** Corrects the refused change where it stands. Those behind it never left the phone, and `input` includes them. */
@@ -27,11 +26,11 @@ function corrected(items: readonly OutboxItem[], input: VehicleInput): OutboxIte
 }
 
 /** A registration that the user had put right before the server refused it needs no asking about. */
-export function applyQueuedCorrections({ queue, work }: Core): void {
-  queue.changed.subscribe((entries) => {
+export function applyQueuedCorrections({ outbox, work }: WorkspaceState): void {
+  outbox.changed.subscribe((entries) => {
     for (const { item, captureId, isSending } of entries) {
       if (isSending || item.state !== 'refused' || item.errorCode !== 'registration_used') continue;
-      void work.note(captureId, (items) => {
+      void work.saveBestEffort(captureId, (items) => {
         const last = items.at(-1);
         if (last?.kind !== 'editVehicle' || last.state !== 'waiting') return items;
         return corrected(items, last.payload.input) ?? items;
@@ -41,12 +40,13 @@ export function applyQueuedCorrections({ queue, work }: Core): void {
 }
 
 export function createVehicleActions(
-  core: Core,
-  { vehicles }: RecordViews,
+  state: WorkspaceState,
+  { vehicles }: RecordLists,
 ): Pick<Workspace, 'saveVehicle' | 'removeVehicle' | 'switchToExistingVehicle'> {
-  const { caches, queue, work, personal, platform, me } = core;
+  const { caches, outbox, work, userRecords, platform, me } = state;
 
-  const isRefusedAsNew = (id: string): boolean => queue.provider(`vehicle/${id}`)?.item.state === 'refused';
+  const isRefusedAsNew = (id: string): boolean =>
+    outbox.providers(`vehicle/${id}`)[0]?.item.state === 'refused';
 
   function assertRegistrationFree({ id, registration }: VehicleInput): void {
     const key = registrationKey(registration);
@@ -56,7 +56,7 @@ export function createVehicleActions(
     if (isTaken) throw registrationUsed();
   }
 
-  function changeOf(input: VehicleInput): Parcel {
+  function changeOf(input: VehicleInput): NewOutboxItem {
     const current = vehicles.find(input.id);
     if (!current) return { id: input.id, kind: 'addVehicle', payload: { input } };
     return {
@@ -72,14 +72,14 @@ export function createVehicleActions(
       await caches.vehicles.load();
       const entered = checked(vehicleInputSchema, {
         ...fields,
-        updatedAt: new Date(core.now()).toISOString(),
+        updatedAt: new Date(state.now()).toISOString(),
       });
       await work.save(entered.id, (items) => {
         assertRegistrationFree(entered);
         // An edit is later than the copy that it was made on, whatever the clock says.
         const seenAt = Date.parse(vehicles.find(entered.id)?.updatedAt ?? '1970');
-        const input = { ...entered, updatedAt: new Date(Math.max(core.now(), seenAt + 1)).toISOString() };
-        return corrected(items, input) ?? [...items, ...toItems(core, [changeOf(input)])];
+        const input = { ...entered, updatedAt: new Date(Math.max(state.now(), seenAt + 1)).toISOString() };
+        return corrected(items, input) ?? [...items, ...placeItems(state, [changeOf(input)])];
       });
     },
 
@@ -90,12 +90,12 @@ export function createVehicleActions(
         const vehicle = vehicles.find(id);
         if (!vehicle || items.at(-1)?.kind === 'removeVehicle') return items;
         if (isRefusedAsNew(id)) {
-          if (queue.about(id).every(({ captureId }) => captureId === id)) return [];
+          if (outbox.about(id).every(({ captureId }) => captureId === id)) return [];
           throw refusal('invalid', t('outbox.vehicleHoldsRecords'));
         }
         const payload = { vehicleId: id, registration: vehicle.registration };
-        const removal = toItems(core, [{ id: platform.newId(), kind: 'removeVehicle', payload }]);
-        return [...items.filter(({ state }) => state !== 'refused'), ...removal];
+        const removal = placeItems(state, [{ id: platform.newId(), kind: 'removeVehicle', payload }]);
+        return [...items.filter((item) => item.state !== 'refused'), ...removal];
       });
     },
 
@@ -111,10 +111,10 @@ export function createVehicleActions(
         if (item.kind === 'photo') return { ...item, payload: { ...item.payload, registration } };
         return {
           ...item,
-          payload: kindOf(item).move?.(item.payload, existing) ?? item.payload,
+          payload: kindOf(item).replaceVehicle?.(item.payload, refusedId, existing) ?? item.payload,
         } as OutboxItem;
       };
-      for (const id of new Set(queue.about(refusedId).map(({ captureId }) => captureId))) {
+      for (const id of new Set(outbox.about(refusedId).map(({ captureId }) => captureId))) {
         if (id !== refusedId) await work.save(id, (items) => items.map(moved));
       }
       for (const draft of work.drafts.get()) {
@@ -122,10 +122,10 @@ export function createVehicleActions(
         await work.saveDraft({
           ...draft,
           vehicleId: existingId,
-          ...(draft.kind === 'inspection' && { registration }),
+          registration,
         });
       }
-      await personal.recent.note((recent) => recent.filter(({ id }) => id !== refusedId));
+      await userRecords.recent.saveBestEffort((recent) => recent.filter(({ id }) => id !== refusedId));
       await work.save(refusedId, () => []);
     },
   };

@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { defect, event } from './defects';
+import { defect } from './defect';
 import { deletion } from './deletion';
+import { event } from './event';
 import { inspection } from './inspection';
 import type { Kind } from './kind';
-import { photo } from './photo';
+import { photo, photoWithdrawal } from './photo';
 import { schedules } from './schedules';
 import { addVehicle, editVehicle, removeVehicle } from './vehicles';
 
@@ -12,6 +13,7 @@ const KINDS = {
   defect,
   event,
   photo,
+  photoWithdrawal,
   inspection,
   addVehicle,
   editVehicle,
@@ -22,7 +24,7 @@ const KINDS = {
 type KindName = keyof typeof KINDS;
 
 /** What is to be sent. */
-export type Parcel = {
+export type NewOutboxItem = {
   [Name in KindName]: { id: string; kind: Name; payload: z.infer<(typeof KINDS)[Name]['payload']> };
 }[KindName];
 
@@ -30,17 +32,17 @@ const progressSchema = z.object({
   /** A counter, never a clock, says which came first. */
   order: z.number(),
   savedAt: z.number(),
-  /** "failed" is shown and retried, "refused" waits for the user, and "sent" waits for a pull. */
-  state: z.enum(['waiting', 'failed', 'refused', 'sent']),
+  /** Both "retrying" and "refused" are shown as failed. Only "refused" waits for the user. */
+  state: z.enum(['waiting', 'retrying', 'refused']),
   attempts: z.number(),
   lastError: z.string().nullable(),
   /** Our API's `error.code`, if the last error was a refusal. */
   errorCode: z.string().nullable(),
   nextTryAt: z.number().nullable(),
 });
-export type Progress = z.infer<typeof progressSchema>;
+export type SendProgress = z.infer<typeof progressSchema>;
 
-export type OutboxItem = Parcel & Progress;
+export type OutboxItem = NewOutboxItem & SendProgress;
 
 export const UNTRIED = {
   state: 'waiting',
@@ -55,10 +57,10 @@ const itemSchemas = Object.entries(KINDS).map(([name, { payload }]) =>
 );
 type ItemSchema = (typeof itemSchemas)[number];
 
-// `Object.entries` forgets which payload goes with which name, and `Parcel` says it again.
+// `Object.entries` forgets which payload goes with which name, and `NewOutboxItem` says it again.
 export const outboxItemSchema = z.discriminatedUnion(
   'kind',
   itemSchemas as [ItemSchema, ...ItemSchema[]],
 ) as z.ZodType<OutboxItem>;
 
-export const kindOf = (item: Parcel): Kind<Parcel['payload']> => KINDS[item.kind];
+export const kindOf = (item: NewOutboxItem): Kind<NewOutboxItem['payload']> => KINDS[item.kind];

@@ -4,50 +4,44 @@ import {
   derivedId,
   faultOf,
   gradeReading,
-  inspectionInputSchema,
-  settleSchedules,
+  schedulesSettledBy,
   severityRank,
   t,
   withInspection,
-  type Finding,
   type Inspection,
+  type InspectionInput,
 } from '@fleet-tyres/shared';
 import { z } from 'zod';
-import { RANK_LAST, confirm, defineKind, receiptOf, type Scene } from './kind';
+import { previewDefect, vehicleWithDepot } from './defect-preview';
+import {
+  RANK_LAST,
+  changesInReply,
+  confirm,
+  defineKind,
+  receiptOf,
+  storedRequest,
+  type PreviewContext,
+} from './kind';
 
-function previewFinding(
-  { outcome, defect }: Finding,
-  inspectionId: string,
-  { defects, delivery }: Scene,
-): void {
-  const before = defects.find(defect.id);
-  const isUnsent = delivery !== 'sent';
-  const sightings = defect.events.filter((event) => isUnsent && event.inspectionId === inspectionId);
-  const added = before ? defect.events.slice(before.events.length) : [defect];
-  defects.put({
-    ...defect,
-    pendingPhotoIds: [...defect.pendingPhotoIds, ...added.flatMap(({ photoIds }) => photoIds)],
-    delivery: before && outcome === 'linked' ? before.delivery : delivery,
-    unsentEventIds: [...(before?.unsentEventIds ?? []), ...sightings.map(({ id }) => id)],
-  });
-}
+const readingOutline = z.looseObject({ tags: z.array(z.string()), photoIds: z.array(z.string()) });
 
-function previewVehicle(inspection: Inspection, { vehicles, schedules, me }: Scene): void {
+function previewVehicle(inspection: Inspection, { vehicles, schedules, me }: PreviewContext): void {
   const vehicle = vehicles.find(inspection.vehicleId);
   if (vehicle?.lastInspection?.id === inspection.id) return;
   if (vehicle) vehicles.put(withInspection(vehicle, inspection));
 
-  const current = schedules.all();
+  const current = schedules.ofVehicle(inspection.vehicleId);
   if (current.some(({ inspectionId }) => inspectionId === inspection.id)) return;
   const day = dayAtOffset(Date.parse(inspection.finishedAt), me.organisation.utcOffsetMinutes);
-  const { closed, repeats } = settleSchedules(current, inspection.id, day);
-  for (const schedule of [...closed, ...repeats]) schedules.put(schedule);
+  for (const schedule of schedulesSettledBy(current, inspection, day)) schedules.put(schedule);
 }
 
 export const inspection = defineKind({
-  payload: z.object({ input: inspectionInputSchema, registration: z.string() }),
-  awaitsPull: true,
-  plan({ input }, { organisation }) {
+  payload: z.object({
+    input: storedRequest<InspectionInput>({ vehicleId: z.string(), readings: z.array(readingOutline) }),
+    registration: z.string(),
+  }),
+  plan({ input, registration }, { organisation }) {
     const faults = input.readings.flatMap((reading) => {
       const grade = gradeReading(reading, organisation);
       const fault = grade.status === 'fail' ? faultOf(grade) : null;
@@ -59,12 +53,12 @@ export const inspection = defineKind({
         `vehicle/${input.vehicleId}`,
         `raised-in/${input.id}`,
         `schedules/${input.vehicleId}`,
-        // The summary said that the reading joins that report, which it can do only if the report is there.
+        // A failed reading joins an unsent report of the same fault, so that report must arrive first.
         ...faults.map(({ positionCode, category }) => `fault/${input.vehicleId}/${positionCode}/${category}`),
       ],
       provides: faults.map(({ positionCode }) => `defect/${derivedId(input.id, positionCode)}`),
       vehicleIds: [input.vehicleId],
-      photoIds: input.readings.flatMap(({ photoIds }) => photoIds),
+      photos: { ids: input.readings.flatMap(({ photoIds }) => photoIds), registration, defectId: null },
     };
   },
   describe: ({ input, registration }) => ({
@@ -72,32 +66,26 @@ export const inspection = defineKind({
     detail: t('outbox.tyres', { count: input.readings.length }),
     defectId: null,
   }),
-  async send({ input }, { api, caches }) {
-    const keep = await caches.inspections.expectReply();
-    const reply = await api.addInspection({ body: input });
+  async send({ input }, { api }) {
+    const reply = await api.addInspection({ body: input, withChanges: true });
     confirm(reply.id === input.id);
-    await keep([reply]);
+    return changesInReply('inspections', reply);
   },
-  preview({ input, registration }, scene) {
-    const { vehicles, defects, inspections, me, delivery } = scene;
+  preview({ input, registration }, context) {
+    const { defects, inspections, me } = context;
+    const { vehicleId } = input;
     const assessed = assessInspection(input, {
-      ...receiptOf(scene),
-      vehicle: vehicles.find(input.vehicleId) ?? { id: input.vehicleId, orgId: me.user.orgId, registration },
+      ...receiptOf(context),
+      vehicle: vehicleWithDepot(vehicleId, context) ?? { id: vehicleId, orgId: me.user.orgId, registration },
       settings: me.organisation,
-      defects: defects.all(),
+      defects: defects.ofVehicle(vehicleId),
     });
-    const confirmed = delivery === 'sent' ? inspections.find(input.id) : undefined;
-    const shown: Inspection = confirmed ?? {
-      ...assessed.inspection,
-      status: delivery === 'sent' ? 'synced' : 'submitted',
-    };
-    inspections.put(shown);
-    // The server may have linked a reading to a defect that this phone has not heard of.
-    for (const finding of assessed.findings) {
-      const isAgreed = shown.readings.some(({ defectId }) => defectId === finding.defect.id);
-      if (isAgreed) previewFinding(finding, input.id, scene);
-    }
-    previewVehicle(shown, scene);
+    inspections.put({ ...assessed.inspection, status: 'submitted' });
+    for (const { defect } of assessed.findings) previewDefect(defect, context);
+    previewVehicle(assessed.inspection, context);
   },
-  move: ({ input }, { id, registration }) => ({ input: { ...input, vehicleId: id }, registration }),
+  replaceVehicle: ({ input }, _fromId, { id, registration }) => ({
+    input: { ...input, vehicleId: id },
+    registration,
+  }),
 });

@@ -1,39 +1,66 @@
-import { refusal, t } from '@fleet-tyres/shared';
+import { allPhotoIds, referenceOf, refusal, t } from '@fleet-tyres/shared';
 import { z } from 'zod';
 import { confirm, defineKind } from './kind';
 
+const payloadSchema = z.object({
+  photoId: z.string(),
+  /** The item that names it. */
+  ownerId: z.string(),
+  defectId: z.string().nullable(),
+  registration: z.string(),
+  rank: z.number(),
+});
+export type PhotoPayload = z.infer<typeof payloadSchema>;
+
+const detailOf = (defectId: string | null): string =>
+  defectId ? t('outbox.photoOfDefect', { reference: referenceOf(defectId) }) : t('outbox.photoOfInspection');
+
 export const photo = defineKind({
-  payload: z.object({
-    photoId: z.string(),
-    /** The item that names it. */
-    ownerId: z.string(),
-    defectId: z.string().nullable(),
-    registration: z.string(),
-    rank: z.number(),
-  }),
-  plan: ({ photoId, ownerId, rank }) => ({
+  payload: payloadSchema,
+  plan: ({ photoId, ownerId, defectId, registration, rank }) => ({
     rank,
     needs: [`item/${ownerId}`],
     provides: [],
     vehicleIds: [],
-    photoIds: [photoId],
+    photos: { ids: [photoId], registration, defectId },
   }),
   describe: ({ registration, defectId }) => ({
     title: t('outbox.title.photo', { registration }),
-    detail: t(defectId ? 'outbox.photoOfDefect' : 'outbox.photoOfInspection'),
+    detail: detailOf(defectId),
     defectId,
   }),
   async send({ photoId }, { api, caches, readPhoto, onProgress }) {
     // It may have gone already with another record that names it.
     await caches.defects.load();
-    const names = ({ photoIds }: { photoIds: string[] }): boolean => photoIds.includes(photoId);
-    const naming = caches.defects.all().filter((defect) => names(defect) || defect.events.some(names));
-    if (naming[0] && naming.every(({ pendingPhotoIds }) => !pendingPhotoIds.includes(photoId))) return;
+    const naming = caches.defects.all().filter((defect) => allPhotoIds(defect).includes(photoId));
+    if (naming[0] && naming.every(({ pendingPhotoIds }) => !pendingPhotoIds.includes(photoId))) return {};
 
     // Uploading a missing file fails like a lost connection, and would be retried for ever.
     const file = await readPhoto(photoId);
     if (!file) throw refusal('invalid', t('outbox.photoGone'));
     const receipt = await api.uploadPhoto({ id: photoId, file, onProgress });
     confirm(receipt.id === photoId);
+    return {};
+  },
+});
+
+/** Tells the server that a photo will never come, so that the workshop stops waiting for it. */
+export const photoWithdrawal = defineKind({
+  payload: payloadSchema,
+  plan: ({ ownerId, defectId, rank }) => ({
+    rank,
+    needs: [`item/${ownerId}`, `defect/${defectId}`],
+    provides: [],
+    vehicleIds: [],
+  }),
+  describe: ({ registration, defectId }) => ({
+    title: t('outbox.title.photoWithdrawal', { registration }),
+    detail: detailOf(defectId),
+    defectId,
+  }),
+  async send({ photoId }, { api }) {
+    const reply = await api.withdrawPhoto({ params: { id: photoId }, withChanges: true });
+    confirm(reply.id === photoId);
+    return reply.changedRecords ?? {};
   },
 });

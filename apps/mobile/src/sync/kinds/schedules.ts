@@ -1,10 +1,14 @@
-import { formatDate, openSchedule, scheduleBatchSchema, t } from '@fleet-tyres/shared';
-import { RANK_FIRST, confirm, defineKind } from './kind';
+import { alreadyCovers, formatDate, openSchedule, t, type ScheduleInput } from '@fleet-tyres/shared';
+import { uniq } from 'es-toolkit';
+import { z } from 'zod';
+import { RANK_FIRST, confirm, defineKind, storedRequest } from './kind';
 
 export const schedules = defineKind({
-  payload: scheduleBatchSchema,
+  payload: z.object({
+    items: z.array(storedRequest<ScheduleInput>({ vehicleId: z.string(), dueDate: z.string() })),
+  }),
   plan({ items }) {
-    const vehicleIds = [...new Set(items.map(({ vehicleId }) => vehicleId))];
+    const vehicleIds = uniq(items.map(({ vehicleId }) => vehicleId));
     return {
       rank: RANK_FIRST,
       needs: vehicleIds.map((id) => `vehicle/${id}`),
@@ -17,20 +21,21 @@ export const schedules = defineKind({
     detail: items[0] ? t('outbox.due', { date: formatDate(items[0].dueDate) }) : '',
     defectId: null,
   }),
-  async send(body, { api, caches }) {
-    const keep = await caches.schedules.expectReply();
+  async send(body, { api }) {
     const reply = await api.addSchedules({ body });
-    const stored = new Set(reply.items.map(({ id }) => id));
-    confirm(body.items.every(({ id }) => stored.has(id)));
-    await keep(reply.items);
+    const answered = new Set(reply.items.map(({ id }) => id));
+    confirm(body.items.every(({ id }) => answered.has(id)));
+    // A duplicate is answered, but the server stores nothing for it.
+    return { schedules: { items: reply.items.filter(({ duplicateOf }) => !duplicateOf), removed: [] } };
   },
-  preview({ items }, scene) {
-    const registration = scene.vehicles.find(scene.vehicleId)?.registration ?? '';
+  preview({ items }, { vehicleIds, vehicles, schedules }) {
     for (const input of items) {
-      if (input.vehicleId !== scene.vehicleId || scene.schedules.find(input.id)) continue;
-      scene.schedules.put(openSchedule(input, registration));
+      if (!vehicleIds.has(input.vehicleId) || schedules.find(input.id)) continue;
+      if (schedules.ofVehicle(input.vehicleId).some((other) => alreadyCovers(other, input))) continue;
+      schedules.put(openSchedule(input, vehicles.find(input.vehicleId)?.registration ?? ''));
     }
   },
-  // A batch that names a vehicle which the server may yet refuse names no other.
-  move: ({ items }, { id }) => ({ items: items.map((input) => ({ ...input, vehicleId: id })) }),
+  replaceVehicle: ({ items }, fromId, { id }) => ({
+    items: items.map((input) => (input.vehicleId === fromId ? { ...input, vehicleId: id } : input)),
+  }),
 });

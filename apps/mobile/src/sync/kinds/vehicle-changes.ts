@@ -1,50 +1,45 @@
-import { formatPressure, layoutName, t, type PressureUnit, type VehicleInput } from '@fleet-tyres/shared';
+/** Sending a vehicle edit: only what its author changed, laid over whatever others changed meanwhile. */
+import {
+  contestedFields,
+  differingFields,
+  formatPressure,
+  isRefusal,
+  layoutName,
+  mergeVehicleEdit,
+  t,
+  type ChangedRecords,
+  type Vehicle,
+  type VehicleField,
+  type VehicleFields,
+  type VehicleInput,
+} from '@fleet-tyres/shared';
+import { sortBy, uniqBy } from 'es-toolkit';
+import type { SendContext } from './kind';
 
-export interface Naming {
-  depotName: (id: string) => string | undefined;
-  unit: PressureUnit;
+type Reply = Vehicle & { changedRecords?: ChangedRecords };
+
+function wordsOf(vehicle: VehicleFields, { caches, userRecords }: SendContext): Record<VehicleField, string> {
+  const { pressureUnit } = userRecords.profile.get().me.organisation;
+  const axles = uniqBy(sortBy(vehicle.positions, ['axle']), ({ axle }) => axle);
+  return {
+    registration: vehicle.registration,
+    fleetNumber: vehicle.fleetNumber || t('outbox.none'),
+    depotId: caches.depots.find(vehicle.depotId)?.name ?? t('outbox.anotherDepot'),
+    type: t(`vehicleType.${vehicle.type}`),
+    layoutCode: layoutName(vehicle.layoutCode),
+    positions: axles.map(({ targetKpa }) => formatPressure(targetKpa, pressureUnit)).join(' / '),
+  };
 }
-
-const FIELDS = ['registration', 'fleetNumber', 'depot', 'type', 'layout', 'pressures'] as const;
-type Field = (typeof FIELDS)[number];
-
-function targetsByAxle({ positions }: VehicleInput): number[] {
-  const targets = new Map(positions.map(({ axle, targetKpa }) => [axle, targetKpa]));
-  return [...targets].sort(([a], [b]) => a - b).map(([, kpa]) => kpa);
-}
-
-const valuesOf = (vehicle: VehicleInput): Record<Field, string> => ({
-  registration: vehicle.registration,
-  fleetNumber: vehicle.fleetNumber ?? '',
-  depot: vehicle.depotId,
-  type: vehicle.type,
-  layout: vehicle.layoutCode,
-  pressures: vehicle.positions
-    .map(({ code, targetKpa }) => `${code}=${targetKpa}`)
-    .sort()
-    .join(),
-});
-
-export function differences(a: VehicleInput, b: VehicleInput): Field[] {
-  const [first, second] = [valuesOf(a), valuesOf(b)];
-  return FIELDS.filter((field) => first[field] !== second[field]);
-}
-
-const wordsOf = (vehicle: VehicleInput, { depotName, unit }: Naming): Record<Field, string> => ({
-  registration: vehicle.registration,
-  fleetNumber: vehicle.fleetNumber || t('outbox.none'),
-  depot: depotName(vehicle.depotId) ?? t('outbox.anotherDepot'),
-  type: t(`vehicleType.${vehicle.type}`),
-  layout: layoutName(vehicle.layoutCode),
-  pressures: targetsByAxle(vehicle)
-    .map((kpa) => formatPressure(kpa, unit))
-    .join(' / '),
-});
 
 /** "fleet number 12, not 14; type Bus, not Van". */
-export function describeChanges(kept: VehicleInput, lost: VehicleInput, naming: Naming): string {
-  const [keptWords, lostWords] = [wordsOf(kept, naming), wordsOf(lost, naming)];
-  return differences(kept, lost)
+function describeChanges(
+  fields: VehicleField[],
+  kept: VehicleFields,
+  lost: VehicleFields,
+  context: SendContext,
+): string {
+  const [keptWords, lostWords] = [wordsOf(kept, context), wordsOf(lost, context)];
+  return fields
     .map((field) =>
       t('outbox.change', {
         field: t(`outbox.field.${field}`),
@@ -54,3 +49,58 @@ export function describeChanges(kept: VehicleInput, lost: VehicleInput, naming: 
     )
     .join('; ');
 }
+
+function putDifferences(
+  from: VehicleInput,
+  to: VehicleFields,
+  updatedAt: string,
+  { api }: SendContext,
+): Promise<Reply> {
+  const fields = Object.fromEntries(differingFields(from, to).map((field) => [field, to[field] ?? null]));
+  return api.updateVehicle({
+    params: { id: from.id },
+    body: { ...fields, updatedAt, baseUpdatedAt: from.updatedAt },
+    withChanges: true,
+  });
+}
+
+/** Both edits are kept. Where they changed the same field, the later `updatedAt` wins and the user is told. */
+async function settleConflict(
+  input: VehicleInput,
+  base: VehicleInput,
+  theirs: Vehicle,
+  context: SendContext,
+): Promise<Reply> {
+  const isOursLater = input.updatedAt > theirs.updatedAt;
+  const [later, earlier] = isOursLater ? [input, theirs] : [theirs, input];
+  const merged = mergeVehicleEdit(base, later, earlier);
+  const contested = contestedFields(base, input, theirs);
+  if (contested.length > 0) {
+    const message = t(isOursLater ? 'outbox.conflictWon' : 'outbox.conflictLost', {
+      registration: merged.registration,
+      changes: describeChanges(contested, merged, earlier, context),
+    });
+    await context.userRecords.addNotice({
+      id: context.itemId,
+      kind: 'vehicleConflict',
+      vehicleId: input.id,
+      message,
+    });
+  }
+  if (differingFields(merged, theirs).length === 0 && !theirs.unlisted) return theirs;
+  // A mix of both edits gets a time of its own, so that this phone's next edit is merged too.
+  const isMixed = differingFields(merged, input).length > 0;
+  const updatedAt = new Date(Date.parse(later.updatedAt) + Number(isMixed)).toISOString();
+  return putDifferences(theirs, merged, updatedAt, context);
+}
+
+/** Gives the vehicle as the server then has it. `base` is the copy that was edited. */
+export const sendVehicleEdit = (
+  input: VehicleInput,
+  base: VehicleInput,
+  context: SendContext,
+): Promise<Reply> =>
+  putDifferences(base, input, input.updatedAt, context).catch((error: unknown) => {
+    if (!isRefusal(error, 'conflict') || !error.problem.current) throw error;
+    return settleConflict(input, base, error.problem.current, context);
+  });

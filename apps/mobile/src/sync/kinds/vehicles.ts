@@ -3,22 +3,27 @@ import {
   dayAtOffset,
   isRefusal,
   layoutName,
+  mergeVehicleEdit,
   registrationKey,
   t,
   vehicleFrom,
-  vehicleInputSchema,
-  type Vehicle,
   type VehicleInput,
 } from '@fleet-tyres/shared';
 import { z } from 'zod';
-import { RANK_FIRST, confirm, defineKind, type Sending } from './kind';
-import { describeChanges, differences } from './vehicle-changes';
+import { RANK_FIRST, changesInReply, confirm, defineKind, storedRequest } from './kind';
+import { sendVehicleEdit } from './vehicle-changes';
+
+const storedVehicle = storedRequest<VehicleInput>({
+  registration: z.string(),
+  layoutCode: z.string(),
+  positions: z.array(z.looseObject({ code: z.string() })),
+});
 
 /** A change that frees a registration goes before one that takes it. */
 const registrationName = (registration: string): string => `registration/${registrationKey(registration)}`;
 
 export const addVehicle = defineKind({
-  payload: z.object({ input: vehicleInputSchema }),
+  payload: z.object({ input: storedVehicle }),
   plan: ({ input }) => ({
     rank: RANK_FIRST,
     needs: [registrationName(input.registration)],
@@ -30,47 +35,19 @@ export const addVehicle = defineKind({
     detail: layoutName(input.layoutCode),
     defectId: null,
   }),
-  async send({ input }, { api, caches }) {
-    const keep = await caches.vehicles.expectReply();
+  async send({ input }, { api }) {
     const reply = await api.addVehicle({ body: input });
     confirm(reply.id === input.id);
-    await keep([reply]);
+    return changesInReply('vehicles', reply);
   },
   preview({ input }, { vehicles, me }) {
-    vehicles.put(vehicleFrom(input, me.user.orgId, vehicles.find(input.id)));
+    if (!vehicles.find(input.id)) vehicles.put(vehicleFrom(input, me.user.orgId));
   },
 });
 
-/** The later `updatedAt` wins. Gives the vehicle as the server then has it. */
-async function settleConflict(
-  input: VehicleInput,
-  base: VehicleInput,
-  theirs: Vehicle,
-  { id, api, caches, personal }: Sending,
-): Promise<Vehicle> {
-  if (differences(input, theirs).length === 0) return theirs;
-  // Only the time differs when the server has corrected the time of this phone's previous edit.
-  const isContested = differences(base, theirs).length > 0;
-  const isOursKept = !isContested || input.updatedAt > theirs.updatedAt;
-  if (isContested) {
-    const [kept, lost] = isOursKept ? [input, theirs] : [theirs, input];
-    const changes = describeChanges(kept, lost, {
-      depotName: (depotId) => caches.depots.find(depotId)?.name,
-      unit: personal.profile.get().me.organisation.pressureUnit,
-    });
-    const message = t(isOursKept ? 'outbox.conflictWon' : 'outbox.conflictLost', {
-      registration: kept.registration,
-      changes,
-    });
-    await personal.tell({ id, kind: 'vehicleConflict', vehicleId: input.id, message });
-  }
-  if (!isOursKept) return theirs;
-  return api.updateVehicle({ params: { id: input.id }, body: { ...input, baseUpdatedAt: theirs.updatedAt } });
-}
-
 export const editVehicle = defineKind({
-  /** `base` is the copy that was edited. */
-  payload: z.object({ input: vehicleInputSchema, base: vehicleInputSchema }),
+  /** What the author changed is how `input` differs from `base`, the copy that they edited. */
+  payload: z.object({ input: storedVehicle, base: storedVehicle }),
   plan: ({ input, base }) => ({
     rank: RANK_FIRST,
     needs: [`changes/${input.id}`, registrationName(input.registration)],
@@ -82,25 +59,20 @@ export const editVehicle = defineKind({
     detail: layoutName(input.layoutCode),
     defectId: null,
   }),
-  async send({ input, base }, sending) {
-    const keep = await sending.caches.vehicles.expectReply();
-    const reply = await sending.api
-      .updateVehicle({ params: { id: input.id }, body: { ...input, baseUpdatedAt: base.updatedAt } })
-      .catch((error: unknown) => {
-        if (!isRefusal(error, 'conflict') || !error.problem.current) throw error;
-        return settleConflict(input, base, error.problem.current, sending);
-      });
+  async send({ input, base }, context) {
+    const reply = await sendVehicleEdit(input, base, context);
     confirm(reply.id === input.id);
-    await keep([reply]);
+    return changesInReply('vehicles', reply);
   },
-  preview({ input }, { vehicles, me }) {
-    vehicles.put(vehicleFrom(input, me.user.orgId, vehicles.find(input.id)));
+  preview({ input, base }, { vehicles, me }) {
+    const current = vehicles.find(input.id);
+    const fields = current && mergeVehicleEdit(base, input, current);
+    vehicles.put(vehicleFrom({ ...input, ...fields }, me.user.orgId, current));
   },
 });
 
 export const removeVehicle = defineKind({
   payload: z.object({ vehicleId: z.string(), registration: z.string() }),
-  awaitsPull: true,
   plan: ({ vehicleId, registration }) => ({
     rank: RANK_FIRST,
     needs: [`changes/${vehicleId}`, `schedules/${vehicleId}`],
@@ -114,17 +86,20 @@ export const removeVehicle = defineKind({
   }),
   async send({ vehicleId }, { api }) {
     try {
-      confirm((await api.removeVehicle({ params: { id: vehicleId } })).id === vehicleId);
+      const reply = await api.removeVehicle({ params: { id: vehicleId }, withChanges: true });
+      confirm(reply.id === vehicleId);
+      return reply.changedRecords ?? {};
     } catch (error) {
       // A repeat finds it gone.
       if (!isRefusal(error, 'not_found')) throw error;
+      return { vehicles: { items: [], removed: [vehicleId] } };
     }
   },
   preview({ vehicleId }, { vehicles, schedules, me, savedAt }) {
     const vehicle = vehicles.find(vehicleId);
     if (vehicle) vehicles.put({ ...vehicle, archived: true });
     const day = dayAtOffset(savedAt, me.organisation.utcOffsetMinutes);
-    for (const schedule of schedules.all()) {
+    for (const schedule of schedules.ofVehicle(vehicleId)) {
       if (schedule.status === 'open') schedules.put(cancelSchedule(schedule, 'archived', day));
     }
   },

@@ -1,8 +1,10 @@
 import { isRefusal } from '@fleet-tyres/shared';
-import type { Core } from '../core';
-import { kindOf, type Progress } from '../kinds';
-import { backoffMs, failureOf } from './failure';
-import { byOrder, insertSorted, type Entry } from './queue';
+import { kindOf, type SendProgress } from '../kinds';
+import { storeServerChanges } from '../server-changes';
+import type { WorkspaceState } from '../state';
+import { currentMark } from '../store/cache';
+import { backoffMs, sendFailureOf } from './failure';
+import { byOrder, insertSorted, type QueuedItem } from './outbox';
 
 export interface Sender {
   /** Tries everything that is only waiting for its time. */
@@ -14,103 +16,107 @@ export interface Sender {
   stop: () => void;
 }
 
-interface Line {
-  due: Entry[];
+interface Channel {
+  due: QueuedItem[];
   run: Promise<void> | null;
 }
 
-const byUrgency = (a: Entry, b: Entry): number => b.plan.rank - a.plan.rank || byOrder(a, b);
+const byUrgency = (a: QueuedItem, b: QueuedItem): number => b.plan.rank - a.plan.rank || byOrder(a, b);
 
-/** Text and photos have a line each. No photo starts while text is going, and text never waits for a photo. */
-export function createSender(core: Core, onSent: () => void): Sender {
-  const { queue, work, connection, platform, disk } = core;
-  const text: Line = { due: [], run: null };
-  const photos: Line = { due: [], run: null };
-  const inLine = new Set<Entry>();
-  const resting = new Map<Entry, { cancel: () => void; isAskedFor: boolean }>();
-  const behind = new Map<Entry, Set<Entry>>();
+/** Text and photos have a channel each. No photo starts while text is going, and text never waits for a photo. */
+export function createSender(state: WorkspaceState, onSent?: () => void): Sender {
+  const { outbox, work, connection, platform, storage } = state;
+  const text: Channel = { due: [], run: null };
+  const photos: Channel = { due: [], run: null };
+  const inChannel = new Set<QueuedItem>();
+  const backingOff = new Map<QueuedItem, { cancel: () => void; isAskedFor: boolean }>();
+  const blockedBy = new Map<QueuedItem, Set<QueuedItem>>();
   let reconnects = 0;
 
-  const isSendable = (entry: Entry): boolean =>
-    queue.find(entry.item.id) === entry &&
-    (entry.item.state === 'waiting' || entry.item.state === 'failed') &&
+  const isSendable = (entry: QueuedItem): boolean =>
+    outbox.find(entry.item.id) === entry &&
+    entry.item.state !== 'refused' &&
     !entry.isSending &&
-    !resting.has(entry);
+    !backingOff.has(entry);
 
-  function offer(entry: Entry): void {
-    if (inLine.has(entry) || !isSendable(entry)) return;
-    inLine.add(entry);
+  function offer(entry: QueuedItem): void {
+    if (inChannel.has(entry) || !isSendable(entry)) return;
+    inChannel.add(entry);
     insertSorted((entry.item.kind === 'photo' ? photos : text).due, entry, byUrgency);
   }
 
-  function wake(entry: Entry): void {
-    resting.get(entry)?.cancel();
-    resting.delete(entry);
+  function endBackoff(entry: QueuedItem): void {
+    backingOff.get(entry)?.cancel();
+    backingOff.delete(entry);
     offer(entry);
   }
 
-  const mayRun = (line: Line): boolean =>
-    !disk.isClosed() && !connection.isPaused.get() && (line === text || text.run === null);
+  const mayRun = (channel: Channel): boolean =>
+    !storage.isClosed() && !connection.isPaused.get() && (channel === text || text.run === null);
 
-  function takeNext(line: Line): Entry | undefined {
-    while (mayRun(line)) {
-      const entry = line.due.shift();
+  function takeNext(channel: Channel): QueuedItem | undefined {
+    while (mayRun(channel)) {
+      const entry = channel.due.shift();
       if (!entry) break;
-      inLine.delete(entry);
+      inChannel.delete(entry);
       if (!isSendable(entry)) continue;
-      const [blocker] = queue.blockers(entry);
+      const [blocker] = outbox.blockers(entry);
       if (!blocker) return entry;
-      behind.set(blocker, (behind.get(blocker) ?? new Set<Entry>()).add(entry));
+      blockedBy.set(blocker, (blockedBy.get(blocker) ?? new Set<QueuedItem>()).add(entry));
     }
     return undefined;
   }
 
-  const record = ({ captureId, item: { id } }: Entry, progress: Partial<Progress> | null): Promise<void> =>
-    work.note(captureId, (items) =>
+  const saveProgress = (
+    { captureId, item: { id } }: QueuedItem,
+    progress: Partial<SendProgress> | null,
+  ): Promise<void> =>
+    work.saveBestEffort(captureId, (items) =>
       items.flatMap((item) => (item.id !== id ? [item] : progress ? [{ ...item, ...progress }] : [])),
     );
 
-  async function recordFailure(entry: Entry, error: unknown, hasReconnected: boolean): Promise<void> {
-    const { retryAfterMs, ...failure } = failureOf(error);
+  async function recordFailure(entry: QueuedItem, error: unknown, hasReconnected: boolean): Promise<void> {
+    const { retryAfterMs, ...failure } = sendFailureOf(error);
     const attempts = entry.item.attempts + 1;
     // A reconnect that came while the request was hanging on the old network still counts.
     const waitMs = retryAfterMs || (hasReconnected && !isRefusal(error) ? 0 : backoffMs(attempts));
     const isRetried = failure.state !== 'refused';
     if (isRetried && waitMs > 0) {
       const cancel = platform.clock.after(waitMs, () => {
-        wake(entry);
-        pump();
+        endBackoff(entry);
+        startChannels();
       });
-      resting.set(entry, { cancel, isAskedFor: retryAfterMs > 0 });
+      backingOff.set(entry, { cancel, isAskedFor: retryAfterMs > 0 });
     }
-    await record(entry, { ...failure, attempts, nextTryAt: isRetried ? core.now() + waitMs : null });
+    await saveProgress(entry, { ...failure, attempts, nextTryAt: isRetried ? state.now() + waitMs : null });
   }
 
-  function show(entry: Entry, changes: Pick<Entry, 'isSending' | 'progress'>): void {
+  function show(entry: QueuedItem, changes: Pick<QueuedItem, 'isSending' | 'progress'>): void {
     Object.assign(entry, changes);
-    if (queue.find(entry.item.id) === entry) queue.changed.emit([entry]);
+    if (outbox.find(entry.item.id) === entry) outbox.changed.emit([entry]);
   }
 
-  async function attempt(entry: Entry): Promise<boolean> {
+  async function attempt(entry: QueuedItem): Promise<boolean> {
     const { item } = entry;
-    const kind = kindOf(item);
+    const mark = currentMark();
     const reconnectsBefore = reconnects;
     show(entry, { isSending: true, progress: item.kind === 'photo' ? 0 : null });
     try {
-      await kind.send(item.payload, {
-        id: item.id,
+      const changes = await kindOf(item).send(item.payload, {
+        itemId: item.id,
         api: connection.api,
-        caches: core.caches,
-        personal: core.personal,
-        readPhoto: (photoId) => platform.photos.read(disk.userId, photoId),
+        caches: state.caches,
+        userRecords: state.userRecords,
+        readPhoto: (photoId) => platform.photos.read(storage.userId, photoId),
         onProgress(progress) {
           if (entry.isSending) show(entry, { isSending: true, progress });
         },
       });
-      await record(entry, kind.awaitsPull ? { state: 'sent' } : null);
+      await storeServerChanges(state, changes, mark);
+      await saveProgress(entry, null);
       return true;
     } catch (error) {
-      const isItemsFault = !disk.isClosed() && !connection.isPaused.get();
+      const isItemsFault = !storage.isClosed() && !connection.isPaused.get();
       if (isItemsFault) await recordFailure(entry, error, reconnects !== reconnectsBefore);
       return false;
     } finally {
@@ -118,50 +124,49 @@ export function createSender(core: Core, onSent: () => void): Sender {
     }
   }
 
-  async function drain(line: Line): Promise<void> {
+  async function drain(channel: Channel): Promise<void> {
     // Whoever has just saved hears of it before any sending starts.
     await Promise.resolve();
     let hasSent = false;
-    for (let entry = takeNext(line); entry; entry = takeNext(line)) {
+    for (let entry = takeNext(channel); entry; entry = takeNext(channel)) {
       if (await attempt(entry)) hasSent = true;
     }
-    line.run = null;
-    pump();
-    if (hasSent) onSent();
+    channel.run = null;
+    startChannels();
+    if (hasSent) onSent?.();
   }
 
-  function pump(): void {
-    for (const line of [text, photos]) {
-      if (line.due.length > 0 && mayRun(line)) line.run ??= drain(line);
+  function startChannels(): void {
+    for (const channel of [text, photos]) {
+      if (channel.due.length > 0 && mayRun(channel)) channel.run ??= drain(channel);
     }
   }
 
-  queue.changed.subscribe((entries) => {
+  outbox.changed.subscribe((entries) => {
     for (const entry of entries) {
-      const isGone = queue.find(entry.item.id) !== entry || entry.item.state === 'sent';
-      if (isGone) {
-        wake(entry);
-        behind.get(entry)?.forEach(offer);
-        behind.delete(entry);
+      if (outbox.find(entry.item.id) !== entry) {
+        endBackoff(entry);
+        blockedBy.get(entry)?.forEach(offer);
+        blockedBy.delete(entry);
       } else offer(entry);
     }
-    pump();
+    startChannels();
   });
 
-  queue.all().sort(byUrgency).forEach(offer);
+  outbox.all().sort(byUrgency).forEach(offer);
 
   return {
     reconnect() {
       reconnects += 1;
-      for (const [entry, { isAskedFor }] of resting) if (!isAskedFor) wake(entry);
-      pump();
+      for (const [entry, { isAskedFor }] of backingOff) if (!isAskedFor) endBackoff(entry);
+      startChannels();
     },
     async retry(itemId) {
-      const entry = queue.find(itemId);
+      const entry = outbox.find(itemId);
       if (!entry) return;
-      wake(entry);
-      pump();
-      await work.note(entry.captureId, (items) =>
+      endBackoff(entry);
+      startChannels();
+      await work.saveBestEffort(entry.captureId, (items) =>
         items.map((item) =>
           item.id === itemId && item.state === 'refused' ? { ...item, state: 'waiting' } : item,
         ),
@@ -171,7 +176,7 @@ export function createSender(core: Core, onSent: () => void): Sender {
       while (text.run ?? photos.run) await (text.run ?? photos.run);
     },
     stop() {
-      for (const { cancel } of resting.values()) cancel();
+      for (const { cancel } of backingOff.values()) cancel();
     },
   };
 }

@@ -1,16 +1,29 @@
-import { DAY_MS, LIMITS, allPages, canSeeDefect, closedAt, type Me } from '@fleet-tyres/shared';
-import type { Core } from '../core';
-import { isSame } from '../live';
-import { clockOffset } from '../store/personal';
+import {
+  ApiError,
+  DAY_MS,
+  FEED_NAMES,
+  LIMITS,
+  allPages,
+  canSeeDefect,
+  type Me,
+  type Page,
+} from '@fleet-tyres/shared';
+import { isEqual } from 'es-toolkit';
+import { LISTS, LIST_NAMES, type ListName, type ListRecords } from '../lists';
+import { requeueLostRecords } from '../restore/lost-records';
+import { storeServerChanges } from '../server-changes';
+import type { WorkspaceState } from '../state';
+import { currentMark } from '../store/cache';
+import { clockOffset } from '../store/user-records';
 import { coalesce } from '../tasks';
-import { followFeed, prune, replaceList } from './feed';
-import { requeueLost } from './restore';
+import { createChangeWatcher } from './change-watcher';
+import { followFeed } from './feed';
 
 const PULL_EVERY_MS = 30_000;
 /** Less than this is the network's delay, not the clock. */
 const CLOCK_NOISE_MS = 2_000;
 
-export interface Puller {
+interface Puller {
   /** Resolves after a pull that began after this call. Never rejects. */
   pull: () => Promise<void>;
   fetchDefect: (id: string) => Promise<void>;
@@ -18,89 +31,111 @@ export interface Puller {
   stop: () => void;
 }
 
-export function createPuller(core: Core, onRecovery: () => void): Puller {
-  const { caches, queue, work, personal, platform, disk } = core;
-  const { api } = core.connection;
-  const feeds = [
-    followFeed(
-      caches.defects,
-      (since) => api.defectFeed({ query: { since } }),
-      (lacking, isRestored) => requeueLost(core, lacking, isRestored),
-    ),
-    followFeed(caches.schedules, (since) => api.scheduleFeed({ query: { since } })),
-    followFeed(caches.vehicles, (since) => api.vehicleFeed({ query: { since } })),
-  ];
+export function createPuller(state: WorkspaceState, onPulled: (followsFailure: boolean) => void): Puller {
+  const { caches, outbox, userRecords, platform, storage } = state;
+  const { api } = state.connection;
+  const feeds = FEED_NAMES.map((name) =>
+    name === 'defects'
+      ? followFeed(state, name, (lacking, isRestored) => requeueLostRecords(state, lacking, isRestored))
+      : followFeed(state, name),
+  );
+  const watcher = createChangeWatcher(state, () => pull().then(() => !hasFailed));
   const lookedUp = new Set<string>();
   let cancelTimer: (() => void) | undefined;
   let latest = Promise.resolve();
   let hasFailed = false;
 
   async function pullMe(): Promise<Me> {
-    const before = core.me();
+    const before = state.me();
     const me = await api.me();
     const offset = clockOffset(me, platform.clock.now());
-    await personal.profile.note((held) => {
+    await userRecords.profile.saveBestEffort((held) => {
       // A reply that came meanwhile is the newer, and the server's time alone is no change.
-      const isKept = held.me !== before || isSame({ ...me, serverTime: before.serverTime }, before);
+      const isKept = held.me !== before || isEqual({ ...me, serverTime: before.serverTime }, before);
       const isSteady = Math.abs(offset - held.clockOffsetMs) < CLOCK_NOISE_MS;
       return { ...held, me: isKept ? held.me : me, clockOffsetMs: isSteady ? held.clockOffsetMs : offset };
     });
     return me;
   }
 
+  async function prune<Name extends ListName>(
+    name: Name,
+    isUnwanted: (item: ListRecords[Name]) => boolean,
+  ): Promise<void> {
+    const cache = caches[name];
+    await cache.load();
+    cache.drop(cache.all().filter(isUnwanted));
+    await cache.write();
+  }
+
+  async function pullWholeList(
+    name: ListName,
+    pageAfter: (after?: string) => Promise<Page<{ id: string }>>,
+  ): Promise<void> {
+    const items = await allPages(pageAfter);
+    const ids = new Set(items.map(({ id }) => id));
+    await storeServerChanges(state, { [name]: { items, removed: [] } }, currentMark());
+    await prune(name, ({ id }) => !ids.has(id));
+  }
+
   /** Goes by the server's time, so that a wrong clock empties no list. */
   async function pruneOld({ user, serverTime }: Me): Promise<void> {
     const oldest = new Date(Date.parse(serverTime) - LIMITS.closedRecordDays * DAY_MS).toISOString();
-    const isOld = (time: string | null): boolean => time !== null && time < oldest.slice(0, time.length);
-    const isInUse = (id: string): boolean => lookedUp.has(id) || queue.provider(`defect/${id}`) !== undefined;
-    await prune(
-      caches.defects,
-      (defect) => (isOld(closedAt(defect)) || !canSeeDefect(user, defect)) && !isInUse(defect.id),
-    );
-    await prune(caches.schedules, ({ closedOn }) => isOld(closedOn));
-    await prune(caches.inspections, ({ finishedAt }) => isOld(finishedAt));
+    const isInUse = (id: string): boolean => lookedUp.has(id) || outbox.providers(`defect/${id}`).length > 0;
+    const pruneClosed = <Name extends ListName>(name: Name): Promise<void> =>
+      prune(name, (item) => {
+        const closedAt = LISTS[name].closedAt?.(item);
+        return closedAt != null && closedAt < oldest.slice(0, closedAt.length) && !isInUse(item.id);
+      });
+    for (const name of LIST_NAMES) if (LISTS[name].closedAt) await pruneClosed(name);
+    await prune('defects', (defect) => !canSeeDefect(user, defect) && !isInUse(defect.id));
   }
 
-  async function pullAll(): Promise<void> {
-    const confirmed = [...queue.sent];
+  /** A list that the server answers wrongly does not stop the others. Resolves with whether all of them came. */
+  async function pullAll(): Promise<boolean> {
+    let isComplete = true;
+    const carryOn = (error: unknown): void => {
+      if (error instanceof ApiError && !('status' in error.problem)) throw error;
+      isComplete = false;
+    };
     const me = await pullMe();
-    const [depots, users] = await Promise.all([
-      allPages((after) => api.listDepots({ query: { after } })),
-      allPages((after) => api.listUsers({ query: { after } })),
+    await Promise.all([
+      pullWholeList('depots', (after) => api.listDepots({ query: { after } })).catch(carryOn),
+      pullWholeList('users', (after) => api.listUsers({ query: { after } })).catch(carryOn),
     ]);
-    await replaceList(caches.depots, depots);
-    await replaceList(caches.users, users);
-    for (const follow of feeds) await follow(me.user.role);
-    for (const { captureId, item } of confirmed) {
-      await work.note(captureId, (items) =>
-        items.filter(({ id, state }) => id !== item.id || state !== 'sent'),
-      );
-    }
+    for (const follow of feeds) await follow(me.user.role).catch(carryOn);
+    if (!isComplete) return false;
     await pruneOld(me);
-    await personal.profile.note((held) => ({ ...held, lastSyncAt: core.now() }));
+    await userRecords.profile.saveBestEffort((held) => ({ ...held, lastSyncAt: state.now() }));
+    return true;
   }
 
   const run = coalesce(async () => {
     cancelTimer?.();
-    const hadFailed = hasFailed;
-    // `status` says why: the connection knows whether it is offline or paused.
-    hasFailed = await pullAll().then(
-      () => false,
-      () => true,
-    );
-    if (disk.isClosed()) return;
+    const followsFailure = hasFailed;
+    // `status` says why it failed: the connection knows whether it is offline or paused.
+    hasFailed = !(await pullAll().catch(() => false));
+    if (storage.isClosed()) return;
     cancelTimer = platform.clock.after(PULL_EVERY_MS, () => void pull());
-    if (hadFailed && !hasFailed) onRecovery();
+    if (hasFailed) return;
+    watcher.start();
+    onPulled(followsFailure);
   });
 
   const pull = (): Promise<void> => (latest = run());
 
-  async function fetchDefect(id: string): Promise<void> {
-    const keep = await caches.defects.expectReply();
-    const defect = await api.getDefect({ params: { id } });
-    lookedUp.add(defect.id);
-    await keep([defect]);
-  }
-
-  return { pull, fetchDefect, idle: () => latest, stop: () => cancelTimer?.() };
+  return {
+    pull,
+    async fetchDefect(id) {
+      const mark = currentMark();
+      const defect = await api.getDefect({ params: { id } });
+      lookedUp.add(defect.id);
+      await storeServerChanges(state, { defects: { items: [defect], removed: [] } }, mark);
+    },
+    idle: () => latest,
+    stop() {
+      cancelTimer?.();
+      watcher.stop();
+    },
+  };
 }

@@ -1,15 +1,20 @@
-import { createSignal, isSame, type Signal } from '../live';
-import { createShelves, type Cursor, type Shelving } from './shelves';
-import type { Disk } from './slot';
+import type { ListChanges } from '@fleet-tyres/shared';
+import { isEqual, once } from 'es-toolkit';
+import { createSignal, type Signal } from '../live';
+import { createShardedList, type Cursor, type ShardOptions } from './sharded-list';
+import type { UserStorage } from './stored-value';
 
-export interface CacheOptions<Item> extends Shelving<Item> {
-  /** Settles a race between a pull and a reply, where the records themselves can tell. */
-  isNewer?: (item: Item, other: Item) => boolean;
-  onDamage: () => void;
+/** Counts the merges into every cache, to tell what arrived while a request was on its way. */
+let merges = 0;
+export const currentMark = (): number => merges;
+
+/** Where some records came from. */
+export interface Origin {
+  /** `currentMark()` when their request began. */
+  mark: number;
+  /** The server's change counter when it read them. */
+  asOf: number;
 }
-
-/** A moment, against which to tell what has been heard of a record since. */
-type Mark = number;
 
 /** The server's records as last heard. Unsent work is never in here, so a pull cannot harm it. */
 export interface Cache<Item> {
@@ -18,89 +23,71 @@ export interface Cache<Item> {
   isLoaded: () => boolean;
   find: (id: string) => Item | undefined;
   all: () => Item[];
+  size: () => number;
   /** Gives the records that were added, changed or removed. */
   subscribe: Signal<[readonly Item[]]>['subscribe'];
-  mark: () => Mark;
-  unheardSince: (mark: Mark) => Item[];
-  /** Takes in a page that was asked for at `mark`. */
-  merge: (items: readonly Item[], removed: readonly string[], mark: Mark) => void;
-  /** Call before a request. What it returns stores the reply, unless a pull has overtaken that. */
-  expectReply: () => Promise<(items: readonly Item[], removed?: readonly string[]) => Promise<void>>;
+  unheardSince: (mark: number) => Item[];
+  /** A newer copy of the record arrived while this one was on its way. */
+  isOvertaken: (id: string, origin: Origin) => boolean;
+  /** Takes in all that has not been overtaken. */
+  merge: (changes: ListChanges<Item>, origin: Origin) => void;
+  drop: (items: readonly Item[]) => void;
   write: (cursor?: Cursor) => Promise<void>;
 }
 
 export function createCache<Item extends { id: string }>(
-  disk: Disk,
-  options: CacheOptions<Item>,
+  storage: UserStorage,
+  options: ShardOptions<Item>,
+  onDamage: () => void,
 ): Cache<Item> {
   const records = new Map<string, Item>();
-  const heardAt = new Map<string, Mark>();
-  const shelves = createShelves(disk, options, (id) => records.get(id));
+  const lastHeard = new Map<string, Origin>();
+  const stored = createShardedList(storage, options, (id) => records.get(id));
   const changed = createSignal<[readonly Item[]]>();
-  let loading: Promise<Cursor | null> | null = null;
   let isLoaded = false;
-  let moment = 0;
 
-  const isHeardSince = (id: string, mark: Mark): boolean => (heardAt.get(id) ?? 0) > mark;
-  const isNewer = (item: Item | undefined, other: Item | undefined): boolean =>
-    Boolean(item && other && options.isNewer?.(item, other));
+  // The counter alone would not do, since a restore sets it back.
+  function isOvertaken(id: string, { mark, asOf }: Origin): boolean {
+    const heard = lastHeard.get(id);
+    return heard !== undefined && heard.mark > mark && heard.asOf > asOf;
+  }
 
-  function apply(items: readonly Item[], removed: readonly string[]): void {
-    moment += 1;
-    const changes: Item[] = [];
-    for (const item of items) {
-      heardAt.set(item.id, moment);
-      if (isSame(records.get(item.id), item)) continue;
-      records.set(item.id, item);
-      changes.push(item);
-    }
-    for (const id of removed) {
-      heardAt.set(id, moment);
-      const item = records.get(id);
-      if (item) changes.push(item);
-      records.delete(id);
-    }
-    for (const { id } of changes) shelves.markChanged(id);
+  function apply({ items, removed }: ListChanges<Item>): void {
+    const updated = items.filter((item) => !isEqual(records.get(item.id), item));
+    const gone = removed.flatMap((id) => records.get(id) ?? []);
+    for (const item of updated) records.set(item.id, item);
+    for (const id of removed) records.delete(id);
+    const changes = [...updated, ...gone];
+    for (const { id } of changes) stored.markChanged(id);
     if (changes.length > 0) changed.emit(changes);
   }
 
-  const load = (): Promise<Cursor | null> =>
-    (loading ??= shelves.read().then(({ items, cursor, isDamaged }) => {
+  return {
+    load: once(async () => {
+      const { items, cursor, isDamaged } = await stored.read();
       for (const item of items) records.set(item.id, item);
       isLoaded = true;
       changed.emit(items);
-      if (isDamaged) options.onDamage();
+      if (isDamaged) onDamage();
+      // Stores what was migrated, so that the next launch is quick again.
+      else void stored.write();
       return cursor;
-    }));
-
-  return {
-    load,
+    }),
     isLoaded: () => isLoaded,
     find: (id) => records.get(id),
     all: () => [...records.values()],
+    size: () => records.size,
     subscribe: changed.subscribe,
-    mark: () => moment,
-    unheardSince: (mark) => [...records.values()].filter(({ id }) => !isHeardSince(id, mark)),
-    merge(items, removed, mark) {
-      const isStale = (item: Item): boolean =>
-        isHeardSince(item.id, mark) && isNewer(records.get(item.id), item);
-      apply(
-        items.filter((item) => !isStale(item)),
-        removed,
-      );
+    unheardSince: (mark) => [...records.values()].filter(({ id }) => (lastHeard.get(id)?.mark ?? 0) <= mark),
+    isOvertaken,
+    merge(changes, origin) {
+      const items = changes.items.filter(({ id }) => !isOvertaken(id, origin));
+      const removed = changes.removed.filter((id) => !isOvertaken(id, origin));
+      const heard = { mark: (merges += 1), asOf: origin.asOf };
+      for (const id of [...items.map((item) => item.id), ...removed]) lastHeard.set(id, heard);
+      apply({ items, removed });
     },
-    async expectReply() {
-      await load();
-      const mark = moment;
-      // When in doubt the pull wins: if it was the older of the two, the next pull brings the record again.
-      return (items, removed = []) => {
-        apply(
-          items.filter((item) => !isHeardSince(item.id, mark) || isNewer(item, records.get(item.id))),
-          removed.filter((id) => !isHeardSince(id, mark)),
-        );
-        return shelves.write();
-      };
-    },
-    write: shelves.write,
+    drop: (items) => apply({ items: [], removed: items.map(({ id }) => id) }),
+    write: stored.write,
   };
 }

@@ -1,52 +1,56 @@
-import type { z } from 'zod';
+import { chunk } from 'es-toolkit';
 import type { KeyValueStore } from '../platform';
-import { inBatches } from '../tasks';
+import { decode, type StoredShape } from './format';
 
-export interface Read<Value> {
+export interface ReadResult<Value> {
   records: Map<string, Value>;
+  /** The keys of those records that are stored in an older format. */
+  migrated: string[];
   /** The text of records that make no sense, by key. */
   corrupt: Map<string, string>;
-  /** Keys that storage would not give up. They may hold anything, so they never count as empty. */
+  /** Keys that could not be read. They may hold anything, so they never count as empty. */
   unread: string[];
+  /** The unread keys that were listed and then gave nothing. iOS drops a large value that once fails to read. */
+  vanished: string[];
 }
 
-export function parseRecord<Value>(text: string, schema: z.ZodType<Value>): Value | undefined {
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    return undefined;
-  }
-}
+type Pair = readonly [key: string, text: string | null | undefined];
 
-/** Each batch is one trip to storage, which lets the screen draw in between. */
+/** One bad value fails its whole batch, so the others are then asked for singly. A failure gives undefined. */
+const readBatch = (store: KeyValueStore, keys: string[]): Promise<readonly Pair[]> =>
+  store
+    .multiGet(keys)
+    .catch(() =>
+      Promise.all(
+        keys.map(async (key): Promise<Pair> => [key, await store.getItem(key).catch(() => undefined)]),
+      ),
+    );
+
+/** Reads keys that storage has listed. Each batch is one trip, which lets the screen draw in between. */
 export async function readRecords<Value>(
   store: KeyValueStore,
   keys: readonly string[],
-  schema: z.ZodType<Value>,
+  shape: StoredShape<Value>,
   batchSize = 100,
-): Promise<Read<Value>> {
-  const read: Read<Value> = { records: new Map(), corrupt: new Map(), unread: [] };
+): Promise<ReadResult<Value>> {
+  const read: ReadResult<Value> = {
+    records: new Map(),
+    migrated: [],
+    corrupt: new Map(),
+    unread: [],
+    vanished: [],
+  };
 
-  // One bad value fails its whole batch, so the others are then asked for singly.
-  const readSingly = (batch: string[]): Promise<(readonly [string, string | null])[]> =>
-    Promise.all(
-      batch.map(async (key) => {
-        try {
-          return [key, await store.getItem(key)] as const;
-        } catch {
-          read.unread.push(key);
-          return [key, null] as const;
-        }
-      }),
-    );
-
-  for (const batch of inBatches(keys, batchSize)) {
-    for (const [key, text] of await store.multiGet(batch).catch(() => readSingly(batch))) {
-      if (text === null) continue;
-      const record = parseRecord(text, schema);
-      if (record === undefined) read.corrupt.set(key, text);
-      else read.records.set(key, record);
-    }
+  function take([key, text]: Pair): unknown {
+    if (text === null) read.vanished.push(key);
+    if (text == null) return read.unread.push(key);
+    const decoded = decode(text, shape);
+    if (decoded.kind === 'newer') return read.unread.push(key);
+    if (decoded.kind === 'corrupt') return read.corrupt.set(key, text);
+    if (decoded.wasMigrated) read.migrated.push(key);
+    return read.records.set(key, decoded.value);
   }
+
+  for (const batch of chunk(keys, batchSize)) (await readBatch(store, batch)).forEach(take);
   return read;
 }

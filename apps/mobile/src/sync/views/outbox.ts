@@ -1,23 +1,18 @@
 import { t } from '@fleet-tyres/shared';
+import { canDiscard, discardedWith } from '../actions/discard';
 import type { Live, OutboxEntry } from '../contract';
-import type { Core } from '../core';
+import type { WorkspaceState } from '../state';
 import { kindOf } from '../kinds';
 import { derive, hasSameItems } from '../live';
-import { byOrder, type Entry, type Queue } from '../outbox/queue';
+import { byOrder, type QueuedItem } from '../outbox/outbox';
 
-/** Without a new vehicle, the reports behind it would be refused too. Its notice gives better ways out. */
-export function canDiscard(queue: Queue, { item }: Entry): boolean {
-  if (item.state !== 'refused') return false;
-  const isClash = item.kind === 'addVehicle' && item.errorCode === 'registration_used';
-  return !isClash || queue.about(item.id).every(({ captureId }) => captureId === item.id);
-}
-
-export function createOutboxView({ queue }: Core): Live<readonly OutboxEntry[]> {
+export function createOutboxView(state: WorkspaceState): Live<readonly OutboxEntry[]> {
+  const { outbox, connection } = state;
   type Words = Pick<OutboxEntry, 'title' | 'detail' | 'defectId'> & { heldBehind: string; goesAfter: string };
-  const words = new WeakMap<Entry, Words>();
-  const rows = new WeakMap<Entry, OutboxEntry>();
+  const words = new WeakMap<QueuedItem, Words>();
+  const rows = new WeakMap<QueuedItem, OutboxEntry>();
 
-  function wordsOf(entry: Entry): Words {
+  function wordsOf(entry: QueuedItem): Words {
     const known = words.get(entry);
     if (known) return known;
     const described = kindOf(entry.item).describe(entry.item.payload);
@@ -31,28 +26,32 @@ export function createOutboxView({ queue }: Core): Live<readonly OutboxEntry[]> 
     return made;
   }
 
-  function reasonOf(entry: Entry): string | null {
-    const holder = queue.holder(entry);
-    if (holder) return wordsOf(holder).heldBehind;
-    const [blocker] = queue.blockers(entry);
+  function reasonOf(entry: QueuedItem): string | null {
+    if (connection.isPaused.get() && !outbox.refusalOf(entry)) return t('outbox.signInToSend');
+    const stuck = outbox.stuckBlocker(entry);
+    if (stuck) return wordsOf(stuck).heldBehind;
+    const [blocker] = outbox.blockers(entry);
     return blocker ? wordsOf(blocker).goesAfter : entry.item.lastError;
   }
 
-  function rowOf(entry: Entry): OutboxEntry {
+  function rowOf(entry: QueuedItem): OutboxEntry {
     const { id, savedAt, attempts, nextTryAt } = entry.item;
     const { title, detail, defectId } = wordsOf(entry);
+    const isDiscardable = canDiscard(outbox, entry);
     const row = {
       id,
       title,
       detail,
       defectId,
-      state: queue.stateOf(entry),
+      photoId: entry.item.kind === 'photo' ? id : null,
+      state: outbox.stateOf(entry),
       savedAt,
       attempts,
       nextTryAt: entry.isSending ? null : nextTryAt,
       reason: reasonOf(entry),
       progress: entry.progress,
-      canDiscard: canDiscard(queue, entry),
+      canDiscard: isDiscardable,
+      alsoDiscards: isDiscardable ? discardedWith(state, entry).length - 1 : 0,
     };
     const before = rows.get(entry);
     if (before && hasSameItems(Object.values(before), Object.values(row))) return before;
@@ -61,13 +60,8 @@ export function createOutboxView({ queue }: Core): Live<readonly OutboxEntry[]> 
   }
 
   return derive(
-    [queue.changed],
-    () =>
-      queue
-        .all()
-        .filter(({ item }) => item.state !== 'sent')
-        .sort(byOrder)
-        .map(rowOf),
+    [outbox.changed, connection.isPaused],
+    () => outbox.all().sort(byOrder).map(rowOf),
     hasSameItems,
   );
 }

@@ -1,104 +1,92 @@
-import type { Defect, Inspection, Schedule, Vehicle } from '@fleet-tyres/shared';
-import type { LocalDefect, Workspace } from '../contract';
-import type { Core } from '../core';
+import type { RecordLists } from '../contract';
 import { kindOf } from '../kinds';
-import { createView } from './view';
+import type { PreviewLists } from '../kinds/kind';
+import { LISTS, LIST_NAMES, mapLists, type ListName, type ListOptions } from '../lists';
+import { byOrder, type Outbox, type QueuedItem } from '../outbox/outbox';
+import type { WorkspaceState } from '../state';
+import type { Cache } from '../store/cache';
+import { createView, type Previewer, type View } from './view';
 
-export type RecordViews = Pick<Workspace, 'vehicles' | 'schedules' | 'defects' | 'inspections'>;
+type AnyRecord = { id: string };
 
-const asIs = <Item>(item: Item): Item => item;
-const vehicleOf = ({ vehicleId }: { vehicleId: string }): string => vehicleId;
+const PREVIEWED_LISTS = LIST_NAMES.filter((name) => LISTS[name].vehicleOf);
+
+/** A vehicle's unsent items, in order, with those of every vehicle that a defect moves to or from. */
+function linkedWork(
+  outbox: Outbox,
+  vehicleId: string,
+): { vehicleIds: Set<string>; entries: readonly QueuedItem[] } {
+  const vehicleIds = new Set([vehicleId]);
+  for (const id of vehicleIds) {
+    for (const { plan } of outbox.about(id)) {
+      if (plan.linksVehicles) for (const linked of plan.vehicleIds) vehicleIds.add(linked);
+    }
+  }
+  if (vehicleIds.size === 1) return { vehicleIds, entries: outbox.about(vehicleId) };
+  return {
+    vehicleIds,
+    entries: [...new Set([...vehicleIds].flatMap((id) => outbox.about(id)))].sort(byOrder),
+  };
+}
 
 /** Unsent work is replayed over the server's records, for the vehicles that changed and only when read. */
-export function createRecordViews({ caches, queue, me, personal }: Core): RecordViews {
-  const stale = new Set(queue.all().flatMap(({ plan }) => plan.vehicleIds));
-  let hasSpread = false;
+export function createRecordViews({ caches, outbox, me, userRecords }: WorkspaceState): RecordLists {
+  const stale = new Set(outbox.all().flatMap(({ plan }) => plan.vehicleIds));
+  let mustNotifyAll = false;
 
-  const shared = {
-    invalidate: (vehicleId: string): void => {
-      if (queue.about(vehicleId).length === 0) return;
+  const previewer: Previewer = {
+    invalidate(vehicleId) {
+      if (outbox.about(vehicleId).length === 0) return;
       stale.add(vehicleId);
-      hasSpread = true;
+      mustNotifyAll = true;
     },
-    catchUp(): void {
-      for (const vehicleId of stale) lay(vehicleId);
-      stale.clear();
-    },
+    catchUp: () => stale.forEach(preview),
   };
-  const vehicles = createView<Vehicle, Vehicle>({
-    ...shared,
-    cache: caches.vehicles,
-    vehicleOf: ({ id }) => id,
-    show: asIs,
-  });
-  const schedules = createView<Schedule, Schedule>({
-    ...shared,
-    cache: caches.schedules,
-    vehicleOf,
-    show: asIs,
-  });
-  const inspections = createView<Inspection, Inspection>({
-    ...shared,
-    cache: caches.inspections,
-    vehicleOf,
-    show: asIs,
-  });
-  const defects = createView<Defect, LocalDefect>({
-    ...shared,
-    cache: caches.defects,
-    vehicleOf,
-    show: (defect) => ({ ...defect, delivery: 'sent', unsentEventIds: [] }),
-  });
+  const views = mapLists<Record<ListName, View<AnyRecord>>>((name) =>
+    // Each cache goes with its own list's options, which TypeScript cannot see across a union of names.
+    createView(
+      caches[name] as unknown as Cache<AnyRecord>,
+      LISTS[name] as unknown as ListOptions<AnyRecord>,
+      previewer,
+    ),
+  );
 
-  function lay(vehicleId: string): void {
-    const layers = {
-      vehicles: vehicles.startLayer(vehicleId),
-      schedules: schedules.startLayer(vehicleId),
-      defects: defects.startLayer(vehicleId),
-      inspections: inspections.startLayer(vehicleId),
-    };
-    for (const entry of queue.about(vehicleId)) {
+  function preview(vehicleId: string): void {
+    const { vehicleIds, entries } = linkedWork(outbox, vehicleId);
+    const lists = mapLists<PreviewLists & Record<ListName, { commit: () => void }>>((name) =>
+      views[name].startPreview(vehicleIds),
+    );
+    const shared = { ...lists, vehicleIds, me: me() };
+    for (const entry of entries) {
       const { item } = entry;
-      kindOf(item).preview?.(item.payload, {
-        vehicles: layers.vehicles,
-        schedules: layers.schedules,
-        defects: layers.defects,
-        inspections: layers.inspections,
-        vehicleId,
-        me: me(),
-        savedAt: item.savedAt,
-        delivery: item.state === 'sent' ? 'sent' : queue.stateOf(entry),
-      });
+      const refused = outbox.refusalOf(entry)?.item;
+      const refusal = refused ? { itemId: refused.id, reason: refused.lastError ?? '' } : null;
+      const own = { savedAt: item.savedAt, delivery: outbox.stateOf(entry), refusal };
+      kindOf(item).preview?.(item.payload, Object.assign(shared, own));
     }
-    for (const layer of Object.values(layers)) layer.commit();
+    for (const name of PREVIEWED_LISTS) lists[name].commit();
+    for (const id of vehicleIds) stale.delete(id);
   }
 
   function notifyAll(): void {
-    hasSpread = false;
-    for (const view of [vehicles, schedules, defects, inspections]) view.notify();
+    mustNotifyAll = false;
+    for (const name of PREVIEWED_LISTS) views[name].notify();
   }
 
-  queue.changed.subscribe((entries) => {
+  outbox.changed.subscribe((entries) => {
     const vehicleIds = entries.flatMap(({ plan }) => plan.vehicleIds);
     for (const id of vehicleIds) stale.add(id);
     if (vehicleIds.length > 0) notifyAll();
   });
   // Under unsent work, a change to one list can change what another shows.
-  for (const cache of [caches.vehicles, caches.schedules, caches.defects, caches.inspections]) {
-    cache.subscribe(() => hasSpread && notifyAll());
-  }
-  let laidFor = me();
-  personal.profile.subscribe(() => {
-    if (me() === laidFor) return;
-    laidFor = me();
-    for (const { plan } of queue.all()) plan.vehicleIds.forEach(shared.invalidate);
-    if (hasSpread) notifyAll();
+  for (const name of LIST_NAMES) caches[name].subscribe(() => mustNotifyAll && notifyAll());
+  let previewedFor = me();
+  userRecords.profile.subscribe(() => {
+    if (me() === previewedFor) return;
+    previewedFor = me();
+    for (const { plan } of outbox.all()) plan.vehicleIds.forEach(previewer.invalidate);
+    if (mustNotifyAll) notifyAll();
   });
 
-  return {
-    vehicles: vehicles.records,
-    schedules: schedules.records,
-    defects: defects.records,
-    inspections: inspections.records,
-  };
+  return mapLists<RecordLists>((name) => views[name].records);
 }

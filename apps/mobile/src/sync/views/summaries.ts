@@ -1,26 +1,23 @@
-import { registrationKey, t, type Me } from '@fleet-tyres/shared';
-import type { Live, Notice, Workspace } from '../contract';
-import type { Core } from '../core';
+import { FEED_NAMES, eventNotice, registrationKey, t, type Me } from '@fleet-tyres/shared';
+import { sumBy } from 'es-toolkit';
+import type { Live, Notice, RecordLists, Workspace } from '../contract';
+import type { WorkspaceState } from '../state';
 import { createSignal, derive } from '../live';
-import type { Cache } from '../store/cache';
 
-const byName = <Item extends { name: string }>(cache: Cache<Item>): Live<readonly Item[]> =>
-  derive([cache], () => cache.all().sort((a, b) => a.name.localeCompare(b.name)));
-
-function createMe({ personal, queue, me }: Core): Live<Me> {
+function createMe({ userRecords, outbox, me }: WorkspaceState): Live<Me> {
   const changed = createSignal();
   let seen = me();
-  personal.profile.subscribe(() => {
+  userRecords.profile.subscribe(() => {
     if (me() === seen) return;
     seen = me();
     changed.emit();
   });
-  queue.changed.subscribe(
+  outbox.changed.subscribe(
     (entries) => entries.some(({ item }) => item.kind === 'deletion') && changed.emit(),
   );
 
   return derive([changed], (): Me => {
-    const unsent = queue.provider('deletion')?.item;
+    const unsent = outbox.providers('deletion')[0]?.item;
     if (!unsent) return me();
     const { id: userId, name: userName } = me().user;
     const requestedAt = new Date(unsent.savedAt).toISOString();
@@ -28,8 +25,8 @@ function createMe({ personal, queue, me }: Core): Live<Me> {
   });
 }
 
-function clashNotices({ queue, caches }: Core): Notice[] {
-  return [...queue.stuck].flatMap(({ item }): Notice[] => {
+function clashNotices({ outbox, caches }: WorkspaceState): Notice[] {
+  return [...outbox.stuck].flatMap(({ item }): Notice[] => {
     const isVehicle = item.kind === 'addVehicle' || item.kind === 'editVehicle';
     if (!isVehicle || item.errorCode !== 'registration_used') return [];
     const { id: vehicleId, registration } = item.payload.input;
@@ -53,40 +50,69 @@ function clashNotices({ queue, caches }: Core): Notice[] {
   });
 }
 
-function createNotices(core: Core): Live<readonly Notice[]> {
-  const { personal, queue, work, caches } = core;
-  // Finding the other vehicle means a look at the whole fleet, which most changes to the queue do not call for.
+/** A notice states its defect's present status, so it is worded afresh when the defect changes. */
+function upToDate({ caches }: WorkspaceState, notice: Notice): Notice {
+  const defect = notice.kind === 'tooLate' && caches.defects.find(notice.defectId);
+  const message = defect && eventNotice(defect, notice.id);
+  return message ? { ...notice, message } : notice;
+}
+
+function createNotices(state: WorkspaceState): Live<readonly Notice[]> {
+  const { userRecords, outbox, work, caches } = state;
+  // Finding the other vehicle means a look at the whole fleet, which most changes to the outbox do not call for.
   const vehicleWork = createSignal();
-  queue.changed.subscribe(
+  outbox.changed.subscribe(
     (entries) => entries.some(({ item }) => item.kind.endsWith('Vehicle')) && vehicleWork.emit(),
   );
-  return derive([personal.notices, vehicleWork, work.unread, caches.vehicles], () => {
+  return derive([userRecords.notices, vehicleWork, work.unread, caches.vehicles, caches.defects], () => {
     const count = work.unread.count();
     const unread: Notice[] =
       count > 0
         ? [{ id: 'unread', kind: 'unreadableRecord', message: t('outbox.unreadRecords', { count }) }]
         : [];
-    return [...clashNotices(core), ...unread, ...personal.notices.get()];
+    return [
+      ...clashNotices(state),
+      ...unread,
+      ...userRecords.notices.get().map((notice) => upToDate(state, notice)),
+    ];
+  });
+}
+
+function createStatus({
+  caches,
+  outbox,
+  work,
+  userRecords,
+  connection,
+}: WorkspaceState): Workspace['status'] {
+  const { isOffline, isPaused } = connection;
+  const feeds = FEED_NAMES.map((name) => caches[name]);
+  return derive([outbox.changed, work.unread, isOffline, isPaused, userRecords.profile, ...feeds], () => {
+    const { lastSyncAt } = userRecords.profile.get();
+    return {
+      // A record that cannot be read may be a report, so the badge never says that all is sent.
+      unsent: outbox.size + work.unread.count(),
+      failed: outbox.stuck.size,
+      isOffline: isOffline.get(),
+      isPaused: isPaused.get(),
+      lastSyncAt,
+      firstPull: lastSyncAt === null ? { loaded: sumBy(feeds, (feed) => feed.size()) } : null,
+    };
   });
 }
 
 export function createSummaries(
-  core: Core,
-): Pick<Workspace, 'me' | 'depots' | 'users' | 'notices' | 'status'> {
-  const { caches, queue, work, personal } = core;
-  const { isOffline, isPaused } = core.connection;
+  state: WorkspaceState,
+  { defects }: RecordLists,
+): Pick<Workspace, 'me' | 'notices' | 'status' | 'groundedVehicles'> {
   return {
-    me: createMe(core),
-    depots: byName(caches.depots),
-    users: byName(caches.users),
-    notices: createNotices(core),
-    status: derive([queue.changed, work.unread, isOffline, isPaused, personal.profile], () => ({
-      // A record that cannot be read may be a report, so the badge never says that all is sent.
-      unsent: queue.unsentCount + work.unread.count(),
-      failed: queue.stuck.size,
-      isOffline: isOffline.get(),
-      isPaused: isPaused.get(),
-      lastSyncAt: personal.profile.get().lastSyncAt,
-    })),
+    me: createMe(state),
+    notices: createNotices(state),
+    status: createStatus(state),
+    groundedVehicles: derive<ReadonlySet<string>>(
+      [defects],
+      () => new Set(defects.get().flatMap(({ groundedVehicleIds }) => groundedVehicleIds)),
+      (before, after) => before.size === after.size && [...after].every((id) => before.has(id)),
+    ),
   };
 }

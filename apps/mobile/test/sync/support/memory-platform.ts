@@ -1,6 +1,6 @@
 /** A phone's storage in memory, with the ways in which a real one fails. It imports no test runner. */
 import { randomUUID } from 'node:crypto';
-import type { ApiClient, Connect } from '@fleet-tyres/shared';
+import { aroundEachCall, type Connect } from '@fleet-tyres/shared';
 import type { Clock, Platform, Tokens } from '../../../src/sync/platform';
 import { createManualClock } from './manual-clock';
 
@@ -41,8 +41,6 @@ export interface MemoryPlatform extends Platform {
   spare(): void;
   isDead(): boolean;
 }
-
-type AnyCall = (input?: unknown) => Promise<unknown>;
 
 export function createMemoryPlatform(options: MemoryOptions): MemoryPlatform {
   const { connect, clock = createManualClock(Date.now()), newId = randomUUID } = options;
@@ -133,6 +131,11 @@ export function createMemoryPlatform(options: MemoryOptions): MemoryPlatform {
       photos: {
         keep: (userId, id, uri) =>
           write(`photo ${id}`, true, () => files.set(`${userId}/${id}`, readTemporary(uri))),
+        save: (userId, id, bytes) =>
+          write(`photo ${id}`, true, () =>
+            files.set(`${userId}/${id}`, new Blob([bytes], { type: 'image/jpeg' })),
+          ),
+        sizeOf: (userId, id) => run(() => fileOf(userId, id)?.size ?? 0),
         read: (userId, id) => run(() => fileOf(userId, id)),
         displayUri: (userId, id) => run(() => fileOf(userId, id) && `memory://${userId}/${id}.jpg`),
         copy: (from, to, id) =>
@@ -158,11 +161,7 @@ export function createMemoryPlatform(options: MemoryOptions): MemoryPlatform {
         after: (ms, task) => clock.after(ms, () => life.isDead || task()),
       },
       newId,
-      connect(accessToken) {
-        const calls = Object.entries(connect(accessToken)) as [string, AnyCall][];
-        const mortal = calls.map(([name, call]) => [name, (input: unknown) => run(() => call(input))]);
-        return Object.fromEntries(mortal) as ApiClient;
-      },
+      connect: (accessToken, signal) => aroundEachCall(connect(accessToken, signal), (call) => run(call)),
     };
   }
 

@@ -1,4 +1,5 @@
 import { derivedId, type Vehicle } from '@fleet-tyres/shared';
+import { draftSchema } from '../../../src/sync/drafts';
 import { settle } from './manual-clock';
 
 export const defectOn = (vehicle: { id: string }, fields) => ({
@@ -10,50 +11,52 @@ export const defectOn = (vehicle: { id: string }, fields) => ({
   ...fields,
 });
 
-export const defectDraft = (id: string, fields = {}) => ({
-  kind: 'defect' as const,
-  id,
-  isAwaitingPhoto: false,
-  vehicleId: null,
-  inspectionId: null,
-  positionCode: null,
-  category: null,
-  severity: null,
-  description: '',
-  photoIds: [],
-  fix: null,
-  ...fields,
-});
+export const defectDraft = (id: string, fields = {}) =>
+  draftSchema.parse({
+    kind: 'defect',
+    id,
+    isAwaitingPhoto: false,
+    vehicleId: null,
+    inspectionId: null,
+    positionCode: null,
+    category: null,
+    severity: null,
+    description: '',
+    photoIds: [],
+    fix: null,
+    ...fields,
+  });
 
-export const inspectionDraft = (id: string, vehicle: Vehicle, fields = {}, photoIds: string[] = []) => ({
-  kind: 'inspection' as const,
-  id,
-  isAwaitingPhoto: false,
-  vehicleId: vehicle.id,
-  registration: vehicle.registration,
-  layoutCode: vehicle.layoutCode,
-  scheduleId: null,
-  startedAt: '2027-03-10T09:00:00.000Z',
-  odometer: '120000',
-  isOdometerConfirmed: false,
-  fix: null,
-  unit: 'kPa' as const,
-  isSameTread: true,
-  step: 0,
-  readings: vehicle.positions.map((position, index) => ({
-    id: derivedId(id, position.code, 'reading'),
-    position,
-    treads: ['1,2', '', ''] as [string, string, string],
-    pressure: '',
-    pressureUnit: 'kPa' as const,
-    isPressureConfirmed: false,
-    tags: [],
-    photoIds: index === 0 ? photoIds : [],
-    removed: false,
-    removedTread: '',
-  })),
-  ...fields,
-});
+export const inspectionDraft = (id: string, vehicle: Vehicle, fields = {}, photoIds: string[] = []) =>
+  draftSchema.parse({
+    kind: 'inspection',
+    id,
+    isAwaitingPhoto: false,
+    vehicleId: vehicle.id,
+    registration: vehicle.registration,
+    layoutCode: vehicle.layoutCode,
+    scheduleId: null,
+    startedAt: '2027-03-10T09:00:00.000Z',
+    odometer: '120000',
+    isOdometerConfirmed: false,
+    fix: null,
+    unit: 'kPa' as const,
+    isSameTread: true,
+    step: 0,
+    readings: vehicle.positions.map((position, index) => ({
+      id: derivedId(id, position.code, 'reading'),
+      position,
+      treads: ['1,2', '', ''] as [string, string, string],
+      pressure: '',
+      pressureUnit: 'kPa' as const,
+      isPressureConfirmed: false,
+      tags: [],
+      photoIds: index === 0 ? photoIds : [],
+      removed: false,
+      removedTread: '',
+    })),
+    ...fields,
+  });
 
 export const WORN = { treadMm: [1.2, 2, 2.1] };
 

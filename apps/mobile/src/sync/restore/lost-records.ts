@@ -1,0 +1,117 @@
+/** After the server is restored from a backup, gives back what this user sent since. */
+import {
+  defectInputSchema,
+  inspectionInputSchema,
+  roleMayCall,
+  vehicleInputSchema,
+  type Defect,
+  type Inspection,
+} from '@fleet-tyres/shared';
+import { difference, orderBy, sortBy, uniq } from 'es-toolkit';
+import type { NewOutboxItem } from '../kinds';
+import { lostPhotosNote } from '../outbox/new-items';
+import { photosOfInspection } from '../photos/wanted-photos';
+import type { WorkspaceState } from '../state';
+import { lostEventItems } from './lost-events';
+import { lostPhotoItems } from './lost-photos';
+import { lostPhotoIds, requeue, retryNotFound, serverLacks } from './requeue';
+
+interface LostItem {
+  at: string;
+  vehicleId: string;
+  item: NewOutboxItem;
+}
+
+async function reportItems(state: WorkspaceState, defect: Defect): Promise<NewOutboxItem[]> {
+  const { id, vehicleId, registration } = defect;
+  const lost = await lostPhotoIds(state, defect.photoIds);
+  const photoIds = difference(defect.photoIds, lost);
+  // It goes with its present severity, tyre and vehicle, since whoever corrected those may never send again.
+  const input = defectInputSchema.parse({
+    ...defect,
+    ...(state.caches.vehicles.find(vehicleId)?.unlisted ? { vehicleId: null } : { registration: null }),
+    photoIds,
+    rings: defect.rings.filter(({ photoId }) => photoIds.includes(photoId)),
+    raisedAt: defect.events[0]?.originalAt ?? defect.raisedAt,
+  });
+  const report: NewOutboxItem = { id, kind: 'defect', payload: { input, vehicleId, registration } };
+  return lost.length > 0 ? [report, lostPhotosNote(state, defect, lost)] : [report];
+}
+
+async function defectItems(state: WorkspaceState, defect: Defect, isRestored: boolean): Promise<LostItem[]> {
+  const { id, vehicleId, raisedBy, automatic, events } = defect;
+  const { userId } = state.storage;
+  // An automatic defect comes back with its inspection.
+  const isOwnReport = raisedBy === userId && !automatic;
+  const hasOwnEvents = isRestored && events.some((event) => event.userId === userId);
+  if (!isOwnReport && !hasOwnEvents) return [];
+  if (!(await serverLacks(state.connection.api.getDefect({ params: { id } })))) return [];
+
+  let at = defect.raisedAt;
+  const report = isOwnReport ? await reportItems(state, defect) : [];
+  return [...report.map((item) => ({ at, item })), ...(await lostEventItems(state, defect))].map((lost) => {
+    // One defect's items keep their order, whatever the clock said.
+    if (lost.at > at) at = lost.at;
+    return { at, vehicleId, item: lost.item };
+  });
+}
+
+async function inspectionItem(state: WorkspaceState, inspection: Inspection): Promise<LostItem> {
+  const { id, vehicleId, registration, finishedAt } = inspection;
+  const lost = await lostPhotoIds(state, photosOfInspection(inspection));
+  const readings = inspection.readings.map((reading) => ({
+    ...reading,
+    photoIds: difference(reading.photoIds, lost),
+  }));
+  const input = inspectionInputSchema.parse({ ...inspection, readings });
+  return { at: finishedAt, vehicleId, item: { id, kind: 'inspection', payload: { input, registration } } };
+}
+
+/** Where no restore is known of, the newest inspection being there settles it for all of them. */
+async function lostInspections(
+  { caches, connection }: WorkspaceState,
+  isRestored: boolean,
+): Promise<Inspection[]> {
+  const lost: Inspection[] = [];
+  for (const inspection of orderBy(caches.inspections.all(), ['finishedAt'], ['desc'])) {
+    if (await serverLacks(connection.api.getInspection({ params: { id: inspection.id } })))
+      lost.push(inspection);
+    else if (!isRestored) break;
+  }
+  return lost;
+}
+
+async function vehicleItems(
+  { caches, connection, me }: WorkspaceState,
+  id: string,
+): Promise<NewOutboxItem[]> {
+  const vehicle = caches.vehicles.find(id);
+  if (!vehicle || vehicle.unlisted || !roleMayCall(me().user.role, 'addVehicle')) return [];
+  if (!(await serverLacks(connection.api.getVehicle({ params: { id } })))) return [];
+  return [{ id, kind: 'addVehicle', payload: { input: vehicleInputSchema.parse(vehicle) } }];
+}
+
+/** `lacking` are the defects that the phone holds and that a complete feed did not bring. */
+export async function requeueLostRecords(
+  state: WorkspaceState,
+  lacking: readonly Defect[],
+  isRestored: boolean,
+): Promise<void> {
+  const { caches } = state;
+  await caches.inspections.load();
+  await caches.vehicles.load();
+
+  const lost: LostItem[] = [];
+  const inspections = await lostInspections(state, isRestored);
+  for (const defect of lacking) lost.push(...(await defectItems(state, defect, isRestored)));
+  for (const inspection of inspections) lost.push(await inspectionItem(state, inspection));
+  const vehicles: NewOutboxItem[] = [];
+  for (const id of uniq(lost.map(({ vehicleId }) => vehicleId)))
+    vehicles.push(...(await vehicleItems(state, id)));
+
+  const inOrder = sortBy(lost, ['at', ({ item }) => Number(item.kind === 'event')]);
+  await requeue(state, [...vehicles, ...inOrder.map(({ item }) => item)]);
+  if (isRestored)
+    await requeue(state, await lostPhotoItems(state, difference(caches.inspections.all(), inspections)));
+  if (lost.length > 0) retryNotFound(state, () => true);
+}

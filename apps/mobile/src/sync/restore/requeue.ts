@@ -1,0 +1,79 @@
+/** What the steps that follow a restore share. */
+import { isRefusal } from '@fleet-tyres/shared';
+import { uniqBy } from 'es-toolkit';
+import type { NewOutboxItem } from '../kinds';
+import { placeItems, withPhotoItems } from '../outbox/new-items';
+import type { QueuedItem } from '../outbox/outbox';
+import type { WorkspaceState } from '../state';
+
+export const serverLacks = (lookUp: Promise<unknown>): Promise<boolean> =>
+  lookUp.then(
+    () => false,
+    (error: unknown) => {
+      if (isRefusal(error, 'not_found')) return true;
+      throw error;
+    },
+  );
+
+export const serverLacksPhoto = ({ connection }: WorkspaceState, id: string): Promise<boolean> =>
+  serverLacks(connection.api.downloadPhoto({ id, size: 'thumb' }));
+
+export const heldPhotoIds = async ({ platform, storage }: WorkspaceState): Promise<Set<string>> =>
+  new Set(await platform.photos.list(storage.userId));
+
+/** The photos that are neither on this phone nor on the server. */
+export async function lostPhotoIds(state: WorkspaceState, photoIds: readonly string[]): Promise<string[]> {
+  if (photoIds.length === 0) return [];
+  const held = await heldPhotoIds(state);
+  const lost: string[] = [];
+  for (const id of photoIds) if (!held.has(id) && (await serverLacksPhoto(state, id))) lost.push(id);
+  return lost;
+}
+
+/**
+ * Queues the items again with the photos that the phone still holds, each under a key of its own. They go
+ * ahead of the rest of the outbox, which may depend on them.
+ */
+export async function requeue(state: WorkspaceState, lost: readonly NewOutboxItem[]): Promise<void> {
+  const { outbox, work } = state;
+  if (lost.length === 0) return;
+  const held = await heldPhotoIds(state);
+  const items = withPhotoItems(
+    state,
+    uniqBy(lost, ({ id }) => id),
+  ).filter(({ id, kind }) => kind !== 'photo' || held.has(id));
+  // All the writes take their turns now, so that the sender cannot finish one item before the next is there.
+  await Promise.all(
+    placeItems(state, items, 'front').map((item) =>
+      work.save(item.id, (stored) => (outbox.find(item.id) ? stored : [item, ...stored])),
+    ),
+  );
+}
+
+/** Gives another try to the items that were refused because the server lacked a record that they name. */
+export function retryNotFound(
+  { outbox, work }: WorkspaceState,
+  isWorthIt: (entry: QueuedItem) => boolean,
+): void {
+  for (const entry of outbox.stuck) {
+    if (entry.item.errorCode !== 'not_found' || !isWorthIt(entry)) continue;
+    void work.saveBestEffort(entry.captureId, (items) =>
+      items.map((item) => (item.id === entry.item.id ? { ...item, state: 'waiting' } : item)),
+    );
+  }
+}
+
+/** A record that a restore lost may come back later, from a colleague's phone. */
+export function retryWhenRecordsReturn(state: WorkspaceState): void {
+  const { caches } = state;
+  for (const [prefix, cache] of [
+    ['defect', caches.defects],
+    ['vehicle', caches.vehicles],
+  ] as const) {
+    cache.subscribe((records: readonly { id: string }[]) =>
+      retryNotFound(state, ({ plan }) =>
+        records.some(({ id }) => plan.needs.includes(`${prefix}/${id}`) && cache.find(id)),
+      ),
+    );
+  }
+}

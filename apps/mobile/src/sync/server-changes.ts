@@ -1,0 +1,34 @@
+import { LIST_NAMES, type ListName, type ListsChanges, type ServerChanges } from './lists';
+import { requeueLostEvents } from './restore/lost-events';
+import type { Caches, WorkspaceState } from './state';
+import type { Origin } from './store/cache';
+
+function mergeList<Name extends ListName>(
+  caches: Caches,
+  name: Name,
+  lists: ListsChanges,
+  origin: Origin,
+): void {
+  const changes = lists[name];
+  if (changes) caches[name].merge(changes, origin);
+}
+
+/**
+ * The one way in for the server's records, from a pull or a reply. `mark` is `currentMark()` from before the
+ * request. A reply with no counter loses to whatever crossed it, since the next pull brings its record again.
+ */
+export async function storeServerChanges(
+  state: WorkspaceState,
+  { asOf = -1, ...lists }: ServerChanges,
+  mark: number,
+): Promise<void> {
+  const { caches } = state;
+  const origin = { mark, asOf };
+  const names = LIST_NAMES.filter((name) => lists[name]);
+  for (const name of names) await caches[name].load();
+  // After a restore, the copies about to be replaced may hold the only record of this user's actions.
+  const defects = lists.defects?.items.filter(({ id }) => !caches.defects.isOvertaken(id, origin));
+  if (defects) await requeueLostEvents(state, defects);
+  for (const name of names) mergeList(caches, name, lists, origin);
+  for (const name of names) await caches[name].write();
+}
