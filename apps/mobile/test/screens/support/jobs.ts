@@ -18,7 +18,7 @@ export const report = (fault = 'Leaking valve', registration = 'AB12CDE') =>
 export async function addNote(text: string) {
   await tap('Add note');
   await fill(/^Note/, text);
-  await tap('Add note');
+  await tap('Save note');
 }
 
 export const openVehicle = (registration = 'AB12CDE') => tap('Vehicles', registration);
