@@ -193,6 +193,7 @@ it('offers the workshop’s number for a serious report that has no signal', asy
   await launchAs(fleet.inspector);
   await goOffline();
   await report('Bulge');
+  Linking.openURL.mockResolvedValueOnce(true);
   await tap(/^Call .*07700 900123/);
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:07700900123');

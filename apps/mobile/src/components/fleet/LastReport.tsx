@@ -49,7 +49,7 @@ function Progress({ defect }: { defect: LocalDefect }): ReactElement {
         </Row>
       )}
       <Strip tone={tone} icon={DELIVERY_LOOK[delivery].icon}>
-        <Column grow gap={4}>
+        <Column grow gap={4} style={isGrounding && styles.fullWidth}>
           <Touchable onPress={open} style={styles.report}>
             <Row wrap gap={0} style={styles.state}>
               <Text variant="heading" tone={tone}>
@@ -82,6 +82,7 @@ export function LastReport({ isTab }: { isTab: boolean }): ReactElement | null {
 const styles = StyleSheet.create({
   grounding: { paddingLeft: GUTTER, paddingRight: 4, paddingVertical: 8 },
   fill: { flex: 1 },
+  fullWidth: { paddingRight: GUTTER - 4, paddingVertical: 4 },
   report: { justifyContent: 'center' },
   state: { columnGap: 8 },
 });

@@ -4,16 +4,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GUTTER, RADIUS, SHADOW } from '../../theme';
 import { Button } from '../controls/Button';
+import { Pinned } from '../controls/Text';
 
 export function ReportButton(): ReactElement {
   const navigation = useNavigation();
   return (
-    <Button
-      icon="warning"
-      label={t('app.defects.report')}
-      onPress={() => navigation.navigate('DefectForm', {})}
-      style={styles.floating}
-    />
+    <Pinned>
+      <Button
+        icon="warning"
+        label={t('app.defects.report')}
+        onPress={() => navigation.navigate('DefectForm', {})}
+        style={styles.floating}
+      />
+    </Pinned>
   );
 }
 

@@ -17,7 +17,7 @@ interface Props {
   onUnlisted?: (registration: string) => void;
 }
 
-/** Likely vehicles as chips, with search under them. */
+/** Likely vehicles as chips, with search under them. They give way to its results, which a keyboard would cover. */
 export function VehiclePicker({ chosenIds, onPick, onUnlisted }: Props): ReactElement {
   const [text, setText] = useState('');
   const isOffered = ({ unlisted }: NamedVehicle): boolean => onUnlisted !== undefined || !unlisted;
@@ -53,7 +53,7 @@ export function VehiclePicker({ chosenIds, onPick, onUnlisted }: Props): ReactEl
 
   return (
     <Column>
-      {chips(suggested)}
+      {!isSearching && chips(suggested)}
       <SearchField label={t('app.vehicles.search')} value={text} onChangeText={setText} />
       {onUnlisted && !isSearching && remark(t('app.defectForm.unlistedHint'))}
       {chips(shown)}
