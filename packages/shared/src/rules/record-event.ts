@@ -1,7 +1,7 @@
 /** What each action does. The server runs this on arrival, and a phone runs it to show unsent work. */
 import type { Conflict, Defect, DefectEvent } from '../types/defect';
 import type { EventInput } from '../types/defect-input';
-import { DEFAULT_SETTINGS, type Author, type User } from '../types/people';
+import type { Author, User } from '../types/people';
 import type { Vehicle } from '../types/vehicle';
 import { amendDefect, changesOf, isForbiddenAmendment } from './amendment';
 import type { Receipt, VehicleRef } from './capture';
@@ -151,13 +151,3 @@ export function recordEvent(defect: Defect, input: EventInput, context: EventCon
   const after = { ...withEvent(defect, event, rings), ...effect };
   return original ? [after, takeInDuplicate(original, after, event, context)] : [after];
 }
-
-export const applyEvent = (defect: Defect, input: EventInput, { author, receivedAt }: Receipt): Defect =>
-  recordEvent(defect, input, {
-    author: { ...author, role: 'maintenance' },
-    receivedAt,
-    settings: DEFAULT_SETTINGS,
-    defects: [],
-    findVehicle: () => undefined,
-    findUser: () => undefined,
-  })[0];

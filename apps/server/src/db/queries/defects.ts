@@ -1,6 +1,5 @@
 import {
   UNRESOLVED,
-  allPhotoIds,
   callsForAlert,
   isUnresolved,
   needsChasing,
