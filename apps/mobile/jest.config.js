@@ -5,7 +5,7 @@ const project = (platform) => ({
   displayName: platform,
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   // The sync engine is plain TypeScript and has its own, quicker runner.
-  testPathIgnorePatterns: ['<rootDir>/test/sync/', '<rootDir>/test/config/'],
+  testPathIgnorePatterns: ['<rootDir>/test/(sync|histories|config)/'],
   // For React Native, these libraries offer only ES modules.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', '(?!(uuid|nanostores|p-limit|yocto-queue|'),

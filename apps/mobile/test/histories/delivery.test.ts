@@ -1,11 +1,11 @@
 import { ApiError } from '@fleet-tyres/shared';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { STEPS, histories } from './support/history-steps';
-import * as invariant from './support/invariants';
-import { settle } from './support/manual-clock';
-import { answer } from './support/samples';
-import { createYard } from './support/yard';
+import { STEPS, histories } from './upsets';
+import * as invariant from './delivery-promises';
+import { settle } from '../sync/support/manual-clock';
+import { answer } from '../sync/support/samples';
+import { createYard } from '../sync/support/yard';
 
 const HISTORIES = Number(process.env.HISTORIES ?? 100);
 const SEED = Number(process.env.HISTORY_SEED ?? 1);

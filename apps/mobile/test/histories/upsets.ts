@@ -1,7 +1,7 @@
 /** The things that people and faults do in a random history. No step waits for a phone, which may be dead. */
 import { SEVERITIES, availableActions } from '@fleet-tyres/shared';
 import fc from 'fast-check';
-import { WORN, answer, defectDraft, defectOn, foreign } from './samples';
+import { WORN, answer, defectDraft, defectOn, foreign } from '../sync/support/samples';
 
 const WRITES = [
   'addDefect',

@@ -1,0 +1,70 @@
+/** Five people whose phones have no signal until they are told to sync. It is set up once, and copied for each history. */
+import { derivedId } from '@fleet-tyres/shared';
+import { createStandIn } from '@fleet-tyres/server/stand-in';
+import { createSessions } from '../../src/sync/sessions';
+import { createManualClock, settle } from '../sync/support/manual-clock';
+import { createMemoryPlatform } from '../sync/support/memory-platform';
+import { createYard } from '../sync/support/yard';
+import { createOracle } from './safety-oracle';
+import { sceneOf } from './work';
+
+async function setUp() {
+  const yard = createYard();
+  const { backend, organisation, inspector, fitter, manager } = yard;
+  backend.addVehicle(organisation.id, { registration: 'CD34EFG', layoutCode: '2-2' });
+  const users = [inspector, fitter, manager, yard.addUser('maintenance', 'Mate'), yard.addUser('manager', 'Deputy')];
+  const stores = [];
+  for (const user of users) {
+    const { platform, sessions } = await yard.phoneOf(user);
+    sessions.stop();
+    stores.push(platform);
+  }
+  return { orgId: organisation.id, inspectionOf: yard.inspectionOf, stores, from: backend.snapshot() };
+}
+
+let template: ReturnType<typeof setUp>;
+
+export async function createDepot() {
+  const { orgId, inspectionOf, stores, from } = await (template ??= setUp());
+  const clock = createManualClock();
+  const backend = createStandIn({ clock, from });
+  let ids = 0;
+  const newId = () => derivedId('history', String((ids += 1)));
+  const oracle = createOracle(clock.now);
+  const world = {
+    oracle,
+    yard: { newId, inspectionOf: (...given) => ({ ...inspectionOf(...given), id: newId() }) },
+    drafts: new Map(),
+    photos: async () => [],
+    claim: (_capture, save) => save(),
+  };
+
+  async function launch({ records, keychain }) {
+    const link = backend.link();
+    // With no timers, a phone sends and pulls only when it is told to.
+    const platform = createMemoryPlatform({ connect: link.connect, clock: { ...clock, after: () => () => {} }, newId });
+    for (const [key, value] of records) platform.records.set(key, value);
+    for (const [key, value] of keychain) platform.keychain.set(key, value);
+    link.inject({ kind: 'network' }, { calls: ['waitForChange'] });
+    let reconnect = link.inject({ kind: 'network' });
+    const sessions = createSessions(platform);
+    await sessions.start();
+    await settle();
+    const app = sessions.state.get().workspace;
+    async function sync() {
+      reconnect();
+      await app.syncNow();
+      reconnect = link.inject({ kind: 'network' });
+    }
+    return { ...sceneOf(world, app), sync };
+  }
+
+  const phones = [];
+  return {
+    clock,
+    oracle,
+    phones,
+    phone: async (index: number) => (phones[index] ??= await launch(stores[index])),
+    stored: () => backend.stored(orgId, ['defects', 'inspections']),
+  };
+}
