@@ -19,13 +19,16 @@ const TOP_CHARACTERS = 20_000;
 
 /** The one that gives the best headings. Counting separators is misled by a title or by decimal commas. */
 const delimiterOf = (text: string): string =>
-  maxBy(DELIMITERS, (delimiter) => {
-    const { data } = Papa.parse<string[]>(text.slice(0, TOP_CHARACTERS), {
-      delimiter,
-      skipEmptyLines: 'greedy',
-    });
-    return findHeader(data.map((cells, number) => ({ number, cells }))).score;
-  });
+  maxBy(
+    DELIMITERS.filter((delimiter) => text.includes(delimiter)),
+    (delimiter) => {
+      const { data } = Papa.parse<string[]>(text.slice(0, TOP_CHARACTERS), {
+        delimiter,
+        skipEmptyLines: 'greedy',
+      });
+      return findHeader(data.map((cells, number) => ({ number, cells }))).score;
+    },
+  ) ?? ',';
 
 function sheetsOf(file: Buffer): Promise<Sheet[]> {
   if (file.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)) return parseSheets({ bytes: file });
