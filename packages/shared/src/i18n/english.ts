@@ -15,6 +15,7 @@ import { tyre } from './tyre';
 import { vehicleForm } from './vehicle-form';
 import { vehicleHistory } from './vehicle-history';
 import { vehicleImport } from './vehicle-import';
+import { workshop } from './workshop';
 
 export const english = {
   ...domain,
@@ -34,4 +35,5 @@ export const english = {
   vehicleForm,
   vehicleHistory,
   vehicleImport,
+  workshop,
 };
