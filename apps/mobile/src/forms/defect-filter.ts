@@ -3,17 +3,22 @@ import {
   closedAt,
   compareText,
   isUnresolved,
-  registrationKey,
+  matchDefects,
   type Defect,
   type DefectStatus,
   type Severity,
 } from '@fleet-tyres/shared';
+import { partition } from 'es-toolkit';
+
+export const HOLDER_SCOPES = ['mine', 'unassigned'] as const;
 
 /** An empty list lets everything through. */
 export interface DefectFilters {
   statuses: DefectStatus[];
   severities: Severity[];
   text: string;
+  /** Any of `HOLDER_SCOPES`, and depots' ids. */
+  scope?: string[];
 }
 
 /** The queue first, then what is closed, latest first. */
@@ -22,18 +27,29 @@ export const byListOrder = (a: Defect, b: Defect): number =>
   compareText(closedAt(b) ?? '', closedAt(a) ?? '') ||
   byQueueOrder(a, b);
 
-/** `vehicleIds` are the vehicles that the text finds, by fleet number too. */
-export function defectMatcher(
-  { statuses, severities, text }: DefectFilters,
-  vehicleIds: ReadonlySet<string>,
-): (defect: Defect) => boolean {
-  const key = registrationKey(text);
-  const holdsKey = (name: string): boolean => registrationKey(name).includes(key);
-  return (defect) =>
-    (statuses.length === 0 || statuses.includes(defect.status)) &&
-    (severities.length === 0 || severities.includes(defect.severity)) &&
-    (key === '' ||
-      vehicleIds.has(defect.vehicleId) ||
-      holdsKey(defect.registration) ||
-      holdsKey(defect.reference));
+const allows = (chosen: readonly (string | null)[], value: string | null): boolean =>
+  chosen.length === 0 || chosen.includes(value);
+
+export function inScope<Item extends Defect>(
+  defects: readonly Item[],
+  scope: string[],
+  userId: string,
+): Item[] {
+  const [holders, depotIds] = partition(scope, (value) => HOLDER_SCOPES.some((holder) => holder === value));
+  const holderIds = holders.map((holder) => (holder === 'mine' ? userId : null));
+  return defects.filter(
+    ({ assigneeId, depotId }) => allows(holderIds, assigneeId) && allows(depotIds, depotId),
+  );
+}
+
+/** Exact matches of the text come first. */
+export function filterDefects<Item extends Defect>(
+  defects: readonly Item[],
+  { statuses, severities, text, scope = [] }: DefectFilters,
+  userId: string,
+): Item[] {
+  const chosen = inScope(defects, scope, userId).filter(
+    ({ status, severity }) => allows(statuses, status) && allows(severities, severity),
+  );
+  return matchDefects(chosen, text);
 }

@@ -1,14 +1,15 @@
 import { isReportedBy, isUnresolved, DEFECT_STATUSES } from '@fleet-tyres/shared';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { byListOrder, defectMatcher, type DefectFilters } from '../forms/defect-filter';
+import { byListOrder, filterDefects, type DefectFilters } from '../forms/defect-filter';
 import { useWorkspace } from '../providers/workspace';
 import type { LocalDefect } from '../sync/contract';
-import { asSent } from './useDefects';
+import { localDefectOf } from '../sync/local-defect';
 import { useLive, useMe } from './useLive';
-import { useFleet } from './useVehicles';
 
 const PAGE = 100;
+/** The server refuses more, and no reference, registration or fleet number is as long. */
+const LONGEST_SEARCH = 40;
 
 interface DefectListState {
   items: LocalDefect[];
@@ -16,13 +17,12 @@ interface DefectListState {
   older: { lookUp: () => void; isBusy: boolean; hasFailed: boolean; isComplete: boolean } | null;
 }
 
-export function useDefectList({ statuses, severities, text }: DefectFilters): DefectListState {
+export function useDefectList(filters: DefectFilters): DefectListState {
+  const { statuses, severities, text } = filters;
   const { defects, api } = useWorkspace();
   const { user } = useMe();
   const reportedBy = user.role === 'inspector' ? user.id : undefined;
   const held = useLive(defects);
-  const fleet = useFleet();
-  const vehicles = useMemo(() => (text.trim() ? fleet.matches(text) : []), [fleet, text]);
 
   const closed = (statuses.length > 0 ? statuses : DEFECT_STATUSES).filter(
     (status) => !isUnresolved({ status }),
@@ -30,7 +30,7 @@ export function useDefectList({ statuses, severities, text }: DefectFilters): De
   const query = {
     status: closed.join(),
     severity: severities.join() || undefined,
-    vehicleId: vehicles.length === 1 ? vehicles[0]?.id : undefined,
+    q: text.trim().slice(0, LONGEST_SEARCH) || undefined,
     reportedBy,
     limit: PAGE,
   };
@@ -44,14 +44,11 @@ export function useDefectList({ statuses, severities, text }: DefectFilters): De
 
   const listed = useMemo(() => {
     const older = (data?.pages ?? []).flatMap((page) => page.items).filter(({ id }) => !defects.find(id));
-    return [...held, ...older.map(asSent)]
+    return [...held, ...older.map((defect) => localDefectOf(defect))]
       .filter((defect) => !reportedBy || isReportedBy(defect, reportedBy))
       .sort(byListOrder);
   }, [held, data, defects, reportedBy]);
-  const items = useMemo(
-    () => listed.filter(defectMatcher({ statuses, severities, text }, new Set(vehicles.map(({ id }) => id)))),
-    [listed, statuses, severities, text, vehicles],
-  );
+  const items = useMemo(() => filterDefects(listed, filters, user.id), [listed, filters, user.id]);
 
   const older = {
     lookUp: () => void fetchNextPage(),

@@ -1,10 +1,8 @@
 import {
   byQueueOrder,
-  groundedVehicles,
   isUnresolved,
   oncePer,
   possibleDuplicates,
-  type Defect,
 } from '@fleet-tyres/shared';
 import { useMemo } from 'react';
 import { useWorkspace } from '../providers/workspace';
@@ -14,7 +12,6 @@ import { useLive, useSelected } from './useLive';
 type Defects = readonly LocalDefect[];
 
 export const queueOf = oncePer((defects: Defects) => defects.filter(isUnresolved).sort(byQueueOrder));
-const groundedOf = oncePer(groundedVehicles);
 const duplicatesOf = oncePer((defects: Defects) => possibleDuplicates(defects));
 
 /** Unresolved defects, in queue order. */
@@ -29,14 +26,11 @@ export function useUnresolvedOn(vehicleId: string | null): Defects {
 }
 
 export function useIsGrounded(vehicleId: string): boolean {
-  const { defects } = useWorkspace();
-  return useSelected(defects, () => groundedOf(defects.get()).has(vehicleId));
+  const { groundedVehicles } = useWorkspace();
+  return useSelected(groundedVehicles, () => groundedVehicles.get().has(vehicleId));
 }
 
 export function useIsDuplicate(defectId: string): boolean {
   const { defects } = useWorkspace();
   return useSelected(defects, () => duplicatesOf(defects.get()).has(defectId));
 }
-
-/** A defect read straight from the server has nothing unsent. */
-export const asSent = (defect: Defect): LocalDefect => ({ ...defect, delivery: 'sent', unsentEventIds: [] });

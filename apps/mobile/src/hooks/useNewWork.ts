@@ -11,7 +11,8 @@ import { useIsLoading, useLive, useMe, useRecord, useSelected } from './useLive'
 /** The user has not opened it since it was raised, was reopened or got worse. A colleague's job is not news. */
 export function isNewTo(userId: string, { seenDefects }: Preferences, defect: Defect): boolean {
   const seenRevision = seenDefects[defect.id] ?? (defect.raisedBy === userId ? 0 : undefined);
-  const isTheirConcern = defect.status === 'open' || seenRevision !== undefined;
+  const isTheirConcern =
+    defect.status === 'open' || defect.assigneeId === userId || seenRevision !== undefined;
   return isUnresolved(defect) && isTheirConcern && seenRevision !== defect.revision;
 }
 
@@ -21,12 +22,8 @@ function useUrgentVersions(): string {
   const { user } = useMe();
   const users = useLive(workspace.users);
   const preferences = useLive(workspace.preferences);
-  const isForUser = (defect: Defect): boolean =>
-    responsibleFor(
-      [user, ...users],
-      'maintenance',
-      workspace.vehicles.find(defect.vehicleId)?.depotId,
-    ).includes(user);
+  const isForUser = ({ assigneeId, depotId }: Defect): boolean =>
+    assigneeId === user.id || responsibleFor([user, ...users], 'maintenance', depotId).includes(user);
   return useSelected(workspace.defects, () =>
     (user.role === 'maintenance' ? queueOf(workspace.defects.get()) : [])
       .filter((defect) => isUrgent(defect) && isNewTo(user.id, preferences, defect) && isForUser(defect))

@@ -1,4 +1,5 @@
 import { isUnresolved } from '@fleet-tyres/shared';
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useWorkspace } from '../providers/workspace';
@@ -8,6 +9,8 @@ import { useRecord, useSelected } from './useLive';
 /** One defect, fetched if the phone does not hold it. Showing it takes away its "New" mark. */
 export function useOpenedDefect(id: string): {
   defect: LocalDefect | undefined;
+  /** The phone's own defects have been read, so a missing one is not among them. */
+  isLoaded: boolean;
   error: Error | null;
   retry: () => void;
 } {
@@ -22,7 +25,7 @@ export function useOpenedDefect(id: string): {
     gcTime: 0,
   });
 
-  const revision = defect && isUnresolved(defect) ? defect.revision : null;
+  const revision = useIsFocused() && defect && isUnresolved(defect) ? defect.revision : null;
   useEffect(() => {
     const { seenDefects } = workspace.preferences.get();
     if (revision === null || seenDefects[id] === revision) return;
@@ -30,5 +33,5 @@ export function useOpenedDefect(id: string): {
     workspace.setPreferences({ seenDefects: { ...seenDefects, [id]: revision } }).catch(() => undefined);
   }, [workspace, id, revision]);
 
-  return { defect, error, retry: () => void refetch() };
+  return { defect, isLoaded, error, retry: () => void refetch() };
 }

@@ -8,6 +8,7 @@ import {
   addUser,
   addVehicle,
   alerts,
+  callsTo,
   card,
   choose,
   controls,
@@ -126,9 +127,30 @@ it('shows a defect while its photos are still to arrive', async () => {
   expect(images()).toHaveLength(1);
 });
 
-it('looks up a defect that was closed long ago, and can reopen it', async () => {
+it('gives each status the age of its own event', async () => {
+  const defect = await addDefect(addVehicle(), { raisedAt: `${day(-1)}T04:00:00Z` });
+  await addEvent(defect, 'reject', { by: fleet.manager, note: 'Raised in error', at: `${day()}T09:50:00Z` });
+  await launchAs(fleet.manager);
+  await tap('Defects');
+
+  expect(card('AB12CDE')).toContain('10 min ago · Rejected by Sample Manager');
+});
+
+it('finds a reference however it was heard, with exact matches first', async () => {
+  const { reference } = await addDefect(addVehicle('RE11REF'), { id: `029b6624${randomUUID().slice(8)}` });
+  await addDefect(addVehicle('PA22PAR', { fleetNumber: `${reference}0` }), { severity: 'critical' });
+  await addDefect(addVehicle('NO33NOT'));
+  await launchAs(fleet.manager);
+  await tap('Defects');
+  await fill(/^Search/, reference.replace(/^0/, 'o').toLowerCase());
+
+  expect(reference).toMatch(/^0AD-/);
+  expect(listed()).toEqual(['RE11REF', 'PA22PAR']);
+});
+
+it('asks the server for a defect that was closed long ago, and can reopen it', async () => {
   jest.setSystemTime(new Date(day(-60)));
-  await resolveDefect(await addDefect(addVehicle()));
+  await resolveDefect(await addDefect(addVehicle('AB12CDE', { fleetNumber: 'T-407' })));
   jest.setSystemTime(new Date(START));
   await launchAs(fleet.fitter);
   await goOffline();
@@ -137,6 +159,8 @@ it('looks up a defect that was closed long ago, and can reopen it', async () => 
   expect(alerts()).toEqual(['This needs a connection.']);
 
   await goOnline();
+  await fill(/^Search/, 't4o7 ');
   await tap('Look up older defects', 'AB12CDE', 'Reopen', 'Reopen defect');
+  expect(callsTo('searchDefects').at(-1).input.query.q).toBe('t4o7');
   expect(stored().defects).toMatchObject([{ status: 'open' }]);
 });

@@ -1,6 +1,7 @@
 /** What the user must see on whichever screen they are: new work, and notices about their own. */
-import { TONE_OF, t, type Tone } from '@fleet-tyres/shared';
+import { TONE_OF, defectHeadline, t, type Tone } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -58,8 +59,8 @@ function NewWork(): ReactElement | null {
           vehicle: worst.registration,
         })}
       </Text>
-      <Text variant="small" numberOfLines={1}>
-        {worst.description}
+      <Text variant="small" numberOfLines={2}>
+        {compact([defectHeadline(worst), worst.positionCode, worst.fleetNumber, worst.depotName]).join(' · ')}
       </Text>
       {others > 0 && <Text variant="label">{t('app.defects.arrival.more', { count: others })}</Text>}
     </AlertStrip>

@@ -1,85 +1,90 @@
-import { TONE_OF, allPhotoIds, formatAge, lastApplied, t, timesSeen } from '@fleet-tyres/shared';
+import {
+  TONE_OF,
+  allPhotoIds,
+  defectSummary,
+  formatAge,
+  isUnresolved,
+  latestNote,
+  statusEvent,
+  t,
+} from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { useIsDuplicate } from '../../hooks/useDefects';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import type { LocalDefect } from '../../sync/contract';
+import { usePalette } from '../../theme';
 import { Card } from '../controls/Card';
-import { DeliveryPill, needsTelling } from './Delivery';
 import { Column, Row } from '../controls/Layout';
-import { Photo } from './Photo';
-import { DoNotDrive } from './DoNotDrive';
-import { Pill } from '../controls/Pill';
 import { Text } from '../controls/Text';
+import { DefectRemarks, DefectStanding } from './DefectMarks';
+import { needsTelling } from './Delivery';
+import { Photo } from './Photo';
 
-/** Everything that can be said of a defect in a word or two. */
-export function DefectPills({ defect }: { defect: LocalDefect }): ReactElement {
-  const isDuplicate = useIsDuplicate(defect.id);
-  const count = timesSeen(defect);
-  return (
-    <Row wrap gap={6}>
-      <Pill label={t(`severity.${defect.severity}`)} tone={TONE_OF[defect.severity]} isFilled />
-      <Pill label={t(`defectStatus.${defect.status}`)} tone={TONE_OF[defect.status]} />
-      {count > 1 && <Pill label={t('app.defects.timesSeen', { count })} tone="danger" />}
-      <DoNotDrive vehicleId={defect.vehicleId} />
-      {defect.automatic && <Pill label={t('automatic')} tone="neutral" />}
-      {isDuplicate && <Pill label={t('possibleDuplicate')} tone="neutral" />}
-      {defect.delivery !== 'sent' ? (
-        <DeliveryPill delivery={defect.delivery} />
-      ) : (
-        defect.unsentEventIds.length > 0 && (
-          <Pill label={t('app.delivery.pending')} tone="caution" icon="time-outline" />
-        )
-      )}
-    </Row>
-  );
-}
-
-const EVENT_BEHIND = {
-  open: 'raise',
-  acknowledged: 'acknowledge',
-  resolved: 'resolve',
-  rejected: 'reject',
-} as const;
-
-export function DefectTile({ defect, isNew }: { defect: LocalDefect; isNew?: boolean }): ReactElement {
+function Tile({ defect, isNew }: { defect: LocalDefect; isNew?: boolean }): ReactElement {
   const navigation = useNavigation();
+  const palette = usePalette();
   const now = useNow();
   const [photoId] = allPhotoIds(defect);
-  const action = EVENT_BEHIND[defect.status];
-  const who = t('app.defects.by', {
-    action: t(`event.${action}`),
-    name: lastApplied(defect, action)?.userName ?? '',
-  });
-  const awaited = defect.pendingPhotoIds.length;
+  const step = statusEvent(defect);
+  const note = latestNote(defect);
+  const borderColor = isUnresolved(defect) ? palette[TONE_OF[defect.severity]].shape : palette.line;
   return (
-    <Card onPress={() => navigation.navigate('DefectDetail', { id: defect.id })}>
-      <Row gap={12} style={{ alignItems: 'flex-start' }}>
+    <Card
+      onPress={() => navigation.navigate('DefectDetail', { id: defect.id })}
+      style={[styles.card, { borderColor }]}
+    >
+      <Row gap={12} style={styles.top}>
         <Column grow gap={2}>
-          <Row wrap gap={0} style={{ columnGap: 8 }}>
-            {isNew && <Pill label={t('app.defects.new')} tone="brand" isFilled />}
+          <Row wrap gap={0} style={styles.names}>
             <Text variant="heading">{defect.registration}</Text>
-            {defect.positionCode && (
-              <Text variant="strong" tone="brand">
-                {defect.positionCode}
+            {defect.fleetNumber && <Text tone="neutral">{defect.fleetNumber}</Text>}
+            {defect.positionCode && <Text variant="strong">{defect.positionCode}</Text>}
+            {isNew && (
+              <Text variant="strong" tone="brand" style={styles.new}>
+                {t('app.defects.new')}
               </Text>
             )}
           </Row>
-          <Text numberOfLines={2}>{defect.description || t(`category.${defect.category}`)}</Text>
+          <Text numberOfLines={2}>{defectSummary(defect)}</Text>
         </Column>
-        {photoId && <Photo id={photoId} size="thumb" isAwaited={defect.pendingPhotoIds.includes(photoId)} />}
+        {photoId && (
+          <Photo
+            id={photoId}
+            size="thumb"
+            ring={defect.rings.find((ring) => ring.photoId === photoId)}
+            isAwaited={defect.pendingPhotoIds.includes(photoId)}
+          />
+        )}
       </Row>
-      <DefectPills defect={defect} />
+      <DefectStanding defect={defect} />
       {needsTelling(defect) && (
         <Text variant="label" tone="danger">
           {t('app.delivery.tellWorkshop')}
         </Text>
       )}
-      <Text variant="small" tone="neutral">
-        {[formatAge(defect.raisedAt, now), who, awaited > 0 && t('photosToArrive', { count: awaited })]
-          .filter(Boolean)
-          .join(' · ')}
-      </Text>
+      <Column gap={2}>
+        {note && (
+          <Text variant="small" numberOfLines={2}>
+            {note}
+          </Text>
+        )}
+        <DefectRemarks defect={defect} />
+        {step && (
+          <Text variant="small" tone="neutral">
+            {`${formatAge(step.at, now)} · ${t('workshop.by', { action: t(`event.${step.action}`), name: step.userName })}`}
+          </Text>
+        )}
+      </Column>
     </Card>
   );
 }
+
+export const DefectTile = memo(Tile);
+
+const styles = StyleSheet.create({
+  card: { borderLeftWidth: 5, paddingLeft: 12 },
+  top: { alignItems: 'flex-start' },
+  names: { columnGap: 8 },
+  new: { marginLeft: 'auto' },
+});

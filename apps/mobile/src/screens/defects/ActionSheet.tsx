@@ -1,116 +1,124 @@
-import { LIMITS, eventFieldsSchema, t, type Defect, type DefectAction } from '@fleet-tyres/shared';
-import { useState, type ReactElement } from 'react';
+import {
+  actionName,
+  entryInWords,
+  eventByline,
+  eventLines,
+  isWorthKeeping,
+  overtakenWords,
+  t,
+  type DefectEvent,
+} from '@fleet-tyres/shared';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Callout } from '../../components/controls/Callout';
-import { Chip } from '../../components/controls/Chip';
-import { Field } from '../../components/controls/Field';
-import { Row } from '../../components/controls/Layout';
-import { PhotoInput } from '../../components/fleet/PhotoInput';
+import { Column, Row } from '../../components/controls/Layout';
 import { Sheet } from '../../components/controls/Sheet';
-import { savedFeedback } from '../../device/haptics';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useUnresolvedOn } from '../../hooks/useDefects';
-import { useDraft } from '../../hooks/useDraft';
+import { Text } from '../../components/controls/Text';
+import { useActionForm, type ActionForm } from '../../hooks/useActionForm';
+import { useMe } from '../../hooks/useLive';
 import { useWorkspace } from '../../providers/workspace';
+import type { LocalDefect } from '../../sync/contract';
 import type { ActionDraft } from '../../sync/drafts';
+import { ActionFields } from './ActionFields';
+import { TONE_OF_ACTION } from './DefectActions';
 
-const SUGGESTIONS = {
-  acknowledge: [],
-  resolve: ['replaced', 'punctureRepaired', 'inflated', 'valveReplaced', 'nutsTightened'],
-  reject: ['alreadyReported'],
-  reopen: ['faultIsBack'],
-  note: ['partsOrdered'],
-} as const;
-
-function useSuggestions(action: DefectAction, defect: Defect): string[] {
-  const twins = useUnresolvedOn(defect.vehicleId).filter(
-    ({ id, positionCode }) => action === 'reject' && id !== defect.id && positionCode === defect.positionCode,
+function Changes({ events }: { events: DefectEvent[] }): ReactElement {
+  const { pressureUnit } = useMe().organisation;
+  return (
+    <Callout tone="caution" message={events.length > 0 ? t('workshop.changed.title') : null}>
+      {events.map((event) => (
+        <Column key={event.id} gap={0}>
+          <Text variant="strong">{eventByline(event)}</Text>
+          {eventLines(event, pressureUnit).map((line) => (
+            <Text key={line}>{line}</Text>
+          ))}
+        </Column>
+      ))}
+    </Callout>
   );
-  return [
-    ...twins.map(({ reference }) => t('app.defects.suggestion.duplicateOf', { reference })),
-    ...SUGGESTIONS[action].map((key) => t(`app.defects.suggestion.${key}`)),
-  ];
+}
+
+function Overtaken({ draft, defect }: { draft: ActionDraft; defect?: LocalDefect }): ReactElement {
+  const entered = entryInWords(draft, useWorkspace().vehicles.find);
+  return (
+    <>
+      <Callout tone="caution" message={overtakenWords(draft.action, defect)} />
+      {entered ? <Text variant="strong">{entered}</Text> : null}
+    </>
+  );
+}
+
+function Buttons({ form }: { form: ActionForm }): ReactElement {
+  const { draft, question, context } = form;
+  if (question) {
+    return (
+      <>
+        <Button
+          tone="danger"
+          label={t(question === 'lift' ? 'workshop.lift.confirm' : 'app.defects.discard.confirm')}
+          onPress={question === 'lift' ? form.send : form.discard}
+        />
+        <Button kind="plain" label={t('app.leave.stay')} onPress={() => form.setQuestion(null)} />
+      </>
+    );
+  }
+  if (form.hasUnreadChanges)
+    return <Button tone="caution" label={t('workshop.changed.read')} onPress={form.markChangesRead} />;
+  return (
+    <Row wrap>
+      {isWorthKeeping(draft) && (
+        <Button
+          kind="plain"
+          tone="danger"
+          label={t('app.discard')}
+          onPress={() => form.setQuestion('discard')}
+        />
+      )}
+      <Button
+        grow
+        label={t(context ? `app.defects.confirm.${draft.action}` : 'workshop.closed.send')}
+        tone={context ? TONE_OF_ACTION[draft.action] : undefined}
+        isBusy={form.isBusy}
+        onPress={form.send}
+      />
+    </Row>
+  );
 }
 
 interface Props {
   opened: ActionDraft;
-  defect: Defect;
+  /** Undefined if it has closed and left the phone. */
+  defect: LocalDefect | undefined;
   onClose: () => void;
 }
 
-/** The note and photos of an action. Closing it keeps whatever was entered as a draft. */
+/** An action's form. Its questions are asked in the same sheet, since iOS shows one modal at a time. */
 export function ActionSheet({ opened, defect, onClose }: Props): ReactElement {
-  const workspace = useWorkspace();
-  const { draft, change, error: draftError } = useDraft(() => opened);
-  const { run, isBusy, error } = useAttempt();
-  const [hasTried, setHasTried] = useState(false);
-  const { id, defectId, action, revision, note, photoIds } = draft;
-  const suggestions = useSuggestions(action, defect);
-  const checked = eventFieldsSchema.safeParse(draft);
-  const isBlank = note.trim() === '' && photoIds.length === 0;
-
-  const confirm = (): void => {
-    setHasTried(true);
-    if (!checked.success) return;
-    run(async () => {
-      await workspace.actOnDefect({
-        id,
-        defectId,
-        action,
-        revision,
-        note: checked.data.note ?? undefined,
-        photoIds,
-      });
-      savedFeedback();
-      onClose();
-    });
-  };
-  const discard = (): void => run(() => workspace.discardDraft(id).finally(onClose));
-  const suggest = (words: string): void => {
-    if (!note.includes(words)) void change({ note: [note.trim(), words].filter(Boolean).join('. ') });
-  };
-
+  const { user } = useMe();
+  const form = useActionForm(opened, defect, onClose);
+  const { draft, question } = form;
+  const { action } = draft;
+  const { registration = '' } = defect ?? draft;
+  const name = defect && action !== 'resolve' ? actionName(action, user, defect) : t(`action.${action}`);
+  const asked = question && ({ lift: 'workshop.lift', discard: 'app.defects.discard' } as const)[question];
   return (
     <Sheet
-      title={[t(`action.${action}`), defect.registration, defect.positionCode].filter(Boolean).join(' · ')}
-      onClose={isBlank ? discard : onClose}
+      title={asked ? t(`${asked}.title`) : compact([name, registration, defect?.positionCode]).join(' · ')}
+      onClose={asked ? () => form.setQuestion(null) : form.leave}
       footer={
         <>
-          <Callout message={error ?? draftError} />
-          <Row wrap>
-            {!isBlank && <Button kind="plain" tone="danger" label={t('app.discard')} onPress={discard} />}
-            <Button
-              grow
-              label={t(`app.defects.confirm.${action}`)}
-              tone={action === 'reject' ? 'danger' : action === 'resolve' ? 'good' : 'brand'}
-              isBusy={isBusy || draft.isAwaitingPhoto}
-              onPress={confirm}
-            />
-          </Row>
+          <Callout message={form.error} />
+          <Buttons form={form} />
         </>
       }
     >
-      <Row wrap>
-        {suggestions.map((words) => (
-          <Chip key={words} label={words} isChosen={note.includes(words)} onPress={() => suggest(words)} />
-        ))}
-      </Row>
-      <Field
-        multiline
-        label={t(`app.defects.noteLabel.${action}`)}
-        hint={action === 'reject' ? t('rejectIsFinal') : undefined}
-        value={note}
-        error={hasTried ? checked.error?.issues[0]?.message : undefined}
-        onChangeText={(text) => void change({ note: text })}
-      />
-      {action !== 'reject' && (
-        <PhotoInput
-          ids={photoIds}
-          max={LIMITS.photosPerDefect}
-          isAwaitingPhoto={draft.isAwaitingPhoto}
-          onChange={change}
-        />
-      )}
+      {asked ? <Text>{t(`${asked}.help`, { registration })}</Text> : <Changes events={form.changes} />}
+      {/* Hidden and not removed, so that a photo on its way still has somewhere to go. */}
+      <Column gap={16} style={(asked || form.hasUnreadChanges) && { display: 'none' }}>
+        {!form.context && <Overtaken draft={draft} defect={defect} />}
+        <ActionFields form={form} />
+      </Column>
     </Sheet>
   );
 }

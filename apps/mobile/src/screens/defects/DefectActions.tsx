@@ -1,5 +1,5 @@
-import { availableActions, t, type DefectAction } from '@fleet-tyres/shared';
-import { useState, type ReactElement } from 'react';
+import { actionName, offeredActions, t, type DefectAction, type Tone } from '@fleet-tyres/shared';
+import type { ReactElement } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Callout } from '../../components/controls/Callout';
 import { Row } from '../../components/controls/Layout';
@@ -9,66 +9,81 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useMe } from '../../hooks/useLive';
 import { useWorkspace } from '../../providers/workspace';
 import type { LocalDefect } from '../../sync/contract';
-import type { ActionDraft } from '../../sync/drafts';
-import { ActionSheet } from './ActionSheet';
 
-/** Only what this role may do with the defect now. */
-export function DefectActions({ defect, draftId }: { defect: LocalDefect; draftId?: string }): ReactElement {
+export const TONE_OF_ACTION: Partial<Record<DefectAction, Tone>> = { reject: 'danger', resolve: 'good' };
+
+export interface ActionProps {
+  defect: LocalDefect;
+  onOpen: (action: DefectAction, defect: LocalDefect) => void;
+}
+
+/** The server may yet link its reading to another defect. */
+const awaitsInspection = ({ automatic, delivery }: LocalDefect): boolean => automatic && delivery !== 'sent';
+
+/** A button for each of these actions that this user may take now. */
+export function ActionButtons({
+  actions,
+  defect,
+  onOpen,
+}: ActionProps & { actions: DefectAction[] }): ReactElement | null {
+  const { user } = useMe();
+  const offered = offeredActions(user, defect).filter((action) => actions.includes(action));
+  if (offered.length === 0 || awaitsInspection(defect)) return null;
+  return (
+    <Row wrap>
+      {offered.map((action) => (
+        <Button
+          key={action}
+          grow
+          kind="outline"
+          tone={TONE_OF_ACTION[action]}
+          label={actionName(action, user, defect)}
+          onPress={() => onOpen(action, defect)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** The next steps of the lifecycle, which stay in reach at the foot of the screen. */
+export function DefectActions({ defect, onOpen }: ActionProps): ReactElement {
   const workspace = useWorkspace();
   const { run, isBusy, error } = useAttempt();
-  const { id: defectId, revision } = defect;
-  const drafts = (): ActionDraft[] => workspace.drafts.get().filter((draft) => draft.kind === 'action');
-  const [form, setForm] = useState(() => drafts().find(({ id }) => id === draftId));
-  const actions = availableActions(useMe().user.role, defect.status);
-
-  if (defect.automatic && defect.delivery !== 'sent')
-    return <Text tone="neutral">{t('app.defects.detail.awaitsServer')}</Text>;
+  const [next] = offeredActions(useMe().user, defect);
+  if (awaitsInspection(defect)) return <Text tone="neutral">{t('app.defects.detail.awaitsServer')}</Text>;
 
   const acknowledge = (): void =>
     run(() =>
       workspace
-        .actOnDefect({ id: workspace.newId(), defectId, action: 'acknowledge', revision })
+        .actOnDefect({
+          ...defect.seen,
+          id: workspace.newId(),
+          defectId: defect.id,
+          action: 'acknowledge',
+          photoIds: [],
+        })
         .then(savedFeedback),
     );
-  const open = (action: DefectAction): void => {
-    const kept = drafts().find((draft) => draft.defectId === defectId && draft.action === action);
-    const blank = { id: workspace.newId(), isAwaitingPhoto: false, defectId, action, note: '', photoIds: [] };
-    setForm({ kind: 'action', ...blank, ...kept, revision });
-  };
-  const mayAcknowledge = actions.includes('acknowledge');
-
+  const others: DefectAction[] = ['resolve', 'reopen', 'reject', 'note'];
   return (
     <>
       <Callout message={error} />
-      {mayAcknowledge && <Button label={t('action.acknowledge')} isBusy={isBusy} onPress={acknowledge} />}
-      {actions.includes('resolve') && (
-        <Button tone="good" icon="checkmark" label={t('action.resolve')} onPress={() => open('resolve')} />
+      {next === 'acknowledge' && (
+        <Button label={t('action.acknowledge')} isBusy={isBusy} onPress={acknowledge} />
       )}
-      <Row wrap>
-        {mayAcknowledge && (
-          <Button
-            grow
-            kind="outline"
-            tone="good"
-            label={t('app.defects.detail.acknowledgeAndResolve')}
-            onPress={() => open('resolve')}
-          />
-        )}
-        {actions.includes('reopen') && (
-          <Button grow kind="outline" label={t('action.reopen')} onPress={() => open('reopen')} />
-        )}
-        {actions.includes('reject') && (
-          <Button
-            grow
-            kind="outline"
-            tone="danger"
-            label={t('action.reject')}
-            onPress={() => open('reject')}
-          />
-        )}
-        <Button grow kind="outline" label={t('action.note')} onPress={() => open('note')} />
-      </Row>
-      {form && <ActionSheet opened={form} defect={defect} onClose={() => setForm(undefined)} />}
+      {next === 'resolve' && (
+        <Button
+          tone="good"
+          icon="checkmark"
+          label={t('action.resolve')}
+          onPress={() => onOpen(next, defect)}
+        />
+      )}
+      <ActionButtons
+        actions={next === 'resolve' ? others.slice(1) : others}
+        defect={defect}
+        onOpen={onOpen}
+      />
     </>
   );
 }

@@ -1,4 +1,12 @@
-import { formatTime, t, type DefectEvent, type Tone } from '@fleet-tyres/shared';
+import {
+  eventByline,
+  eventLines,
+  eventWarnings,
+  formatTime,
+  t,
+  type DefectEvent,
+  type Tone,
+} from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Heading } from '../../components/controls/Card';
@@ -7,6 +15,7 @@ import { Column, Row } from '../../components/controls/Layout';
 import { PhotoStrip } from '../../components/fleet/PhotoStrip';
 import { Pill } from '../../components/controls/Pill';
 import { Text } from '../../components/controls/Text';
+import { useMe } from '../../hooks/useLive';
 import type { LocalDefect } from '../../sync/contract';
 import { usePalette } from '../../theme';
 
@@ -17,16 +26,18 @@ const LOOK: Record<DefectEvent['action'], [IconName, Tone]> = {
   resolve: ['checkmark-circle', 'good'],
   reopen: ['refresh-circle', 'brand'],
   reject: ['close-circle', 'neutral'],
+  merged: ['git-merge', 'serious'],
+  assign: ['person', 'brand'],
+  wait: ['hourglass', 'caution'],
+  amend: ['create', 'brand'],
   note: ['chatbubble', 'neutral'],
 };
 
 function Step({ event, defect }: { event: DefectEvent; defect: LocalDefect }): ReactElement {
   const palette = usePalette();
   const [icon, tone] = LOOK[event.action];
-  const warnings = [
-    !event.applied && t('notApplied'),
-    event.originalAt && t('clockWasWrong', { original: formatTime(event.originalAt) }),
-  ].filter(Boolean);
+  const { pressureUnit } = useMe().organisation;
+  const warnings = eventWarnings(event);
   return (
     <Row role="listitem" gap={12} style={styles.step}>
       <Column gap={4} style={styles.rail}>
@@ -34,9 +45,7 @@ function Step({ event, defect }: { event: DefectEvent; defect: LocalDefect }): R
         {event !== defect.events.at(-1) && <View style={[styles.line, { backgroundColor: palette.line }]} />}
       </Column>
       <Column grow gap={4} style={styles.words}>
-        <Text variant="strong">
-          {t('app.defects.by', { action: t(`event.${event.action}`), name: event.userName })}
-        </Text>
+        <Text variant="strong">{eventByline(event)}</Text>
         <Row wrap>
           <Text variant="small" tone="neutral">
             {formatTime(event.at)}
@@ -45,13 +54,15 @@ function Step({ event, defect }: { event: DefectEvent; defect: LocalDefect }): R
             <Pill label={t('app.delivery.pending')} tone="caution" icon="time-outline" />
           )}
         </Row>
-        {event.note && <Text>{event.note}</Text>}
+        {eventLines(event, pressureUnit).map((line) => (
+          <Text key={line}>{line}</Text>
+        ))}
         {warnings.length > 0 && (
           <Text variant="label" tone="caution">
             {warnings.join('\n')}
           </Text>
         )}
-        <PhotoStrip ids={event.photoIds} awaitedIds={defect.pendingPhotoIds} />
+        <PhotoStrip ids={event.photoIds} awaitedIds={defect.pendingPhotoIds} rings={defect.rings} />
       </Column>
     </Row>
   );

@@ -8,12 +8,13 @@ import { DefectTile } from '../../components/fleet/DefectTile';
 import { SearchField } from '../../components/controls/Field';
 import { List } from '../../components/controls/List';
 import { Placeholder } from '../../components/controls/Placeholder';
+import { QueueScope } from '../../components/fleet/QueueScope';
 import { ReportButton } from '../../components/fleet/ReportButton';
 import { Screen } from '../../components/controls/Screen';
 import { Text } from '../../components/controls/Text';
 import type { DefectFilters } from '../../forms/defect-filter';
 import { useDefectList } from '../../hooks/useDefectList';
-import { useIsLoading } from '../../hooks/useLive';
+import { useIsLoading, useMe } from '../../hooks/useLive';
 import type { TabRoutes } from '../../navigation/routes';
 import { useWorkspace } from '../../providers/workspace';
 
@@ -32,9 +33,10 @@ export function DefectList({ route }: BottomTabScreenProps<TabRoutes, 'Defects'>
     setFilters(route.params ?? NO_FILTERS);
   }
   const change = (changes: Partial<DefectFilters>): void => setFilters({ ...filters, ...changes });
-  const { statuses, severities, text } = filters;
+  const { statuses, severities, text, scope = [] } = filters;
+  const seesAll = useMe().user.role !== 'inspector';
   const { items, older } = useDefectList(filters);
-  const isFiltered = text !== '' || statuses.length + severities.length > 0;
+  const isFiltered = text !== '' || statuses.length + severities.length + scope.length > 0;
   return (
     <Screen isTab title={t('app.tab.Defects')}>
       <List
@@ -61,6 +63,7 @@ export function DefectList({ route }: BottomTabScreenProps<TabRoutes, 'Defects'>
               chosen={severities}
               onPress={(severity) => change({ severities: toggled(severities, severity) })}
             />
+            {seesAll && <QueueScope scope={scope} onChange={(chosen) => change({ scope: chosen })} />}
           </>
         }
         render={(defect) => <DefectTile defect={defect} />}

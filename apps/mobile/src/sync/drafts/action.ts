@@ -1,15 +1,15 @@
-import { DEFECT_ACTIONS } from '@fleet-tyres/shared';
+import { actionEntrySchema } from '@fleet-tyres/shared';
 import { z } from 'zod';
 import { draftFields } from './fields';
 
-export const actionDraftSchema = z.object({
+export const actionDraftSchema = actionEntrySchema.extend({
   ...draftFields,
   kind: z.literal('action'),
   defectId: z.string(),
-  action: z.enum(DEFECT_ACTIONS),
-  /** The defect's revision when the form was opened. */
+  /** Its defect can leave the phone before the draft is finished. */
+  registration: z.string().optional(),
+  /** The server's copy of the defect, as the user last saw it on this form. */
   revision: z.number(),
-  note: z.string(),
-  photoIds: z.array(z.string()),
+  seenEventId: z.string().nullish(),
 });
 export type ActionDraft = z.infer<typeof actionDraftSchema>;
