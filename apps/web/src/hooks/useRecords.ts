@@ -6,6 +6,7 @@ import {
   type Depot,
   type Feed,
   type MonthReport,
+  type Overview,
   type Page,
   type User,
   type Vehicle,
@@ -33,19 +34,29 @@ const itemsOf = <Item>({ items }: FeedCopy<Item>): Item[] => items;
 function useFeed<Item extends { id: string }>(
   name: string,
   call: (input: { query: { since?: string } }) => Promise<Feed<Item>>,
+  enabled = true,
 ): Live<Item[]> {
   return useQuery({
     queryKey: [name],
     queryFn: ({ client, queryKey }) =>
       followFeed(client.getQueryData<FeedCopy<Item>>(queryKey), (since) => call({ query: { since } })),
     select: itemsOf,
+    enabled,
     // The cursor must outlive the page, and comparing thousands of records would cost more than it saves.
     gcTime: Infinity,
     structuralSharing: false,
   });
 }
 
-export const useVehicles = (): Live<Vehicle[]> => useFeed('vehicleFeed', api.vehicleFeed);
+export const useVehicles = (enabled?: boolean): Live<Vehicle[]> =>
+  useFeed('vehicleFeed', api.vehicleFeed, enabled);
+
+export const useVehicle = (id: string): Live<Vehicle> =>
+  useQuery({ queryKey: ['vehicle', id], queryFn: () => api.getVehicle({ params: { id } }) });
+
+/** The page's title has a count from this, so it is read in a hidden tab too. */
+export const useOverview = (): Live<Overview> =>
+  useQuery({ queryKey: ['overview'], queryFn: () => api.overview(), refetchIntervalInBackground: true });
 
 /** Every unresolved defect, and those closed lately. */
 export const useCurrentDefects = (): Live<Defect[]> => useFeed('defectFeed', api.defectFeed);
@@ -90,4 +101,5 @@ export const useMonthReport = (ym: string): UseQueryResult<MonthReport> =>
     queryKey: ['monthReport', ym],
     queryFn: () => api.monthReport({ query: { ym } }),
     refetchInterval: SLOW_REFRESH_MS,
+    meta: { isCostly: true },
   });

@@ -5,7 +5,8 @@ import {
   possibleDuplicates,
   type Defect,
 } from '@fleet-tyres/shared';
-import { useCurrentDefects } from './useRecords';
+import { useMe } from './useMe';
+import { useCurrentDefects, useOverview } from './useRecords';
 
 interface Workshop {
   /** Ids of the vehicles that must not be driven. */
@@ -26,6 +27,12 @@ const workshopOf = oncePer((defects: Defect[]): Workshop => {
     unresolvedCounts,
   };
 });
+
+/** High and critical defects that nobody has acknowledged. They are not an inspector's to chase. */
+export function useUrgentCount(): number {
+  const count = useOverview().data?.urgentOpen ?? 0;
+  return useMe().user.role === 'inspector' ? 0 : count;
+}
 
 /** What the whole queue says about each vehicle and defect, whichever part of it is on screen. */
 export const useWorkshop = (): Workshop => workshopOf(useCurrentDefects().data ?? NONE);

@@ -1,5 +1,6 @@
 import { t } from '@fleet-tyres/shared';
 import { useEffect, type ReactNode } from 'react';
+import { useUrgentCount } from '../hooks/useWorkshop';
 
 interface Props {
   title: string;
@@ -8,13 +9,19 @@ interface Props {
   children: ReactNode;
 }
 
-export function TitledPage({ title, actions, children }: Props): ReactNode {
+function WindowTitle({ title }: { title: string }): null {
+  const count = useUrgentCount();
   useEffect(() => {
-    document.title = `${title} · ${t('product')}`;
+    document.title = `${count > 0 ? `(${count}) ` : ''}${title} · ${t('product')}`;
     return () => void (document.title = t('product'));
-  }, [title]);
+  }, [title, count]);
+  return null;
+}
+
+export function TitledPage({ title, actions, children }: Props): ReactNode {
   return (
     <div className="stack">
+      <WindowTitle title={title} />
       <div className="heading-row">
         <h1>{title}</h1>
         <div className="row">{actions}</div>

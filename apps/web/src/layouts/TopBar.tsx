@@ -4,8 +4,10 @@ import { Button, Drawer, Popover } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { Link, NavLink } from 'react-router';
 import { signOut } from '../api/session';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useMe } from '../hooks/useMe';
 import { useTask } from '../hooks/useTask';
+import { useUrgentCount } from '../hooks/useWorkshop';
 import mark from '../mark.svg';
 
 function AccountCard(): ReactNode {
@@ -29,12 +31,19 @@ function AccountCard(): ReactNode {
 
 export function TopBar({ links }: { links: { to: string; title: string }[] }): ReactNode {
   const { user } = useMe();
+  const count = useUrgentCount();
+  useLiveUpdates();
   const [isMenuOpen, setMenuOpen] = useState(false);
   const navigation = (className: string): ReactNode => (
     <nav className={className} aria-label={t('portal.bar.pages')}>
       {links.map(({ to, title }) => (
         <NavLink key={to} to={to} end={to === '/'} onClick={() => setMenuOpen(false)}>
           {title}
+          {to === '/defects' && count > 0 && (
+            <span aria-hidden className="pill solid danger" title={t('portal.bar.urgent', { count })}>
+              {count}
+            </span>
+          )}
         </NavLink>
       ))}
     </nav>

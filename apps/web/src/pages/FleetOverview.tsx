@@ -1,5 +1,4 @@
 import { SEVERITIES, TONE_OF, UNRESOLVED, t } from '@fleet-tyres/shared';
-import { useQuery } from '@tanstack/react-query';
 import { Alert } from 'antd';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -7,7 +6,8 @@ import { api } from '../api/session';
 import { Fetched } from '../components/Fetched';
 import { Figure } from '../components/Figure';
 import { useMe } from '../hooks/useMe';
-import { useDeletionRequests, usePages } from '../hooks/useRecords';
+import { useDeletionRequests, useOverview, usePages } from '../hooks/useRecords';
+import { useUrgentCount } from '../hooks/useWorkshop';
 import { TitledPage, TitledPart } from '../layouts/Titled';
 import { DefectRows } from './defects/DefectRows';
 
@@ -22,7 +22,8 @@ function WaitingDeletions(): ReactNode {
 
 export default function FleetOverview(): ReactNode {
   const { may, reportedBy } = useMe();
-  const overview = useQuery({ queryKey: ['overview'], queryFn: () => api.overview() });
+  const overview = useOverview();
+  const count = useUrgentCount();
   const queue = usePages(
     ['topOfQueue', reportedBy],
     (page) => api.searchDefects({ query: { ...page, status: UNRESOLVED.join(), reportedBy } }),
@@ -30,6 +31,15 @@ export default function FleetOverview(): ReactNode {
   );
   return (
     <TitledPage title={t('portal.overview.title')}>
+      {count > 0 && (
+        <Alert
+          type="error"
+          showIcon
+          title={
+            <Link to="/defects?status=open&severity=critical,high">{t('portal.bar.urgent', { count })}</Link>
+          }
+        />
+      )}
       {may('listDeletionRequests') && <WaitingDeletions />}
       <Fetched from={overview}>
         {({ overdue, dueThisWeek, unresolvedBySeverity }) => (

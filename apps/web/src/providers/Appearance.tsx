@@ -1,3 +1,4 @@
+import { LoadingOutlined } from '@ant-design/icons';
 import { PALETTES, t, type Palette } from '@fleet-tyres/shared';
 import { App, ConfigProvider, theme, type ThemeConfig } from 'antd';
 import british from 'antd/es/locale/en_GB';
@@ -70,10 +71,19 @@ function variablesOf(palette: Palette): string {
 
 const THEMES = { light: themeOf('light'), dark: themeOf('dark') };
 
+// The stock spinner leaves when its transition ends. If a request fails within a frame or two there is no
+// transition, so the spinner stays for good, and "loading" stays in the button's name.
+const BUTTONS = { loadingIcon: <LoadingOutlined aria-hidden /> };
+
 export function Appearance({ children }: { children: ReactNode }): ReactNode {
   const scheme = useSyncExternalStore(watchScheme, () => (darkQuery.matches ? 'dark' : 'light'));
   return (
-    <ConfigProvider theme={THEMES[scheme]} locale={british} renderEmpty={() => t('portal.noOptions')}>
+    <ConfigProvider
+      theme={THEMES[scheme]}
+      locale={british}
+      button={BUTTONS}
+      renderEmpty={() => t('portal.noOptions')}
+    >
       <style>{variablesOf(PALETTES[scheme])}</style>
       <App>{children}</App>
     </ConfigProvider>

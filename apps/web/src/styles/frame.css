@@ -81,6 +81,30 @@ form.stack .ant-form-item {
 .filters > :not(button) {
   width: 260px;
 }
+.filters.many > :not(button) {
+  flex: 1 1 180px;
+  width: auto;
+}
+.filters.many > .longer {
+  flex-basis: 290px;
+}
+.pairs,
+.pairs.ant-checkbox-group {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(200px, 100%), 1fr));
+  gap: 4px 16px;
+}
+.pairs.spaced {
+  row-gap: 16px;
+}
+.labelled {
+  display: flex;
+  flex-direction: column;
+  gap: 4px;
+}
+.ant-alert.above-fields {
+  margin-bottom: 16px;
+}
 .centred {
   align-self: center;
 }

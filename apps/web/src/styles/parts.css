@@ -33,6 +33,23 @@
   color: var(--quietWords);
   font-size: 14px;
 }
+.inked {
+  color: var(--ink);
+  font-size: 14px;
+}
+.dotted {
+  color: var(--ink);
+  white-space: nowrap;
+}
+.dotted::before {
+  display: inline-block;
+  width: 9px;
+  height: 9px;
+  margin-right: 6px;
+  border-radius: 50%;
+  background: var(--shape);
+  content: '';
+}
 .warning {
   color: var(--caution-ink);
 }

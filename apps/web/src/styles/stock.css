@@ -24,6 +24,13 @@ body .ant-form-item .ant-form-item-extra {
   padding-right: 76px;
 }
 
+/* Two months side by side do not fit a phone. */
+@media (max-width: 599px) {
+  .day-range .ant-picker-panels {
+    flex-direction: column;
+  }
+}
+
 @media (pointer: coarse) {
   body .ant-form :is(.ant-radio-wrapper, .ant-checkbox-wrapper) {
     padding-block: 10px;

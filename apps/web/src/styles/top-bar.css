@@ -38,6 +38,11 @@
 .top-bar .links a.active {
   border-color: var(--brand-shape);
 }
+nav .pill {
+  margin-left: 6px;
+  padding: 0 6px;
+  line-height: 18px;
+}
 .top-bar .menu-button {
   display: none;
 }

@@ -1,19 +1,10 @@
 import { DownloadOutlined } from '@ant-design/icons';
-import {
-  DEFECT_STATUSES,
-  SEVERITIES,
-  UNRESOLVED,
-  commaListOf,
-  idSchema,
-  severitySchema,
-  t,
-} from '@fleet-tyres/shared';
-import { Button, Select } from 'antd';
+import { DEFECT_STATUSES, UNRESOLVED, t } from '@fleet-tyres/shared';
+import { Button } from 'antd';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { z } from 'zod';
 import { api } from '../../api/session';
-import { DepotPicker, VehiclePicker } from '../../components/pickers';
 import { TabbedPanel } from '../../components/TabbedPanel';
 import { useFilters } from '../../hooks/useFilters';
 import { useMe } from '../../hooks/useMe';
@@ -22,9 +13,9 @@ import { useTask } from '../../hooks/useTask';
 import { TitledPage } from '../../layouts/Titled';
 import { DefectRows } from './DefectRows';
 import { DefectSheet } from './DefectSheet';
+import { QueueFilters, useQueueFilter } from './QueueFilters';
 
 const tabSchema = z.enum(['unresolved', ...DEFECT_STATUSES, 'all']);
-const severitiesSchema = commaListOf(severitySchema);
 type Tab = z.infer<typeof tabSchema>;
 
 const tabName = (tab: Tab): string =>
@@ -45,53 +36,15 @@ export default function DefectQueue(): ReactNode {
   const { today, reportedBy } = useMe();
   const { read, write } = useFilters();
   const tab = read('status', tabSchema) ?? 'unresolved';
-  const severities = read('severity', severitiesSchema);
-  const filter = {
-    status: statusesOf(tab),
-    severity: severities?.join() || undefined,
-    depotId: read('depot', idSchema),
-    vehicleId: read('vehicle', idSchema),
-    reportedBy,
-  };
+  const chosen = useQueueFilter();
+  const filter = { ...chosen, status: statusesOf(tab), reportedBy };
   const defects = usePages(['defects', filter], (page) =>
     api.searchDefects({ query: { ...filter, ...page } }),
   );
   const downloading = useTask(async () =>
     saveFile(await api.downloadDefectsCsv({ query: filter }), `defects-${today}.csv`),
   );
-  const isFiltered = filter.severity ?? filter.depotId ?? filter.vehicleId;
-
-  const queue = (
-    <>
-      <div className="filters">
-        <Select
-          mode="multiple"
-          allowClear
-          showSearch={false}
-          aria-label={t('report.record.severity')}
-          placeholder={t('portal.defects.allSeverities')}
-          options={[...SEVERITIES].reverse().map((value) => ({ value, label: t(`severity.${value}`) }))}
-          value={severities}
-          onChange={(chosen) => write({ severity: chosen.join() })}
-        />
-        <DepotPicker
-          allowClear
-          aria-label={t('portal.depot')}
-          placeholder={t('portal.allDepots')}
-          value={filter.depotId}
-          onChange={(depot) => write({ depot })}
-        />
-        <VehiclePicker
-          allowClear
-          aria-label={t('portal.vehicle')}
-          placeholder={t('portal.allVehicles')}
-          value={filter.vehicleId}
-          onChange={(vehicle) => write({ vehicle })}
-        />
-      </div>
-      <DefectRows list={defects} empty={t(isFiltered ? 'portal.noMatch' : 'portal.defects.empty')} />
-    </>
-  );
+  const isFiltered = Object.values(chosen).some(Boolean);
 
   return (
     <TitledPage
@@ -108,7 +61,15 @@ export default function DefectQueue(): ReactNode {
         chosen={tab}
         onChoose={(status) => write({ status })}
       >
-        {queue}
+        <QueueFilters />
+        <div className="stack">
+          <DefectRows list={defects} empty={t(isFiltered ? 'portal.noMatch' : 'portal.defects.empty')} />
+          {chosen.q && tab !== 'all' && (
+            <Button type="link" className="centred" onClick={() => write({ status: 'all' })}>
+              {t('portal.defects.searchAll')}
+            </Button>
+          )}
+        </div>
       </TabbedPanel>
       {id && <DefectSheet key={id} id={id} />}
     </TitledPage>

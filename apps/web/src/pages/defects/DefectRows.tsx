@@ -1,18 +1,34 @@
-import { TONE_OF, formatAge, formatTime, t, type Defect } from '@fleet-tyres/shared';
+import { defectSummary, holderWords, latestNote, statusEvent, t, type Defect } from '@fleet-tyres/shared';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Link, useLocation, type To } from 'react-router';
-import { Pill } from '../../components/Pill';
 import { Plate } from '../../components/Plate';
 import { RecordTable } from '../../components/RecordTable';
-import { useMe } from '../../hooks/useMe';
 import type { LiveList } from '../../hooks/useRecords';
 import { useWorkshop } from '../../hooks/useWorkshop';
-import { DefectMarks } from './DefectMarks';
+import { Age, Remarks, SeverityWord, WaitPill } from './DefectMarks';
+
+function Status({ defect }: { defect: Defect }): ReactNode {
+  const step = statusEvent(defect);
+  return (
+    <>
+      <div className="row tight">
+        <strong>{t(`defectStatus.${defect.status}`)}</strong>
+        {step && step.action !== 'raise' && (
+          <span className="quiet">
+            <Age at={step.at} />
+          </span>
+        )}
+      </div>
+      <div className="quiet one-line">{holderWords(defect) ?? step?.userName}</div>
+      <WaitPill defect={defect} />
+    </>
+  );
+}
 
 export function DefectRows({ list, empty }: { list: LiveList<Defect>; empty: string }): ReactNode {
-  const { serverTime } = useMe();
   const { search } = useLocation();
-  const { grounded, duplicates } = useWorkshop();
+  const { grounded } = useWorkshop();
   const linkOf = ({ id }: Defect): To => ({ pathname: `/defects/${id}`, search });
   return (
     <RecordTable
@@ -22,10 +38,13 @@ export function DefectRows({ list, empty }: { list: LiveList<Defect>; empty: str
       columns={[
         {
           title: t('portal.vehicle'),
-          width: '17%',
+          width: '18%',
           narrow: 'line',
-          cell: ({ vehicleId, registration }) => (
-            <Plate registration={registration} isGrounded={grounded.has(vehicleId)} />
+          cell: ({ vehicleId, registration, fleetNumber, depotName }) => (
+            <>
+              <Plate registration={registration} isGrounded={grounded.has(vehicleId)} />
+              <div className="quiet one-line">{compact([fleetNumber, depotName]).join(' · ')}</div>
+            </>
           ),
         },
         {
@@ -35,39 +54,32 @@ export function DefectRows({ list, empty }: { list: LiveList<Defect>; empty: str
             <>
               <div className="row tight">
                 <Link to={linkOf(defect)}>{defect.reference}</Link>
-                <strong>
-                  {[t(`category.${defect.category}`), defect.positionCode].filter(Boolean).join(' · ')}
-                </strong>
-                <DefectMarks defect={defect} isDuplicate={duplicates.has(defect.id)} />
+                {defect.positionCode && <strong>{defect.positionCode}</strong>}
+                <Remarks defect={defect} />
               </div>
-              <div className="two-lines">{defect.description}</div>
-              {defect.pendingPhotoIds.length > 0 && (
-                <div className="quiet">{t('photosToArrive', { count: defect.pendingPhotoIds.length })}</div>
-              )}
+              <div className="two-lines">{defectSummary(defect)}</div>
+              <div className="quiet one-line">{latestNote(defect)}</div>
             </>
           ),
         },
         {
-          title: t('report.record.severity'),
-          width: 100,
+          title: t('history.field.severity'),
+          width: 104,
           narrow: 'bare',
-          cell: ({ severity }) => <Pill tone={TONE_OF[severity]}>{t(`severity.${severity}`)}</Pill>,
+          cell: (defect) => <SeverityWord defect={defect} />,
         },
         {
           title: t('portal.status'),
-          width: 140,
+          width: '22%',
           narrow: 'bare',
-          cell: ({ status }) => <Pill tone={TONE_OF[status]}>{t(`defectStatus.${status}`)}</Pill>,
+          cell: (defect) => <Status defect={defect} />,
         },
         {
-          title: t('report.record.raised'),
-          width: '15%',
-          narrow: 'bare',
+          title: t('event.raise'),
+          width: '12%',
           cell: ({ raisedAt, events }) => (
             <>
-              <time dateTime={raisedAt} title={formatTime(raisedAt)}>
-                {formatAge(raisedAt, Date.parse(serverTime))}
-              </time>
+              <Age at={raisedAt} />
               <div className="quiet one-line wide-only">{events[0]?.userName}</div>
             </>
           ),

@@ -1,12 +1,16 @@
 import { PrinterOutlined } from '@ant-design/icons';
 import {
-  TONE_OF,
   allPhotoIds,
   defectRecordHtml,
+  defectSummary,
+  dialAddress,
+  eventLines,
   formatPlace,
   formatTime,
+  isUnresolved,
   lastApplied,
-  positionName,
+  positionLabel,
+  referenceOf,
   t,
   type Defect,
 } from '@fleet-tyres/shared';
@@ -14,32 +18,47 @@ import { printHtml } from '@fleet-tyres/shared/print-frame';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { Button } from 'antd';
 import type { ReactNode } from 'react';
+import { Link } from 'react-router';
 import { photoQuery } from '../../api/photos';
 import { api } from '../../api/session';
 import { Facts } from '../../components/Facts';
 import { Fetched } from '../../components/Fetched';
 import { Photos } from '../../components/Photos';
-import { Pill } from '../../components/Pill';
 import { Plate } from '../../components/Plate';
 import { RecordDrawer } from '../../components/RecordDrawer';
 import { useMe } from '../../hooks/useMe';
+import { useCurrentDefects, usePeople } from '../../hooks/useRecords';
 import { useTask } from '../../hooks/useTask';
 import { useWorkshop } from '../../hooks/useWorkshop';
 import { TitledPart } from '../../layouts/Titled';
-import { DefectMarks } from './DefectMarks';
+import { Remarks, SeverityWord, WaitPill } from './DefectMarks';
 import { DefectSteps } from './DefectSteps';
 import { EventTrail } from './EventTrail';
 
 function PrintRecord({ defect }: { defect: Defect }): ReactNode {
   const { organisation } = useMe();
   const cache = useQueryClient();
+  const current = useCurrentDefects().data ?? [defect];
   const printing = useTask(async () => {
     const ids = allPhotoIds(defect).filter((id) => !defect.pendingPhotoIds.includes(id));
-    const photos = await Promise.all(
-      ids.map(async (id) => [id, await cache.query(photoQuery(id, 'full'))] as const),
-    );
+    const urlOf = (id: string): Promise<string> =>
+      cache.query(
+        photoQuery(
+          id,
+          'full',
+          defect.rings.find(({ photoId }) => photoId === id),
+        ),
+      );
+    const photos = await Promise.all(ids.map(async (id) => [id, await urlOf(id)] as const));
     await printHtml(
-      defectRecordHtml({ defect, organisationName: organisation.name, photoUrls: new Map(photos) }),
+      defectRecordHtml({
+        defect,
+        organisationName: organisation.name,
+        pressureUnit: organisation.pressureUnit,
+        photoUrls: new Map(photos),
+        vehicle: await api.getVehicle({ params: { id: defect.vehicleId } }),
+        unresolved: current.filter(isUnresolved),
+      }),
     );
   });
   return (
@@ -49,16 +68,29 @@ function PrintRecord({ defect }: { defect: Defect }): ReactNode {
   );
 }
 
+function Reporter({ defect }: { defect: Defect }): ReactNode {
+  const phone = usePeople().data?.find(({ id }) => id === defect.raisedBy)?.phone;
+  return (
+    <span className="row tight">
+      {`${formatTime(defect.raisedAt)} · ${defect.events[0]?.userName ?? ''}`}
+      {phone && <a href={dialAddress(phone)}>{phone}</a>}
+    </span>
+  );
+}
+
 function Summary({ defect }: { defect: Defect }): ReactNode {
-  const { grounded, duplicates } = useWorkshop();
-  const { vehicleId, registration, positionCode } = defect;
-  const finding = lastApplied(defect, 'seen_again');
+  const { grounded } = useWorkshop();
+  const { pressureUnit } = useMe().organisation;
+  const { vehicleId, registration, positionCode, layoutCode, duplicateOf } = defect;
+  const repair = defect.status === 'resolved' && lastApplied(defect, 'resolve');
   return (
     <>
+      <h2 className="typed">{defectSummary(defect)}</h2>
       <div className="row tight">
-        <Pill tone={TONE_OF[defect.severity]}>{t(`severity.${defect.severity}`)}</Pill>
-        <Pill tone={TONE_OF[defect.status]}>{t(`defectStatus.${defect.status}`)}</Pill>
-        <DefectMarks defect={defect} isDuplicate={duplicates.has(defect.id)} />
+        <SeverityWord defect={defect} />
+        <strong>{t(`defectStatus.${defect.status}`)}</strong>
+        <WaitPill defect={defect} />
+        <Remarks defect={defect} />
       </div>
       <Facts
         facts={[
@@ -71,17 +103,28 @@ function Summary({ defect }: { defect: Defect }): ReactNode {
               to={`/vehicles/${vehicleId}`}
             />,
           ],
-          [t('report.record.tyre'), positionCode && `${positionCode} · ${positionName(positionCode)}`],
-          [t('report.record.category'), t(`category.${defect.category}`)],
-          [t('report.record.description'), defect.description],
-          [t('portal.defects.latestFinding'), finding?.note],
-          [t('report.record.repairNote'), defect.repairNote],
-          [t('report.record.raised'), formatTime(defect.raisedAt)],
-          [t('report.record.location'), formatPlace(defect)],
+          [t('workshop.fleetNumber'), defect.fleetNumber],
+          [t('workshop.depot'), defect.depotName],
+          [
+            t('history.field.positionCode'),
+            positionCode && positionLabel(positionCode, layoutCode ?? undefined),
+          ],
+          [t('history.field.category'), t(`category.${defect.category}`)],
+          [
+            t('workshop.holder'),
+            isUnresolved(defect) && (defect.assigneeName ?? t('workshop.choice.nobody')),
+          ],
+          [t('portal.defects.repair'), repair && eventLines(repair, pressureUnit).join('\n')],
+          [
+            t('portal.defects.duplicateOf'),
+            duplicateOf && <Link to={`/defects/${duplicateOf}`}>{referenceOf(duplicateOf)}</Link>,
+          ],
+          [t('event.raise'), <Reporter key="reporter" defect={defect} />],
+          [t('workshop.location'), formatPlace(defect)],
         ]}
       />
-      <Photos ids={defect.photoIds} pendingIds={defect.pendingPhotoIds} />
-      <TitledPart title={t('report.record.history')}>
+      <Photos ids={defect.photoIds} pendingIds={defect.pendingPhotoIds} rings={defect.rings} />
+      <TitledPart title={t('portal.defects.history')}>
         <EventTrail defect={defect} />
       </TitledPart>
     </>

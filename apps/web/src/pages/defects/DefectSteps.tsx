@@ -1,45 +1,44 @@
-import { availableActions, derivedId, t, type Defect } from '@fleet-tyres/shared';
+import {
+  actionName,
+  derivedId,
+  offeredActions,
+  seenOf,
+  type Defect,
+  type DefectAction,
+} from '@fleet-tyres/shared';
 import { Button } from 'antd';
 import { useState, type ReactNode } from 'react';
+import { useDefectStep } from '../../hooks/useDefectStep';
 import { useMe } from '../../hooks/useMe';
 import { useTask } from '../../hooks/useTask';
-import { StepDialog, stepName, type WrittenAction } from './StepDialog';
-import { useDefectStep } from './useDefectStep';
+import { StepDialog } from './StepDialog';
 
 export function DefectSteps({ defect }: { defect: Defect }): ReactNode {
   const { user } = useMe();
   const send = useDefectStep();
-  // The dialog keeps the defect as it was when opened, whatever a refresh then brings.
-  const [writing, setWriting] = useState<{ action: WrittenAction; defect: Defect } | null>(null);
+  const [writing, setWriting] = useState<DefectAction | null>(null);
   const acknowledging = useTask(() =>
     send({
       id: derivedId(defect.id, 'acknowledge', user.id, String(defect.revision)),
       defect,
-      action: 'acknowledge',
+      seen: seenOf(defect),
+      fields: { action: 'acknowledge', photoIds: [] },
     }),
   );
 
-  const actions = availableActions(user.role, defect.status);
-  const mayAcknowledge = actions.includes('acknowledge');
-  const written = actions.map((action) => (action === 'acknowledge' ? 'resolve' : action));
   return (
     <div className="row steps">
-      {mayAcknowledge && (
-        <Button type="primary" {...acknowledging}>
-          {t('action.acknowledge')}
-        </Button>
-      )}
-      {written.map((action) => (
+      {offeredActions(user, defect).map((action, index) => (
         <Button
           key={action}
-          type={action === 'resolve' && !mayAcknowledge ? 'primary' : 'default'}
+          type={index === 0 && (action === 'acknowledge' || action === 'resolve') ? 'primary' : 'default'}
           danger={action === 'reject'}
-          onClick={() => setWriting({ action, defect })}
+          {...(action === 'acknowledge' ? acknowledging : { onClick: () => setWriting(action) })}
         >
-          {stepName(action, defect)}
+          {actionName(action, user, defect)}
         </Button>
       ))}
-      {writing && <StepDialog {...writing} onClose={() => setWriting(null)} />}
+      {writing && <StepDialog action={writing} defect={defect} onClose={() => setWriting(null)} />}
     </div>
   );
 }

@@ -1,65 +1,104 @@
 import {
-  LIMITS,
-  countCharacters,
-  eventFieldsSchema,
+  actionEntrySchema,
+  actionName,
+  changesToRead,
+  checkAction,
+  checkAsNote,
+  liftsWithoutRepair,
+  offeredActions,
+  overtakenWords,
+  seenOf,
   t,
+  type ActionContext,
+  type CheckedAction,
   type Defect,
   type DefectAction,
 } from '@fleet-tyres/shared';
-import { Form, Input } from 'antd';
+import { Alert } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { v4 } from 'uuid';
+import { z } from 'zod';
 import { api } from '../../api/session';
 import { FormDialog } from '../../components/FormDialog';
-import { PhotoField, type ChosenPhoto } from './PhotoField';
-import { useDefectStep } from './useDefectStep';
+import { useActionContext } from '../../hooks/useActionContext';
+import { useDefectStep } from '../../hooks/useDefectStep';
+import { StepFields, type StepValues } from './StepFields';
+import { UnreadChanges } from './UnreadChanges';
 
-export type WrittenAction = Exclude<DefectAction, 'acknowledge'>;
-
-export const stepName = (action: WrittenAction, { status }: Defect): string =>
-  action === 'resolve' && status === 'open'
-    ? t('portal.defects.acknowledgeAndResolve')
-    : t(`action.${action}`);
-
-const BLANK: { note: string; photo: ChosenPhoto | null } = { note: '', photo: null };
+const withPhoto = (values: StepValues): StepValues => ({
+  ...values,
+  photoIds: values.photo ? [values.photo.id] : [],
+});
 
 interface Props {
-  action: WrittenAction;
+  action: DefectAction;
   defect: Defect;
   onClose: () => void;
 }
 
 export function StepDialog({ action, defect, onClose }: Props): ReactNode {
-  const [id] = useState(() => v4());
   const send = useDefectStep();
+  const live = useActionContext(defect, action);
+  const { user, settings, findVehicle } = live;
+  const [{ id, name, blank }] = useState(() => ({
+    id: v4(),
+    name: actionName(action, user, defect),
+    blank: {
+      ...actionEntrySchema.parse({ action, pressureUnit: settings.pressureUnit }),
+      seen: seenOf(defect),
+      photo: null,
+    } as StepValues,
+  }));
+  // After a lost reply the step can show up in the defect. The form then stays as it was when it was sent.
+  const [sentWith, setSentWith] = useState<ActionContext | null>(null);
+  const context = sentWith && defect.events.some((event) => event.id === id) ? sentWith : live;
+  const isOvertaken = !offeredActions(user, context.defect).includes(action);
+
+  function check(values: StepValues): CheckedAction & { errors: { seen?: string } } {
+    if (isOvertaken) return checkAsNote(values, findVehicle);
+    const unread = changesToRead(context.defect.events, { ...values.seen, action }, user.id);
+    return unread.length > 0
+      ? { errors: { seen: t('portal.defects.readFirst') } }
+      : checkAction(values, context);
+  }
+  const schema = z.custom<StepValues>().transform((values, { issues }) => {
+    const { fields, errors } = check(withPhoto(values));
+    for (const [field, message] of Object.entries<string>(errors))
+      issues.push({ code: 'custom', input: values, path: [field], message });
+    return fields ?? z.NEVER;
+  });
+
   return (
     <FormDialog
-      title={stepName(action, defect)}
-      confirm={stepName(action, defect)}
-      initialValues={BLANK}
-      schema={eventFieldsSchema}
-      prepare={({ note, photo }) => ({ action, note, photoIds: photo ? [photo.id] : [] })}
-      save={async (fields, { photo }) => {
+      title={name}
+      confirm={isOvertaken ? t('workshop.closed.send') : name}
+      width={600}
+      initialValues={blank}
+      schema={schema}
+      question={(fields) =>
+        liftsWithoutRepair(context.defect, fields, context.defects) && {
+          title: t('workshop.lift.title'),
+          detail: t('workshop.lift.help', { registration: defect.registration }),
+          confirm: t('workshop.lift.confirm'),
+        }
+      }
+      save={async (fields, values) => {
+        const { photo, seen } = values;
+        setSentWith(context);
         // The photo goes first: nothing here would send it later.
         if (photo) await api.uploadPhoto({ id: photo.id, file: await photo.file });
-        await send({ ...fields, id, defect });
+        const inWords = checkAsNote(withPhoto(values), findVehicle).fields?.note;
+        await send({ id, defect, seen, fields, inWords });
       }}
       onClose={onClose}
     >
       <p className="quiet">{`${defect.registration} · ${defect.reference}`}</p>
-      <Form.Item name="note" label={t(`portal.defects.noteLabel.${action}`)}>
-        <Input.TextArea
-          rows={4}
-          autoFocus
-          count={{ show: true, max: LIMITS.noteLength, strategy: countCharacters }}
-        />
-      </Form.Item>
-      {action === 'reject' && <p>{t('rejectIsFinal')}</p>}
-      {(action === 'resolve' || action === 'note') && (
-        <Form.Item name="photo" label={t('portal.defects.photoLabel')}>
-          <PhotoField />
-        </Form.Item>
+      {isOvertaken ? (
+        <Alert className="above-fields" type="warning" showIcon title={overtakenWords(action, defect)} />
+      ) : (
+        <UnreadChanges action={action} begunAt={blank.seen} context={context} />
       )}
+      <StepFields blank={blank} context={context} />
     </FormDialog>
   );
 }
