@@ -6,8 +6,9 @@ import { createFleet } from './fleet';
 import { startServer } from './server';
 
 export const test = base
-  .extend('server', { scope: 'file' }, async ({}, { onCleanup }) => {
-    const server = await startServer();
+  .extend('serverSettings', { scope: 'file' }, ({}) => ({}))
+  .extend('server', { scope: 'file' }, async ({ serverSettings }, { onCleanup }) => {
+    const server = await startServer(serverSettings);
     onCleanup(server.stop);
     return server;
   })

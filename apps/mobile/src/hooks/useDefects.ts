@@ -1,9 +1,4 @@
-import {
-  byQueueOrder,
-  isUnresolved,
-  oncePer,
-  possibleDuplicates,
-} from '@fleet-tyres/shared';
+import { byQueueOrder, isUnresolved, oncePer, possibleDuplicates } from '@fleet-tyres/shared';
 import { useMemo } from 'react';
 import { useWorkspace } from '../providers/workspace';
 import type { LocalDefect } from '../sync/contract';
