@@ -22,11 +22,10 @@ export function registerRoutes(app: FastifyInstance, backend: Backend, admit: Ad
       onRequest: roles ? admit(roles) : [],
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');
-        const caller: Caller = { backend, user: request.user };
         let changedRecords: ChangedRecords | undefined;
-        if (method !== 'GET' && checked(writeQuerySchema, request.query).withChanges)
-          caller.onChanged = (records) => (changedRecords = records);
-        const result = await handle(roles ? caller : backend, {
+        const wantsChanges = method !== 'GET' && checked(writeQuerySchema, request.query).withChanges;
+        const onChanged: Caller['onChanged'] = wantsChanges ? (records) => (changedRecords = records) : undefined;
+        const result = await handle(roles ? { backend, user: request.user, onChanged } : backend, {
           params: params && checkedPath(params, request.params),
           query: query && checked(query, request.query),
           body: body && checked(body, request.body),
