@@ -20,12 +20,17 @@ describe('a write that asks for its changes', () => {
     expect((await manager.api.defectFeed({ query: {} })).asOf).toBe(asOf);
 
     const repeat = await inspector.api.addInspection({ body, withChanges: true });
-    expect(repeat).toEqual({ ...first, changedRecords: { ...first.changedRecords, asOf: expect.any(Number) } });
+    expect(repeat).toEqual({
+      ...first,
+      changedRecords: { ...first.changedRecords, asOf: expect.any(Number) },
+    });
   });
 
   it('is told of a vehicle that its correction removed', async () => {
     const { manager, vehicle } = await startFleet();
-    const { id, vehicleId } = await manager.api.addDefect({ body: defectInput(null, { registration: 'TYPO1' }) });
+    const { id, vehicleId } = await manager.api.addDefect({
+      body: defectInput(null, { registration: 'TYPO1' }),
+    });
     const body = eventInput('amend', { note: 'Mistyped', changes: { vehicleId: vehicle.id } });
     const { changedRecords } = await manager.api.addDefectEvent({ params: { id }, body, withChanges: true });
     expect(changedRecords.vehicles).toEqual({ items: [], removed: [vehicleId] });
@@ -35,7 +40,11 @@ describe('a write that asks for its changes', () => {
     const { server, manager, fitter, inspector, vehicle } = await startFleet();
     const { id } = await fitter.api.addDefect({ body: defectInput(vehicle.id) });
     await manager.api.addDefectEvent({ params: { id }, body: eventInput('reject') });
-    const noted = await inspector.api.addDefectEvent({ params: { id }, body: eventInput('note'), withChanges: true });
+    const noted = await inspector.api.addDefectEvent({
+      params: { id },
+      body: eventInput('note'),
+      withChanges: true,
+    });
     const own = { body: defectInput(vehicle.id), withChanges: true };
     await inspector.api.addDefect(own);
     const repeat = await inspector.api.addDefect(own);

@@ -24,7 +24,9 @@ export function registerRoutes(app: FastifyInstance, backend: Backend, admit: Ad
         reply.header('cache-control', 'no-store');
         let changedRecords: ChangedRecords | undefined;
         const wantsChanges = method !== 'GET' && checked(writeQuerySchema, request.query).withChanges;
-        const onChanged: Caller['onChanged'] = wantsChanges ? (records) => (changedRecords = records) : undefined;
+        const onChanged: Caller['onChanged'] = wantsChanges
+          ? (records) => (changedRecords = records)
+          : undefined;
         const result = await handle(roles ? { backend, user: request.user, onChanged } : backend, {
           params: params && checkedPath(params, request.params),
           query: query && checked(query, request.query),

@@ -10,7 +10,11 @@ async function clientOf(listener: RequestListener, options = {}) {
   const server = createServer(listener).listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => void server.close().closeAllConnections());
-  return createHttpClient({ baseUrl: `http://127.0.0.1:${server.address().port}`, accessToken: () => 'token', ...options });
+  return createHttpClient({
+    baseUrl: `http://127.0.0.1:${server.address().port}`,
+    accessToken: () => 'token',
+    ...options,
+  });
 }
 
 const answer =
@@ -142,10 +146,14 @@ describe('no whole reply', () => {
 });
 
 it('downloads a photo, or reads its refusal, with no Blob', async () => {
-  const found = await clientOf((_, response) => response.writeHead(200, { 'content-type': 'image/jpeg' }).end('abc'));
+  const found = await clientOf((_, response) =>
+    response.writeHead(200, { 'content-type': 'image/jpeg' }).end('abc'),
+  );
   const missing = await clientOf(answer(404, ourError('not_found')));
   // As React Native's does, when it is given bytes.
-  vi.stubGlobal('Blob', function Blob() { throw new Error('Creating blobs from ArrayBuffer is not supported'); });
+  vi.stubGlobal('Blob', function Blob() {
+    throw new Error('Creating blobs from ArrayBuffer is not supported');
+  });
   onTestFinished(() => void vi.unstubAllGlobals());
   const photo = { id: newId(), size: 'full' };
   expect([...(await found.downloadPhoto(photo))]).toEqual([97, 98, 99]);

@@ -13,7 +13,9 @@ async function start(call) {
     request = config;
     return new Promise((_, reject) => config.signal.addEventListener('abort', reject));
   };
-  call(createHttpClient({ baseUrl: '', accessToken: () => null, transport: { adapter } })).catch(({ problem }) => outcome.push(problem.kind));
+  call(createHttpClient({ baseUrl: '', accessToken: () => null, transport: { adapter } })).catch(
+    ({ problem }) => outcome.push(problem.kind),
+  );
   await vi.advanceTimersByTimeAsync(0);
   return { request, outcome };
 }
