@@ -5,6 +5,9 @@
     <!-- With "resizes-content", a phone's keyboard lifts the main button instead of covering it. -->
     <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
     <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#0958d9" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

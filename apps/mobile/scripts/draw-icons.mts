@@ -1,4 +1,4 @@
-/** Draws the app's mark, a tyre with a tick, into assets/. Run it with `pnpm icons`. */
+/** Draws the app's mark, a tyre with a tick, into assets/ and public/. Run it with `pnpm icons`. */
 import { fileURLToPath } from 'node:url';
 import { PALETTES } from '@fleet-tyres/shared';
 import sharp from 'sharp';
@@ -33,11 +33,14 @@ interface Picture {
 }
 
 const PICTURES: Record<string, Picture> = {
-  icon: { pixels: 1024, share: 0.72, colour: WHITE, ground: 0 },
+  'assets/icon': { pixels: 1024, share: 0.72, colour: WHITE, ground: 0 },
   // Android may crop everything outside the middle 61%, and a splash image to a circle.
-  'adaptive-icon': { pixels: 1024, share: 0.5, colour: WHITE },
-  splash: { pixels: 1024, share: 0.9, colour: BLUE },
-  favicon: { pixels: 96, share: 0.86, colour: WHITE, ground: 48 },
+  'assets/adaptive-icon': { pixels: 1024, share: 0.5, colour: WHITE },
+  'assets/splash': { pixels: 1024, share: 0.9, colour: BLUE },
+  'assets/favicon': { pixels: 96, share: 0.86, colour: WHITE, ground: 48 },
+  // A launcher may crop these to a circle of 80%.
+  'public/icon-192': { pixels: 192, share: 0.68, colour: WHITE, ground: 0 },
+  'public/icon-512': { pixels: 512, share: 0.68, colour: WHITE, ground: 0 },
 };
 
 for (const [name, { pixels, share, colour, ground }] of Object.entries(PICTURES)) {
@@ -49,6 +52,8 @@ for (const [name, { pixels, share, colour, ground }] of Object.entries(PICTURES)
       ${ground === undefined ? '' : `<rect ${square} rx="${ground}" fill="${BLUE}"/>`}
       ${mark(colour)}
     </svg>`;
-  const file = fileURLToPath(new URL(`../assets/${name}.png`, import.meta.url));
-  await sharp(Buffer.from(svg)).png({ compressionLevel: 9 }).toFile(file);
+  const file = fileURLToPath(new URL(`../${name}.png`, import.meta.url));
+  await sharp(Buffer.from(svg))
+    .png({ compressionLevel: 9, palette: name.startsWith('public/') })
+    .toFile(file);
 }

@@ -14,34 +14,42 @@ function chromiumPath() {
   return found;
 }
 
-export const launchBrowser = () =>
-  chromium.launch({
-    executablePath: chromiumPath(),
-    args: [
-      '--disable-gpu',
-      '--disable-quic',
-      '--no-first-run',
-      '--disable-background-networking',
-      '--disable-component-update',
-      '--disable-sync',
-    ],
+const launchOptions = () => ({
+  executablePath: chromiumPath(),
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--no-first-run',
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+  ],
+});
+
+const REGION = { locale: 'en-GB', timezoneId: 'Europe/London' };
+
+export const launchBrowser = () => chromium.launch(launchOptions());
+
+function reportProblems(context, problems) {
+  context.setDefaultTimeout(20_000);
+  context.on('weberror', (event) => problems.push(`Page error: ${event.error().stack}`));
+  // The server's policy stops most requests to other hosts before they are made, and says so only in the console.
+  context.on('console', (message) => {
+    if (/Content.Security.Policy/i.test(message.text())) problems.push(message.text());
   });
+}
 
 /** A browser profile of its own. Page errors, and requests to any other host, are added to `problems`. */
 export async function watchedContext(browser, baseURL, options, problems) {
   const context = await browser.newContext({
     ...DESKTOP,
+    ...REGION,
     baseURL,
-    locale: 'en-GB',
-    timezoneId: 'Europe/London',
+    // Requests that a service worker makes or answers would pass a test's routes by.
+    serviceWorkers: 'block',
     ...options,
   });
-  context.setDefaultTimeout(20_000);
-  context.on('weberror', (event) => problems.push(`Page error: ${event.error().stack}`));
-  // The server's policy stops most such requests before they are made, and says so only in the console.
-  context.on('console', (message) => {
-    if (/Content.Security.Policy/i.test(message.text())) problems.push(message.text());
-  });
+  reportProblems(context, problems);
   await context.route(
     (url) => url.origin !== baseURL,
     (route) => {
@@ -49,5 +57,17 @@ export async function watchedContext(browser, baseURL, options, problems) {
       return route.abort();
     },
   );
+  return context;
+}
+
+/** A phone's browser, with its service worker and HTTP cache, whose profile is kept in that folder. */
+export async function launchPhoneBrowser(profileFolder, baseURL, problems) {
+  const context = await chromium.launchPersistentContext(profileFolder, {
+    ...launchOptions(),
+    ...PHONE,
+    ...REGION,
+    baseURL,
+  });
+  reportProblems(context, problems);
   return context;
 }

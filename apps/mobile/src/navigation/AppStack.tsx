@@ -1,9 +1,11 @@
 import { t } from '@fleet-tyres/shared';
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useIsFocused, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { BannersContext } from '../components/controls/Screen';
 import { Banners } from '../components/fleet/Banners';
+import { watchBackButton } from '../device/back-button';
+import { useHoldUpgrade } from '../hooks/useHoldUpgrade';
 import { useWorkspace } from '../providers/workspace';
 import { SignInAgain } from '../screens/auth/SignInAgain';
 import { DefectDetail } from '../screens/defects/DefectDetail';
@@ -21,18 +23,45 @@ import { resumedRoutes, type Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+function Tabs(): ReactElement {
+  return (
+    <>
+      <RoleTabs />
+      <HoldUpgradeWhileCovered />
+    </>
+  );
+}
+
+/** Every form lies above the tabs. */
+function HoldUpgradeWhileCovered(): null {
+  useHoldUpgrade(!useIsFocused());
+  return null;
+}
+
 export function AppStack(): ReactElement {
   const { drafts } = useWorkspace();
   const [initialState] = useState(() => ({ routes: [{ name: 'Tabs' }, ...resumedRoutes(drafts.get())] }));
+  const navigation = useNavigationContainerRef();
+  useEffect(
+    () =>
+      watchBackButton(() => {
+        const canGoBack = navigation.canGoBack();
+        if (canGoBack) navigation.goBack();
+        return canGoBack;
+      }),
+    [navigation],
+  );
+
   return (
     <NavigationContainer
+      ref={navigation}
       theme={useNavigationTheme()}
       initialState={initialState}
       documentTitle={{ formatter: () => t('product') }}
     >
       <BannersContext value={Banners}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs" component={RoleTabs} />
+          <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="DefectForm" component={DefectForm} />
           <Stack.Screen name="DefectDetail" component={DefectDetail} />
           <Stack.Screen name="VehicleDetail" component={VehicleDetail} />

@@ -19,6 +19,8 @@ export async function servePages(app: FastifyInstance, prefix: string, folder: s
         root,
         // The browser build's fonts lie under a folder named .pnpm.
         dotfiles: 'allow',
+        // The build leaves a Brotli and a gzip copy beside each file.
+        preCompressed: true,
         cacheControl: false,
         setHeaders: (reply, path) =>
           void reply.header(
