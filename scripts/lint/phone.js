@@ -55,8 +55,13 @@ const IMPORTS = [
     message: 'This entry point is missing, or fails on a phone.',
   },
   {
-    group: ['expo-notifications', 'expo-background-task', 'expo-updates', 'expo-router'],
-    message: 'The app links no third-party service, sends only while open, and uses React Navigation.',
+    group: ['expo-background-task', 'expo-task-manager'],
+    only: 'background/**',
+    message: 'Go through background/, where the task takes turns with the screens.',
+  },
+  {
+    group: ['expo-notifications', 'expo-updates', 'expo-router'],
+    message: 'The app links no third-party service, and uses React Navigation.',
   },
 ];
 

@@ -1,7 +1,9 @@
 import { QueryClient, QueryClientProvider, focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import { askToKeepStorage } from '../device/installation';
 import { refreshConnection, watchConnection } from '../device/network';
+import { useSendingWhenAway } from '../hooks/useSendingWhenAway';
 import type { Workspace } from '../sync/contract';
 import { LastReportProvider } from './last-report';
 import { WorkspaceContext } from './workspace';
@@ -43,7 +45,9 @@ export function UserProviders({
 }): ReactElement {
   const [queries] = useState(createQueryClient);
   useEffect(() => () => queries.clear(), [queries]);
+  useEffect(askToKeepStorage, []);
   useReconnects(workspace);
+  useSendingWhenAway(workspace);
   return (
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={queries}>

@@ -1,9 +1,11 @@
 /** The controls of the pretend phone that the app's real adapters run on. It is new for each test. */
 import { appState } from './fakes/app-state';
 import { storage } from './fakes/async-storage';
+import { background } from './fakes/background';
 import { files } from './fakes/file-system';
 import { haptics } from './fakes/haptics';
 import { imageCache } from './fakes/image';
+import { links } from './fakes/linking';
 import { biometrics } from './fakes/local-authentication';
 import { location } from './fakes/location';
 import { manipulator } from './fakes/manipulator';
@@ -14,6 +16,7 @@ import { keychain } from './fakes/secure-store';
 
 export const phone = {
   appState,
+  background,
   biometrics,
   camera,
   connection,
@@ -22,6 +25,7 @@ export const phone = {
   imageCache,
   keychain,
   library,
+  links,
   location,
   manipulator,
   shareSheet,

@@ -26,6 +26,8 @@ jest.mock(
   '@react-native-async-storage/async-storage',
   () => require('./fakes/async-storage').asyncStorageModule,
 );
+jest.mock('expo-background-task', () => require('./fakes/background').backgroundTaskModule);
+jest.mock('expo-task-manager', () => require('./fakes/background').taskManagerModule);
 jest.mock('expo-file-system', () => require('./fakes/file-system').fileSystemModule);
 jest.mock('expo-haptics', () => require('./fakes/haptics').hapticsModule);
 jest.mock('expo-image', () => require('./fakes/image').imageModule);

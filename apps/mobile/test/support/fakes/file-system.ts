@@ -6,6 +6,8 @@ const fresh = () => ({
   folders: new Set([CACHE, 'file:///documents-0']),
   documents: 'file:///documents-0',
   made: 0,
+  /** Handed to the system, which has not yet answered. */
+  uploads: [],
   /** Copies stop half way, and nothing new can be saved. */
   isFull: false,
 });
@@ -58,7 +60,16 @@ class File extends Entry {
   }
   /** An empty file's content is ''. */
   get size() {
-    return files.contents.get(this.uri) ? 1000 : 0;
+    const content = files.contents.get(this.uri);
+    return content ? (content.byteLength ?? 1000) : 0;
+  }
+  upload(url, options) {
+    files.uploads.push({ url, uri: this.uri, ...options });
+    return new Promise((_, reject) => options.signal.addEventListener('abort', reject));
+  }
+  write(content) {
+    files.contents.set(this.uri, files.isFull ? 'half a file' : content);
+    if (files.isFull) throw new Error('No space left on device');
   }
   delete() {
     if (!files.contents.delete(this.uri)) throw new Error(`No such file: ${this.uri}`);
@@ -96,6 +107,7 @@ class Directory extends Entry {
 export const fileSystemModule = {
   File,
   Directory,
+  UploadType: { BINARY_CONTENT: 0, MULTIPART: 1 },
   Paths: {
     cache: new Directory(CACHE),
     get document() {
