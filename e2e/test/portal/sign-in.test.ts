@@ -42,11 +42,43 @@ test('a link to a defect survives sign-in, and a reload keeps the session', asyn
   await page.reload();
   await expectText(dialog(page, defect.reference), 'AB12CDE');
   expect(await page.context().cookies()).toMatchObject([{ httpOnly: true, sameSite: 'Strict' }]);
-  expect(await page.evaluate(() => [document.cookie, localStorage.length, sessionStorage.length])).toEqual([
-    '',
-    0,
-    0,
-  ]);
+  expect(
+    await page.evaluate(() => [document.cookie, Object.keys(localStorage), sessionStorage.length]),
+  ).toEqual(['', ['fleet-tyres-device'], 0]);
+});
+
+test('a code can be typed after a lost reply, "Too many tries" or a restart, and a right one twice', async ({
+  server,
+  fleet,
+  newPage,
+}) => {
+  const { email } = fleet.manager;
+  const page = await newPage();
+  const loseReply = (path) =>
+    page.route(path, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.goto('/portal/');
+  await loseReply('**/auth/request-code');
+  await askForCode(page, email);
+  await expectText(page.getByRole('alert'), "Can't reach the server");
+  for (let more = 0; more < 5; more += 1)
+    await Promise.all([
+      page.waitForResponse('**/auth/request-code'),
+      button(page, 'Send a new code').click(),
+    ]);
+  await expectText(page.getByRole('alert'), 'Too many tries');
+
+  const code = await server.codeFor(email);
+  await loseReply('**/auth/portal/verify');
+  await enterCode(page, code);
+  await expectText(page.getByRole('alert'), "Can't reach the server");
+
+  // Playwright keeps the cookie of a reply that it has dropped.
+  await page.context().clearCookies();
+  await page.reload();
+  await field(page, 'E-mail').fill(email);
+  await button(page, 'I have a code').click();
+  await enterCode(page, code);
+  await expectText(page.getByRole('heading', { level: 1 }), 'Overview');
 });
 
 test('signing out ends the session, and the next person gets their own pages', async ({

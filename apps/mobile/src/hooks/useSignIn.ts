@@ -1,78 +1,107 @@
 import { ApiError, codeEntrySchema, emailSchema, isRefusal, t } from '@fleet-tyres/shared';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ZodError } from 'zod';
 import { clearImageCache } from '../device/image-cache';
 import { useSessions } from '../providers/workspace';
 import { useAttempt } from './useAttempt';
 
 interface Problem {
-  kind: 'field' | 'unreachable' | 'other';
   message: string;
+  /** It is about what was typed, and stands beside the field. */
+  isAboutField?: boolean;
+  help?: string;
+  retry?: () => void;
+}
+
+export interface SignInOptions {
+  lastEmail: string;
+  /** Whose code may be on its way already, so that the form opens on the code. */
+  awaitedEmail?: string | null;
+  onSignedIn?: () => void;
 }
 
 interface SignInForm {
   email: string;
   code: string;
-  isCodeSent: boolean;
-  isBusy: boolean;
+  /** Every step but the first shows the code's field: a code may arrive whatever became of the request. */
+  step: 'intro' | 'asking' | 'codeSent' | 'typeCode';
+  isVerifying: boolean;
   problem: Problem | null;
   setEmail: (email: string) => void;
   setCode: (code: string) => void;
-  /** Asks for a code, or tries the one typed. */
-  submit: () => void;
   sendCode: () => void;
+  skipToCode: () => void;
+  verify: () => void;
   startAgain: () => void;
 }
 
-function problemOf(error: unknown): Problem {
-  if (error instanceof ZodError) return { kind: 'field', message: error.issues[0]?.message ?? error.message };
-  if (!(error instanceof ApiError)) return { kind: 'other', message: t('app.notSaved') };
-  if (error.problem.kind !== 'refused') return { kind: 'unreachable', message: error.message };
-  return { kind: isRefusal(error, 'wrong_code') ? 'field' : 'other', message: error.message };
+type Failure = Omit<Problem, 'retry'> & { toRepeat?: 'sendCode' | 'verify' };
+
+function failureOf(error: unknown, toRepeat?: Failure['toRepeat']): Failure {
+  if (error instanceof ZodError)
+    return { message: error.issues[0]?.message ?? error.message, isAboutField: true };
+  if (!(error instanceof ApiError)) return { message: t('app.notSaved') };
+  if (error.problem.kind !== 'refused') return { message: error.message, toRepeat };
+  return { message: error.message, isAboutField: isRefusal(error, 'wrong_code') };
 }
 
-export function useSignIn(lastEmail: string, onSignedIn?: () => void): SignInForm {
+export function useSignIn({ lastEmail, awaitedEmail, onSignedIn }: SignInOptions): SignInForm {
   const sessions = useSessions();
   const { run, isBusy } = useAttempt();
-  const [email, setEmail] = useState(lastEmail);
+  const [email, setEmail] = useState(awaitedEmail ?? lastEmail);
   const [code, setCode] = useState('');
-  const [isCodeSent, setIsCodeSent] = useState(false);
-  const [problem, setProblem] = useState<Problem | null>(null);
+  const [step, setStep] = useState<SignInForm['step']>(awaitedEmail ? 'typeCode' : 'intro');
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const stepsTaken = useRef(0);
 
-  const attempt = (work: () => Promise<void>) => (): void => {
-    setProblem(null);
-    run(() => work().catch((error: unknown) => setProblem(problemOf(error))));
-  };
-  const startAgain = (): void => {
-    setIsCodeSent(false);
-    setProblem(null);
-  };
-  const sendCode = attempt(async () => {
-    await sessions.requestCode(emailSchema.parse(email));
-    setCode('');
-    setIsCodeSent(true);
-  });
-  const verify = attempt(async () => {
+  function show(next: SignInForm['step'], reason: Failure | null = null): void {
+    stepsTaken.current += 1;
+    setStep(next);
+    setFailure(reason);
+    if (next === 'intro') setCode('');
+  }
+
+  function sendCode(): void {
+    const { data: address, error } = emailSchema.safeParse(email);
+    if (error) return show('intro', failureOf(error));
+    show('asking');
+    const askedAt = stepsTaken.current;
+    // On a poor signal, the answer can come after the user has gone on to another address.
+    const isAwaited = (): boolean => stepsTaken.current === askedAt;
+    sessions.requestCode(address).then(
+      () => isAwaited() && show('codeSent'),
+      (cause: unknown) => isAwaited() && show('typeCode', failureOf(cause, 'sendCode')),
+    );
+  }
+
+  function skipToCode(): void {
+    const { error } = emailSchema.safeParse(email);
+    if (error) show('intro', failureOf(error));
+    else show('typeCode');
+  }
+
+  async function signIn(): Promise<void> {
+    setFailure(null);
     const entry = codeEntrySchema.parse({ email, code });
     // Another person can take over a paused session without the first having signed out.
     if (entry.email !== lastEmail) await clearImageCache();
-    if ((await sessions.signIn(entry.email, entry.code)) === 'signedIn') {
-      onSignedIn?.();
-      return;
-    }
-    startAgain();
-    setProblem({ kind: 'other', message: t('noAccess') });
-  });
+    if ((await sessions.signIn(entry.email, entry.code)) === 'signedIn') onSignedIn?.();
+    else show('intro', { message: t('noAccess'), help: t('app.signIn.leaver') });
+  }
+  const verify = (): void =>
+    run(() => signIn().catch((error: unknown) => setFailure(failureOf(error, 'verify'))));
+
   return {
     email,
     code,
-    isCodeSent,
-    isBusy,
-    problem,
+    step,
+    isVerifying: isBusy,
+    problem: failure && { ...failure, retry: failure.toRepeat && { sendCode, verify }[failure.toRepeat] },
     setEmail,
     setCode,
     sendCode,
-    startAgain,
-    submit: isCodeSent ? verify : sendCode,
+    skipToCode,
+    verify,
+    startAgain: () => show('intro'),
   };
 }

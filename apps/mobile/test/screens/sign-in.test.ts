@@ -11,6 +11,7 @@ import {
   goOffline,
   goOnline,
   headings,
+  holdCalls,
   kill,
   launch,
   launchAs,
@@ -78,7 +79,75 @@ describe('signing in', () => {
     await signIn(fleet.inspector);
 
     expect(alerts()).toEqual(['Ask your administrator for access']);
-    expect(controls()).toEqual(['Send code']);
+    expect(words()).toContain('If you have left, a manager can still erase your personal data. Ask them.');
+    expect(controls()).toEqual(['Send code', 'I have a code']);
+  });
+});
+
+describe('a code can be typed', () => {
+  beforeEach(async () => {
+    await launch();
+    await fill('E-mail', fleet.inspector.email);
+  });
+
+  async function expectCodeToWork(code = fleet.backend.codeFor(fleet.inspector.email)) {
+    await fill('Code', code);
+    await tap('Sign in');
+    expect(headings()).toContain('Sample Inspector');
+  }
+
+  it('without asking for one', async () => {
+    await tap('I have a code');
+    await expectCodeToWork();
+    expect(callsTo('requestCode')).toEqual([]);
+  });
+
+  it('after a restart', async () => {
+    await tap('Send code');
+    await restart();
+    await expectCodeToWork();
+    expect(callsTo('requestCode')).toHaveLength(1);
+  });
+
+  it('while the request is still unanswered', async () => {
+    holdCalls('requestCode');
+    await tap('Send code');
+    await expectCodeToWork();
+  });
+
+  it('after the reply to the request was lost', async () => {
+    fleet.link.inject({ kind: 'lostReply' }, { calls: ['requestCode'] });
+    await tap('Send code');
+    expect(alerts()).toEqual(["Can't reach the server"]);
+    await expectCodeToWork();
+  });
+
+  it('after "Too many tries"', async () => {
+    await tap('Send code', ...Array(5).fill('Send a new code'));
+    expect(alerts()).toEqual([expect.stringMatching(/^Too many tries/)]);
+    await expectCodeToWork();
+  });
+
+  it('again when the reply to it was lost, even after a restart', async () => {
+    const code = fleet.backend.codeFor(fleet.inspector.email);
+    const end = fleet.link.inject({ kind: 'lostReply' }, { calls: ['verifyCode'] });
+    await tap('Send code');
+    await type(code);
+    await tap('Sign in', 'Retry');
+    expect(alerts()).toEqual(["Can't reach the server"]);
+    expect(callsTo('verifyCode')).toHaveLength(2);
+
+    end();
+    await restart();
+    await expectCodeToWork(code);
+  });
+
+  it('for another address, which a late reply does not disturb', async () => {
+    const answer = holdCalls('requestCode');
+    await tap('Send code', 'Use another e-mail');
+    await fill('E-mail', 'fit');
+    await answer();
+    expect(field('E-mail')).toHaveDisplayValue('fit');
   });
 });
 

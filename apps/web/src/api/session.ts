@@ -1,5 +1,6 @@
 /** Who is signed in. The access token lives only in memory, and the server renews it from its cookie. */
 import { createHttpClient, isRefusal, t, withRenewal, type PortalSession } from '@fleet-tyres/shared';
+import { v4 } from 'uuid';
 
 export type Standing =
   | { kind: 'checking' | 'signedOut' }
@@ -53,8 +54,26 @@ export const api = withRenewal(plain, async () => {
   if (standing !== before) throw new Error(t('portal.signIn.ended'));
 });
 
-export async function signIn(body: { email: string; code: string }): Promise<void> {
-  const session = await plain.portalVerifyCode({ body });
+const DEVICE_KEY = 'fleet-tyres-device';
+const keyOfThisPage = v4();
+
+/** Lets this browser repeat a right code whose reply was lost, and gives it tries that nobody else can use up. */
+function deviceKey(): string {
+  try {
+    const key = localStorage.getItem(DEVICE_KEY) ?? keyOfThisPage;
+    localStorage.setItem(DEVICE_KEY, key);
+    return key;
+  } catch {
+    // A full or forbidden store must not stop a sign-in.
+    return keyOfThisPage;
+  }
+}
+
+export const requestCode = (email: string): Promise<unknown> =>
+  plain.requestCode({ body: { email, deviceKey: deviceKey() } });
+
+export async function signIn(entry: { email: string; code: string }): Promise<void> {
+  const session = await plain.portalVerifyCode({ body: { ...entry, deviceKey: deviceKey() } });
   if (!session.user.orgId) throw new Error(t('noAccess'));
   adopt(session);
 }

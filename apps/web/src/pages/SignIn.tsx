@@ -1,14 +1,21 @@
 import { codeEntrySchema, codeRequestSchema, isRefusal, refusal, t } from '@fleet-tyres/shared';
-import { Alert, Button, Form, Input } from 'antd';
-import { useState, type ReactNode } from 'react';
-import { api, signIn } from '../api/session';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { Alert, Button, Flex, Form, Input } from 'antd';
+import { useRef, useState, type ReactNode } from 'react';
+import { requestCode, signIn } from '../api/session';
 import { useCheckedForm } from '../hooks/useCheckedForm';
 
-function AddressStep({ email, onSent }: { email: string; onSent: (email: string) => void }): ReactNode {
-  const { props, isSaving, failure } = useCheckedForm({
+interface AddressProps {
+  email: string;
+  onNext: (email: string, hasCode: boolean) => void;
+}
+
+function AddressStep({ email, onNext }: AddressProps): ReactNode {
+  const hasCode = useRef(false);
+  const { props } = useCheckedForm({
     initialValues: { email },
     schema: codeRequestSchema,
-    save: (body) => api.requestCode({ body }).then(() => onSent(body.email)),
+    save: async (body) => onNext(body.email, hasCode.current),
   });
   return (
     <Form {...props} size="large" className="stack">
@@ -16,9 +23,11 @@ function AddressStep({ email, onSent }: { email: string; onSent: (email: string)
       <Form.Item name="email" label={t('portal.email')}>
         <Input type="email" autoComplete="email" autoFocus />
       </Form.Item>
-      {failure && <Alert type="error" showIcon title={failure} />}
-      <Button type="primary" htmlType="submit" loading={isSaving}>
-        {t('portal.signIn.send')}
+      <Button type="primary" htmlType="submit" onClick={() => (hasCode.current = false)}>
+        {t('app.signIn.sendCode')}
+      </Button>
+      <Button type="link" size="middle" htmlType="submit" onClick={() => (hasCode.current = true)}>
+        {t('app.signIn.haveCode')}
       </Button>
     </Form>
   );
@@ -29,34 +38,58 @@ function besideTheCode(error: unknown): never {
   throw refusal('wrong_code', error.message, { fields: { code: error.message } });
 }
 
-function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
+const GUIDANCE = { idle: 'typeCode', pending: 'asking', success: 'codeSent', error: 'typeCode' } as const;
+
+interface CodeProps {
+  email: string;
+  request: UseMutationResult<unknown, Error, string>;
+  onBack: () => void;
+}
+
+function CodeStep({ email, request, onBack }: CodeProps): ReactNode {
   const { props, isSaving, failure } = useCheckedForm({
     initialValues: { email, code: '' },
     schema: codeEntrySchema,
-    save: (entry) => signIn(entry).catch(besideTheCode),
+    save(entry) {
+      if (request.isError) request.reset();
+      return signIn(entry).catch(besideTheCode);
+    },
   });
+  const problem = request.error?.message ?? failure;
   return (
     <Form {...props} size="large" className="stack">
-      <p className="quiet">{t('portal.signIn.sent', { email })}</p>
-      <Form.Item name="code" label={t('portal.signIn.code')}>
+      <p className="quiet">{t(`app.signIn.${GUIDANCE[request.status]}`, { email })}</p>
+      <Form.Item name="code" label={t('app.signIn.code')}>
         <Input inputMode="numeric" autoComplete="one-time-code" autoFocus />
       </Form.Item>
-      {failure && <Alert type="error" showIcon title={failure} />}
+      {problem && <Alert type="error" showIcon title={problem} />}
       <Button type="primary" htmlType="submit" loading={isSaving}>
         {t('portal.signIn.title')}
       </Button>
-      <Button type="link" size="middle" onClick={onBack}>
-        {t('portal.signIn.back')}
-      </Button>
+      <Flex justify="center" wrap>
+        <Button type="link" size="middle" disabled={request.isPending} onClick={() => request.mutate(email)}>
+          {t('app.signIn.resend')}
+        </Button>
+        <Button type="link" size="middle" onClick={onBack}>
+          {t('app.signIn.otherEmail')}
+        </Button>
+      </Flex>
     </Form>
   );
 }
 
+/** The code's field never waits for the request, since a code may arrive whatever became of that. */
 export function SignIn(): ReactNode {
-  const [{ email, isSent }, setStep] = useState({ email: '', isSent: false });
-  return isSent ? (
-    <CodeStep email={email} onBack={() => setStep({ email, isSent: false })} />
+  const [{ email, isOnCode }, setStep] = useState({ email: '', isOnCode: false });
+  const request = useMutation({ mutationFn: requestCode });
+  function onNext(address: string, hasCode: boolean): void {
+    if (hasCode) request.reset();
+    else request.mutate(address);
+    setStep({ email: address, isOnCode: true });
+  }
+  return isOnCode ? (
+    <CodeStep email={email} request={request} onBack={() => setStep({ email, isOnCode: false })} />
   ) : (
-    <AddressStep email={email} onSent={(sentTo) => setStep({ email: sentTo, isSent: true })} />
+    <AddressStep email={email} onNext={onNext} />
   );
 }

@@ -3,62 +3,79 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Callout } from '../../components/controls/Callout';
 import { Field } from '../../components/controls/Field';
+import { Column } from '../../components/controls/Layout';
 import { Text } from '../../components/controls/Text';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useHoldUpgrade } from '../../hooks/useHoldUpgrade';
+import { useSignIn, type SignInOptions } from '../../hooks/useSignIn';
 
-interface Props {
-  lastEmail: string;
-  unsentOnPhone?: number;
-  onSignedIn?: () => void;
-}
+export function SignIn(options: SignInOptions): ReactElement {
+  const form = useSignIn(options);
+  const { step, problem, isVerifying } = form;
+  useHoldUpgrade(true);
 
-export function SignIn({ lastEmail, unsentOnPhone = 0, onSignedIn }: Props): ReactElement {
-  const form = useSignIn(lastEmail, onSignedIn);
-  const { email, code, isCodeSent, problem, isBusy, submit } = form;
-  const fieldError = problem?.kind === 'field' ? problem.message : undefined;
-  const action =
-    problem?.kind === 'unreachable' ? 'app.retry' : isCodeSent ? 'app.signIn.title' : 'app.signIn.sendCode';
-  return (
-    <>
-      <Text tone="neutral">
-        {isCodeSent ? t('app.signIn.codeSent', { email: email.trim() }) : t('app.signIn.intro')}
-      </Text>
-      {isCodeSent ? (
-        <Field
-          key="code"
-          label={t('app.signIn.code')}
-          value={code}
-          error={fieldError}
-          onChangeText={form.setCode}
-          onSubmitEditing={submit}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          autoFocus
-        />
-      ) : (
+  const fieldError = problem?.isAboutField ? problem.message : undefined;
+  const guidance = <Text tone="neutral">{t(`app.signIn.${step}`, { email: form.email.trim() })}</Text>;
+  const trouble = problem && !problem.isAboutField && (
+    <Callout message={problem.message}>
+      {problem.help ? <Text>{problem.help}</Text> : null}
+      {problem.retry && (
+        <Button kind="outline" icon="refresh" label={t('app.retry')} onPress={problem.retry} />
+      )}
+    </Callout>
+  );
+
+  if (step === 'intro') {
+    return (
+      <>
+        {guidance}
         <Field
           key="email"
           label={t('app.signIn.email')}
-          value={email}
+          value={form.email}
           error={fieldError}
           onChangeText={form.setEmail}
-          onSubmitEditing={submit}
+          onSubmitEditing={form.sendCode}
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"
           autoCorrect={false}
         />
-      )}
-      <Callout message={fieldError ? null : problem?.message} />
-      <Button label={t(action)} isBusy={isBusy} onPress={submit} />
-      {isCodeSent && (
-        <Button kind="plain" label={t('app.signIn.resend')} disabled={isBusy} onPress={form.sendCode} />
-      )}
-      {isCodeSent && <Button kind="plain" label={t('app.signIn.otherEmail')} onPress={form.startAgain} />}
-      <Callout
-        tone="caution"
-        message={unsentOnPhone > 0 ? t('app.signIn.stranded', { count: unsentOnPhone }) : null}
+        {trouble}
+        <Button label={t('app.signIn.sendCode')} onPress={form.sendCode} />
+        <Button kind="plain" label={t('app.signIn.haveCode')} onPress={form.skipToCode} />
+      </>
+    );
+  }
+  return (
+    <>
+      {guidance}
+      <Field
+        key="code"
+        label={t('app.signIn.code')}
+        value={form.code}
+        error={fieldError}
+        onChangeText={form.setCode}
+        onSubmitEditing={form.verify}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
       />
+      {trouble}
+      <Button label={t('app.signIn.title')} isBusy={isVerifying} onPress={form.verify} />
+      <Column gap={0}>
+        <Button
+          kind="plain"
+          label={t('app.signIn.resend')}
+          disabled={isVerifying || step === 'asking'}
+          onPress={form.sendCode}
+        />
+        <Button
+          kind="plain"
+          label={t('app.signIn.otherEmail')}
+          disabled={isVerifying}
+          onPress={form.startAgain}
+        />
+      </Column>
     </>
   );
 }
