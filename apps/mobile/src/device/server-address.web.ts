@@ -1,2 +1,2 @@
 /** The browser build is served by the server that it talks to. */
-export const serverAddress = (): string | null => window.location.origin;
+export const serverAddress = (): string | null => location.origin;

@@ -1,15 +1,16 @@
-import { t } from '@fleet-tyres/shared';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
-import { Placeholder, Spinner } from '../components/controls/Placeholder';
+import { Spinner } from '../components/controls/Placeholder';
 import { useAppLock } from '../hooks/useAppLock';
 import { useLive } from '../hooks/useLive';
 import { LockContext } from '../providers/lock';
+import { useServer } from '../providers/server';
 import { UserProviders } from '../providers/UserProviders';
 import { useSessions } from '../providers/workspace';
+import { CannotStart } from '../screens/auth/CannotStart';
 import { SignInLayout } from '../screens/auth/SignInLayout';
 import { Lock } from '../screens/auth/Lock';
-import { SignIn } from '../screens/auth/SignIn';
+import { SignedOut } from '../screens/auth/SignedOut';
 import { AppStack } from './AppStack';
 
 function Guarded({ hasJustSignedIn }: { hasJustSignedIn: boolean }): ReactElement {
@@ -38,6 +39,12 @@ export function SessionGate(): ReactElement {
   const [hasBeenSignedOut, setHasBeenSignedOut] = useState(false);
   if (state.kind === 'signedOut' && !hasBeenSignedOut) setHasBeenSignedOut(true);
 
+  const { invitedEmail, forgetInvitation } = useServer();
+  const isInvitationSpent = invitedEmail !== null && state.kind === 'signedIn';
+  useEffect(() => {
+    if (isInvitationSpent) forgetInvitation();
+  }, [isInvitationSpent, forgetInvitation]);
+
   if (state.kind === 'signedIn') {
     return (
       <UserProviders key={state.workspace.me.get().user.id} workspace={state.workspace}>
@@ -45,20 +52,12 @@ export function SessionGate(): ReactElement {
       </UserProviders>
     );
   }
+  if (state.kind === 'signedOut') return <SignedOut {...state} />;
+  if (state.kind === 'unreadable')
+    return <CannotStart reason="unreadable" onRetry={() => void sessions.start()} />;
   return (
     <SignInLayout>
-      {state.kind === 'starting' && <Spinner />}
-      {state.kind === 'signedOut' && (
-        <SignIn lastEmail={state.lastEmail} unsentOnPhone={state.unsentOnPhone} />
-      )}
-      {state.kind === 'unreadable' && (
-        <Placeholder
-          icon="alert-circle-outline"
-          title={t('app.start.unreadable')}
-          help={t('app.start.unreadableHelp')}
-          onRetry={() => void sessions.start()}
-        />
-      )}
+      <Spinner />
     </SignInLayout>
   );
 }

@@ -22,7 +22,11 @@ export const photoFiles: PhotoFiles = {
     URL.revokeObjectURL(temporaryUri);
   },
 
+  save: (userId, photoId, bytes) => set(keyOf(userId, photoId), bytes.slice().buffer, table),
+
   read,
+
+  sizeOf: async (userId, photoId) => (await get<ArrayBuffer>(keyOf(userId, photoId), table))?.byteLength ?? 0,
 
   async displayUri(userId, photoId) {
     const key = keyOf(userId, photoId);

@@ -1,9 +1,7 @@
 import { createHttpClient } from '@fleet-tyres/shared';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '../device/new-id';
 import type { Clock, Platform } from '../sync/platform';
-import { photoFiles } from './photo-files';
-import { records } from './records';
-import { createTokenStore } from './tokens';
+import { storageFor } from './server-scope';
 
 const clock: Clock = {
   now: () => Date.now(),
@@ -13,15 +11,15 @@ const clock: Clock = {
   },
 };
 
-/** This device's storage, clock and network, as the sync engine takes them. */
-export function createPlatform(baseUrl: string): Platform {
+/**
+ * This device's storage, clock and network for one server, as the sync engine takes them. Expo's `fetch` throws
+ * on a form part that names a file, so only the service worker, which has no XMLHttpRequest, asks for "fetch".
+ */
+export function createPlatform(baseUrl: string, adapter: 'xhr' | 'fetch' = 'xhr'): Platform {
   return {
-    store: records,
-    photos: photoFiles,
-    tokens: createTokenStore(),
+    ...storageFor(baseUrl),
     clock,
-    newId: () => randomUUID(),
-    // Expo's `fetch` throws on a form part that names a file, so photos have to go by XMLHttpRequest.
-    connect: (accessToken) => createHttpClient({ baseUrl, accessToken, transport: { adapter: 'xhr' } }),
+    newId: () => newId(),
+    connect: (accessToken) => createHttpClient({ baseUrl, accessToken, transport: { adapter } }),
   };
 }

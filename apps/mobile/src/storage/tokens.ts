@@ -1,4 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
+import pLimit from 'p-limit';
 import type { TokenStore, Tokens } from '../sync/platform';
 import { records } from './records';
 
@@ -23,24 +24,26 @@ const save = (key: string, value: Tokens | string[]): Promise<void> =>
 
 const owners = async (): Promise<string[]> => (await load<string[]>(OWNERS)) ?? [];
 
-async function forgetEarlierInstall(): Promise<void> {
-  if (await records.getItem(INSTALL_MARKER)) return;
+async function forgetEveryone(): Promise<void> {
   for (const userId of await owners()) await SecureStore.deleteItemAsync(keyOf(userId), OPTIONS);
   await SecureStore.deleteItemAsync(OWNERS, OPTIONS);
+}
+
+async function forgetEarlierInstall(): Promise<void> {
+  if (await records.getItem(INSTALL_MARKER)) return;
+  await forgetEveryone();
   await records.setItem(INSTALL_MARKER, '1');
 }
 
-export function createTokenStore(): TokenStore {
-  let last: Promise<unknown> = Promise.resolve();
+export function createTokenStore(): TokenStore & { clear: () => Promise<void> } {
+  const oneAtATime = pLimit(1);
 
   /** Calls take turns, since each reads the list of owners and may then change it. */
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = last.then(forgetEarlierInstall).then(work);
-    last = result.catch(() => undefined);
-    return result;
-  }
+  const inTurn = <Result>(work: () => Promise<Result>): Promise<Result> =>
+    oneAtATime(() => forgetEarlierInstall().then(work));
 
   return {
+    clear: () => inTurn(forgetEveryone),
     read: (userId) => inTurn(() => load<Tokens>(keyOf(userId))),
     write: (userId, { accessToken, refreshToken }) =>
       inTurn(async () => {

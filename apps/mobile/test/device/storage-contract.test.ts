@@ -66,6 +66,12 @@ describe.each([
     expect(await photoFiles.read(other, 'cut')).toBeNull();
   });
 
+  test('downloaded bytes are kept as a photo, whose size is known', async () => {
+    await photoFiles.save(user, 'cut', new Uint8Array(8).subarray(3));
+    expect(await photoFiles.list(user)).toEqual(['cut']);
+    expect([await photoFiles.sizeOf(user, 'cut'), await photoFiles.sizeOf(other, 'cut')]).toEqual([5, 0]);
+  });
+
   test('a photo is shown from one address', async () => {
     await photoFiles.keep(user, 'cut', prepared('a cut'));
     const uri = await photoFiles.displayUri(user, 'cut');

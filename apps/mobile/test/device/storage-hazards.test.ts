@@ -43,6 +43,12 @@ describe('photos', () => {
     expect(await photoFiles.list('user')).toEqual([]);
   });
 
+  test('a download that is only half written leaves no photo', async () => {
+    phone.files.isFull = true;
+    await expect(photoFiles.save('user', 'cut', new Uint8Array(8))).rejects.toThrow('No space left');
+    expect(await photoFiles.list('user')).toEqual([]);
+  });
+
   test('a copy that stops half way leaves no photo', async () => {
     await keepOne();
     phone.files.isFull = true;
