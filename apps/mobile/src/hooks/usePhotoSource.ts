@@ -2,7 +2,7 @@ import { photoPath, type PhotoSize } from '@fleet-tyres/shared';
 import { useQuery } from '@tanstack/react-query';
 import type { ImageSource } from 'expo-image';
 import { useState } from 'react';
-import { serverAddress } from '../device/server-address';
+import { useServer } from '../providers/server';
 import { useWorkspace } from '../providers/workspace';
 import { useSelected } from './useLive';
 
@@ -18,6 +18,7 @@ interface PhotoSource {
  */
 export function usePhotoSource(id: string, size: PhotoSize, isAwaited: boolean): PhotoSource {
   const workspace = useWorkspace();
+  const { address } = useServer();
   const isOffline = useSelected(workspace.status, () => workspace.status.get().isOffline);
   const circumstances = `${id}/${isAwaited}/${isOffline}`;
   const [failed, setFailed] = useState({ circumstances, times: 0 });
@@ -35,7 +36,7 @@ export function usePhotoSource(id: string, size: PhotoSize, isAwaited: boolean):
       // A call through the client renews the token only if it has run out.
       if (failures > 0) await workspace.api.me().catch(() => undefined);
       const headers = { Authorization: `Bearer ${workspace.accessToken() ?? ''}` };
-      return { uri: `${serverAddress() ?? ''}${photoPath(id, size)}`, headers };
+      return { uri: address + photoPath(id, size), headers };
     },
   });
   return {

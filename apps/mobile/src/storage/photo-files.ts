@@ -1,61 +1,71 @@
+/**
+ * A photo that only this phone has lies in the documents folder, which the system never purges. One that the
+ * server has too lies in the cache, which iOS does not copy to iCloud.
+ */
 import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoFiles } from '../sync/platform';
 
 const EXTENSION = '.jpg';
+const PLACES = ['document', 'cache'] as const;
+type Place = (typeof PLACES)[number];
 
 // Worked out on each call, because an iOS update moves the documents folder.
-const folderOf = (userId: string): Directory => new Directory(Paths.document, 'photos', userId);
-const fileOf = (userId: string, photoId: string): File => new File(folderOf(userId), photoId + EXTENSION);
+const folderIn = (place: Place, userId: string): Directory => new Directory(Paths[place], 'photos', userId);
+
+const fileIn = (place: Place, userId: string, photoId: string): File =>
+  new File(folderIn(place, userId), photoId + EXTENSION);
+
+const copiesOf = (userId: string, photoId: string): File[] =>
+  PLACES.map((place) => fileIn(place, userId, photoId)).filter((file) => file.exists);
+
+/** A write or a copy can stop half way and a move cannot, so each is made here first. */
 const stagedFile = (photoId: string): File => new File(Paths.cache, photoId + EXTENSION);
 
-async function moveIn(source: File, userId: string, photoId: string): Promise<void> {
-  folderOf(userId).create({ intermediates: true, idempotent: true });
-  await source.move(fileOf(userId, photoId), { overwrite: true });
+async function moveTo(place: Place, source: File, userId: string, photoId: string): Promise<void> {
+  folderIn(place, userId).create({ intermediates: true, idempotent: true });
+  await source.move(fileIn(place, userId, photoId), { overwrite: true });
 }
 
 export const photoFiles: PhotoFiles = {
-  keep: async (userId, photoId, temporaryUri) => moveIn(new File(temporaryUri), userId, photoId),
+  keep: async (userId, photoId, temporaryUri) => moveTo('document', new File(temporaryUri), userId, photoId),
 
   async save(userId, photoId, bytes) {
-    // A write can stop half way and a move cannot.
     const staged = stagedFile(photoId);
     staged.write(bytes);
-    await moveIn(staged, userId, photoId);
+    await moveTo('cache', staged, userId, photoId);
   },
 
-  async sizeOf(userId, photoId) {
-    const file = fileOf(userId, photoId);
-    return file.exists ? file.size : 0;
+  async markSpare(userId, photoId) {
+    const kept = fileIn('document', userId, photoId);
+    if (kept.exists) await moveTo('cache', kept, userId, photoId);
   },
+
+  sizeOf: async (userId, photoId) => copiesOf(userId, photoId)[0]?.size ?? 0,
 
   async read(userId, photoId) {
-    // Uploading a missing file fails like a lost connection, and would be retried for ever.
-    const file = fileOf(userId, photoId);
-    return file.exists ? { uri: file.uri, name: file.name, type: 'image/jpeg' } : null;
+    const [file] = copiesOf(userId, photoId);
+    return file ? { uri: file.uri, name: file.name, type: 'image/jpeg' } : null;
   },
 
-  async displayUri(userId, photoId) {
-    const file = fileOf(userId, photoId);
-    return file.exists ? file.uri : null;
-  },
+  displayUri: async (userId, photoId) => copiesOf(userId, photoId)[0]?.uri ?? null,
 
   async copy(fromUserId, toUserId, photoId) {
-    const original = fileOf(fromUserId, photoId);
-    if (!original.exists) return;
-    // A copy can stop half way and a move cannot, so the copy is made in the cache.
+    const [original] = copiesOf(fromUserId, photoId);
+    if (!original) return;
     const staged = stagedFile(photoId);
     await original.copy(staged, { overwrite: true });
-    await moveIn(staged, toUserId, photoId);
+    await moveTo('document', staged, toUserId, photoId);
   },
 
   async remove(userId, photoId) {
-    const file = fileOf(userId, photoId);
-    if (file.exists) file.delete();
+    for (const file of copiesOf(userId, photoId)) file.delete();
   },
 
   async list(userId) {
-    const folder = folderOf(userId);
-    const names = folder.exists ? folder.list().map(({ name }) => name) : [];
-    return names.filter((name) => name.endsWith(EXTENSION)).map((name) => name.slice(0, -EXTENSION.length));
+    const names = PLACES.map((place) => folderIn(place, userId))
+      .flatMap((folder) => (folder.exists ? folder.list() : []))
+      .map(({ name }) => name)
+      .filter((name) => name.endsWith(EXTENSION));
+    return [...new Set(names)].map((name) => name.slice(0, -EXTENSION.length));
   },
 };

@@ -24,6 +24,9 @@ export const photoFiles: PhotoFiles = {
 
   save: (userId, photoId, bytes) => set(keyOf(userId, photoId), bytes.slice().buffer, table),
 
+  // A browser has only one kind of storage.
+  markSpare: async () => undefined,
+
   read,
 
   sizeOf: async (userId, photoId) => (await get<ArrayBuffer>(keyOf(userId, photoId), table))?.byteLength ?? 0,

@@ -53,6 +53,7 @@ function scopedPhotos(getPrefix: Prefix): PhotoFiles {
   return {
     keep: byOwner(photoFiles.keep),
     save: byOwner(photoFiles.save),
+    markSpare: byOwner(photoFiles.markSpare),
     read: byOwner(photoFiles.read),
     sizeOf: byOwner(photoFiles.sizeOf),
     displayUri: byOwner(photoFiles.displayUri),

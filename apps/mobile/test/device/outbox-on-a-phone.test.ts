@@ -47,13 +47,15 @@ async function restartWithSignal() {
   return workspace;
 }
 
-test('photos arrive after a purged cache and an update, and then leave the phone', async () => {
+test('photos arrive after a purged cache and an update, and then leave the folder that iOS backs up', async () => {
   phone.files.purgeCache();
   phone.files.moveDocuments();
-  await restartWithSignal();
+  const workspace = await restartWithSignal();
   const { defects, photoIds } = backend.stored(organisation.id);
   expect([defects.length, photoIds.length]).toEqual([1, 2]);
+  await new Promise(setImmediate);
   expect(phone.files.kept()).toEqual([]);
+  expect(await workspace.localPhotoUri(photoIds[0])).toMatch(/^file:\/\/\/cache\//);
 });
 
 test('a photo whose file is gone fails alone', async () => {

@@ -72,6 +72,15 @@ describe.each([
     expect([await photoFiles.sizeOf(user, 'cut'), await photoFiles.sizeOf(other, 'cut')]).toEqual([5, 0]);
   });
 
+  test('a spare photo is still there, until it is removed', async () => {
+    await photoFiles.keep(user, 'cut', prepared('a cut'));
+    for (const id of ['cut', 'cut', 'missing']) await photoFiles.markSpare(user, id);
+    expect(await photoFiles.list(user)).toEqual(['cut']);
+    expect(await contentOf(await photoFiles.read(user, 'cut'))).toBe('a cut');
+    await photoFiles.remove(user, 'cut');
+    expect(await photoFiles.list(user)).toEqual([]);
+  });
+
   test('a photo is shown from one address', async () => {
     await photoFiles.keep(user, 'cut', prepared('a cut'));
     const uri = await photoFiles.displayUri(user, 'cut');
