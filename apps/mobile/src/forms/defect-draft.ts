@@ -47,15 +47,3 @@ export const describesAFault = (draft: DefectDraft): boolean =>
 /** The draft's tyre, if the vehicle's layout has since been changed to one without it. */
 export const missingTyre = ({ positionCode }: DefectDraft, vehicle: Vehicle | undefined): string | null =>
   vehicle && !vehicle.positions.some(({ code }) => code === positionCode) ? positionCode : null;
-
-/**
- * The draft as it will be sent. A vehicle that is not listed goes by its registration, since the server
- * may not have it yet.
- */
-export const asReported = (draft: DefectDraft, vehicle: Vehicle | undefined): DefectDraft => ({
-  ...draft,
-  ...(vehicle?.unlisted
-    ? { vehicleId: null, registration: vehicle.registration }
-    : draft.vehicleId !== null && { registration: null }),
-  positionCode: missingTyre(draft, vehicle) ? null : draft.positionCode,
-});

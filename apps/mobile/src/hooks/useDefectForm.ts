@@ -4,9 +4,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 import { readLocation } from '../device/location';
 import {
-  asReported,
   defectFormSchema,
   describesAFault,
+  missingTyre,
   newDefectDraft,
   type DefectSeed,
 } from '../forms/defect-draft';
@@ -20,6 +20,8 @@ import { useRecord } from './useLive';
 
 export interface DefectFormState extends Omit<DraftEditor<DefectDraft>, 'error'> {
   vehicle: Vehicle | undefined;
+  /** The tyre that will be sent. */
+  positionCode: string | null;
   errors: FieldErrors<DefectDraft>;
   send: () => void;
   keep: () => void;
@@ -46,7 +48,8 @@ export function useDefectForm(draftId: string | undefined, seed: DefectSeed | un
   const vehicle = useRecord(workspace.vehicles, draft.vehicleId);
   const guard = useLeaveGuard(describesAFault(draft));
 
-  const values = useMemo(() => asReported(draft, vehicle), [draft, vehicle]);
+  const positionCode = missingTyre(draft, vehicle) ? null : draft.positionCode;
+  const values = useMemo(() => ({ ...draft, positionCode }), [draft, positionCode]);
   const { formState, handleSubmit, trigger } = useForm({
     values,
     resetOptions: KEEP_CHECKS,
@@ -90,6 +93,7 @@ export function useDefectForm(draftId: string | undefined, seed: DefectSeed | un
   return {
     draft,
     vehicle,
+    positionCode,
     errors,
     change,
     send: () => attempt.run(send),

@@ -16,7 +16,7 @@ import { FaultChoices } from '../../components/fleet/FaultChoices';
 import { PhotoInput } from '../../components/fleet/PhotoInput';
 import { Body, Screen } from '../../components/controls/Screen';
 import { Question } from '../../components/controls/Sheet';
-import { missingTyre, withFault } from '../../forms/defect-draft';
+import { withFault } from '../../forms/defect-draft';
 import { useDefectForm } from '../../hooks/useDefectForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { ReportSummary } from './ReportSummary';
@@ -32,11 +32,10 @@ const SEVERITY_OPTIONS = SEVERITIES.map((value) => ({
 
 export function DefectForm({ route }: ScreenProps<'DefectForm'>): ReactElement {
   const form = useDefectForm(route.params.draftId, route.params.seed);
-  const { draft, vehicle, errors, guard, change } = form;
+  const { draft, vehicle, positionCode, errors, guard, change } = form;
   const { fault, category, severity } = draft;
   const registration = vehicle?.registration ?? draft.registration;
   const isUnlisted = draft.vehicleId === null ? registration !== null : vehicle?.unlisted === true;
-  const positionCode = missingTyre(draft, vehicle) ? null : draft.positionCode;
   const usualSeverity = fault && fault !== 'other' ? FAULT_DEFAULTS[fault].severity : severity;
   // A fault brings its category and severity, so one tap mends both.
   const faultError = errors.category && t('app.defectForm.chooseFault');
