@@ -72,7 +72,16 @@ test('the app keeps the good files, names HEIC, and leaves a transparent PNG whi
     await chooser.setFiles(files);
   }
 
+  // Safari opens a file chooser only while the tap itself is being handled.
+  await phone.page.evaluate(() => {
+    let tap;
+    addEventListener('click', (event) => {
+      if (event.isTrusted) tap = event;
+      else window.wasOpenedInTap = tap.eventPhase !== Event.NONE;
+    }, true);
+  });
   await pick(jpeg(Buffer.from('not a picture')));
+  expect(await phone.page.evaluate(() => window.wasOpenedInTap)).toBe(true);
   await phone.sees('That file could not be read as a photo. Try another.');
   await pick(await clearPng(), HEIC, jpeg(await samplePhoto()));
   await phone.sees(/^1 of 3 photos not added\. This browser cannot open HEIC photos\. Export it as a JPEG/);

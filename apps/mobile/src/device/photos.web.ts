@@ -2,7 +2,7 @@ import type { PhotoSource, PickedPhotos } from './contract';
 
 /**
  * The browser's own file chooser. expo-image-picker's refuses every file if one has no image type, as a
- * HEIC photo has none on Windows.
+ * HEIC photo has none on Windows. It waits for nothing, since Safari opens it only during the tap itself.
  */
 export function pickPhotos(source: PhotoSource, limit: number): Promise<PickedPhotos> {
   const input = document.createElement('input');

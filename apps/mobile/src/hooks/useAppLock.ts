@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useIsPickerOpen } from '../providers/lock';
 import { useWorkspace } from '../providers/workspace';
 import { useLive } from './useLive';
 
@@ -11,7 +10,6 @@ const GRACE_MS = 60_000;
 export function useAppLock(hasJustSignedIn: boolean): { isLocked: boolean; open: () => void } {
   const { isLockOn } = useLive(useWorkspace().preferences);
   const [isShut, setIsShut] = useState(isLockOn && !hasJustSignedIn);
-  const isPickerOpen = useIsPickerOpen();
   useEffect(() => {
     if (!isLockOn) return;
     let leftAt: number | null = null;
@@ -23,5 +21,5 @@ export function useAppLock(hasJustSignedIn: boolean): { isLocked: boolean; open:
     });
     return () => subscription.remove();
   }, [isLockOn]);
-  return { isLocked: isLockOn && isShut && !isPickerOpen, open: () => setIsShut(false) };
+  return { isLocked: isLockOn && isShut, open: () => setIsShut(false) };
 }

@@ -4,7 +4,6 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { PhotoSource } from '../device/contract';
 import { pickPhotos, recoverPhotos } from '../device/photos';
 import { preparePhoto } from '../device/prepare-photo';
-import { isPickerOpen } from '../providers/lock';
 import { useWorkspace } from '../providers/workspace';
 import { useAttempt } from './useAttempt';
 
@@ -49,19 +48,19 @@ export function usePhotoCapture({ ids, max, isAwaitingPhoto, onChange }: PhotoSl
     if (count > 0) setProblem(total === 1 ? reason : t('app.photos.someNotAdded', { count, total, reason }));
   }
 
-  async function pick(source: PhotoSource): Promise<string[]> {
-    const picked = await pickPhotos(source, room);
+  async function pick(source: PhotoSource, ready: Promise<void>): Promise<string[]> {
+    const picked = await pickPhotos(source, room, ready);
     if (picked.outcome === 'picked') return picked.uris;
     setProblem(t(picked.outcome === 'stuck' ? 'app.photos.stuck' : `app.photos.${source}Denied`));
-    return picked.outcome === 'denied' && source === 'camera' ? pick('library') : [];
+    return picked.outcome === 'denied' && source === 'camera' ? pick('library', ready) : [];
   }
 
   async function add(source: PhotoSource): Promise<void> {
     setProblem(null);
+    const stored = onChange({ isAwaitingPhoto: true });
     // Behind any other form's photos, whose originals the picker would clear.
-    await preparing(() => onChange({ isAwaitingPhoto: true }));
-    isPickerOpen.set(true);
-    const originals = await pick(source).finally(() => isPickerOpen.set(false));
+    const ready = preparing(() => stored);
+    const originals = await pick(source, ready);
     await preparing(() => attach(originals));
   }
 
@@ -81,8 +80,6 @@ export function usePhotoCapture({ ids, max, isAwaitingPhoto, onChange }: PhotoSl
   const onOpen = useEffectEvent(() => isAwaitingPhoto && runAwaited(recover));
   useEffect(() => {
     onOpen();
-    // A picker whose activity was recreated never answers, and must not hold the lock open.
-    return () => isPickerOpen.set(false);
   }, []);
 
   return { add: (source) => runAwaited(() => add(source)), isBusy, problem: error ?? problem };

@@ -85,7 +85,7 @@ export function ScrollArea({ children, contentStyle, tabIndex }: Props): ReactEl
   );
 }
 
-/** For a sheet, whose footer does not scroll with the screen that opened it. */
+/** For a modal, which does not scroll with the screen that opened it. */
 export function OutsideScrollArea({ children }: { children: ReactNode }): ReactElement {
   return (
     <RevealContext value={noop}>

@@ -1,15 +1,15 @@
 import { t, type Tone } from '@fleet-tyres/shared';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsLocked } from '../../providers/lock';
 import { FIXED, GUTTER, RADIUS, usePalette } from '../../theme';
 import { Button, IconButton } from './Button';
 import { Heading } from './Card';
 import { Column, Row } from './Layout';
-import { OutsideScrollArea, ScrollArea } from './ScrollArea';
+import { Overlay } from './Overlay';
+import { ScrollArea } from './ScrollArea';
 import { firstTapOnly } from './second-tap';
-import { Pinned, Text } from './Text';
+import { Text } from './Text';
 
 interface Props {
   title: string;
@@ -26,14 +26,7 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactElement
   // A keyboard that is already open would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={!useIsLocked()}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + GUTTER }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={firstTapOnly(() => onClose())} style={styles.outside} />
         <View
@@ -41,21 +34,15 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactElement
         >
           <Row style={styles.title}>
             <Column grow>
-              <Pinned>
-                <Heading>{title}</Heading>
-              </Pinned>
+              <Heading>{title}</Heading>
             </Column>
             <IconButton icon="close" label={t('app.close')} color={palette.quietWords} onPress={onClose} />
           </Row>
           <ScrollArea contentStyle={styles.content}>{children}</ScrollArea>
-          {footer && (
-            <Column style={styles.footer}>
-              <OutsideScrollArea>{footer}</OutsideScrollArea>
-            </Column>
-          )}
+          {footer && <Column style={styles.footer}>{footer}</Column>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -11,8 +11,7 @@ import { THUMBNAIL } from './Photo';
 import { PhotoStrip } from './PhotoStrip';
 
 interface Props extends PhotoSlots {
-  /** Given where the photos can be ringed. */
-  rings?: readonly Ring[];
+  rings: readonly Ring[];
   onChange: (change: Parameters<PhotoSlots['onChange']>[0] & { rings?: Ring[] }) => Promise<void>;
 }
 
@@ -23,9 +22,9 @@ export function PhotoInput(slots: Props): ReactElement {
   const remove = (removed: string): void =>
     void onChange({
       photoIds: ids.filter((id) => id !== removed),
-      ...(rings && { rings: rings.filter(({ photoId }) => photoId !== removed) }),
+      rings: rings.filter(({ photoId }) => photoId !== removed),
     });
-  const isUnringed = ids.length > 0 && rings?.length === 0;
+  const isUnringed = ids.length > 0 && rings.length === 0;
   return (
     <Labelled
       label={t('app.photos.title', { used: ids.length, max })}
@@ -34,7 +33,7 @@ export function PhotoInput(slots: Props): ReactElement {
       <PhotoStrip
         ids={ids}
         rings={rings}
-        onRings={rings && ((changed) => void onChange({ rings: changed }))}
+        onRings={(changed) => void onChange({ rings: changed })}
         onRemove={isBusy ? undefined : remove}
       />
       {ids.length < max && (

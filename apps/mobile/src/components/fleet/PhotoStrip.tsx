@@ -4,7 +4,6 @@ import { IconButton } from '../controls/Button';
 import { Column, Row } from '../controls/Layout';
 import { Photo } from './Photo';
 import { PhotoViewer } from './PhotoViewer';
-import { Pinned } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 
 interface Props {
@@ -51,7 +50,6 @@ export function PhotoStrip({
         </Column>
       ))}
       {shown !== null && (
-        <Pinned>
           <PhotoViewer
             ids={ids}
             awaitedIds={awaitedIds}
@@ -60,7 +58,6 @@ export function PhotoStrip({
             index={shown}
             onShow={setShown}
           />
-        </Pinned>
       )}
     </Row>
   );

@@ -1,12 +1,12 @@
 import { t, type Ring } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsLocked } from '../../providers/lock';
 import { FIXED, GUTTER, usePalette } from '../../theme';
 import { Button, IconButton } from '../controls/Button';
 import { Row } from '../controls/Layout';
+import { Overlay } from '../controls/Overlay';
 import { Photo } from './Photo';
 import { PhotoRinger } from './PhotoRinger';
 import { Text } from '../controls/Text';
@@ -35,13 +35,7 @@ export function PhotoViewer({ ids, awaitedIds, rings, onRings, index, onShow }: 
   const otherRings = rings.filter((other) => other !== ring);
   const color = FIXED.onViewer;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={!useIsLocked()}
-      aria-label={title}
-      onRequestClose={() => onShow(null)}
-    >
+    <Overlay title={title} onClose={() => onShow(null)}>
       {/* On Android a modal is outside the app's gesture root. */}
       <GestureHandlerRootView
         style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
@@ -90,7 +84,7 @@ export function PhotoViewer({ ids, awaitedIds, rings, onRings, index, onShow }: 
           </Row>
         )}
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -13,6 +13,7 @@ const fresh = () => ({
   opened: 0,
   /** The user stays in it until this resolves. */
   until: null,
+  onScreenUntil: 0,
 });
 
 const freshCamera = () => ({
@@ -46,7 +47,10 @@ async function pick(source, limit) {
   if (source.isMissing) throw codedError('ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT');
   if (camera.isPickerOpen) return CANCELLED;
   source.opened += 1;
+  source.onScreenUntil = Infinity;
   await source.until;
+  // ImagePickerHandler.swift answers first, and only then starts to slide the picker away.
+  source.onScreenUntil = Date.now() + 500;
   const assets = source.photos.slice(0, limit).map((size) => write(originalOf(size)));
   if (assets.length > 0) return { canceled: false, assets };
   // A person takes a moment to cancel.
