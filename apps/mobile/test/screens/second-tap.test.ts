@@ -9,7 +9,6 @@ import {
   launchAs,
   listed,
   openSheet,
-  passTyres,
   resolveDefect,
   startInspection,
   stored,
@@ -57,25 +56,36 @@ describe('on the defect form', () => {
     expect(headings()).toContain('Sample Inspector');
   });
 
-  it.each([
-    [{ afterMs: 80 }, 'Cut'],
-    [{ afterMs: 350, pageY: 320 }, 'Cut'],
-    [{ afterMs: 80, pageY: 360 }, 'Flat'],
-    [{ afterMs: 500 }, 'Flat'],
-  ])('counts only if it is later or elsewhere: %j leaves %s', async (second, chosen) => {
-    await tap('Cut');
-    await tapAgain('Flat', second);
+  it('counts only if it is later or elsewhere', async () => {
+    for (const [second, chosen] of [
+      [{ afterMs: 80 }, 'Cut'],
+      [{ afterMs: 350, pageY: 320 }, 'Cut'],
+      [{ afterMs: 80, pageY: 340 }, 'Flat'],
+      [{ afterMs: 500 }, 'Flat'],
+    ]) {
+      await tap('Cut');
+      await tapAgain('Flat', second);
+      expect(control(chosen)).toBeChecked();
+    }
+  });
 
-    expect(control(chosen)).toBeChecked();
+  it('never shuts out a finger that keeps tapping', async () => {
+    await tap('Cut');
+    await tapAgain('Flat', { afterMs: 300 });
+    await tapAgain('Flat', { afterMs: 300 });
+
+    expect(control('Flat')).toBeChecked();
   });
 });
 
-it('on Finish shows the summary and submits nothing', async () => {
+it('counts on Next after typing, but on Finish shows the summary and submits nothing', async () => {
   await launchAs(fleet.inspector);
   await startInspection();
-  await passTyres(3);
-  await type('8');
-  await tap('Finish');
+  await tap('Same for all three');
+  for (const button of ['Next', 'Next', 'Next', 'Finish']) {
+    await type('8');
+    await tapAgain(button);
+  }
   await tapAgain('Submit inspection');
 
   expect(stored().inspections).toEqual([]);
@@ -100,6 +110,17 @@ it('on Reopen only opens its sheet', async () => {
 
   expect(openSheet()).toBeDefined();
   expect(stored().defects).toMatchObject([{ status: 'resolved' }]);
+});
+
+it('on Reject does not send a kept draft', async () => {
+  await addDefect(vehicle);
+  await launchAs(fleet.manager);
+  await tap('Defects', 'AB12CDE', 'Reject', 'Raised in error');
+  await fill(/^Details/, 'Wrong vehicle');
+  await tap('Close', 'Reject');
+  await tapAgain('Reject defect');
+
+  expect(stored().defects).toMatchObject([{ status: 'open' }]);
 });
 
 it('on a stepper counts', async () => {

@@ -5,6 +5,7 @@ import { OWN_TEXT_SCALE } from '../../theme/text-scale';
 import { FIELD_TAPS } from './field-taps';
 import { Icon } from './Icon';
 import { Labelled } from './Labelled';
+import { forgetTap } from './second-tap';
 
 export type FieldHandle = TextInput;
 
@@ -17,7 +18,7 @@ interface Props extends TextInputProps {
   ref?: Ref<FieldHandle>;
 }
 
-function Input({ label, error, isInvalid, style, ...props }: Omit<Props, 'hint'>): ReactElement {
+function Input({ label, error, isInvalid, style, onChangeText, ...props }: Omit<Props, 'hint'>): ReactElement {
   const palette = usePalette();
   const borderColor = error || isInvalid ? palette.danger.ink : palette.neutral.shape;
   return (
@@ -28,6 +29,10 @@ function Input({ label, error, isInvalid, style, ...props }: Omit<Props, 'hint'>
       returnKeyType={props.multiline ? undefined : 'done'}
       {...FIELD_TAPS}
       {...props}
+      onChangeText={(text) => {
+        forgetTap();
+        onChangeText?.(text);
+      }}
       style={[
         styles.input,
         props.multiline && styles.multiline,

@@ -3,10 +3,11 @@
  * by its time and place on the screen, and not by the control that it hits.
  */
 import type { GestureResponderEvent } from 'react-native';
-import { TARGET } from '../../theme';
 
 /** From one lift of the finger to the next. */
 const SECOND_TAP_MS = 450;
+/** About 5 mm. Controls are at least 48 apart, so a quick tap on the next one counts. */
+const SAME_PLACE = 32;
 
 interface Tap {
   x: number;
@@ -36,11 +37,16 @@ export const isSecondTap = ({ x, y, at, isRepeatable }: Tap): boolean =>
   lastTap !== null &&
   !(isRepeatable && lastTap.isRepeatable) &&
   Math.abs(at - lastTap.at) < SECOND_TAP_MS &&
-  Math.hypot(x - lastTap.x, y - lastTap.y) < TARGET;
+  Math.hypot(x - lastTap.x, y - lastTap.y) < SAME_PLACE;
 
 /** For a text field: its keyboard can push a button under the finger. */
 export function rememberTap(event: GestureResponderEvent): void {
   lastTap = tapOf(event);
+}
+
+/** Whoever has typed since their last tap means the next one. */
+export function forgetTap(): void {
+  lastTap = null;
 }
 
 /** Wraps a press handler so that a second tap does nothing. */
