@@ -75,10 +75,14 @@ test('the app keeps the good files, names HEIC, and leaves a transparent PNG whi
   // Safari opens a file chooser only while the tap itself is being handled.
   await phone.page.evaluate(() => {
     let tap;
-    addEventListener('click', (event) => {
-      if (event.isTrusted) tap = event;
-      else window.wasOpenedInTap = tap.eventPhase !== Event.NONE;
-    }, true);
+    addEventListener(
+      'click',
+      (event) => {
+        if (event.isTrusted) tap = event;
+        else window.wasOpenedInTap = tap.eventPhase !== Event.NONE;
+      },
+      true,
+    );
   });
   await pick(jpeg(Buffer.from('not a picture')));
   expect(await phone.page.evaluate(() => window.wasOpenedInTap)).toBe(true);

@@ -34,7 +34,11 @@ const open = (source: PhotoSource, limit: number): Promise<Picker.ImagePickerRes
       });
 
 /** Takes one photo or chooses up to `limit`. Android may end the app meanwhile, so it waits for `ready`. */
-export async function pickPhotos(source: PhotoSource, limit: number, ready: Promise<void>): Promise<PickedPhotos> {
+export async function pickPhotos(
+  source: PhotoSource,
+  limit: number,
+  ready: Promise<void>,
+): Promise<PickedPhotos> {
   await ready;
   // To the picker, a limit of 0 means no limit.
   if (limit < 1) return { outcome: 'picked', uris: [] };

@@ -49,7 +49,11 @@ export function useDefectForm(draftId: string | undefined, seed: DefectSeed | un
   const guard = useLeaveGuard(describesAFault(draft));
 
   const positionCode = missingTyre(draft, vehicle) ? null : draft.positionCode;
-  const values = useMemo(() => ({ ...draft, positionCode }), [draft, positionCode]);
+  // Only a typed registration is checked. That of a chosen vehicle is kept to name it if it is deleted.
+  const values = useMemo(
+    () => ({ ...draft, positionCode, registration: draft.vehicleId ? null : draft.registration }),
+    [draft, positionCode],
+  );
   const { formState, handleSubmit, trigger } = useForm({
     values,
     resetOptions: KEEP_CHECKS,

@@ -1,3 +1,4 @@
+import { severityRank } from '@fleet-tyres/shared';
 import { useIsFocused } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { useSyncExternalStore } from 'react';
@@ -21,9 +22,10 @@ export function useDraftList(): Draft[] {
 export function useDraftsWithFaults(): Draft[] {
   const { defects } = useWorkspace();
   const { organisation } = useMe();
-  return useDraftList().filter(
-    (draft) =>
-      draft.kind === 'defect' ||
-      (draft.kind === 'inspection' && countUnreported(draft, organisation, defects.get()) > 0),
-  );
+  return useDraftList().filter((draft) => {
+    if (draft.kind === 'defect') return true;
+    if (draft.kind === 'inspection') return countUnreported(draft, organisation, defects.get()) > 0;
+    const known = defects.find(draft.defectId)?.severity ?? 'low';
+    return severityRank(draft.changes.severity ?? known) > severityRank(known);
+  });
 }

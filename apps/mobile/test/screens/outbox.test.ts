@@ -52,6 +52,14 @@ it('names a draft that holds a fault, and does not say that everything is sent',
   expect(words()).toContain('Everything is sent');
 });
 
+it('names a draft that raises a severity, and not one that only adds a note', async () => {
+  await report();
+  await tap('Saved', 'Add note', 'Take photo', 'Close');
+  await tap(/^(Correct|Raise severity)$/, 'Critical', 'Close', 'Back', /^Outbox/);
+
+  expect(alerts()).toEqual(['1 draft holds a fault that is not sent']);
+});
+
 it('tells two reports on one vehicle apart by fault and reference', async () => {
   await goOffline();
   await report('Cut');

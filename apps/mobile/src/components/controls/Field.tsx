@@ -18,7 +18,14 @@ interface Props extends TextInputProps {
   ref?: Ref<FieldHandle>;
 }
 
-function Input({ label, error, isInvalid, style, onChangeText, ...props }: Omit<Props, 'hint'>): ReactElement {
+function Input({
+  label,
+  error,
+  isInvalid,
+  style,
+  onChangeText,
+  ...props
+}: Omit<Props, 'hint'>): ReactElement {
   const palette = usePalette();
   const borderColor = error || isInvalid ? palette.danger.ink : palette.neutral.shape;
   return (

@@ -50,14 +50,14 @@ export function PhotoStrip({
         </Column>
       ))}
       {shown !== null && (
-          <PhotoViewer
-            ids={ids}
-            awaitedIds={awaitedIds}
-            rings={rings}
-            onRings={onRings}
-            index={shown}
-            onShow={setShown}
-          />
+        <PhotoViewer
+          ids={ids}
+          awaitedIds={awaitedIds}
+          rings={rings}
+          onRings={onRings}
+          index={shown}
+          onShow={setShown}
+        />
       )}
     </Row>
   );

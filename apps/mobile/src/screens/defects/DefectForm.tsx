@@ -49,7 +49,7 @@ export function DefectForm({ route }: ScreenProps<'DefectForm'>): ReactElement {
       footer={
         <>
           <Callout message={problem} />
-          {registration && !problem && (
+          {registration && !reason && (
             <ReportSummary
               registration={registration}
               positionCode={positionCode}

@@ -5,7 +5,8 @@ import { Button } from '../../components/controls/Button';
 import { Callout } from '../../components/controls/Callout';
 import { Card } from '../../components/controls/Card';
 import { DELIVERY_LOOK, useAwaitsSignIn } from '../../components/fleet/Delivery';
-import { Row } from '../../components/controls/Layout';
+import { Photo } from '../../components/fleet/Photo';
+import { Column, Row } from '../../components/controls/Layout';
 import { Pill } from '../../components/controls/Pill';
 import { Question } from '../../components/controls/Sheet';
 import { Text } from '../../components/controls/Text';
@@ -35,7 +36,7 @@ export function OutboxCard({ entry, now }: { entry: OutboxEntry; now: number }):
   const navigation = useNavigation();
   const { run, error } = useAttempt();
   const [isAsking, setIsAsking] = useState(false);
-  const { id, title, detail, state, reason, defectId } = entry;
+  const { id, title, detail, state, reason, defectId, photoId } = entry;
   const awaitsSignIn = useAwaitsSignIn(state);
   const discard = (): void => {
     setIsAsking(false);
@@ -50,10 +51,15 @@ export function OutboxCard({ entry, now }: { entry: OutboxEntry; now: number }):
           {...DELIVERY_LOOK[state]}
         />
       </Row>
-      {detail ? <Text>{detail}</Text> : null}
-      <Text variant="small" tone="neutral">
-        {progressOf(entry, now)}
-      </Text>
+      <Row gap={12}>
+        <Column grow>
+          {detail ? <Text>{detail}</Text> : null}
+          <Text variant="small" tone="neutral">
+            {progressOf(entry, now)}
+          </Text>
+        </Column>
+        {photoId && <Photo id={photoId} size="thumb" isAwaited />}
+      </Row>
       {reason && !awaitsSignIn && (
         <Text variant="label" tone={DELIVERY_LOOK[state].tone}>
           {reason}
