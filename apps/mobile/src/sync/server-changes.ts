@@ -14,20 +14,20 @@ function mergeList<Name extends ListName>(
 }
 
 /**
- * The one way in for the server's records, from a pull or a reply. `mark` is `currentMark()` from before the
- * request. A reply with no counter loses to whatever crossed it, since the next pull brings its record again.
+ * Stores the server's records from a pull or a reply. `mergesBefore` is `mergeCount()` from before the request.
+ * A reply with no `asOf` never replaces a copy that arrived meanwhile. If it was the newer, the next pull brings it.
  */
 export async function storeServerChanges(
   state: WorkspaceState,
   { asOf = -1, ...lists }: ServerChanges,
-  mark: number,
+  mergesBefore: number,
 ): Promise<void> {
   const { caches } = state;
-  const origin = { mark, asOf };
+  const origin = { mergesBefore, asOf };
   const names = LIST_NAMES.filter((name) => lists[name]);
   for (const name of names) await caches[name].load();
   // After a restore, the copies about to be replaced may hold the only record of this user's actions.
-  const defects = lists.defects?.items.filter(({ id }) => !caches.defects.isOvertaken(id, origin));
+  const defects = lists.defects?.items.filter(({ id }) => !caches.defects.hasNewerCopy(id, origin));
   if (defects) await requeueLostEvents(state, defects);
   for (const name of names) mergeList(caches, name, lists, origin);
   for (const name of names) await caches[name].write();

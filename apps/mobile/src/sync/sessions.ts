@@ -10,7 +10,7 @@ import { createSignIn } from './sign-in';
 import type { OpenOptions } from './state';
 import { encode } from './store/format';
 import { SIGNED_IN_KEY, keysUnder, userKey } from './store/keys';
-import { countUnsentOnPhone } from './store/left-work';
+import { countUnsentOnPhone } from './store/stranded-work';
 import { forgetRemovedUser } from './store/removed-user';
 import { readValue } from './store/stored-value';
 import { clockOffset, readUserRecord, type Profile } from './store/user-records';
@@ -88,7 +88,7 @@ export function createSessions(platform: Platform): Sessions {
         .catch(noop);
   }
 
-  /** The records go before the session, so that after a kill the next launch hears again and finishes the job. */
+  /** The records are deleted before the tokens, so that after a kill the server tells the next launch again. */
   function forgetRemoved(userId: string): Promise<void> {
     const stopsBefore = stops;
     return changeSession(async () => {

@@ -1,7 +1,8 @@
 import { noop } from 'es-toolkit';
+import { createAccountActions } from './actions/account';
 import { createCaptureActions } from './actions/captures';
 import { discard } from './actions/discard';
-import { createOfficeActions } from './actions/office';
+import { createScheduleActions } from './actions/schedules';
 import { createStranded } from './actions/stranded';
 import { applyQueuedCorrections, createVehicleActions } from './actions/vehicles';
 import { sendOnce, type BackgroundSender } from './background-sender';
@@ -11,7 +12,7 @@ import { createSender } from './outbox/sender';
 import { createPhotoKeeper } from './photos/photo-keeper';
 import type { Tokens } from './platform';
 import { createPuller } from './pull/puller';
-import { retryWhenRecordsReturn } from './restore/requeue';
+import { retryWhenRecordsReturn } from './restore/missing-records';
 import { openState, type OpenOptions } from './state';
 import { createOutboxView } from './views/outbox';
 import { createRecordViews } from './views/records';
@@ -34,10 +35,10 @@ export async function openWorkspace(options: OpenOptions): Promise<OpenWorkspace
   const captures = createCaptureActions(state, lists);
   const { findStranded, ...stranded } = createStranded(state);
   const sender = createSender(state, () => void puller.pull());
-  const { tidy, download, withRoom, ...photos } = createPhotoKeeper(state, sender.idle);
+  const { deleteUnwanted, downloadWanted, freeSpaceIfFull, ...photos } = createPhotoKeeper(state, sender.idle);
   const puller = createPuller(state, (followsFailure) => {
     if (followsFailure) sender.reconnect();
-    void download();
+    void downloadWanted();
   });
   applyQueuedCorrections(state);
 
@@ -50,18 +51,19 @@ export async function openWorkspace(options: OpenOptions): Promise<OpenWorkspace
     await puller.idle();
   }
 
-  async function readTheRest(): Promise<void> {
+  async function loadAfterLaunch(): Promise<void> {
     for (const name of LIST_NAMES) await caches[name].load();
     retryWhenRecordsReturn(state);
     await findStranded(storage.keys).catch(noop);
-    await tidy();
+    await deleteUnwanted();
   }
 
   const workspace: Workspace = {
     ...lists,
     ...createSummaries(state, lists),
     ...createVehicleActions(state, lists),
-    ...createOfficeActions(state, lists),
+    ...createScheduleActions(state, lists),
+    ...createAccountActions(state, lists),
     ...photos,
     ...stranded,
     drafts: work.drafts,
@@ -75,9 +77,9 @@ export async function openWorkspace(options: OpenOptions): Promise<OpenWorkspace
     newId: () => platform.newId(),
     saveDraft: work.saveDraft,
     discardDraft: work.discardDraft,
-    reportDefect: (input) => withRoom(() => captures.reportDefect(input)),
-    actOnDefect: (request) => withRoom(() => captures.actOnDefect(request)),
-    finishInspection: (input) => withRoom(() => captures.finishInspection(input)),
+    reportDefect: (input) => freeSpaceIfFull(() => captures.reportDefect(input)),
+    actOnDefect: (request) => freeSpaceIfFull(() => captures.actOnDefect(request)),
+    finishInspection: (input) => freeSpaceIfFull(() => captures.finishInspection(input)),
     syncNow,
     refresh: puller.pull,
     setConnected(isConnectedNow) {
@@ -95,7 +97,7 @@ export async function openWorkspace(options: OpenOptions): Promise<OpenWorkspace
   return {
     workspace,
     begin() {
-      void readTheRest();
+      void loadAfterLaunch();
       void syncNow();
     },
     resume(tokens) {

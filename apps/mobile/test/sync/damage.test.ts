@@ -80,9 +80,9 @@ test.each(['corrupt', 'unreadable'])(
   'a stored list that is %s is reported and fetched again',
   async (how) => {
     const { phone, keyLike, records, faults } = await threeUnsentReports();
-    const shelf = keyLike('/vehicles/');
-    if (how === 'corrupt') records.set(shelf, '[{"id":');
-    else faults.isUnreadable = (key) => key === shelf;
+    const listKey = keyLike('/vehicles/');
+    if (how === 'corrupt') records.set(listKey, '[{"id":');
+    else faults.isUnreadable = (key) => key === listKey;
     await phone.relaunch();
     expect(phone.app.notices.get()).toMatchObject([{ kind: 'unreadableRecord' }]);
     await phone.goOnline();

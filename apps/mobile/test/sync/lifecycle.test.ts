@@ -19,8 +19,8 @@ test('every action works from a cold start with no network, and shows as pending
   });
   expect(pending.events.map(({ action }) => action)).toEqual(['raise', 'acknowledge', 'resolve']);
   await phone.goOnline();
-  expect(phone.app.defects.find(id)).toEqual({ ...pending, unsentEventIds: [] });
-  expect(yard.defect(id).events).toEqual(pending.events);
+  expect(pending).toMatchObject(yard.defect(id));
+  expect(phone.app.defects.find(id)).toMatchObject({ ...yard.defect(id), unsentEventIds: [] });
 });
 
 test('a resolve whose reply was lost does not close the defect again after a reopen', async () => {

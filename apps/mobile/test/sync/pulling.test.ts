@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { createSessions } from '../../src/sync/sessions';
 import { settle } from './support/manual-clock';
-import { WORN, defectDraft, foreign, gate } from './support/samples';
+import { WORN, answer, defectDraft, foreign, gate } from './support/samples';
 import { createYard } from './support/yard';
 
 const addFleet = (yard, count: number) =>
@@ -182,6 +182,16 @@ test('a first pull shows each page as it comes, and resumes after a kill', async
   expect([phone.app.vehicles.get().length, phone.app.status.get().firstPull]).toEqual([201, null]);
   expect(phone.sent('vehicleFeed').filter(({ input }) => !input.query.since)).toHaveLength(1);
   expect(phone.platform.records.size).toBeLessThan(20);
+});
+
+test('a new report is sent while the first pull is still loading', async () => {
+  const yard = createYard();
+  const phone = yard.newPhone();
+  phone.link.inject({ kind: 'hold', until: gate().until }, { calls: ['vehicleFeed'] });
+  await phone.signIn(yard.inspector);
+  const id = await phone.report({ vehicleId: null, registration: 'AB12CDE' });
+  expect(yard.defect(id).vehicleId).toBe(yard.vehicle.id);
+  expect(phone.app.status.get()).toMatchObject({ unsent: 0, lastSyncAt: null });
 });
 
 test('a save does not wait for a pull’s writes', async () => {

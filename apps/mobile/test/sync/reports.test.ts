@@ -36,8 +36,10 @@ describe('a report by registration', () => {
 
     const first = await phone.report(HIRED);
     const second = await phone.report({ vehicleId: phone.app.defects.find(first).vehicleId });
+    await phone.inspect({}, {}, phone.app.vehicles.find(phone.app.defects.find(first).vehicleId));
     const listed = yard.backend.addVehicle(yard.organisation.id, { registration: 'HIRE1' });
     await phone.goOnline();
+    expect(yard.stored().inspections).toMatchObject([{ vehicleId: listed.id }]);
     expect([first, second].map((id) => yard.defect(id).vehicleId)).toEqual([listed.id, listed.id]);
     expect(phone.app.vehicles.get().map(({ id }) => id)).toEqual([yard.vehicle.id, listed.id]);
   });

@@ -85,7 +85,9 @@ test.each([
     const before = yard.stored();
     yard.backend.restore(backup);
 
-    for (const name of [...order, ...order]) await phones[name].sync();
+    yard.backend.revokeSessions();
+    for (const name of order) await phones[name].signIn(phones[name].app.me.get().user);
+    for (const name of order) await phones[name].sync();
     expect(yard.stored()).toMatchObject({
       defects: before.defects,
       vehicles: before.vehicles,

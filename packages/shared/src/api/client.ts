@@ -23,7 +23,8 @@ export interface ApiClient extends JsonCalls {
     id: string;
     file: PhotoFile;
     onProgress?: (fraction: number) => void;
-  }): Promise<PhotoReceipt>;
+    withChanges?: boolean;
+  }): Promise<PhotoReceipt & { changedRecords?: ChangedRecords }>;
   /** Bytes, because React Native cannot make a Blob from them. */
   downloadPhoto(photo: { id: string; size: PhotoSize }): Promise<Uint8Array<ArrayBuffer>>;
   importVehicles(form: {

@@ -22,6 +22,7 @@ export interface HttpOptions {
 }
 
 interface HttpRequest extends AxiosRequestConfig {
+  params?: object;
   onProgress?: (fraction: number) => void;
   /** The size of the file that it carries, where that is known. */
   fileBytes?: number;
@@ -102,6 +103,16 @@ export function createHttpClient({ baseUrl, accessToken, transport, signal }: Ht
     return reply;
   }
 
+  async function ask<Reply>(
+    request: HttpRequest,
+    schema: z.ZodType<Reply>,
+    withChanges = false,
+  ): Promise<Reply> {
+    if (!withChanges) return replyOf(await send(request), schema);
+    const response = await send({ ...request, params: { ...request.params, withChanges } });
+    return { ...replyOf(response, schema), ...replyOf(response, withChangesSchema) };
+  }
+
   async function download(request: HttpRequest, type: string): Promise<Uint8Array<ArrayBuffer>> {
     const response = await send({ ...request, responseType: 'arraybuffer' });
     const bytes = new Uint8Array(response.data as ArrayBuffer);
@@ -113,34 +124,29 @@ export function createHttpClient({ baseUrl, accessToken, transport, signal }: Ht
   const callOf = ({ route, reply }: Call) => {
     const [method, path = ''] = route.split(' ');
     return async ({ params, query, body, withChanges }: CallParts = {}): Promise<unknown> => {
-      const response = await send({
-        method,
-        url: path.replace(':id', encodeURIComponent(params?.id ?? '')),
-        params: withChanges ? { ...query, withChanges } : query,
-        data: body ?? (method === 'POST' ? {} : undefined),
-      });
-      const own = replyOf(response, reply) as object;
-      return withChanges ? { ...own, ...replyOf(response, withChangesSchema) } : own;
+      const url = path.replace(':id', encodeURIComponent(params?.id ?? ''));
+      const data = body ?? (method === 'POST' ? {} : undefined);
+      return ask({ method, url, params: query, data }, reply, withChanges);
     };
   };
 
   return {
     ...(mapValues(CALLS, callOf) as JsonCalls),
-    async uploadPhoto({ id, file, onProgress }) {
+    async uploadPhoto({ id, file, onProgress, withChanges }) {
       const data = new FormData();
       data.append('id', id);
       // React Native's FormData takes a `{uri, name, type}` part where the DOM's takes a Blob.
       data.append('file', file as Blob);
       const fileBytes = 'size' in file ? file.size : undefined;
-      const response = await send({ method: 'POST', url: '/photos', data, onProgress, fileBytes });
-      return replyOf(response, photoReceiptSchema);
+      const request = { method: 'POST', url: '/photos', data, onProgress, fileBytes };
+      return ask(request, photoReceiptSchema, withChanges);
     },
     async importVehicles({ fields, file, name, onProgress }) {
       const data = new FormData();
       for (const [field, value] of Object.entries(fields)) data.append(field, value);
       data.append('file', file, name);
       const request = { method: 'POST', url: '/vehicles/import', data, onProgress, fileBytes: file.size };
-      return replyOf(await send(request), vehicleImportSchema);
+      return ask(request, vehicleImportSchema);
     },
     downloadPhoto: ({ id, size }) => download({ url: photoPath(id, size) }, 'image/jpeg'),
     async downloadDefectsCsv({ query }) {

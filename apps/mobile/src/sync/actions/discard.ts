@@ -10,7 +10,7 @@ import type { WorkspaceState } from '../state';
 export function canDiscard(outbox: Outbox, { item }: QueuedItem): boolean {
   if (item.state !== 'refused') return false;
   const isClash = item.kind === 'addVehicle' && item.errorCode === 'registration_used';
-  return !isClash || outbox.about(item.id).every(({ captureId }) => captureId === item.id);
+  return !isClash || outbox.forVehicle(item.id).every(({ captureId }) => captureId === item.id);
 }
 
 /** The items that would only be refused in their turn, or would make no sense, without this one. */

@@ -8,7 +8,7 @@ import { kindOf, type NewOutboxItem, type OutboxItem } from '../kinds';
 import { noteItem, photoItem, placeItems, withPhotoItems, withdrawalItem } from '../outbox/new-items';
 import type { WorkspaceState } from '../state';
 import { usersWithWork } from '../store/keys';
-import { readLeftWork } from '../store/left-work';
+import { readStrandedItems } from '../store/stranded-work';
 import { readUserRecord } from '../store/user-records';
 import { removeUnusedPhotos, writeWork } from '../store/work-records';
 import { assertAllowed } from './checks';
@@ -76,14 +76,14 @@ export function createStranded(state: WorkspaceState): Stranded {
   async function findStranded(keys: readonly string[]): Promise<void> {
     const found: StrandedWork[] = [];
     for (const userId of usersWithWork(keys).filter((id) => id !== storage.userId)) {
-      const left = await readLeftWork(store, userId, keys);
+      const theirs = await readStrandedItems(store, userId, keys);
       const isManaged = (await managedName(userId)) !== null;
-      const adoptable = isManaged ? [...left.adoptable] : [];
+      const adoptable = isManaged ? [...theirs.adoptable] : [];
       const adoptableDefects = adoptable.filter(({ kind }) => kind === 'defect').length;
       const adoptableExtras = adoptable.length - adoptableDefects;
-      const clearable = isManaged ? left.clearable.size : 0;
-      if (left.unsent > 0)
-        found.push({ userId, unsent: left.unsent, adoptableDefects, adoptableExtras, clearable });
+      const clearable = isManaged ? theirs.clearable.size : 0;
+      if (theirs.unsent > 0)
+        found.push({ userId, unsent: theirs.unsent, adoptableDefects, adoptableExtras, clearable });
     }
     if (!isEqual(found, stranded.get())) stranded.set(found);
   }
@@ -96,9 +96,9 @@ export function createStranded(state: WorkspaceState): Stranded {
   ): Promise<void> {
     const name = await managedName(fromUserId);
     assertAllowed(name !== null);
-    const left = await readLeftWork(store, fromUserId, await store.getAllKeys());
-    for (const { key, items } of left.captures) {
-      const taken = items.filter((item) => left[which].has(item));
+    const theirs = await readStrandedItems(store, fromUserId, await store.getAllKeys());
+    for (const { key, items } of theirs.captures) {
+      const taken = items.filter((item) => theirs[which].has(item));
       if (taken.length === 0) continue;
       const replacements = await replace(taken, name);
       const unqueued = (): NewOutboxItem[] =>
@@ -110,7 +110,7 @@ export function createStranded(state: WorkspaceState): Stranded {
       );
     }
     await findStranded(await store.getAllKeys());
-    await removeUnusedPhotos(platform, fromUserId, photoIdsOf([...left[which]])).catch(noop);
+    await removeUnusedPhotos(platform, fromUserId, photoIdsOf([...theirs[which]])).catch(noop);
   }
 
   return {

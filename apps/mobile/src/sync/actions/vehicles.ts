@@ -11,11 +11,11 @@ import {
 } from '@fleet-tyres/shared';
 import type { RecordLists, Workspace } from '../contract';
 import type { WorkspaceState } from '../state';
-import { UNTRIED, kindOf, type OutboxItem, type NewOutboxItem } from '../kinds';
+import { UNTRIED, movedToVehicle, type OutboxItem, type NewOutboxItem } from '../kinds';
 import { placeItems } from '../outbox/new-items';
 import { assertAllowed } from './checks';
 
-/** Corrects the refused change where it stands. Those behind it never left the phone, and `input` includes them. */
+/** Puts `input` in place of the refused change. The changes queued after it are dropped, since `input` has them. */
 function corrected(items: readonly OutboxItem[], input: VehicleInput): OutboxItem[] | null {
   const index = items.findIndex(({ state }) => state === 'refused');
   const refused = items[index];
@@ -25,7 +25,7 @@ function corrected(items: readonly OutboxItem[], input: VehicleInput): OutboxIte
   return [...before, { ...refused, ...UNTRIED, payload: { ...refused.payload, input } }];
 }
 
-/** A registration that the user had put right before the server refused it needs no asking about. */
+/** If the user had already changed a registration when the server refused it, the new one is tried unasked. */
 export function applyQueuedCorrections({ outbox, work }: WorkspaceState): void {
   outbox.changed.subscribe((entries) => {
     for (const { item, captureId, isSending } of entries) {
@@ -90,7 +90,7 @@ export function createVehicleActions(
         const vehicle = vehicles.find(id);
         if (!vehicle || items.at(-1)?.kind === 'removeVehicle') return items;
         if (isRefusedAsNew(id)) {
-          if (outbox.about(id).every(({ captureId }) => captureId === id)) return [];
+          if (outbox.forVehicle(id).every(({ captureId }) => captureId === id)) return [];
           throw refusal('invalid', t('outbox.vehicleHoldsRecords'));
         }
         const payload = { vehicleId: id, registration: vehicle.registration };
@@ -107,14 +107,8 @@ export function createVehicleActions(
       if (!isRefusedAsNew(refusedId)) return;
       const { registration } = existing;
 
-      const moved = (item: OutboxItem): OutboxItem => {
-        if (item.kind === 'photo') return { ...item, payload: { ...item.payload, registration } };
-        return {
-          ...item,
-          payload: kindOf(item).replaceVehicle?.(item.payload, refusedId, existing) ?? item.payload,
-        } as OutboxItem;
-      };
-      for (const id of new Set(outbox.about(refusedId).map(({ captureId }) => captureId))) {
+      const moved = (item: OutboxItem): OutboxItem => movedToVehicle(item, refusedId, existing);
+      for (const id of new Set(outbox.forVehicle(refusedId).map(({ captureId }) => captureId))) {
         if (id !== refusedId) await work.save(id, (items) => items.map(moved));
       }
       for (const draft of work.drafts.get()) {

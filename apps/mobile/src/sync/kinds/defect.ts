@@ -12,7 +12,7 @@ import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import type { LocalDefect } from '../local-defect';
 import { previewDefect, vehicleWithDepot } from './defect-preview';
-import { changesInReply, confirm, defineKind, receiptOf, storedRequest, type PreviewContext } from './kind';
+import { changesInReply, assertConfirmed, defineKind, receiptOf, storedRequest, type PreviewContext } from './kind';
 
 const payloadSchema = z.object({
   input: storedRequest<DefectInput>({ severity: z.string(), photoIds: z.array(z.string()) }),
@@ -71,10 +71,11 @@ export const defect = defineKind({
     ]).join(' · '),
     defectId: input.id,
   }),
-  async send({ input }, { api }) {
-    // Only a report by registration makes another record, so the others spare the server the search.
-    const reply = await api.addDefect({ body: input, withChanges: !input.vehicleId });
-    confirm(reply.id === input.id);
+  async send({ input }, { api, caches }) {
+    // A report changes another record only if it makes its vehicle, or brings back a deleted one.
+    const withChanges = !input.vehicleId || !caches.vehicles.find(input.vehicleId);
+    const reply = await api.addDefect({ body: input, withChanges });
+    assertConfirmed(reply.id === input.id);
     return changesInReply('defects', reply);
   },
   preview: previewReport,

@@ -1,6 +1,6 @@
 import { t } from '@fleet-tyres/shared';
 import { z } from 'zod';
-import { RANK_LAST, confirm, defineKind } from './kind';
+import { RANK_LAST, assertConfirmed, defineKind } from './kind';
 
 export const deletion = defineKind({
   payload: z.object({ id: z.string() }),
@@ -9,7 +9,7 @@ export const deletion = defineKind({
   async send(body, { api, userRecords: { profile } }) {
     const deletionRequest = await api.requestDeletion({ body });
     // If one was pending already the reply is that one, under its own id.
-    confirm(deletionRequest.userId === profile.get().me.user.id);
+    assertConfirmed(deletionRequest.userId === profile.get().me.user.id);
     await profile.saveBestEffort((held) => ({ ...held, me: { ...held.me, deletionRequest } }));
     return {};
   },

@@ -11,7 +11,7 @@ import {
 import { compact, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { previewDefect, previewTyreOf, vehicleWithDepot } from './defect-preview';
-import { changesInReply, confirm, defineKind, receiptOf, storedRequest, type PreviewContext } from './kind';
+import { changesInReply, assertConfirmed, defineKind, receiptOf, storedRequest, type PreviewContext } from './kind';
 
 const payloadSchema = z.object({
   input: storedRequest<EventInput>({ action: z.string(), photoIds: z.array(z.string()) }),
@@ -80,7 +80,7 @@ export const event = defineKind({
   }),
   async send({ input, defectId, isSilent }, { api, userRecords }) {
     const reply = await api.addDefectEvent({ params: { id: defectId }, body: input, withChanges: true });
-    confirm(reply.id === defectId && reply.events.some(({ id }) => id === input.id));
+    assertConfirmed(reply.id === defectId && reply.events.some(({ id }) => id === input.id));
     const message = !isSilent && eventNotice(reply, input.id);
     if (message) await userRecords.addNotice({ id: input.id, kind: 'tooLate', defectId, message });
     if (!reply.withheld) return changesInReply('defects', reply);

@@ -1,3 +1,4 @@
+import type { VehicleRef } from '@fleet-tyres/shared';
 import { z } from 'zod';
 import { defect } from './defect';
 import { deletion } from './deletion';
@@ -64,3 +65,6 @@ export const outboxItemSchema = z.discriminatedUnion(
 ) as z.ZodType<OutboxItem>;
 
 export const kindOf = (item: NewOutboxItem): Kind<NewOutboxItem['payload']> => KINDS[item.kind];
+
+export const movedToVehicle = (item: OutboxItem, fromId: string, to: VehicleRef): OutboxItem =>
+  ({ ...item, payload: kindOf(item).replaceVehicle?.(item.payload, fromId, to) ?? item.payload }) as OutboxItem;

@@ -16,7 +16,7 @@ import { previewDefect, vehicleWithDepot } from './defect-preview';
 import {
   RANK_LAST,
   changesInReply,
-  confirm,
+  assertConfirmed,
   defineKind,
   receiptOf,
   storedRequest,
@@ -68,7 +68,7 @@ export const inspection = defineKind({
   }),
   async send({ input }, { api }) {
     const reply = await api.addInspection({ body: input, withChanges: true });
-    confirm(reply.id === input.id);
+    assertConfirmed(reply.id === input.id);
     return changesInReply('inspections', reply);
   },
   preview({ input, registration }, context) {

@@ -89,7 +89,7 @@ export const storedRequest = <Input>(outline: Partial<Record<keyof Input, z.ZodT
   z.looseObject({ id: z.string(), ...outline }) as z.ZodType as z.ZodType<Input>;
 
 /** A well-formed reply about some other record confirms nothing. */
-export function confirm(namesOurId: boolean): asserts namesOurId {
+export function assertConfirmed(namesOurId: boolean): asserts namesOurId {
   if (!namesOurId) throw new ApiError({ kind: 'foreign', status: 200 });
 }
 

@@ -1,6 +1,6 @@
 import { allPhotoIds, referenceOf, refusal, t } from '@fleet-tyres/shared';
 import { z } from 'zod';
-import { confirm, defineKind } from './kind';
+import { assertConfirmed, defineKind } from './kind';
 
 const payloadSchema = z.object({
   photoId: z.string(),
@@ -38,10 +38,11 @@ export const photo = defineKind({
     // Uploading a missing file fails like a lost connection, and would be retried for ever.
     const file = await readPhoto(photoId);
     if (!file) throw refusal('invalid', t('outbox.photoGone'));
-    const receipt = await api.uploadPhoto({ id: photoId, file, onProgress });
-    confirm(receipt.id === photoId);
-    return {};
+    const receipt = await api.uploadPhoto({ id: photoId, file, onProgress, withChanges: naming.length > 0 });
+    assertConfirmed(receipt.id === photoId);
+    return receipt.changedRecords ?? {};
   },
+  replaceVehicle: (payload, _fromId, { registration }) => ({ ...payload, registration }),
 });
 
 /** Tells the server that a photo will never come, so that the workshop stops waiting for it. */
@@ -60,7 +61,7 @@ export const photoWithdrawal = defineKind({
   }),
   async send({ photoId }, { api }) {
     const reply = await api.withdrawPhoto({ params: { id: photoId }, withChanges: true });
-    confirm(reply.id === photoId);
+    assertConfirmed(reply.id === photoId);
     return reply.changedRecords ?? {};
   },
 });

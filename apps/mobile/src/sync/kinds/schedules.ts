@@ -1,7 +1,7 @@
 import { alreadyCovers, formatDate, openSchedule, t, type ScheduleInput } from '@fleet-tyres/shared';
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
-import { RANK_FIRST, confirm, defineKind, storedRequest } from './kind';
+import { RANK_FIRST, assertConfirmed, defineKind, storedRequest } from './kind';
 
 export const schedules = defineKind({
   payload: z.object({
@@ -24,7 +24,7 @@ export const schedules = defineKind({
   async send(body, { api }) {
     const reply = await api.addSchedules({ body });
     const answered = new Set(reply.items.map(({ id }) => id));
-    confirm(body.items.every(({ id }) => answered.has(id)));
+    assertConfirmed(body.items.every(({ id }) => answered.has(id)));
     // A duplicate is answered, but the server stores nothing for it.
     return { schedules: { items: reply.items.filter(({ duplicateOf }) => !duplicateOf), removed: [] } };
   },

@@ -10,7 +10,7 @@ import {
   type VehicleInput,
 } from '@fleet-tyres/shared';
 import { z } from 'zod';
-import { RANK_FIRST, changesInReply, confirm, defineKind, storedRequest } from './kind';
+import { RANK_FIRST, changesInReply, assertConfirmed, defineKind, storedRequest } from './kind';
 import { sendVehicleEdit } from './vehicle-changes';
 
 const storedVehicle = storedRequest<VehicleInput>({
@@ -37,7 +37,7 @@ export const addVehicle = defineKind({
   }),
   async send({ input }, { api }) {
     const reply = await api.addVehicle({ body: input });
-    confirm(reply.id === input.id);
+    assertConfirmed(reply.id === input.id);
     return changesInReply('vehicles', reply);
   },
   preview({ input }, { vehicles, me }) {
@@ -61,7 +61,7 @@ export const editVehicle = defineKind({
   }),
   async send({ input, base }, context) {
     const reply = await sendVehicleEdit(input, base, context);
-    confirm(reply.id === input.id);
+    assertConfirmed(reply.id === input.id);
     return changesInReply('vehicles', reply);
   },
   preview({ input, base }, { vehicles, me }) {
@@ -87,7 +87,7 @@ export const removeVehicle = defineKind({
   async send({ vehicleId }, { api }) {
     try {
       const reply = await api.removeVehicle({ params: { id: vehicleId }, withChanges: true });
-      confirm(reply.id === vehicleId);
+      assertConfirmed(reply.id === vehicleId);
       return reply.changedRecords ?? {};
     } catch (error) {
       // A repeat finds it gone.

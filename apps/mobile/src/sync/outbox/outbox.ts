@@ -58,8 +58,8 @@ export class Outbox {
   }
 
   /** In order. */
-  about(vehicleId: string): readonly QueuedItem[] {
-    return this.index.get(`about/${vehicleId}`) ?? [];
+  forVehicle(vehicleId: string): readonly QueuedItem[] {
+    return this.index.get(`for-vehicle/${vehicleId}`) ?? [];
   }
 
   namingPhoto(photoId: string): readonly QueuedItem[] {
@@ -133,7 +133,7 @@ export class Outbox {
     return [
       `item/${item.id}`,
       ...plan.provides,
-      ...plan.vehicleIds.map((id) => `about/${id}`),
+      ...plan.vehicleIds.map((id) => `for-vehicle/${id}`),
       ...(plan.photos?.ids ?? []).map((id) => `photo/${id}`),
     ];
   }

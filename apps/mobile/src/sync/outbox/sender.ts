@@ -2,7 +2,7 @@ import { isRefusal } from '@fleet-tyres/shared';
 import { kindOf, type SendProgress } from '../kinds';
 import { storeServerChanges } from '../server-changes';
 import type { WorkspaceState } from '../state';
-import { currentMark } from '../store/cache';
+import { mergeCount } from '../store/cache';
 import { backoffMs, sendFailureOf } from './failure';
 import { byOrder, insertSorted, type QueuedItem } from './outbox';
 
@@ -29,7 +29,7 @@ export function createSender(state: WorkspaceState, onSent?: () => void): Sender
   const text: Channel = { due: [], run: null };
   const photos: Channel = { due: [], run: null };
   const inChannel = new Set<QueuedItem>();
-  const backingOff = new Map<QueuedItem, { cancel: () => void; isAskedFor: boolean }>();
+  const backingOff = new Map<QueuedItem, { cancel: () => void; isRetryAfter: boolean }>();
   const blockedBy = new Map<QueuedItem, Set<QueuedItem>>();
   let reconnects = 0;
 
@@ -39,7 +39,7 @@ export function createSender(state: WorkspaceState, onSent?: () => void): Sender
     !entry.isSending &&
     !backingOff.has(entry);
 
-  function offer(entry: QueuedItem): void {
+  function enqueue(entry: QueuedItem): void {
     if (inChannel.has(entry) || !isSendable(entry)) return;
     inChannel.add(entry);
     insertSorted((entry.item.kind === 'photo' ? photos : text).due, entry, byUrgency);
@@ -48,7 +48,7 @@ export function createSender(state: WorkspaceState, onSent?: () => void): Sender
   function endBackoff(entry: QueuedItem): void {
     backingOff.get(entry)?.cancel();
     backingOff.delete(entry);
-    offer(entry);
+    enqueue(entry);
   }
 
   const mayRun = (channel: Channel): boolean =>
@@ -86,7 +86,7 @@ export function createSender(state: WorkspaceState, onSent?: () => void): Sender
         endBackoff(entry);
         startChannels();
       });
-      backingOff.set(entry, { cancel, isAskedFor: retryAfterMs > 0 });
+      backingOff.set(entry, { cancel, isRetryAfter: retryAfterMs > 0 });
     }
     await saveProgress(entry, { ...failure, attempts, nextTryAt: isRetried ? state.now() + waitMs : null });
   }
@@ -98,7 +98,7 @@ export function createSender(state: WorkspaceState, onSent?: () => void): Sender
 
   async function attempt(entry: QueuedItem): Promise<boolean> {
     const { item } = entry;
-    const mark = currentMark();
+    const mergesBefore = mergeCount();
     const reconnectsBefore = reconnects;
     show(entry, { isSending: true, progress: item.kind === 'photo' ? 0 : null });
     try {
@@ -112,7 +112,7 @@ export function createSender(state: WorkspaceState, onSent?: () => void): Sender
           if (entry.isSending) show(entry, { isSending: true, progress });
         },
       });
-      await storeServerChanges(state, changes, mark);
+      await storeServerChanges(state, changes, mergesBefore);
       await saveProgress(entry, null);
       return true;
     } catch (error) {
@@ -146,19 +146,19 @@ export function createSender(state: WorkspaceState, onSent?: () => void): Sender
     for (const entry of entries) {
       if (outbox.find(entry.item.id) !== entry) {
         endBackoff(entry);
-        blockedBy.get(entry)?.forEach(offer);
+        blockedBy.get(entry)?.forEach(enqueue);
         blockedBy.delete(entry);
-      } else offer(entry);
+      } else enqueue(entry);
     }
     startChannels();
   });
 
-  outbox.all().sort(byUrgency).forEach(offer);
+  outbox.all().sort(byUrgency).forEach(enqueue);
 
   return {
     reconnect() {
       reconnects += 1;
-      for (const [entry, { isAskedFor }] of backingOff) if (!isAskedFor) endBackoff(entry);
+      for (const [entry, { isRetryAfter }] of backingOff) if (!isRetryAfter) endBackoff(entry);
       startChannels();
     },
     async retry(itemId) {

@@ -3,7 +3,7 @@ import { noop, pick, uniq } from 'es-toolkit';
 import type { Workspace } from '../contract';
 import type { WorkspaceState } from '../state';
 import { storedText } from '../store/work-records';
-import { coalesce } from '../tasks';
+import { coalesce } from '../coalesce';
 import { ownPhotoIds, workshopPhotoIds } from './wanted-photos';
 
 /** Counted for a photo that is yet to be downloaded. */
@@ -15,11 +15,11 @@ const TYPICAL_PHOTO_BYTES = 400_000;
  */
 interface PhotoKeeper extends Pick<Workspace, 'keepPhoto' | 'localPhotoUri'> {
   /** Deletes the files that are no longer wanted. Never rejects. */
-  tidy: () => Promise<void>;
-  /** Tidies, then downloads what is wanted, one at a time and only while nothing is being sent. Never rejects. */
-  download: () => Promise<void>;
+  deleteUnwanted: () => Promise<void>;
+  /** Deletes those, then downloads what is wanted, one at a time and only while nothing is being sent. Never rejects. */
+  downloadWanted: () => Promise<void>;
   /** Runs a save. If storage refuses it, gives up the spares until the next launch, and tries once more. */
-  withRoom: <Result>(save: () => Promise<Result>) => Promise<Result>;
+  freeSpaceIfFull: <Result>(save: () => Promise<Result>) => Promise<Result>;
 }
 
 export function createPhotoKeeper(state: WorkspaceState, senderIdle: () => Promise<void>): PhotoKeeper {
@@ -29,7 +29,7 @@ export function createPhotoKeeper(state: WorkspaceState, senderIdle: () => Promi
   const sizes = new Map<string, number>();
   const unavailable = new Set<string>();
   let toDownload: string[] = [];
-  let roomBytes: number = LIMITS.sparePhotoBytes;
+  let spareBytesLimit: number = LIMITS.sparePhotoBytes;
 
   const isSpare = (id: string): boolean =>
     !storage.isClosed() && work.unread.count() === 0 && !work.ownsPhoto(id);
@@ -46,12 +46,12 @@ export function createPhotoKeeper(state: WorkspaceState, senderIdle: () => Promi
       .map(([id]) => id);
     let bytes = 0;
     const fitting = uniq([...workshopPhotoIds(state), ...sentLately]).filter(
-      (id) => (bytes += sizes.get(id) ?? TYPICAL_PHOTO_BYTES) <= roomBytes,
+      (id) => (bytes += sizes.get(id) ?? TYPICAL_PHOTO_BYTES) <= spareBytesLimit,
     );
     return { wanted: new Set(fitting), heldSince: pick(Object.fromEntries(ages), fitting) };
   }
 
-  const tidy = coalesce(async () => {
+  const deleteUnwanted = coalesce(async () => {
     await caches.defects.load();
     await caches.inspections.load();
     const held = new Set(await photos.list(userId));
@@ -72,17 +72,17 @@ export function createPhotoKeeper(state: WorkspaceState, senderIdle: () => Promi
       sizes.set(id, bytes.length);
       await photos.save(userId, id, bytes);
       toDownload = toDownload.filter((other) => other !== id);
-      if (bytes.length > TYPICAL_PHOTO_BYTES) await tidy();
+      if (bytes.length > TYPICAL_PHOTO_BYTES) await deleteUnwanted();
     } catch (error) {
       if (isRefusal(error, 'not_found')) return void unavailable.add(id);
-      if (!(error instanceof ApiError)) roomBytes = 0;
+      if (!(error instanceof ApiError)) spareBytesLimit = 0;
       // One photo that the server cannot serve must not hold up the rest.
       if (!isRefusal(error, 'internal')) throw error;
     }
   }
 
-  const download = coalesce(async () => {
-    await tidy();
+  const downloadWanted = coalesce(async () => {
+    await deleteUnwanted();
     if (toDownload.length === 0) return;
     try {
       for (let id = toDownload.shift(); id; id = toDownload.shift()) {
@@ -90,34 +90,34 @@ export function createPhotoKeeper(state: WorkspaceState, senderIdle: () => Promi
         await downloadOne(id);
       }
     } finally {
-      await tidy();
+      await deleteUnwanted();
     }
   });
 
-  async function withRoom<Result>(save: () => Promise<Result>): Promise<Result> {
+  async function freeSpaceIfFull<Result>(save: () => Promise<Result>): Promise<Result> {
     try {
       return await save();
     } catch (error) {
       const hasSpares = Object.keys(userRecords.sparePhotos.get()).length > 0;
       if (error instanceof ApiError || !hasSpares) throw error;
-      roomBytes = 0;
-      await tidy().catch(noop);
+      spareBytesLimit = 0;
+      await deleteUnwanted().catch(noop);
       return save();
     }
   }
 
-  work.onPhotosReleased(() => void tidy().catch(noop));
+  work.onPhotosReleased(() => void deleteUnwanted().catch(noop));
 
   return {
     async keepPhoto(temporaryUri) {
       const photoId = platform.newId();
       work.expectPhoto(photoId);
-      await withRoom(() => photos.keep(userId, photoId, temporaryUri));
+      await freeSpaceIfFull(() => photos.keep(userId, photoId, temporaryUri));
       return photoId;
     },
     localPhotoUri: (photoId) => photos.displayUri(userId, photoId),
-    tidy: () => tidy().catch(noop),
-    download: () => download().catch(noop),
-    withRoom,
+    deleteUnwanted: () => deleteUnwanted().catch(noop),
+    downloadWanted: () => downloadWanted().catch(noop),
+    freeSpaceIfFull,
   };
 }

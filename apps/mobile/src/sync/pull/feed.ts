@@ -2,7 +2,7 @@ import { FEEDS, LIMITS, type Feed, type FeedName, type Role } from '@fleet-tyres
 import type { ListRecords } from '../lists';
 import { storeServerChanges } from '../server-changes';
 import type { WorkspaceState } from '../state';
-import { currentMark } from '../store/cache';
+import { mergeCount } from '../store/cache';
 import type { Cursor } from '../store/sharded-list';
 
 /** Pages start small and double, so that a first pull on a weak link soon has something to show. */
@@ -20,20 +20,20 @@ export function followFeed<Name extends FeedName>(
 ): (role: Role) => Promise<void> {
   const cache = state.caches[name];
   let cursor: Cursor | null | undefined;
-  let restartMark: number | null = null;
+  let mergesAtRestart: number | null = null;
   let isRestored = false;
 
   async function pullPage(role: Role, limit: number): Promise<Feed<unknown>> {
     const since = cursor?.role === role ? cursor.since : undefined;
-    const mark = currentMark();
+    const mergesBefore = mergeCount();
     const page: Feed<unknown> = await state.connection.api[FEEDS[name].call]({ query: { since, limit } });
-    await storeServerChanges(state, { [name]: page, asOf: page.asOf ?? 0 }, mark);
-    if (since === undefined || page.reset) restartMark = mark;
+    await storeServerChanges(state, { [name]: page, asOf: page.asOf ?? 0 }, mergesBefore);
+    if (since === undefined || page.reset) mergesAtRestart = mergesBefore;
     isRestored ||= Boolean(page.reset);
     cursor = { since: page.cursor, role };
     // Until a restarted feed is complete the old cursor stays stored, so that a kill restarts it again.
     const isSettled =
-      restartMark === null || (!beforeDropping && cache.unheardSince(restartMark).length === 0);
+      mergesAtRestart === null || (!beforeDropping && cache.notReceivedSince(mergesAtRestart).length === 0);
     if (isSettled) await cache.write(cursor);
     return page;
   }
@@ -43,10 +43,10 @@ export function followFeed<Name extends FeedName>(
     let limit = FIRST_PAGE_SIZE;
     while ((await pullPage(role, limit)).hasMore) limit = Math.min(limit * 2, LIMITS.pageSize);
 
-    if (restartMark === null) return;
-    await beforeDropping?.(cache.unheardSince(restartMark), isRestored);
-    cache.drop(cache.unheardSince(restartMark));
-    restartMark = null;
+    if (mergesAtRestart === null) return;
+    await beforeDropping?.(cache.notReceivedSince(mergesAtRestart), isRestored);
+    cache.drop(cache.notReceivedSince(mergesAtRestart));
+    mergesAtRestart = null;
     isRestored = false;
     await cache.write(cursor ?? undefined);
   };

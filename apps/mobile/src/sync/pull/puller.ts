@@ -13,9 +13,9 @@ import { LISTS, LIST_NAMES, type ListName, type ListRecords } from '../lists';
 import { requeueLostRecords } from '../restore/lost-records';
 import { storeServerChanges } from '../server-changes';
 import type { WorkspaceState } from '../state';
-import { currentMark } from '../store/cache';
+import { mergeCount } from '../store/cache';
 import { clockOffset } from '../store/user-records';
-import { coalesce } from '../tasks';
+import { coalesce } from '../coalesce';
 import { createChangeWatcher } from './change-watcher';
 import { followFeed } from './feed';
 
@@ -74,7 +74,7 @@ export function createPuller(state: WorkspaceState, onPulled: (followsFailure: b
   ): Promise<void> {
     const items = await allPages(pageAfter);
     const ids = new Set(items.map(({ id }) => id));
-    await storeServerChanges(state, { [name]: { items, removed: [] } }, currentMark());
+    await storeServerChanges(state, { [name]: { items, removed: [] } }, mergeCount());
     await prune(name, ({ id }) => !ids.has(id));
   }
 
@@ -127,10 +127,10 @@ export function createPuller(state: WorkspaceState, onPulled: (followsFailure: b
   return {
     pull,
     async fetchDefect(id) {
-      const mark = currentMark();
+      const mergesBefore = mergeCount();
       const defect = await api.getDefect({ params: { id } });
       lookedUp.add(defect.id);
-      await storeServerChanges(state, { defects: { items: [defect], removed: [] } }, mark);
+      await storeServerChanges(state, { defects: { items: [defect], removed: [] } }, mergesBefore);
     },
     idle: () => latest,
     stop() {

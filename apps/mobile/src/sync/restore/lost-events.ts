@@ -54,7 +54,7 @@ export async function lostEventItems(
       .providers(`defect/${held.id}`)
       .flatMap(({ item }) => (item.kind === 'event' ? item.payload.input : [])),
   ];
-  // A reopen that is not among these may reach the server first, and then nothing would undo the resolve.
+  // Someone else's reopen may reach the server before this resolve, which would then close the defect for good.
   const isUndoneElsewhere = (event: DefectEvent): boolean =>
     event.action === 'resolve' &&
     [...difference(held.events.slice(held.events.indexOf(event)), missing), ...sinceRestore].some(

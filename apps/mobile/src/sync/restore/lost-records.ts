@@ -2,19 +2,19 @@
 import {
   defectInputSchema,
   inspectionInputSchema,
-  roleMayCall,
-  vehicleInputSchema,
   type Defect,
   type Inspection,
 } from '@fleet-tyres/shared';
-import { difference, orderBy, sortBy, uniq } from 'es-toolkit';
+import { difference, orderBy, sortBy } from 'es-toolkit';
 import type { NewOutboxItem } from '../kinds';
 import { lostPhotosNote } from '../outbox/new-items';
 import { photosOfInspection } from '../photos/wanted-photos';
 import type { WorkspaceState } from '../state';
 import { lostEventItems } from './lost-events';
 import { lostPhotoItems } from './lost-photos';
-import { lostPhotoIds, requeue, retryNotFound, serverLacks } from './requeue';
+import { findLostVehicles } from './lost-vehicles';
+import { retryAllNotFound } from './missing-records';
+import { lostPhotoIds, requeue, serverLacks } from './requeue';
 
 interface LostItem {
   at: string;
@@ -29,7 +29,7 @@ async function reportItems(state: WorkspaceState, defect: Defect): Promise<NewOu
   // It goes with its present severity, tyre and vehicle, since whoever corrected those may never send again.
   const input = defectInputSchema.parse({
     ...defect,
-    ...(state.caches.vehicles.find(vehicleId)?.unlisted ? { vehicleId: null } : { registration: null }),
+    registration: null,
     photoIds,
     rings: defect.rings.filter(({ photoId }) => photoIds.includes(photoId)),
     raisedAt: defect.events[0]?.originalAt ?? defect.raisedAt,
@@ -67,7 +67,7 @@ async function inspectionItem(state: WorkspaceState, inspection: Inspection): Pr
   return { at: finishedAt, vehicleId, item: { id, kind: 'inspection', payload: { input, registration } } };
 }
 
-/** Where no restore is known of, the newest inspection being there settles it for all of them. */
+/** Unless a restore is known of, it stops asking at the newest inspection that the server has. */
 async function lostInspections(
   { caches, connection }: WorkspaceState,
   isRestored: boolean,
@@ -81,23 +81,13 @@ async function lostInspections(
   return lost;
 }
 
-async function vehicleItems(
-  { caches, connection, me }: WorkspaceState,
-  id: string,
-): Promise<NewOutboxItem[]> {
-  const vehicle = caches.vehicles.find(id);
-  if (!vehicle || vehicle.unlisted || !roleMayCall(me().user.role, 'addVehicle')) return [];
-  if (!(await serverLacks(connection.api.getVehicle({ params: { id } })))) return [];
-  return [{ id, kind: 'addVehicle', payload: { input: vehicleInputSchema.parse(vehicle) } }];
-}
-
 /** `lacking` are the defects that the phone holds and that a complete feed did not bring. */
 export async function requeueLostRecords(
   state: WorkspaceState,
   lacking: readonly Defect[],
   isRestored: boolean,
 ): Promise<void> {
-  const { caches } = state;
+  const { caches, outbox, work } = state;
   await caches.inspections.load();
   await caches.vehicles.load();
 
@@ -105,13 +95,16 @@ export async function requeueLostRecords(
   const inspections = await lostInspections(state, isRestored);
   for (const defect of lacking) lost.push(...(await defectItems(state, defect, isRestored)));
   for (const inspection of inspections) lost.push(await inspectionItem(state, inspection));
-  const vehicles: NewOutboxItem[] = [];
-  for (const id of uniq(lost.map(({ vehicleId }) => vehicleId)))
-    vehicles.push(...(await vehicleItems(state, id)));
+  const unsent = isRestored ? outbox.all().filter(({ item }) => item.kind === 'defect' || item.kind === 'inspection') : [];
+  const { additions, byRegistration } = await findLostVehicles(state, [
+    ...lost.map(({ vehicleId }) => vehicleId),
+    ...unsent.flatMap(({ plan }) => plan.vehicleIds),
+  ]);
 
   const inOrder = sortBy(lost, ['at', ({ item }) => Number(item.kind === 'event')]);
-  await requeue(state, [...vehicles, ...inOrder.map(({ item }) => item)]);
+  await requeue(state, [...additions, ...inOrder.map(({ item }) => byRegistration(item))]);
+  for (const { captureId } of unsent) await work.save(captureId, (items) => items.map(byRegistration));
   if (isRestored)
     await requeue(state, await lostPhotoItems(state, difference(caches.inspections.all(), inspections)));
-  if (lost.length > 0) retryNotFound(state, () => true);
+  if (isRestored || lost.length > 0) retryAllNotFound(state);
 }

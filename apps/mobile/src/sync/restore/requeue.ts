@@ -3,7 +3,6 @@ import { isRefusal } from '@fleet-tyres/shared';
 import { uniqBy } from 'es-toolkit';
 import type { NewOutboxItem } from '../kinds';
 import { placeItems, withPhotoItems } from '../outbox/new-items';
-import type { QueuedItem } from '../outbox/outbox';
 import type { WorkspaceState } from '../state';
 
 export const serverLacks = (lookUp: Promise<unknown>): Promise<boolean> =>
@@ -48,32 +47,4 @@ export async function requeue(state: WorkspaceState, lost: readonly NewOutboxIte
       work.save(item.id, (stored) => (outbox.find(item.id) ? stored : [item, ...stored])),
     ),
   );
-}
-
-/** Gives another try to the items that were refused because the server lacked a record that they name. */
-export function retryNotFound(
-  { outbox, work }: WorkspaceState,
-  isWorthIt: (entry: QueuedItem) => boolean,
-): void {
-  for (const entry of outbox.stuck) {
-    if (entry.item.errorCode !== 'not_found' || !isWorthIt(entry)) continue;
-    void work.saveBestEffort(entry.captureId, (items) =>
-      items.map((item) => (item.id === entry.item.id ? { ...item, state: 'waiting' } : item)),
-    );
-  }
-}
-
-/** A record that a restore lost may come back later, from a colleague's phone. */
-export function retryWhenRecordsReturn(state: WorkspaceState): void {
-  const { caches } = state;
-  for (const [prefix, cache] of [
-    ['defect', caches.defects],
-    ['vehicle', caches.vehicles],
-  ] as const) {
-    cache.subscribe((records: readonly { id: string }[]) =>
-      retryNotFound(state, ({ plan }) =>
-        records.some(({ id }) => plan.needs.includes(`${prefix}/${id}`) && cache.find(id)),
-      ),
-    );
-  }
 }

@@ -6,17 +6,17 @@ import type { UserStorage } from './stored-value';
 
 /** Counts the merges into every cache, to tell what arrived while a request was on its way. */
 let merges = 0;
-export const currentMark = (): number => merges;
+export const mergeCount = (): number => merges;
 
 /** Where some records came from. */
 export interface Origin {
-  /** `currentMark()` when their request began. */
-  mark: number;
+  /** `mergeCount()` when their request began. */
+  mergesBefore: number;
   /** The server's change counter when it read them. */
   asOf: number;
 }
 
-/** The server's records as last heard. Unsent work is never in here, so a pull cannot harm it. */
+/** The server's records as last received. Unsent work is never in here, so a pull cannot harm it. */
 export interface Cache<Item> {
   /** Reads storage once, and gives the cursor that was stored. Never rejects. */
   load: () => Promise<Cursor | null>;
@@ -26,10 +26,11 @@ export interface Cache<Item> {
   size: () => number;
   /** Gives the records that were added, changed or removed. */
   subscribe: Signal<[readonly Item[]]>['subscribe'];
-  unheardSince: (mark: number) => Item[];
+  /** The records that no reply has brought since `mergeCount()` was this. */
+  notReceivedSince: (count: number) => Item[];
   /** A newer copy of the record arrived while this one was on its way. */
-  isOvertaken: (id: string, origin: Origin) => boolean;
-  /** Takes in all that has not been overtaken. */
+  hasNewerCopy: (id: string, origin: Origin) => boolean;
+  /** Takes in each record, unless it has a newer copy. */
   merge: (changes: ListChanges<Item>, origin: Origin) => void;
   drop: (items: readonly Item[]) => void;
   write: (cursor?: Cursor) => Promise<void>;
@@ -41,15 +42,15 @@ export function createCache<Item extends { id: string }>(
   onDamage: () => void,
 ): Cache<Item> {
   const records = new Map<string, Item>();
-  const lastHeard = new Map<string, Origin>();
+  const lastReceived = new Map<string, { merge: number; asOf: number }>();
   const stored = createShardedList(storage, options, (id) => records.get(id));
   const changed = createSignal<[readonly Item[]]>();
   let isLoaded = false;
 
-  // The counter alone would not do, since a restore sets it back.
-  function isOvertaken(id: string, { mark, asOf }: Origin): boolean {
-    const heard = lastHeard.get(id);
-    return heard !== undefined && heard.mark > mark && heard.asOf > asOf;
+  // The server's counter alone would not do, since a restore sets it back.
+  function hasNewerCopy(id: string, { mergesBefore, asOf }: Origin): boolean {
+    const last = lastReceived.get(id);
+    return last !== undefined && last.merge > mergesBefore && last.asOf > asOf;
   }
 
   function apply({ items, removed }: ListChanges<Item>): void {
@@ -78,13 +79,13 @@ export function createCache<Item extends { id: string }>(
     all: () => [...records.values()],
     size: () => records.size,
     subscribe: changed.subscribe,
-    unheardSince: (mark) => [...records.values()].filter(({ id }) => (lastHeard.get(id)?.mark ?? 0) <= mark),
-    isOvertaken,
+    notReceivedSince: (count) => [...records.values()].filter(({ id }) => (lastReceived.get(id)?.merge ?? 0) <= count),
+    hasNewerCopy,
     merge(changes, origin) {
-      const items = changes.items.filter(({ id }) => !isOvertaken(id, origin));
-      const removed = changes.removed.filter((id) => !isOvertaken(id, origin));
-      const heard = { mark: (merges += 1), asOf: origin.asOf };
-      for (const id of [...items.map((item) => item.id), ...removed]) lastHeard.set(id, heard);
+      const items = changes.items.filter(({ id }) => !hasNewerCopy(id, origin));
+      const removed = changes.removed.filter((id) => !hasNewerCopy(id, origin));
+      const received = { merge: (merges += 1), asOf: origin.asOf };
+      for (const id of [...items.map((item) => item.id), ...removed]) lastReceived.set(id, received);
       apply({ items, removed });
     },
     drop: (items) => apply({ items: [], removed: items.map(({ id }) => id) }),

@@ -26,7 +26,7 @@ const readBatch = (store: KeyValueStore, keys: string[]): Promise<readonly Pair[
       ),
     );
 
-/** Reads keys that storage has listed. Each batch is one trip, which lets the screen draw in between. */
+/** Reads keys that storage has listed. Reading in batches lets the screen draw in between. */
 export async function readRecords<Value>(
   store: KeyValueStore,
   keys: readonly string[],

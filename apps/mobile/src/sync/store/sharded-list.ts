@@ -1,6 +1,6 @@
 import { chunk, noop, partition } from 'es-toolkit';
 import { z } from 'zod';
-import { coalesce } from '../tasks';
+import { coalesce } from '../coalesce';
 import { encode, type StoredShape } from './format';
 import { keysUnder, userKey } from './keys';
 import { readRecords } from './read';
@@ -24,7 +24,7 @@ interface ShardedList<Item> {
   write: (cursor?: Cursor) => Promise<void>;
 }
 
-const RECORDS_PER_TRIP = 100;
+const RECORDS_PER_BATCH = 100;
 
 const shardShape = <Item extends { id: string }>({
   name,
@@ -47,7 +47,7 @@ export function createShardedList<Item extends { id: string }>(
   const { name, perKey } = options;
   const prefix = `${userKey(userId, 'cache/')}${name}/`;
   const cursorKey = `${userKey(userId, 'cache/')}${name}-cursor`;
-  const keysPerTrip = Math.ceil(RECORDS_PER_TRIP / perKey);
+  const keysPerBatch = Math.ceil(RECORDS_PER_BATCH / perKey);
   // A record keeps its key even when removed, so no order of writes can store it twice.
   const keyOf = new Map<string, string>();
   const idsAt = new Map<string, string[]>();
@@ -94,7 +94,7 @@ export function createShardedList<Item extends { id: string }>(
       await store.multiRemove(damaged);
       damaged = [];
     }
-    for (const batch of chunk([...changed], keysPerTrip)) await writeKeys(batch);
+    for (const batch of chunk([...changed], keysPerBatch)) await writeKeys(batch);
     if (reached === null || reached === storedCursor || isClosed()) return;
     await store.setItem(cursorKey, reached);
     storedCursor = reached;
@@ -103,7 +103,7 @@ export function createShardedList<Item extends { id: string }>(
   return {
     async read() {
       const saved = await readRecords(store, keysUnder(keys, cursorKey), CURSOR);
-      const read = await readRecords(store, keysUnder(keys, prefix), shardShape(options), keysPerTrip);
+      const read = await readRecords(store, keysUnder(keys, prefix), shardShape(options), keysPerBatch);
       for (const [key, items] of read.records) for (const { id } of items) place(id, key);
       for (const key of read.migrated) changed.add(key);
       damaged = [...read.corrupt.keys(), ...read.unread];

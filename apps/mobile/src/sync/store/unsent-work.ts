@@ -6,7 +6,7 @@ import type { OutboxItem } from '../kinds';
 import { createSignal, derive, hasSameItems, type Signal } from '../live';
 import type { Outbox } from '../outbox/outbox';
 import type { PhotoFiles } from '../platform';
-import { coalesce } from '../tasks';
+import { coalesce } from '../coalesce';
 import { keysUnder, userKey } from './keys';
 import type { UserStorage } from './stored-value';
 import type { UserRecords } from './user-records';
@@ -114,7 +114,7 @@ export function createUnsentWork(
     keysSetAside.add(key);
   }
 
-  /** The next launch may not even list its key, so every photo that could be its own is kept for good. */
+  /** Nothing says which photos a vanished record named, so all that nothing else names are kept for good. */
   async function keepPhotosOfVanished(key: string): Promise<void> {
     if (keysSetAside.has(key)) return;
     const spares = userRecords.sparePhotos.get();

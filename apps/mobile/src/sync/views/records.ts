@@ -18,14 +18,14 @@ function linkedWork(
 ): { vehicleIds: Set<string>; entries: readonly QueuedItem[] } {
   const vehicleIds = new Set([vehicleId]);
   for (const id of vehicleIds) {
-    for (const { plan } of outbox.about(id)) {
+    for (const { plan } of outbox.forVehicle(id)) {
       if (plan.linksVehicles) for (const linked of plan.vehicleIds) vehicleIds.add(linked);
     }
   }
-  if (vehicleIds.size === 1) return { vehicleIds, entries: outbox.about(vehicleId) };
+  if (vehicleIds.size === 1) return { vehicleIds, entries: outbox.forVehicle(vehicleId) };
   return {
     vehicleIds,
-    entries: [...new Set([...vehicleIds].flatMap((id) => outbox.about(id)))].sort(byOrder),
+    entries: [...new Set([...vehicleIds].flatMap((id) => outbox.forVehicle(id)))].sort(byOrder),
   };
 }
 
@@ -36,7 +36,7 @@ export function createRecordViews({ caches, outbox, me, userRecords }: Workspace
 
   const previewer: Previewer = {
     invalidate(vehicleId) {
-      if (outbox.about(vehicleId).length === 0) return;
+      if (outbox.forVehicle(vehicleId).length === 0) return;
       stale.add(vehicleId);
       mustNotifyAll = true;
     },
