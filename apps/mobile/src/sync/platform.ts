@@ -18,6 +18,8 @@ export interface PhotoFiles {
   keep(userId: string, photoId: string, temporaryUri: string): Promise<void>;
   /** Stores a downloaded photo, whole or not at all. */
   save(userId: string, photoId: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** The server has this photo too, so the system may now delete it, and leaves it out of backups. */
+  markSpare(userId: string, photoId: string): Promise<void>;
   /** In bytes. 0 if the file is gone. */
   sizeOf(userId: string, photoId: string): Promise<number>;
   /** For upload. Null if the file is gone. */

@@ -35,7 +35,10 @@ export async function openWorkspace(options: OpenOptions): Promise<OpenWorkspace
   const captures = createCaptureActions(state, lists);
   const { findStranded, ...stranded } = createStranded(state);
   const sender = createSender(state, () => void puller.pull());
-  const { deleteUnwanted, downloadWanted, freeSpaceIfFull, ...photos } = createPhotoKeeper(state, sender.idle);
+  const { deleteUnwanted, downloadWanted, freeSpaceIfFull, ...photos } = createPhotoKeeper(
+    state,
+    sender.idle,
+  );
   const puller = createPuller(state, (followsFailure) => {
     if (followsFailure) sender.reconnect();
     void downloadWanted();

@@ -134,7 +134,9 @@ test('the day that settles a schedule is the organisation’s', async () => {
 test('1,200 schedules go in batches under the API’s limit, and saving them again adds none', async () => {
   const yard = createYard();
   const phone = await yard.phoneOf(yard.manager);
-  const items = Array.from({ length: 1200 }, (_, days) => schedule(yard, { dueDate: addDays('2027-03-10', days) }));
+  const items = Array.from({ length: 1200 }, (_, days) =>
+    schedule(yard, { dueDate: addDays('2027-03-10', days) }),
+  );
   await phone.app.addSchedules(items);
   await phone.app.addSchedules(items);
   expect(phone.app.schedules.get()).toHaveLength(1200);

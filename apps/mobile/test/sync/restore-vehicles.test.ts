@@ -7,7 +7,8 @@ describe('a vehicle that was added in the portal after the backup', () => {
     const yard = createYard();
     const phone = await yard.phoneOf(yard[role]);
     const backup = yard.backend.snapshot();
-    const add = () => yard.backend.addVehicle(yard.organisation.id, { id: yard.newId(), registration: 'LATE1' });
+    const add = () =>
+      yard.backend.addVehicle(yard.organisation.id, { id: yard.newId(), registration: 'LATE1' });
     const vehicle = add();
     await phone.sync();
     return { yard, phone, vehicle, add, restore: () => yard.backend.restore(backup) };

@@ -12,7 +12,14 @@ import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import type { LocalDefect } from '../local-defect';
 import { previewDefect, vehicleWithDepot } from './defect-preview';
-import { changesInReply, assertConfirmed, defineKind, receiptOf, storedRequest, type PreviewContext } from './kind';
+import {
+  changesInReply,
+  assertConfirmed,
+  defineKind,
+  receiptOf,
+  storedRequest,
+  type PreviewContext,
+} from './kind';
 
 const payloadSchema = z.object({
   input: storedRequest<DefectInput>({ severity: z.string(), photoIds: z.array(z.string()) }),

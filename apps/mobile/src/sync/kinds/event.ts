@@ -11,7 +11,14 @@ import {
 import { compact, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { previewDefect, previewTyreOf, vehicleWithDepot } from './defect-preview';
-import { changesInReply, assertConfirmed, defineKind, receiptOf, storedRequest, type PreviewContext } from './kind';
+import {
+  changesInReply,
+  assertConfirmed,
+  defineKind,
+  receiptOf,
+  storedRequest,
+  type PreviewContext,
+} from './kind';
 
 const payloadSchema = z.object({
   input: storedRequest<EventInput>({ action: z.string(), photoIds: z.array(z.string()) }),

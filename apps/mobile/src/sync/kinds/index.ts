@@ -67,4 +67,7 @@ export const outboxItemSchema = z.discriminatedUnion(
 export const kindOf = (item: NewOutboxItem): Kind<NewOutboxItem['payload']> => KINDS[item.kind];
 
 export const movedToVehicle = (item: OutboxItem, fromId: string, to: VehicleRef): OutboxItem =>
-  ({ ...item, payload: kindOf(item).replaceVehicle?.(item.payload, fromId, to) ?? item.payload }) as OutboxItem;
+  ({
+    ...item,
+    payload: kindOf(item).replaceVehicle?.(item.payload, fromId, to) ?? item.payload,
+  }) as OutboxItem;

@@ -1,5 +1,5 @@
 import { ApiError, DAY_MS, LIMITS, isRefusal } from '@fleet-tyres/shared';
-import { noop, pick, uniq } from 'es-toolkit';
+import { difference, noop, pick, uniq } from 'es-toolkit';
 import type { Workspace } from '../contract';
 import type { WorkspaceState } from '../state';
 import { storedText } from '../store/work-records';
@@ -63,6 +63,8 @@ export function createPhotoKeeper(state: WorkspaceState, senderIdle: () => Promi
     const unwanted = spares.filter((id) => !wanted.has(id));
     const setAside = unwanted.length > 0 ? await storedText(store, userId, ['aside/']) : '';
     for (const id of unwanted) if (isSpare(id) && !setAside.includes(id)) await photos.remove(userId, id);
+    const newSpares = difference(Object.keys(heldSince), Object.keys(userRecords.sparePhotos.get()));
+    for (const id of newSpares) if (isSpare(id)) await photos.markSpare(userId, id);
     await userRecords.sparePhotos.saveBestEffort(() => heldSince);
   });
 

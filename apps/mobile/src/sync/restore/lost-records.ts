@@ -1,10 +1,5 @@
 /** After the server is restored from a backup, gives back what this user sent since. */
-import {
-  defectInputSchema,
-  inspectionInputSchema,
-  type Defect,
-  type Inspection,
-} from '@fleet-tyres/shared';
+import { defectInputSchema, inspectionInputSchema, type Defect, type Inspection } from '@fleet-tyres/shared';
 import { difference, orderBy, sortBy } from 'es-toolkit';
 import type { NewOutboxItem } from '../kinds';
 import { lostPhotosNote } from '../outbox/new-items';
@@ -95,7 +90,9 @@ export async function requeueLostRecords(
   const inspections = await lostInspections(state, isRestored);
   for (const defect of lacking) lost.push(...(await defectItems(state, defect, isRestored)));
   for (const inspection of inspections) lost.push(await inspectionItem(state, inspection));
-  const unsent = isRestored ? outbox.all().filter(({ item }) => item.kind === 'defect' || item.kind === 'inspection') : [];
+  const unsent = isRestored
+    ? outbox.all().filter(({ item }) => item.kind === 'defect' || item.kind === 'inspection')
+    : [];
   const { additions, byRegistration } = await findLostVehicles(state, [
     ...lost.map(({ vehicleId }) => vehicleId),
     ...unsent.flatMap(({ plan }) => plan.vehicleIds),

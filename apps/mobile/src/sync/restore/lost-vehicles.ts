@@ -30,7 +30,8 @@ export async function findLostVehicles(
       payload: { input: vehicleInputSchema.parse(vehicle) },
     })),
     byRegistration(item) {
-      if (item.kind !== 'defect' || !others.some(({ id }) => id === item.payload.input.vehicleId)) return item;
+      if (item.kind !== 'defect' || !others.some(({ id }) => id === item.payload.input.vehicleId))
+        return item;
       const { input, registration } = item.payload;
       return { ...item, payload: { ...item.payload, input: { ...input, vehicleId: null, registration } } };
     },

@@ -13,7 +13,9 @@ function retry(
   change = (item: OutboxItem) => item,
 ): void {
   void work.saveBestEffort(captureId, (items) =>
-    items.map((item) => (item.id === id && item.state === 'refused' ? { ...change(item), ...UNTRIED } : item)),
+    items.map((item) =>
+      item.id === id && item.state === 'refused' ? { ...change(item), ...UNTRIED } : item,
+    ),
   );
 }
 
@@ -41,14 +43,16 @@ export function retryWhenRecordsReturn(state: WorkspaceState): void {
     cache.subscribe((records: readonly { id: string }[]) => {
       for (const entry of refusedAsNotFound(state)) {
         const { needs } = entry.plan;
-        if (records.some(({ id }) => needs.includes(`${prefix}/${id}`) && cache.find(id))) retry(state, entry);
+        if (records.some(({ id }) => needs.includes(`${prefix}/${id}`) && cache.find(id)))
+          retry(state, entry);
         else if (cache === caches.vehicles) moveToSameRegistration(state, entry);
       }
     });
   }
   outbox.changed.subscribe((entries) => {
     for (const entry of entries) {
-      if (outbox.stuck.has(entry) && entry.item.errorCode === 'not_found') moveToSameRegistration(state, entry);
+      if (outbox.stuck.has(entry) && entry.item.errorCode === 'not_found')
+        moveToSameRegistration(state, entry);
     }
   });
 }

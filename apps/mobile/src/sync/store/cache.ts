@@ -79,7 +79,8 @@ export function createCache<Item extends { id: string }>(
     all: () => [...records.values()],
     size: () => records.size,
     subscribe: changed.subscribe,
-    notReceivedSince: (count) => [...records.values()].filter(({ id }) => (lastReceived.get(id)?.merge ?? 0) <= count),
+    notReceivedSince: (count) =>
+      [...records.values()].filter(({ id }) => (lastReceived.get(id)?.merge ?? 0) <= count),
     hasNewerCopy,
     merge(changes, origin) {
       const items = changes.items.filter(({ id }) => !hasNewerCopy(id, origin));

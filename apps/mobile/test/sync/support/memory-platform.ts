@@ -135,6 +135,7 @@ export function createMemoryPlatform(options: MemoryOptions): MemoryPlatform {
           write(`photo ${id}`, true, () =>
             files.set(`${userId}/${id}`, new Blob([bytes], { type: 'image/jpeg' })),
           ),
+        markSpare: async () => undefined,
         sizeOf: (userId, id) => run(() => fileOf(userId, id)?.size ?? 0),
         read: (userId, id) => run(() => fileOf(userId, id)),
         displayUri: (userId, id) => run(() => fileOf(userId, id) && `memory://${userId}/${id}.jpg`),

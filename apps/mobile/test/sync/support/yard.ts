@@ -110,7 +110,8 @@ export function createYard() {
     addUser,
     newPhone,
     stored: () => backend.stored(organisation.id),
-    defect: (id: string) => backend.stored(organisation.id, ['defects']).defects.find((defect) => defect.id === id),
+    defect: (id: string) =>
+      backend.stored(organisation.id, ['defects']).defects.find((defect) => defect.id === id),
     async phoneOf(user: User) {
       const phone = newPhone();
       await phone.signIn(user);
