@@ -30,10 +30,21 @@
       #root {
         display: flex;
       }
+      #loading {
+        margin: auto;
+        font-family: system-ui, sans-serif;
+        /* Only a first visit on a weak signal lasts long enough to show it. */
+        animation: appear 0.3s 1.5s backwards;
+      }
+      @keyframes appear {
+        from {
+          opacity: 0;
+        }
+      }
     </style>
   </head>
   <body>
     <noscript>Fleet Tyres needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><p id="loading" role="status">Loading Fleet Tyres…</p></div>
   </body>
 </html>

@@ -1,10 +1,11 @@
 /** Calls `onHeld` once this page has the browser's lock. The function that this returns lets go, or stops waiting. */
-export function holdLock(name: string, onHeld: () => void): () => void {
+export function holdLock(name: string, onHeld: (released: AbortSignal) => void): () => void {
   const holding = new AbortController();
-  const released = new Promise((resolve) => holding.signal.addEventListener('abort', resolve));
+  const { signal } = holding;
+  const released = new Promise((resolve) => signal.addEventListener('abort', resolve));
   navigator.locks
-    .request(name, { signal: holding.signal }, () => {
-      onHeld();
+    .request(name, { signal }, () => {
+      if (!signal.aborted) onHeld(signal);
       return released;
     })
     .catch(() => undefined);

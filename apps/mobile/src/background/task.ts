@@ -2,7 +2,6 @@
 import * as BackgroundTask from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import pLimit from 'p-limit';
-import { usableServers } from '../storage/servers';
 import { sendInBackground, stopBackgroundRun } from './turns';
 
 const TASK = 'send-outbox';
@@ -10,11 +9,13 @@ const TASK = 'send-outbox';
 const EVERY_MINUTES = 15;
 
 const inTurn = pLimit(1);
+let isWantedByScreens = false;
 
 defineTask(TASK, async () => {
   const expiry = BackgroundTask.addExpirationListener(stopBackgroundRun);
   try {
-    await sendInBackground();
+    const waiting = await sendInBackground();
+    await inTurn(() => (waiting > 0 || isWantedByScreens ? undefined : BackgroundTask.unregisterTaskAsync(TASK)));
     return BackgroundTask.BackgroundTaskResult.Success;
   } catch {
     return BackgroundTask.BackgroundTaskResult.Failed;
@@ -23,11 +24,9 @@ defineTask(TASK, async () => {
   }
 });
 
-/** Asks the system to wake the app for as long as it has something to send. */
+/** Asks the system to wake the app, until a run finds nothing left for any server. */
 export function setHasWorkToSend(hasWork: boolean): void {
-  inTurn(async () => {
-    if (hasWork) await BackgroundTask.registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES });
-    // The screens know only one server's outbox.
-    else if ((await usableServers()).length <= 1) await BackgroundTask.unregisterTaskAsync(TASK);
-  }).catch(() => undefined);
+  isWantedByScreens = hasWork;
+  if (!hasWork) return;
+  inTurn(() => BackgroundTask.registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES })).catch(() => undefined);
 }

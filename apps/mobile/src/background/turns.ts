@@ -26,16 +26,20 @@ export function claimRecords(
   };
 }
 
-async function sendWithNoScreens(address: string): Promise<void> {
+async function sendWithNoScreens(address: string): ReturnType<Sessions['sendOutboxOnce']> {
   inBackground = createSessions(createPlatform(address));
-  await inBackground.sendOutboxOnce();
-  inBackground = null;
+  return inBackground.sendOutboxOnce().finally(() => (inBackground = null));
 }
 
-/** Sends the signed-in user's work to each server, through the screens' own outbox where that is open. */
-export async function sendInBackground(): Promise<void> {
+/**
+ * Sends the signed-in user's work to each server, through the screens' own outbox where that is open.
+ * Resolves with how many items a later run could send.
+ */
+export async function sendInBackground(): Promise<number> {
+  let waiting = 0;
   for (const address of await usableServers()) {
-    await inTurn(() => (onScreen.has(address) ? undefined : sendWithNoScreens(address)));
-    await onScreen.get(address)?.sendOutboxOnce();
+    const alone = await inTurn(() => (onScreen.has(address) ? undefined : sendWithNoScreens(address)));
+    waiting += (alone ?? (await onScreen.get(address)?.sendOutboxOnce()))?.waiting ?? 0;
   }
+  return waiting;
 }

@@ -1,5 +1,5 @@
 /** The service worker stores a new release whole, beside the one in use. This decides when to change over. */
-import { TAKE_OVER } from '../background/worker-names';
+import { STAND_DOWN, TAKE_OVER } from '../background/worker-names';
 
 let holds = 0;
 let hasBeenTouched = false;
@@ -13,10 +13,12 @@ const hasWorkers = 'serviceWorker' in navigator;
 
 async function upgradeIfIdle(): Promise<void> {
   if (!hasWorkers) return;
-  const { waiting } = await navigator.serviceWorker.ready;
+  const { active, waiting } = await navigator.serviceWorker.ready;
   if (!isIdle()) return;
-  if (isOutOfDate) location.reload();
-  else waiting?.postMessage(TAKE_OVER);
+  if (isOutOfDate) return location.reload();
+  if (!waiting) return;
+  active?.postMessage(STAND_DOWN);
+  waiting.postMessage(TAKE_OVER);
 }
 
 async function download(): Promise<void> {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { handPhotosToSystem } from '../background/hand-over';
 import { setHasWorkToSend } from '../background/task';
+import { handPhotosToSystem } from '../device/system-upload';
 import { useServer } from '../providers/server';
 import type { Workspace } from '../sync/contract';
 import { useHoldUpgrade } from './useHoldUpgrade';
@@ -19,8 +19,8 @@ export function useSendingWhenAway(workspace: Workspace): void {
   useHoldUpgrade(isSending);
 
   useEffect(() => {
-    setHasWorkToSend(hasWork);
     if (!hasWork) return;
+    setHasWorkToSend(true);
     let absence = new AbortController();
     const appState = AppState.addEventListener('change', (state) => {
       absence.abort();
@@ -35,6 +35,7 @@ export function useSendingWhenAway(workspace: Workspace): void {
     return () => {
       appState.remove();
       absence.abort();
+      setHasWorkToSend(false);
     };
   }, [address, workspace, hasWork]);
 }

@@ -23,9 +23,14 @@ async function withDatabase<Result>(work: (database: IDBDatabase) => Promise<Res
   }
 }
 
-/** Reads and writes from now on wait for this answer, and fail if it is no. */
-export function allowStorageWhen(isAllowed: Promise<boolean>): void {
-  permission = isAllowed;
+/** Reads and writes wait until the function that this returns is called, and fail if the records have changed. */
+export function suspendStorage(): (isUnchanged: boolean) => void {
+  let answer: (isAllowed: boolean) => void;
+  permission = new Promise((resolve) => (answer = resolve));
+  return (isUnchanged) => {
+    answer(isUnchanged);
+    permission = Promise.resolve(true);
+  };
 }
 
 /** A store for idb-keyval's functions. Its own stores report a write as done before it is on disk. */

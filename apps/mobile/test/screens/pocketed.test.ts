@@ -63,9 +63,10 @@ it('sends with the app ended and the screen locked, and then stops asking to be 
   regainSignal();
   await happens(async () => expect(await phone.background.wake()).toEqual([SUCCESS]));
   expect(stored().defects).toMatchObject([{ ...ARRIVED[0], raisedBy: fleet.inspector.id }]);
+  expect(phone.background.registered.size).toBe(0);
 
   await launch();
-  expect([badge(), phone.background.registered.size]).toEqual([0, 0]);
+  expect(badge()).toBe(0);
 });
 
 it("sends once, through the screens' own outbox, when the app is only suspended", async () => {
