@@ -26,6 +26,18 @@ const IMPORTS = [
     message: "Use the app's dialog. Alert does nothing in a browser, and has three buttons on Android.",
   },
   {
+    regex: '^react-native$',
+    importNames: ['Modal'],
+    only: 'components/controls/Overlay.tsx',
+    message: 'Use Overlay or Sheet: a bare Modal is drawn above the lock.',
+  },
+  {
+    regex: '^react-native$',
+    importNames: ['Pressable', 'TouchableOpacity', 'Button'],
+    only: 'components/controls/{Touchable,Sheet}.tsx',
+    message: 'Use Touchable, which ignores a second tap.',
+  },
+  {
     regex: '^@fleet-tyres/shared$',
     importNames: ['utcOffsetMinutes', 'dayInZone', 'monthSpan'],
     message: 'Named time zones depend on the OS. Use dayAtOffset, with the offset that the server gave.',

@@ -15,7 +15,9 @@ defineTask(TASK, async () => {
   const expiry = BackgroundTask.addExpirationListener(stopBackgroundRun);
   try {
     const waiting = await sendInBackground();
-    await inTurn(() => (waiting > 0 || isWantedByScreens ? undefined : BackgroundTask.unregisterTaskAsync(TASK)));
+    await inTurn(() =>
+      waiting > 0 || isWantedByScreens ? undefined : BackgroundTask.unregisterTaskAsync(TASK),
+    );
     return BackgroundTask.BackgroundTaskResult.Success;
   } catch {
     return BackgroundTask.BackgroundTaskResult.Failed;
@@ -28,5 +30,7 @@ defineTask(TASK, async () => {
 export function setHasWorkToSend(hasWork: boolean): void {
   isWantedByScreens = hasWork;
   if (!hasWork) return;
-  inTurn(() => BackgroundTask.registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES })).catch(() => undefined);
+  inTurn(() => BackgroundTask.registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES })).catch(
+    () => undefined,
+  );
 }

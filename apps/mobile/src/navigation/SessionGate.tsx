@@ -15,8 +15,9 @@ import { AppStack } from './AppStack';
 
 function Guarded({ hasJustSignedIn }: { hasJustSignedIn: boolean }): ReactElement {
   const { isLocked, open } = useAppLock(hasJustSignedIn);
+  const lockScreen = isLocked && <Lock onOpen={open} />;
   return (
-    <LockContext value={isLocked}>
+    <LockContext value={lockScreen}>
       {/* One for all screens: one that mounts under an open keyboard never hears of it on Android. */}
       <KeyboardAvoidingView
         behavior="padding"
@@ -27,7 +28,7 @@ function Guarded({ hasJustSignedIn }: { hasJustSignedIn: boolean }): ReactElemen
       >
         <AppStack />
       </KeyboardAvoidingView>
-      {isLocked && <Lock onOpen={open} />}
+      {lockScreen}
     </LockContext>
   );
 }
