@@ -69,7 +69,7 @@ test('a flat tyre goes from the roadside report to a green tyre', async ({ fleet
   await dialog(portal, 'Assign').getByLabel('Sample Fitter').check();
   await confirm(dialog(portal, 'Assign'), 'Assign');
 
-  await workshop.tap('Open new defect');
+  await workshop.open('Critical defect on AB12CDE');
   await workshop.sees('With Sample Fitter');
   await workshop.sees('Tyre changed from A2-LO to A2-LI');
   await workshop.sees('Call Sample Inspector on 07700 900123');

@@ -30,13 +30,18 @@ export const byListOrder = (a: Defect, b: Defect): number =>
 const allows = (chosen: readonly (string | null)[], value: string | null): boolean =>
   chosen.length === 0 || chosen.includes(value);
 
+/** Null stands for nobody. */
+export function splitScope(scope: string[], userId: string): { holderIds: (string | null)[]; depotIds: string[] } {
+  const [holders, depotIds] = partition(scope, (value) => HOLDER_SCOPES.some((holder) => holder === value));
+  return { holderIds: holders.map((holder) => (holder === 'mine' ? userId : null)), depotIds };
+}
+
 export function inScope<Item extends Defect>(
   defects: readonly Item[],
   scope: string[],
   userId: string,
 ): Item[] {
-  const [holders, depotIds] = partition(scope, (value) => HOLDER_SCOPES.some((holder) => holder === value));
-  const holderIds = holders.map((holder) => (holder === 'mine' ? userId : null));
+  const { holderIds, depotIds } = splitScope(scope, userId);
   return defects.filter(
     ({ assigneeId, depotId }) => allows(holderIds, assigneeId) && allows(depotIds, depotId),
   );

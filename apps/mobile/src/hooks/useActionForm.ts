@@ -3,10 +3,12 @@ import {
   checkAction,
   checkAsNote,
   isWorthKeeping,
-  liftsWithoutRepair,
   offeredActions,
+  questionBefore,
+  t,
   type ActionContext,
   type ActionErrors,
+  type ActionQuestion,
   type DefectEvent,
 } from '@fleet-tyres/shared';
 import { useState } from 'react';
@@ -28,14 +30,19 @@ export interface ActionForm extends DraftEditor<ActionDraft> {
   hasUnreadChanges: boolean;
   markChangesRead: () => void;
   /** What the user is being asked to confirm. */
-  question: 'lift' | 'discard' | null;
-  setQuestion: (question: ActionForm['question']) => void;
+  question: (ActionQuestion & { onConfirm: () => void; onCancel: () => void }) | null;
   isBusy: boolean;
   send: () => void;
-  discard: () => void;
+  askToDiscard: () => void;
   /** Keeps whatever was entered as a draft. */
   leave: () => void;
 }
+
+const DISCARD: ActionQuestion = {
+  title: t('app.defects.discard.title'),
+  detail: t('app.defects.discard.help'),
+  confirm: t('app.defects.discard.confirm'),
+};
 
 function useActionContext(
   defect: LocalDefect | undefined,
@@ -63,7 +70,7 @@ export function useActionForm(
   const { draft, change, error: draftError } = useDraft(() => opened);
   const { run, isBusy, error } = useAttempt();
   const [hasTried, setHasTried] = useState(false);
-  const [question, setQuestion] = useState<ActionForm['question']>(null);
+  const [askedAbout, setAskedAbout] = useState<'send' | 'discard' | null>(null);
   const context = useActionContext(defect, draft);
   const { fields, errors } = context
     ? checkAction(draft, context)
@@ -72,14 +79,12 @@ export function useActionForm(
   const confirmed = (context && defect?.confirmed?.events) ?? [];
   const changesAfter = (seen: ActionDraft): DefectEvent[] => changesToRead(confirmed, seen, user.id);
   const hasUnreadChanges = changesAfter(draft).length > 0;
-  const lifts = Boolean(fields && context && liftsWithoutRepair(context.defect, fields, context.defects));
+  const doubt = fields && context && !hasUnreadChanges ? questionBefore(fields, context) : null;
   // A change that arrives under the question makes it the wrong one to answer.
-  if (question === 'lift' && !isBusy && (hasUnreadChanges || !lifts)) setQuestion(null);
+  if (askedAbout === 'send' && !doubt) setAskedAbout(null);
 
-  function send(): void {
-    setHasTried(true);
+  function save(): void {
     if (!fields) return;
-    if (lifts && question !== 'lift') return setQuestion('lift');
     const { id, defectId, revision, seenEventId } = draft;
     run(async () => {
       await workspace.actOnDefect({ ...fields, id, defectId, revision, seenEventId });
@@ -88,6 +93,11 @@ export function useActionForm(
     });
   }
   const discard = (): void => run(() => workspace.discardDraft(draft.id).finally(onClose));
+  const onCancel = (): void => setAskedAbout(null);
+  const questions = {
+    send: doubt && { ...doubt, onConfirm: save, onCancel },
+    discard: { ...DISCARD, onConfirm: discard, onCancel },
+  };
 
   return {
     draft,
@@ -98,11 +108,14 @@ export function useActionForm(
     changes: changesAfter(opened),
     hasUnreadChanges,
     markChangesRead: () => void change({ ...defect?.seen }),
-    question,
-    setQuestion,
+    question: askedAbout && questions[askedAbout],
     isBusy: isBusy || draft.isAwaitingPhoto,
-    send,
-    discard,
+    send() {
+      setHasTried(true);
+      if (doubt) setAskedAbout('send');
+      else save();
+    },
+    askToDiscard: () => setAskedAbout('discard'),
     leave: isWorthKeeping(draft) || draft.isAwaitingPhoto ? onClose : discard,
   };
 }

@@ -1,7 +1,7 @@
 import { isReportedBy, isUnresolved, DEFECT_STATUSES } from '@fleet-tyres/shared';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { byListOrder, filterDefects, type DefectFilters } from '../forms/defect-filter';
+import { byListOrder, filterDefects, splitScope, type DefectFilters } from '../forms/defect-filter';
 import { useWorkspace } from '../providers/workspace';
 import type { LocalDefect } from '../sync/contract';
 import { localDefectOf } from '../sync/local-defect';
@@ -18,7 +18,7 @@ interface DefectListState {
 }
 
 export function useDefectList(filters: DefectFilters): DefectListState {
-  const { statuses, severities, text } = filters;
+  const { statuses, severities, text, scope = [] } = filters;
   const { defects, api } = useWorkspace();
   const { user } = useMe();
   const reportedBy = user.role === 'inspector' ? user.id : undefined;
@@ -27,10 +27,14 @@ export function useDefectList(filters: DefectFilters): DefectListState {
   const closed = (statuses.length > 0 ? statuses : DEFECT_STATUSES).filter(
     (status) => !isUnresolved({ status }),
   );
+  const { holderIds, depotIds } = splitScope(scope, user.id);
   const query = {
     status: closed.join(),
     severity: severities.join() || undefined,
     q: text.trim().slice(0, LONGEST_SEARCH) || undefined,
+    // The server takes one of each. Where more are chosen, its answer is narrowed on the phone.
+    assigneeId: holderIds.length === 1 ? (holderIds[0] ?? 'none') : undefined,
+    depotId: depotIds.length === 1 ? depotIds[0] : undefined,
     reportedBy,
     limit: PAGE,
   };

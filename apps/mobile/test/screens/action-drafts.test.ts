@@ -79,7 +79,7 @@ it('does not let an offline repair close what was found meanwhile, and says so o
   ]);
 });
 
-it('tells a fitter who closed the defect first, and keeps their note', async () => {
+it('tells a fitter who closed the defect first, keeps their note, and keeps the notice true', async () => {
   await openAs(fleet.fitter, defect);
   await goOffline();
   await tap('Acknowledge and resolve', 'Tyre replaced', 'Mark as resolved', 'Back', 'Vehicles');
@@ -89,6 +89,9 @@ it('tells a fitter who closed the defect first, and keeps their note', async () 
 
   await tap('Open defect');
   expect(page()).toContain('Tyre replaced | Arrived too late, so it changed nothing');
+  await actNow(defect, 'reopen');
+  await nextPull();
+  expect(alerts()).toEqual([expect.stringContaining('It is open: Sample Fitter reopened it')]);
   await tap('Dismiss', 'Back');
   expect(alerts()).toEqual([]);
 });

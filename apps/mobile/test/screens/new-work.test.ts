@@ -10,6 +10,7 @@ import {
   fact,
   fleet,
   goOffline,
+  goOnline,
   launchAs,
   listed,
   page,
@@ -42,22 +43,24 @@ it('tells a fitter of new and risen urgent work within 2 seconds, on any screen'
   await actNow(leak, 'amend', { by: fleet.inspector, note: 'Now flat', changes: { severity: 'critical' } });
   await wait(2000);
   expect([alerts(), warnings(), tabBadge()]).toEqual([['Critical defect on AB12CDE'], 2, '3']);
-  await tap('Open new defect');
+  await tap('Critical defect on AB12CDE');
   expect(words()).toContain(`Defect ${leak.reference}`);
   await tap('Back');
   expect([alerts(), tabBadge()]).toEqual([[], '2']);
 });
 
-it('raises no banner for a fitter’s own report, or for a depot that has its own fitter', async () => {
+it('raises no banner for a fitter’s own report or rise, or for a depot that has its own fitter', async () => {
   const north = await asUser(fleet.manager).addDepot({ body: { name: 'North' } });
   fleet.backend.addUser(fleet.organisation.id, { role: 'maintenance', depotIds: [north.id] });
   await editUser(fleet.fitter, { depotIds: [fleet.depot.id] });
   await launchAs(fleet.fitter);
   await addDefect(addVehicle('OW11OWN'), { severity: 'critical', by: fleet.fitter });
   await addDefect(addVehicle('NO22RTH', { depotId: north.id }), { severity: 'high' });
+  const leak = await addDefect(addVehicle('RI33RIS'));
+  await actNow(leak, 'amend', { note: 'Worse than it looked', changes: { severity: 'high' } });
   await wait(2000);
 
-  expect([listed(), alerts(), warnings()]).toEqual([['OW11OWN', 'NO22RTH'], [], 0]);
+  expect([listed().length, alerts(), warnings()]).toEqual([3, [], 0]);
 });
 
 it('shows who has what and since when, and filters by Mine, Unassigned and depot', async () => {
@@ -65,8 +68,11 @@ it('shows who has what and since when, and filters by Mine, Unassigned and depot
   const defect = await addDefect(addVehicle('AB12CDE', { fleetNumber: 'T-407' }));
   await addDefect(addVehicle('NO22RTH', { depotId: north.id }), { severity: 'low' });
   await openAs(fleet.fitter, defect);
+  await goOffline();
   await tap('Assign', 'Sample Fitter', 'Save', 'Mark as waiting', 'Waiting for parts', 'Save');
   await tap('Add note', 'Parts ordered', 'Save note', 'Back', 'Today');
+  expect(page()).toMatch(/Waiting for parts .* Pending .* With Sample Fitter/);
+  await goOnline();
 
   expect(onServer(defect)).toMatchObject({ assigneeId: fleet.fitter.id, waitingFor: 'parts' });
   expect(card('AB12CDE')).toEqual([

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import { api } from './session';
 
 const NAME = 'fleet-tyres-changes';
@@ -19,6 +19,8 @@ async function holdRequests(announce: () => void, signal: AbortSignal): Promise<
  * A browser has only six connections to a server, so one tab holds the request and tells the others.
  */
 export function watchChanges(onChange: () => void): () => void {
+  // A page served over plain HTTP has no locks, and is left with polling.
+  if (!isSecureContext) return noop;
   const stopping = new AbortController();
   const { signal } = stopping;
   const stopped = new Promise((resolve) => signal.addEventListener('abort', resolve));

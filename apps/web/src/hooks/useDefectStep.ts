@@ -6,10 +6,12 @@ import {
   t,
   type ActionFields,
   type Defect,
+  type DefectEvent,
   type EventInput,
 } from '@fleet-tyres/shared';
 import { useQueryClient } from '@tanstack/react-query';
 import { App } from 'antd';
+import { partition } from 'es-toolkit';
 import { api } from '../api/session';
 
 export interface Step {
@@ -23,38 +25,47 @@ export interface Step {
   inWords?: string | null;
 }
 
-/** Sends a step and says what came of it. Resolving an open defect acknowledges it first. */
+/** The id of a form's first entry, or of its nth correction. */
+const entryId = (id: string, count: number): string => (count === 0 ? id : derivedId(id, String(count)));
+
+function entriesStored({ events }: Defect, id: string): DefectEvent[] {
+  const stored: DefectEvent[] = [];
+  for (const event of events) if (event.id === entryId(id, stored.length)) stored.push(event);
+  return stored;
+}
+
+/** Resolving an open defect acknowledges it first. An entry corrected after a lost reply follows the first. */
+async function sendStep({ id, defect, seen, fields, inWords }: Step): Promise<Defect> {
+  const send = (body: EventInput): Promise<Defect> => api.addDefectEvent({ params: { id: defect.id }, body });
+  const stamp = { ...seen, at: new Date().toISOString() };
+  const event = { ...fields, ...stamp, id };
+  const first = entriesStored(defect, id).length === 0 && acknowledgeBefore(event, defect);
+  if (first) await send(first);
+  const now = await send(event);
+
+  const stored = entriesStored(now, id);
+  const followUp = followUpOf(stored, fields, inWords);
+  return followUp ? send({ ...followUp, ...stamp, id: entryId(id, stored.length) }) : now;
+}
+
+/** Sends a step and says what came of it. */
 export function useDefectStep(): (step: Step) => Promise<void> {
   const cache = useQueryClient();
   const { message, modal } = App.useApp();
 
-  return async ({ id, defect, seen, fields, inWords }) => {
-    const send = (body: EventInput): Promise<Defect> =>
-      api.addDefectEvent({ params: { id: defect.id }, body });
-    const storedIn = ({ events }: Defect): Defect['events'][number] | undefined =>
-      events.find((stored) => stored.id === id);
-    const stamp = { ...seen, at: new Date().toISOString() };
-    const event = { ...fields, ...stamp, id };
-    const first = !storedIn(defect) && acknowledgeBefore(event, defect);
-    if (first) await send(first);
-    let now = await send(event);
-
-    const stored = storedIn(now);
-    const followUp = stored && followUpOf(stored, fields, inWords);
-    const followUpId = derivedId(id, JSON.stringify(fields));
-    if (followUp) now = await send({ ...followUp, ...stamp, id: followUpId });
+  return async (step) => {
+    const { action } = step.fields;
+    const now = await sendStep(step);
     if (!now.withheld) cache.setQueryData(['defect', now.id], now);
 
-    const isOnlyNoted = followUp && followUp.action !== fields.action;
-    const notice = eventNotice(now, followUp && !isOnlyNoted ? followUpId : id);
+    const [taken, noted] = partition(entriesStored(now, step.id), (event) => event.action === action);
+    const notice = eventNotice(now, taken.at(-1)?.id ?? step.id);
     if (notice) modal.warning({ title: t('portal.defects.tooLate'), content: notice });
-    else if (isOnlyNoted) {
+    else if (noted.length > 0) {
       modal.warning({
         title: t('portal.defects.alreadySaved'),
-        content: t(
-          fields.action === 'resolve' ? 'portal.defects.repairStands' : 'portal.defects.firstStands',
-        ),
+        content: t(action === 'resolve' ? 'portal.defects.repairStands' : 'portal.defects.firstStands'),
       });
-    } else void message.success(t(`portal.defects.done.${fields.action}`));
+    } else void message.success(t(`portal.defects.done.${action}`));
   };
 }

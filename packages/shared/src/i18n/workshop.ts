@@ -56,6 +56,7 @@ export const workshop = {
     lastRead: 'If blank, {{tread}}',
     target: 'Target {{pressure}}',
     dateCodeHelp: 'Week and year',
+    otherUnit: 'This is far from the target. If you meant {{typed}} {{unit}}, enter {{same}}.',
     noTyre:
       'This defect names no tyre, so the repair will not show on the diagram. Correct it first to name one.',
   },
@@ -64,6 +65,11 @@ export const workshop = {
     title: 'Lift “Do not drive” without a repair?',
     help: '{{registration}} will show as fit to drive, though nothing was repaired.',
     confirm: 'Lift “Do not drive”',
+  },
+  doubt: {
+    title: 'Is the tread right?',
+    help: 'You entered {{tread}} for a tyre that last read {{last}}.',
+    confirm: 'It is right',
   },
   changed: { title: 'This defect changed after you began', read: 'I have read this' },
   closed: {

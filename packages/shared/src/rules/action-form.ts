@@ -2,12 +2,13 @@
 import { compact, pickBy } from 'es-toolkit';
 import type { z } from 'zod';
 import { t } from '../i18n';
-import { actionEntrySchema, type ActionEntry } from '../types/action-entry';
+import type { ActionEntry } from '../types/action-entry';
 import { eventFieldsSchema } from '../types/defect-input';
 import { NO_CHOICE, actionChoices, type ActionContext } from './action-offers';
 import { wantedChanges } from './correction-form';
 import { referenceOf } from './ids';
-import { readRepair, repairFigures } from './repair-form';
+import { liftsWithoutRepair } from './lifecycle';
+import { readRepair, repairFigures, treadDoubt } from './repair-form';
 
 export type ActionFields = z.infer<typeof eventFieldsSchema>;
 export type ActionErrors = Partial<Record<keyof ActionEntry, string>>;
@@ -53,6 +54,24 @@ export function checkAction(entry: ActionEntry, context: ActionContext): Checked
   return Object.keys(errors).length > 0 ? { errors } : { fields: checked.data, errors };
 }
 
+export interface ActionQuestion {
+  title: string;
+  detail: string;
+  confirm: string;
+}
+
+/** What to ask before sending an action that is valid, but could put an unsafe tyre back on the road. */
+export function questionBefore(fields: ActionFields, context: ActionContext): ActionQuestion | null {
+  const { defect, defects } = context;
+  const lifts = liftsWithoutRepair(defect, fields, defects);
+  const detail = compact([
+    lifts && t('workshop.lift.help', { registration: defect.registration }),
+    fields.repair && treadDoubt(fields.repair, context),
+  ]).join(' ');
+  const about = lifts ? 'workshop.lift' : 'workshop.doubt';
+  return detail ? { title: t(`${about}.title`), detail, confirm: t(`${about}.confirm`) } : null;
+}
+
 /** What was chosen or measured, in words. It leads the note of `checkAsNote`. */
 export function entryInWords(entry: ActionEntry, findVehicle: ActionContext['findVehicle']): string {
   const { severity, category, positionCode, vehicleId } = entry.changes;
@@ -76,7 +95,7 @@ export function checkAsNote(entry: ActionEntry, findVehicle: ActionContext['find
   return { fields: data, errors: errorsOf(error) };
 }
 
-/** A lone choice is not, since one tap gives it again. */
+/** A choice alone is not worth a draft, since one tap gives it again. */
 export const isWorthKeeping = (entry: ActionEntry): boolean =>
   [entry.note, entry.tread, entry.pressure, entry.removedTread, entry.dateCode].some((text) => text.trim()) ||
   entry.photoIds.length + entry.phrases.length > 0 ||

@@ -1,5 +1,5 @@
 /** What the app and the portal offer for a defect: its actions, and what each one's form asks. */
-import { compact } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { t } from '../i18n';
 import type { Phrase } from '../types/action-entry';
 import { WAIT_REASONS, type Defect, type DefectAction, type DefectEvent } from '../types/defect';
@@ -8,6 +8,7 @@ import type { User } from '../types/people';
 import type { Vehicle } from '../types/vehicle';
 import { mayCorrect } from './amendment';
 import { defectHeadline } from './causes';
+import { responsibleFor } from './contacts';
 import { possibleOriginals } from './duplicates';
 import type { GradingSettings } from './grading';
 import { actionsFor } from './lifecycle';
@@ -40,28 +41,35 @@ export function actionName(action: DefectAction, user: Actor, defect: Defect): s
 /** The choice that names no defect, person or wait. */
 export const NO_CHOICE = 'none';
 
-interface Choices {
+interface Option {
+  value: string;
   label: string;
-  options: { value: string; label: string; effect?: string }[];
+  /** What choosing it would do. */
+  effect?: string;
+}
+
+function fittersNearestFirst({ user, defect, people }: ActionContext): User[] {
+  const fitters = people.filter(({ role }) => role === 'maintenance');
+  const local = responsibleFor(fitters, 'maintenance', defect.depotId);
+  return uniq([...fitters.filter(({ id }) => id === user.id), ...local, ...fitters]);
 }
 
 /** The one question of a reject, an assign or a wait. Null for the other actions. */
 export function actionChoices(
   action: DefectAction,
-  { defect, defects, people }: ActionContext,
-): Choices | null {
+  context: ActionContext,
+): { label: string; options: Option[] } | null {
   if (action !== 'reject' && action !== 'assign' && action !== 'wait') return null;
-  const none = (label: string): Choices['options'][number] => ({ value: NO_CHOICE, label });
+  const { defect, defects } = context;
+  const none = (label: string): Option => ({ value: NO_CHOICE, label });
   const optionsOf = {
     reject: () => [
       ...possibleOriginals(defect, defects).map((original) => duplicateOption(defect, original)),
       none(t('workshop.choice.inError')),
     ],
     assign: () => [
-      ...people
-        .filter(({ role }) => role === 'maintenance')
-        .map(({ id, name }) => ({ value: id, label: name })),
-      none(t('workshop.choice.nobody')),
+      ...fittersNearestFirst(context).map(({ id, name }) => ({ value: id, label: name })),
+      ...(defect.assigneeId ? [none(t('workshop.choice.nobody'))] : []),
     ],
     wait: () => [
       ...WAIT_REASONS.map((value) => ({ value, label: t(`waitingFor.${value}`) })),
@@ -71,7 +79,7 @@ export function actionChoices(
   return { label: t(`workshop.choice.label.${action}`), options: optionsOf[action]() };
 }
 
-function duplicateOption(defect: Defect, original: Defect): Choices['options'][number] {
+function duplicateOption(defect: Defect, original: Defect): Option {
   const { id, reference, severity, positionCode } = original;
   const what = compact([defectHeadline(original), t(`severity.${severity}`), positionCode]).join(' · ');
   const effect = isWorse(defect.severity, severity) ? 'mergesAndRises' : 'merges';

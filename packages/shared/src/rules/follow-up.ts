@@ -38,20 +38,24 @@ function holds(stored: DefectEvent, sent: ActionFields): boolean {
 }
 
 /**
- * The event that carries the correction, or null if the stored one is what was sent. An action that changed
- * the status cannot be taken twice, so its correction is a note.
+ * `stored` is what the server holds of one form: its first entry, then any corrections. Gives the event that
+ * carries what is new, or null. A change of status cannot be made twice, so its correction is a note.
  */
 export function followUpOf(
-  stored: DefectEvent,
+  stored: readonly DefectEvent[],
   sent: ActionFields,
   inWords: string | null | undefined,
 ): ActionFields | null {
-  if (holds(stored, sent)) return null;
+  const latest = stored.at(-1);
+  if (!latest || holds(latest, sent)) return null;
   const { action } = sent;
-  if (action === 'amend')
-    return { ...sent, changes: { ...pick(stored.previous ?? {}, AMENDABLE_FIELDS), ...sent.changes } };
   if (action === 'assign' || action === 'wait' || action === 'note') return sent;
+  if (action === 'amend') {
+    const original = stored.reduceRight<DefectEvent['previous']>((later, { previous }) => ({ ...later, ...previous }), {});
+    return { ...sent, changes: { ...pick(original ?? {}, AMENDABLE_FIELDS), ...sent.changes } };
+  }
   const note = inWords ?? sent.note;
-  const photoIds = difference(sent.photoIds, stored.photoIds);
-  return note || photoIds.length > 0 ? { action: 'note', note, photoIds } : null;
+  const photoIds = difference(sent.photoIds, stored.flatMap((event) => event.photoIds));
+  const isNew = note && (latest.action !== 'note' || note !== latest.note);
+  return isNew || photoIds.length > 0 ? { action: 'note', note, photoIds } : null;
 }

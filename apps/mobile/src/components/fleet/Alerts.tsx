@@ -1,5 +1,5 @@
 /** What the user must see on whichever screen they are: new work, and notices about their own. */
-import { TONE_OF, defectHeadline, t, type Tone } from '@fleet-tyres/shared';
+import { TONE_OF, defectHeadline, eventNotice, t, type Tone } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
@@ -11,6 +11,7 @@ import { useWorkspace } from '../../providers/workspace';
 import { usePalette } from '../../theme';
 import { IconButton } from '../controls/Button';
 import type { IconName } from '../controls/Icon';
+import { Row } from '../controls/Layout';
 import { Strip } from '../controls/Strip';
 import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
@@ -18,24 +19,39 @@ import { Touchable } from '../controls/Touchable';
 interface Props {
   tone: Tone;
   icon: IconName;
-  open: { label: string; onPress: () => void } | undefined;
+  /** Where a tap on the words leads. */
+  link: { defectId: string } | { vehicleId: string } | null;
+  /** How many more wait behind this one, in words. */
+  more: string | false;
   onDismiss: () => void;
   children: ReactNode;
 }
 
-function AlertStrip({ tone, icon, open, onDismiss, children }: Props): ReactElement {
+function AlertStrip({ tone, icon, link, more, onDismiss, children }: Props): ReactElement {
   const { ink } = usePalette()[tone];
+  const navigation = useNavigation();
+  const words = (
+    <>
+      {children}
+      <Row wrap gap={0} style={styles.foot}>
+        {link && (
+          <Text variant="label" tone="brand">
+            {t('defectId' in link ? 'app.outbox.openDefect' : 'app.outbox.openVehicle')}
+          </Text>
+        )}
+        {more && <Text variant="label">{more}</Text>}
+      </Row>
+    </>
+  );
+  const open = (to: NonNullable<Props['link']>): void =>
+    'defectId' in to
+      ? navigation.navigate('DefectDetail', { id: to.defectId })
+      : navigation.navigate('VehicleDetail', { id: to.vehicleId });
   return (
     <Strip tone={tone} icon={icon}>
       {/* With large text a long notice would otherwise leave no room for the screen. */}
       <ScrollView keyboardShouldPersistTaps="handled" style={styles.words}>
-        {open ? (
-          <Touchable aria-label={open.label} onPress={open.onPress} style={styles.centred}>
-            {children}
-          </Touchable>
-        ) : (
-          children
-        )}
+        {link ? <Touchable onPress={() => open(link)}>{words}</Touchable> : words}
       </ScrollView>
       <IconButton icon="close" label={t('app.dismiss')} color={ink} onPress={onDismiss} />
     </Strip>
@@ -43,16 +59,17 @@ function AlertStrip({ tone, icon, open, onDismiss, children }: Props): ReactElem
 }
 
 function NewWork(): ReactElement | null {
-  const navigation = useNavigation();
   const { worst, others, dismiss } = useArrivals();
   if (!worst) return null;
   const tone = TONE_OF[worst.severity];
-  const open = {
-    label: t('app.defects.arrival.open'),
-    onPress: () => navigation.navigate('DefectDetail', { id: worst.id }),
-  };
   return (
-    <AlertStrip tone={tone} icon="notifications" open={open} onDismiss={dismiss}>
+    <AlertStrip
+      tone={tone}
+      icon="notifications"
+      link={{ defectId: worst.id }}
+      more={others > 0 && t('app.defects.arrival.more', { count: others })}
+      onDismiss={dismiss}
+    >
       <Text variant="strong" tone={tone} role="alert">
         {t('app.defects.arrival.title', {
           severity: t(`severity.${worst.severity}`),
@@ -62,7 +79,6 @@ function NewWork(): ReactElement | null {
       <Text variant="small" numberOfLines={2}>
         {compact([defectHeadline(worst), worst.positionCode, worst.fleetNumber, worst.depotName]).join(' · ')}
       </Text>
-      {others > 0 && <Text variant="label">{t('app.defects.arrival.more', { count: others })}</Text>}
     </AlertStrip>
   );
 }
@@ -70,44 +86,24 @@ function NewWork(): ReactElement | null {
 /** One at a time, latest first. A clash of registrations cannot be dismissed, so `Notices` shows that. */
 function LatestNotice(): ReactElement | null {
   const workspace = useWorkspace();
-  const navigation = useNavigation();
   const { run, error } = useAttempt();
   const notices = useLive(workspace.notices).filter(({ kind }) => kind !== 'registrationClash');
   const notice = notices.at(-1);
+  const defect = useRecord(workspace.defects, notice?.kind === 'tooLate' ? notice.defectId : null)?.confirmed;
   if (!notice) return null;
-  const open =
-    'defectId' in notice
-      ? {
-          label: t('app.outbox.openDefect'),
-          onPress: () => navigation.navigate('DefectDetail', { id: notice.defectId }),
-        }
-      : 'vehicleId' in notice
-        ? {
-            label: t('app.outbox.openVehicle'),
-            onPress: () => navigation.navigate('VehicleDetail', { id: notice.vehicleId }),
-          }
-        : undefined;
-  const footnote = [
-    open?.label,
-    notices.length > 1 && t('app.defects.moreNotices', { count: notices.length - 1 }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  // A notice can be left on screen for hours, so its words follow the defect.
+  const message = (defect && eventNotice(defect, notice.id)) ?? notice.message;
   return (
     <AlertStrip
       tone="caution"
       icon="alert-circle"
-      open={open}
+      link={'defectId' in notice || 'vehicleId' in notice ? notice : null}
+      more={notices.length > 1 && t('app.defects.moreNotices', { count: notices.length - 1 })}
       onDismiss={() => run(() => workspace.dismissNotice(notice.id))}
     >
       <Text variant="label" tone="caution" role="alert">
-        {error ?? notice.message}
+        {error ?? message}
       </Text>
-      {footnote ? (
-        <Text variant="label" tone="brand">
-          {footnote}
-        </Text>
-      ) : null}
     </AlertStrip>
   );
 }
@@ -123,5 +119,5 @@ export function Alerts(): ReactElement {
 
 const styles = StyleSheet.create({
   words: { flex: 1, maxHeight: 156 },
-  centred: { justifyContent: 'center' },
+  foot: { columnGap: 12 },
 });

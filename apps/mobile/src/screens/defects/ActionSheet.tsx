@@ -54,12 +54,8 @@ function Buttons({ form }: { form: ActionForm }): ReactElement {
   if (question) {
     return (
       <>
-        <Button
-          tone="danger"
-          label={t(question === 'lift' ? 'workshop.lift.confirm' : 'app.defects.discard.confirm')}
-          onPress={question === 'lift' ? form.send : form.discard}
-        />
-        <Button kind="plain" label={t('app.leave.stay')} onPress={() => form.setQuestion(null)} />
+        <Button tone="danger" label={question.confirm} onPress={question.onConfirm} />
+        <Button kind="plain" label={t('app.leave.stay')} onPress={question.onCancel} />
       </>
     );
   }
@@ -72,7 +68,7 @@ function Buttons({ form }: { form: ActionForm }): ReactElement {
           kind="plain"
           tone="danger"
           label={t('app.discard')}
-          onPress={() => form.setQuestion('discard')}
+          onPress={form.askToDiscard}
         />
       )}
       <Button
@@ -99,13 +95,12 @@ export function ActionSheet({ opened, defect, onClose }: Props): ReactElement {
   const form = useActionForm(opened, defect, onClose);
   const { draft, question } = form;
   const { action } = draft;
-  const { registration = '' } = defect ?? draft;
+  const { registration } = defect ?? draft;
   const name = defect && action !== 'resolve' ? actionName(action, user, defect) : t(`action.${action}`);
-  const asked = question && ({ lift: 'workshop.lift', discard: 'app.defects.discard' } as const)[question];
   return (
     <Sheet
-      title={asked ? t(`${asked}.title`) : compact([name, registration, defect?.positionCode]).join(' · ')}
-      onClose={asked ? () => form.setQuestion(null) : form.leave}
+      title={question?.title ?? compact([name, registration, defect?.positionCode]).join(' · ')}
+      onClose={question?.onCancel ?? form.leave}
       footer={
         <>
           <Callout message={form.error} />
@@ -113,9 +108,9 @@ export function ActionSheet({ opened, defect, onClose }: Props): ReactElement {
         </>
       }
     >
-      {asked ? <Text>{t(`${asked}.help`, { registration })}</Text> : <Changes events={form.changes} />}
+      {question ? <Text>{question.detail}</Text> : <Changes events={form.changes} />}
       {/* Hidden and not removed, so that a photo on its way still has somewhere to go. */}
-      <Column gap={16} style={(asked || form.hasUnreadChanges) && { display: 'none' }}>
+      <Column gap={16} style={(question !== null || form.hasUnreadChanges) && { display: 'none' }}>
         {!form.context && <Overtaken draft={draft} defect={defect} />}
         <ActionFields form={form} />
       </Column>

@@ -4,9 +4,9 @@ import {
   changesToRead,
   checkAction,
   checkAsNote,
-  liftsWithoutRepair,
   offeredActions,
   overtakenWords,
+  questionBefore,
   seenOf,
   t,
   type ActionContext,
@@ -75,13 +75,7 @@ export function StepDialog({ action, defect, onClose }: Props): ReactNode {
       width={600}
       initialValues={blank}
       schema={schema}
-      question={(fields) =>
-        liftsWithoutRepair(context.defect, fields, context.defects) && {
-          title: t('workshop.lift.title'),
-          detail: t('workshop.lift.help', { registration: defect.registration }),
-          confirm: t('workshop.lift.confirm'),
-        }
-      }
+      question={(fields) => questionBefore(fields, context) ?? false}
       save={async (fields, values) => {
         const { photo, seen } = values;
         setSentWith(context);

@@ -17,8 +17,7 @@ export const defects = {
     cannotCall: 'This device cannot make calls. Dial the number on a phone.',
     arrival: {
       title: '{{severity}} defect on {{vehicle}}',
-      more: 'And {{count}} more',
-      open: 'Open new defect',
+      more: '{{count}} more on Today',
     },
     moreNotices_one: '{{count}} more notice',
     moreNotices_other: '{{count}} more notices',
@@ -28,7 +27,6 @@ export const defects = {
       inspection: 'Open inspection',
       related: 'Open {{reference}}',
       history: 'History',
-      job: 'Job',
       map: 'Open in maps app',
       noMaps: 'This device has no maps app.',
       awaitsServer: 'It can be acted on once the server has confirmed it.',
