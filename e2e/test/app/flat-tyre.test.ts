@@ -6,7 +6,8 @@ import { SMTPServer } from 'smtp-server';
 import { expect } from 'vitest';
 import { button, choose, confirm, dialog, rows } from '../portal/controls';
 import { expectCount, expectText } from '../support/checks';
-import { defectsOf, test as base } from './fixtures';
+import { samplePhoto } from '../support/fleet';
+import { defectsOf, test as base, waitForPhotos } from './fixtures';
 
 const inbox = [];
 
@@ -52,6 +53,7 @@ test('a flat tyre goes from the roadside report to a green tyre', async ({ fleet
   await roadside.open('AB12CDE');
   await roadside.choose('Flat');
   await roadside.tyre('A2-LO');
+  await roadside.addPhoto(await samplePhoto());
   await roadside.tap('Send');
 
   await workshop.sees('Critical defect on AB12CDE');
@@ -70,6 +72,7 @@ test('a flat tyre goes from the roadside report to a green tyre', async ({ fleet
   await confirm(dialog(portal, 'Assign'), 'Assign');
 
   await workshop.open('Critical defect on AB12CDE');
+  await waitForPhotos(workshop, 1);
   await workshop.sees('With Sample Fitter');
   await workshop.sees('Tyre changed from A2-LO to A2-LI');
   await workshop.sees('Call Sample Inspector on 07700 900123');
@@ -95,6 +98,7 @@ test('a flat tyre goes from the roadside report to a green tyre', async ({ fleet
   await workshop.page.getByLabel(/^A2-LI, .*, OK/).waitFor();
   await expectText(dialog(portal, defect.reference), /Resolved .* Taken off at 8\.0 mm Tread now 14\.5 mm/);
   await expectCount(portal.getByText('Do not drive'), 0);
+  await expectText(roadside.card('Flat'), 'Resolved by Sample Fitter');
   const report = await manager.api.monthReport({ query: { ym: fleet.today.slice(0, 7) } });
   expect(report).toMatchObject({ defectsRaised: 1, defectsResolved: 1, esg: { earlyRemovals: 1 } });
 

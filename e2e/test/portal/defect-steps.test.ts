@@ -13,8 +13,14 @@ const test = base
 const stored = (person, { id }) => person.api.getDefect({ params: { id } });
 const actionsOf = ({ events }) => events.map(({ action }) => action);
 
-const loseNextReply = (page) =>
-  page.route('**/events', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+async function loseNextReply(page, meanwhile = undefined) {
+  const lose = async (route) => {
+    await route.fetch();
+    await meanwhile?.();
+    await route.abort();
+  };
+  await page.route('**/events', lose, { times: 1 });
+}
 
 async function begin(page, step) {
   await button(page, step).click();
@@ -86,7 +92,9 @@ test('a lost reply keeps the note, and trying again adds nothing twice', async (
   const page = await openPortal(fitter, `/defects/${defect.id}`);
   const form = await begin(page, 'Acknowledge and resolve');
   await field(form, 'Repair note').fill('Tyre replaced');
-  await loseNextReply(page);
+  // Ant Design's own spinner joins the button's name, and stays there for good if the request fails quickly.
+  const busy = button(form, 'Acknowledge and resolve').and(page.locator('.ant-btn-loading'));
+  await loseNextReply(page, () => busy.waitFor());
   await button(form, 'Acknowledge and resolve').click();
   await expectText(form, "Can't reach the server");
   await confirm(form, 'Acknowledge and resolve');

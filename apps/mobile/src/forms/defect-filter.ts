@@ -31,7 +31,10 @@ const allows = (chosen: readonly (string | null)[], value: string | null): boole
   chosen.length === 0 || chosen.includes(value);
 
 /** Null stands for nobody. */
-export function splitScope(scope: string[], userId: string): { holderIds: (string | null)[]; depotIds: string[] } {
+export function splitScope(
+  scope: string[],
+  userId: string,
+): { holderIds: (string | null)[]; depotIds: string[] } {
   const [holders, depotIds] = partition(scope, (value) => HOLDER_SCOPES.some((holder) => holder === value));
   return { holderIds: holders.map((holder) => (holder === 'mine' ? userId : null)), depotIds };
 }

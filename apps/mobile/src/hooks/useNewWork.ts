@@ -11,8 +11,8 @@ import { useIsLoading, useLive, useMe, useRecord, useSelected } from './useLive'
 
 /** Whoever raised it, or last reopened it or made it worse. */
 const lastReporter = ({ events, raisedBy }: Defect): string =>
-  events.filter(({ worsened, applied, action }) => worsened ?? (applied && action === 'reopen')).pop()?.userId ??
-  raisedBy;
+  events.filter(({ worsened, applied, action }) => worsened ?? (applied && action === 'reopen')).pop()
+    ?.userId ?? raisedBy;
 
 /**
  * Someone else raised it, reopened it or made it worse, and the user has not opened it since. A job that a
@@ -20,7 +20,8 @@ const lastReporter = ({ events, raisedBy }: Defect): string =>
  */
 export function isNewTo(userId: string, { seenDefects }: Preferences, defect: Defect): boolean {
   const seenRevision = seenDefects[defect.id];
-  if (!isUnresolved(defect) || seenRevision === defect.revision || lastReporter(defect) === userId) return false;
+  if (!isUnresolved(defect) || seenRevision === defect.revision || lastReporter(defect) === userId)
+    return false;
   return defect.status === 'open' || defect.assigneeId === userId || seenRevision !== undefined;
 }
 

@@ -14,6 +14,7 @@ import {
   launchAs,
   listed,
   page,
+  report,
   tap,
   wait,
   words,
@@ -114,4 +115,17 @@ it('hands the place to the phone’s maps app and the reporter’s number to its
   Linking.openURL.mockRejectedValueOnce(new Error('No activity found'));
   await tap('Open in maps app');
   expect(alerts()).toEqual(['This device has no maps app.']);
+});
+
+it('offers the number of the depot’s fitter for an urgent report that cannot be sent', async () => {
+  await editUser(fleet.manager, { phone: '01632 960001' });
+  await editUser(fleet.fitter, { phone: '01632 960002' });
+  addVehicle();
+  await launchAs(fleet.inspector);
+  await goOffline();
+  await report('Bulge');
+  Linking.openURL.mockResolvedValue(true);
+  await tap('Call Sample Fitter on 01632 960002');
+
+  expect(Linking.openURL.mock.calls).toEqual([['tel:01632960002']]);
 });

@@ -51,11 +51,17 @@ export function followUpOf(
   const { action } = sent;
   if (action === 'assign' || action === 'wait' || action === 'note') return sent;
   if (action === 'amend') {
-    const original = stored.reduceRight<DefectEvent['previous']>((later, { previous }) => ({ ...later, ...previous }), {});
+    const original = stored.reduceRight<DefectEvent['previous']>(
+      (later, { previous }) => ({ ...later, ...previous }),
+      {},
+    );
     return { ...sent, changes: { ...pick(original ?? {}, AMENDABLE_FIELDS), ...sent.changes } };
   }
   const note = inWords ?? sent.note;
-  const photoIds = difference(sent.photoIds, stored.flatMap((event) => event.photoIds));
+  const photoIds = difference(
+    sent.photoIds,
+    stored.flatMap((event) => event.photoIds),
+  );
   const isNew = note && (latest.action !== 'note' || note !== latest.note);
   return isNew || photoIds.length > 0 ? { action: 'note', note, photoIds } : null;
 }

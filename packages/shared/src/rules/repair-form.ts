@@ -46,7 +46,9 @@ export function figureHints(
     ...(targetKpa && {
       pressure: t('workshop.figure.target', { pressure: formatPressure(targetKpa, pressureUnit) }),
     }),
-    ...(lastMm !== null && { removedTread: t('workshop.figure.lastRead', { tread: formatTreads([lastMm]) }) }),
+    ...(lastMm !== null && {
+      removedTread: t('workshop.figure.lastRead', { tread: formatTreads([lastMm]) }),
+    }),
     dateCode: t('workshop.figure.dateCodeHelp'),
   };
 }
@@ -66,7 +68,11 @@ function otherUnitHint({ pressure, pressureUnit }: ActionEntry, context: ActionC
   const typed = readNumber(pressure, z.number()).value;
   const unit = typed && targetKpa ? suspectedUnit(typed, pressureUnit, targetKpa) : null;
   return typed && unit
-    ? t('workshop.figure.otherUnit', { typed, unit, same: Math.round(fromKpa(toKpa(typed, unit), pressureUnit)) })
+    ? t('workshop.figure.otherUnit', {
+        typed,
+        unit,
+        same: Math.round(fromKpa(toKpa(typed, unit), pressureUnit)),
+      })
     : null;
 }
 
@@ -82,7 +88,9 @@ export function readRepair(
   const tread = readTread(entry.tread);
   const pressure = readPressure(entry.pressure, pressureUnit);
   const removed = readTread(ifReplaced(entry.removedTread));
-  const dateCode = repairInputSchema.shape.dateCode.safeParse(withPlainDigits(ifReplaced(entry.dateCode)) || null);
+  const dateCode = repairInputSchema.shape.dateCode.safeParse(
+    withPlainDigits(ifReplaced(entry.dateCode)) || null,
+  );
 
   const figures = { treadMm: tread.value, pressureKpa: pressure.value };
   const { causes } = gradeRepair(figures, defect, findVehicle(defect.vehicleId), {

@@ -64,12 +64,7 @@ function Buttons({ form }: { form: ActionForm }): ReactElement {
   return (
     <Row wrap>
       {isWorthKeeping(draft) && (
-        <Button
-          kind="plain"
-          tone="danger"
-          label={t('app.discard')}
-          onPress={form.askToDiscard}
-        />
+        <Button kind="plain" tone="danger" label={t('app.discard')} onPress={form.askToDiscard} />
       )}
       <Button
         grow
