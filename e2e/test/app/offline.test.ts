@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { PHONE } from '../support/browser';
 import { samplePhoto } from '../support/fleet';
 import { defectsOf, test, waitForPhotos } from './fixtures';
+import { setHidden, startReport } from './installed-phone';
 import { phoneOn } from './phone';
 
 /** The browser's own Back. The app then steps forward again, to be ready for the next. */
@@ -71,17 +72,24 @@ test('Back closes a sheet, then each screen in turn, and only then leaves the ap
   await page.waitForURL('about:blank');
 });
 
-test('a second tab waits for the first, so that two never write the same records', async ({
+test('the tab on the screen takes the records from a hidden one, and waits for one that is in view', async ({
   fleet,
   openApp,
 }) => {
+  await fleet.addVehicle('AB12CDE');
   const first = await openApp(fleet.manager);
+  await startReport(first);
   const second = phoneOn(await first.page.context().newPage());
   await second.page.goto('/app/');
-  await second.sees('The app is open in another tab');
-  await first.page.close();
-  await second.badge(0);
-  expect(await second.control('tab', 'Reports').count()).toBe(1);
+  await second.sees('The app is open in another window');
+
+  await setHidden(first, true);
+  await second.tap('Send');
+  await expect.poll(() => defectsOf(fleet)).toHaveLength(1);
+  await setHidden(second, true);
+  await setHidden(first, false);
+  // Today, and not the form that has since been sent.
+  await first.badge(0);
 });
 
 test('an iPhone, and no other phone, is told to add the app to its Home Screen before signing in', async ({

@@ -4,6 +4,7 @@ import { PHONE, watchedContext } from '../support/browser';
 import { test as base } from '../support/fixtures';
 import { startSlowLink } from '../support/slow-link';
 import { defectsOf } from './fixtures';
+import { startReport } from './installed-phone';
 import { phoneOn } from './phone';
 
 /** The photo takes two minutes, so its link and the page's timers both run this much faster. */
@@ -39,24 +40,19 @@ test.concurrent(
     const { page } = phone;
     const uploads = [];
     page.on('request', (request) => request.url().endsWith('/photos') && uploads.push(request));
-    await page.addInitScript(speedUpTimers, SPEED_UP);
     await page.goto('/app/');
     await phone.signIn(fleet.manager.email, server.codeFor);
     const noise = { type: 'gaussian', mean: 128, sigma: 22 };
     const create = { width: 1400, height: 1050, channels: 3, background: 'grey', noise };
-    const startReport = async (fault) => {
-      await phone.tap('Report defect');
-      await phone.tap('AB12CDE');
-      await phone.choose(fault);
-    };
-    await startReport('Leaking valve');
+    await startReport(phone);
     await phone.addPhoto(await sharp({ create }).jpeg({ quality: 70 }).toBuffer());
 
+    await page.evaluate(speedUpTimers, SPEED_UP);
     Object.assign(link, { kbitPerSecond: 20 * SPEED_UP, bytes: { up: 0, down: 0 } });
     const uploaded = page.waitForResponse('**/photos', { timeout: 0 });
     await phone.tap('Send');
     await expect.poll(() => uploads).toHaveLength(1);
-    await startReport('Worn tread');
+    await startReport(phone, 'Worn tread');
     await phone.tap('Send');
     await expect.poll(() => defectsOf(fleet)).toHaveLength(2);
     const stillToArrive = async () => (await defectsOf(fleet)).flatMap((defect) => defect.pendingPhotoIds);

@@ -1,16 +1,16 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { Spinner } from '../components/controls/Placeholder';
 import { useAppLock } from '../hooks/useAppLock';
 import { useLive } from '../hooks/useLive';
 import { LockContext } from '../providers/lock';
-import { useServer } from '../providers/server';
 import { UserProviders } from '../providers/UserProviders';
 import { useSessions } from '../providers/workspace';
 import { CannotStart } from '../screens/auth/CannotStart';
-import { SignInLayout } from '../screens/auth/SignInLayout';
+import { InvitationNotice } from '../screens/auth/InvitationNotice';
 import { Lock } from '../screens/auth/Lock';
 import { SignedOut } from '../screens/auth/SignedOut';
+import { SignInLayout } from '../screens/auth/SignInLayout';
 import { AppStack } from './AppStack';
 
 function Guarded({ hasJustSignedIn }: { hasJustSignedIn: boolean }): ReactElement {
@@ -27,6 +27,7 @@ function Guarded({ hasJustSignedIn }: { hasJustSignedIn: boolean }): ReactElemen
         style={{ flex: 1 }}
       >
         <AppStack />
+        <InvitationNotice />
       </KeyboardAvoidingView>
       {lockScreen}
     </LockContext>
@@ -39,12 +40,6 @@ export function SessionGate(): ReactElement {
   const state = useLive(sessions.state);
   const [hasBeenSignedOut, setHasBeenSignedOut] = useState(false);
   if (state.kind === 'signedOut' && !hasBeenSignedOut) setHasBeenSignedOut(true);
-
-  const { invitedEmail, forgetInvitation } = useServer();
-  const isInvitationSpent = invitedEmail !== null && state.kind === 'signedIn';
-  useEffect(() => {
-    if (isInvitationSpent) forgetInvitation();
-  }, [isInvitationSpent, forgetInvitation]);
 
   if (state.kind === 'signedIn') {
     return (

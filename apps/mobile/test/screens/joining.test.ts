@@ -3,6 +3,8 @@ import { appLink, nativeAppLink } from '@fleet-tyres/shared';
 import { mapValues } from 'es-toolkit';
 import { phone } from '../support/phone';
 import {
+  addDefect,
+  addPhoto,
   addVehicle,
   alerts,
   badge,
@@ -14,6 +16,7 @@ import {
   goOnline,
   happens,
   headings,
+  images,
   kill,
   launch,
   launchAs,
@@ -93,6 +96,27 @@ it("opens from an invitation's link on the code, in two taps", async () => {
 
   await tap('Account', 'Sign out');
   expect(controls()).toContain('Send code');
+});
+
+it('says whose phone it is when a colleague follows their invitation, and keeps that for after the sign-out', async () => {
+  await launch();
+  await join(FIRST);
+  await follow(FIRST, fleet.fitter.email);
+  expect(headings()).toEqual(['Sample Inspector is signed in here']);
+
+  await tap('Continue', 'Account', 'Sign out');
+  await type(fleet.backend.codeFor(fleet.fitter.email));
+  await tap('Sign in');
+  expect(headings()).toContain('Sample Fitter');
+});
+
+it('fetches a photo from the server that was joined', async () => {
+  const id = await addPhoto();
+  await addDefect(addVehicle('XY34ZAB'), { photoIds: [id] });
+  await launch();
+  await join(SECOND);
+  await tap('Defects', 'XY34ZAB');
+  expect(images()[0].props.source.uri).toContain(`${SECOND}/photos/${id}`);
 });
 
 it('sends nothing to the server of a link that is declined, and leaves the open form as it was', async () => {

@@ -1,5 +1,6 @@
 import { readAppLink, t, type AppLink } from '@fleet-tyres/shared';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { BackHandler } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Callout } from '../../components/controls/Callout';
 import { Field } from '../../components/controls/Field';
@@ -24,6 +25,18 @@ function refusalOf(offered: string, fixed: string | null): string | null {
   return isAllowedServer(offered) ? null : t('app.join.notEncrypted');
 }
 
+/** Android's Back would otherwise reach the screens beneath. */
+function useBack(onBack: (() => void) | undefined): void {
+  useEffect(() => {
+    if (!onBack) return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [onBack]);
+}
+
 export function ChooseServer({
   offered,
   fixed,
@@ -35,6 +48,7 @@ export function ChooseServer({
   const [typed, setTyped] = useState('');
   const [typingError, setTypingError] = useState<string>();
   const { run, isBusy, error } = useAttempt();
+  useBack(offered === null ? onCancel : onDecline);
 
   if (offered !== null) {
     const refusal = refusalOf(offered, fixed);

@@ -2,8 +2,8 @@ export const start = {
   start: {
     noServer: 'This app has no server address',
     noServerHelp: 'Ask your administrator for a build with an https:// address in EXPO_PUBLIC_API_URL.',
-    otherTab: 'The app is open in another tab',
-    otherTabHelp: 'Close that tab to carry on here. To be a second user, open a private window.',
+    otherTab: 'The app is open in another window',
+    otherTabHelp: 'Close that one to carry on here. To be a second user, open a private window.',
     unreadable: 'The phone’s records could not be read',
     unreadableHelp: 'Nothing has been deleted. Unlock the phone and try again.',
     homeScreen: 'Add this to your Home Screen before you sign in',
@@ -25,6 +25,8 @@ export const start = {
     fixed: 'This app works only with {{host}}',
     server: 'Server',
     another: 'Use another server',
+    otherUser: '{{name}} is signed in here',
+    otherUserHelp: 'This invitation is for {{email}}. To use it, sign out under Account first.',
   },
   lock: {
     title: 'Fleet Tyres is locked',
