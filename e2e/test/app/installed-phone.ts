@@ -69,4 +69,3 @@ export const setHidden = ({ page }, isHidden) =>
     Object.defineProperty(document, 'hidden', { value, configurable: true });
     document.dispatchEvent(new Event('visibilitychange'));
   }, isHidden);
-

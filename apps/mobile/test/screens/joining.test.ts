@@ -38,7 +38,7 @@ const follow = (server, email = null) => happens(() => phone.links.follow(native
 
 const platforms = require('../../src/storage/platform');
 const { createPlatform } = platforms;
-platforms.createPlatform = (address) => {
+const recordingPlatform = (address) => {
   const platform = createPlatform(address);
   const connect = (accessToken, ...rest) =>
     mapValues(platform.connect(accessToken, ...rest), (call, name) => (input) => {
@@ -50,8 +50,14 @@ platforms.createPlatform = (address) => {
 
 beforeEach(() => {
   requests = [];
+  platforms.createPlatform = recordingPlatform;
   delete process.env.EXPO_PUBLIC_API_URL;
   addVehicle();
+});
+
+afterEach(() => {
+  platforms.createPlatform = createPlatform;
+  process.env.EXPO_PUBLIC_API_URL = FIRST;
 });
 
 async function join(server) {

@@ -4,11 +4,7 @@ import 'react-native-gesture-handler/jestSetup';
 process.env.EXPO_PUBLIC_API_URL = 'https://fleet.example.com';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
-  // The library's own mock of this returns nothing.
-  clamp: (value, min, max) => Math.min(Math.max(value, min), max),
-}));
+jest.mock('react-native-reanimated', () => require('./fakes/reanimated').reanimatedModule);
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
