@@ -57,6 +57,27 @@ describe('the pages', () => {
     expect(policy).toContain("default-src 'self'");
     expect(policy).not.toMatch(/https?:|upgrade-insecure/);
   });
+
+  it('come compressed as the browser accepts, and the service worker is never cached', async () => {
+    const worker = {
+      'service-worker.js': 'plain',
+      'service-worker.js.gz': 'gzip',
+      'service-worker.js.br': 'br',
+    };
+    const { server } = await startFleet({ browserAppRoot: await builtApp(worker) });
+    for (const [accepted, encoding] of [['gzip, br', 'br'], ['gzip', 'gzip'], ['identity']]) {
+      const reply = await server.app.inject({
+        url: '/app/service-worker.js',
+        headers: { 'accept-encoding': accepted },
+      });
+      expect([reply.body, reply.headers['content-encoding']]).toEqual([encoding ?? 'plain', encoding]);
+      expect(reply.headers).toMatchObject({
+        'cache-control': 'no-cache',
+        'content-type': expect.stringContaining('javascript'),
+        vary: expect.stringMatching(/accept-encoding/i),
+      });
+    }
+  });
 });
 
 describe('a request that cannot be read', () => {

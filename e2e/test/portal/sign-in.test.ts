@@ -76,7 +76,8 @@ test('a code can be typed after a lost reply, "Too many tries" or a restart, and
   await page.context().clearCookies();
   await page.reload();
   await field(page, 'E-mail').fill(email);
-  await button(page, 'I have a code').click();
+  await button(page, 'I have a code').dblclick({ delay: 100 });
+  await expectText(page.locator('form'), 'If you have a code');
   await enterCode(page, code);
   await expectText(page.getByRole('heading', { level: 1 }), 'Overview');
 });

@@ -17,9 +17,9 @@ export async function servePages(app: FastifyInstance, prefix: string, folder: s
     async (pages) => {
       await pages.register(fastifyStatic, {
         root,
-        // The browser build's fonts lie under a folder named .pnpm.
+        // Some of the browser build's files lie under a folder named .pnpm.
         dotfiles: 'allow',
-        // The build leaves a Brotli and a gzip copy beside each file.
+        // The builds leave compressed copies beside their files.
         preCompressed: true,
         cacheControl: false,
         setHeaders: (reply, path) =>

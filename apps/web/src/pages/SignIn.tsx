@@ -1,9 +1,16 @@
 import { codeEntrySchema, codeRequestSchema, isRefusal, refusal, t } from '@fleet-tyres/shared';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { Alert, Button, Flex, Form, Input } from 'antd';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type MouseEvent, type ReactNode } from 'react';
 import { requestCode, signIn } from '../api/session';
 import { useCheckedForm } from '../hooks/useCheckedForm';
+
+/** The second half of a double click would land on a button of the other step. */
+function ignoreSecondClick(event: MouseEvent): void {
+  if (event.detail < 2) return;
+  event.preventDefault();
+  event.stopPropagation();
+}
 
 interface AddressProps {
   email: string;
@@ -18,7 +25,7 @@ function AddressStep({ email, onNext }: AddressProps): ReactNode {
     save: async (body) => onNext(body.email, hasCode.current),
   });
   return (
-    <Form {...props} size="large" className="stack">
+    <Form {...props} size="large" className="stack" onClickCapture={ignoreSecondClick}>
       <p className="quiet">{t('portal.signIn.intro')}</p>
       <Form.Item name="email" label={t('portal.email')}>
         <Input type="email" autoComplete="email" autoFocus />
@@ -57,7 +64,7 @@ function CodeStep({ email, request, onBack }: CodeProps): ReactNode {
   });
   const problem = request.error?.message ?? failure;
   return (
-    <Form {...props} size="large" className="stack">
+    <Form {...props} size="large" className="stack" onClickCapture={ignoreSecondClick}>
       <p className="quiet">{t(`app.signIn.${GUIDANCE[request.status]}`, { email })}</p>
       <Form.Item name="code" label={t('app.signIn.code')}>
         <Input inputMode="numeric" autoComplete="one-time-code" autoFocus />
