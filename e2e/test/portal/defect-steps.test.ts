@@ -10,6 +10,8 @@ const test = base
   .extend('fitter', ({ fleet }) => fleet.addPerson('maintenance'))
   .extend('defect', async ({ fleet }) => fleet.manager.raise(await fleet.addVehicle('AB12CDE')));
 
+const HOUR_MS = 3_600_000;
+
 const stored = (person, { id }) => person.api.getDefect({ params: { id } });
 const actionsOf = ({ events }) => events.map(({ action }) => action);
 
@@ -27,12 +29,14 @@ async function begin(page, step) {
   return dialog(page, step);
 }
 
-test('a fitter acknowledges, must describe the repair, resolves and reopens', async ({
+test('a fitter with a slow clock acknowledges, must describe the repair, resolves and reopens', async ({
   fitter,
   defect,
   openPortal,
 }) => {
   const page = await openPortal(fitter, `/defects/${defect.id}`);
+  await page.clock.setSystemTime(Date.now() - HOUR_MS);
+  await page.reload();
   await expectText(
     page.locator('.steps'),
     /^Acknowledge Acknowledge and resolve Assign Mark as waiting Correct Add note$/,
@@ -51,7 +55,9 @@ test('a fitter acknowledges, must describe the repair, resolves and reopens', as
   await field(form, 'Tread now (mm)').fill('12');
   await confirm(form, 'Resolve');
   await expectText(dialog(page, defect.reference), /Resolved .* Repair Tread now 12\.0 mm Tyre replaced/);
-  expect(actionsOf(await stored(fitter, defect))).toEqual(['raise', 'acknowledge', 'resolve']);
+  const resolved = await stored(fitter, defect);
+  expect(actionsOf(resolved)).toEqual(['raise', 'acknowledge', 'resolve']);
+  expect(Date.parse(defect.raisedAt) - Date.parse(resolved.resolvedAt)).toBeLessThan(HOUR_MS / 2);
 
   await confirm(await begin(page, 'Reopen'), 'Reopen');
   expect(await stored(fitter, defect)).toMatchObject({ status: 'open', revision: 1 });

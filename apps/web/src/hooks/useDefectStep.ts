@@ -8,8 +8,9 @@ import {
   type Defect,
   type DefectEvent,
   type EventInput,
+  type Me,
 } from '@fleet-tyres/shared';
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { App } from 'antd';
 import { partition } from 'es-toolkit';
 import { api } from '../api/session';
@@ -25,6 +26,13 @@ export interface Step {
   inWords?: string | null;
 }
 
+/** A repair is judged against readings by its time, and this computer's clock may be wrong. */
+function timeOnServer(cache: QueryClient): string {
+  const me = cache.getQueryState<Me>(['me']);
+  const offsetMs = me?.data ? Date.parse(me.data.serverTime) - me.dataUpdatedAt : 0;
+  return new Date(Date.now() + offsetMs).toISOString();
+}
+
 /** The id of a form's first entry, or of its nth correction. */
 const entryId = (id: string, count: number): string => (count === 0 ? id : derivedId(id, String(count)));
 
@@ -35,9 +43,9 @@ function entriesStored({ events }: Defect, id: string): DefectEvent[] {
 }
 
 /** Resolving an open defect acknowledges it first. An entry corrected after a lost reply follows the first. */
-async function sendStep({ id, defect, seen, fields, inWords }: Step): Promise<Defect> {
+async function sendStep({ id, defect, seen, fields, inWords }: Step, at: string): Promise<Defect> {
   const send = (body: EventInput): Promise<Defect> => api.addDefectEvent({ params: { id: defect.id }, body });
-  const stamp = { ...seen, at: new Date().toISOString() };
+  const stamp = { ...seen, at };
   const event = { ...fields, ...stamp, id };
   const first = entriesStored(defect, id).length === 0 && acknowledgeBefore(event, defect);
   if (first) await send(first);
@@ -55,7 +63,7 @@ export function useDefectStep(): (step: Step) => Promise<void> {
 
   return async (step) => {
     const { action } = step.fields;
-    const now = await sendStep(step);
+    const now = await sendStep(step, timeOnServer(cache));
     if (!now.withheld) cache.setQueryData(['defect', now.id], now);
 
     const [taken, noted] = partition(entriesStored(now, step.id), (event) => event.action === action);
