@@ -116,6 +116,7 @@ it('names each bad row with its cause', async () => {
     'S5,,,Leeds,': 'Depot “Leeds”: No active depot',
     'S6,,,,120': 'Pressure “120”: That is too low for a tyre',
     'S7,,,,800,5': 'more cells than there are headings',
+    'Trailers,,,,': 'This is not a registration',
     'Total,,,,': 'This is not a registration',
   };
   const headings = 'Reg,Type,Layout,Depot,Pressure (kPa)';
@@ -144,6 +145,19 @@ it('finds the list among a workbook’s sheets, and names a layout that became a
     otherSheets: ['Notes'],
     problems: [{ row: 2, message: expect.stringContaining('into a date') }],
   });
+});
+
+it('numbers rows as the spreadsheet does, and takes neither a title nor a heading for a vehicle', async () => {
+  const rows = [[], [], ['', 'Number plates'], ['', 'Reg'], ['', 'S1'], [], ['', 'REG NO'], ['', 'S2']];
+  for (const file of [csv(rows), await xlsx(rows)]) {
+    expect(await preview(file)).toMatchObject({
+      problems: [],
+      preview: [
+        { row: 5, registration: 'S1' },
+        { row: 8, registration: 'S2' },
+      ],
+    });
+  }
 });
 
 it('recognises every heading of its own template', async () => {

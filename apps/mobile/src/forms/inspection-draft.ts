@@ -1,6 +1,7 @@
 import {
   faultOf,
   inWalkOrder,
+  isUnresolved,
   odometerSlip,
   readOdometer,
   unreportedCauses,
@@ -10,6 +11,7 @@ import {
   type InspectionInput,
   type Position,
   type PressureUnit,
+  type ReadingInput,
   type Vehicle,
 } from '@fleet-tyres/shared';
 import type { Draft, InspectionDraft, ReadingDraft } from '../sync/drafts';
@@ -87,12 +89,15 @@ export const inspectionInputOf = (
     .map((input) => ({ ...input, readAt: input.readAt ?? draft.startedAt })),
 });
 
-export const defectsRaisedIn = <Item extends Defect>(
+/** The reports that were sent from a tyre's step. One that is closed says nothing of a later reading. */
+export const reportsFrom = <Item extends Defect>(
   inspectionId: string,
-  positionCode: string,
+  { positionCode, readAt }: ReadingInput,
   defects: readonly Item[],
 ): Item[] =>
-  defects.filter((defect) => defect.inspectionId === inspectionId && defect.positionCode === positionCode);
+  defects
+    .filter((defect) => defect.inspectionId === inspectionId && defect.positionCode === positionCode)
+    .filter((defect) => isUnresolved(defect) || defect.raisedAt >= (readAt ?? ''));
 
 /** Failed readings that the workshop will not hear of unless the draft is submitted, with only those causes. */
 export const unreportedReadings = (
@@ -103,7 +108,7 @@ export const unreportedReadings = (
   draft.readings.flatMap((reading) => {
     const checked = checkReading(reading, settings);
     if (checked.grade.status !== 'fail') return [];
-    const causes = unreportedCauses(checked.grade, defectsRaisedIn(draft.id, reading.position.code, defects));
+    const causes = unreportedCauses(checked.grade, reportsFrom(draft.id, checked.input, defects));
     return causes.length > 0 ? { ...checked, grade: { ...checked.grade, causes } } : [];
   });
 

@@ -3,6 +3,7 @@ import {
   fromKpa,
   gradeReading,
   isUnlikelyTread,
+  oncePer,
   readPressure,
   readTread,
   suspectedUnit,
@@ -111,6 +112,13 @@ export function checkReading(
     problem: problem || null,
   };
 }
+
+const gradesUnder = oncePer((settings: GradingSettings) =>
+  oncePer((draft: ReadingDraft) => checkReading(draft, settings).grade),
+);
+
+/** Remembered, so that a key typed for one tyre does not grade all the others again. */
+export const gradeOf = (draft: ReadingDraft, settings: GradingSettings): Grade => gradesUnder(settings)(draft);
 
 /** The pressure as the unit switch shows it. What was typed stays as it is underneath. */
 export function pressureShownIn(unit: PressureUnit, { pressure, pressureUnit }: ReadingDraft): string {

@@ -10,16 +10,23 @@ import {
 } from '@fleet-tyres/shared';
 import { difference, minBy, xor } from 'es-toolkit';
 import type { InspectionDraft, ReadingDraft } from '../sync/drafts';
-import { checkReading, type DoubtedTread } from './reading-draft';
+import { gradeOf, type DoubtedTread } from './reading-draft';
 
 /** What a step sets for the whole inspection. */
 type Switches = Pick<InspectionDraft, 'unit' | 'isSameTread' | 'isAwaitingPhoto'>;
 type TypedTreads = ReadingDraft['treads'];
 
-export type ReadingEdit = (reading: ReadingDraft, switches: Switches) => Partial<ReadingDraft & Switches>;
+/** `isMeasured` says that a tread was typed. */
+export type ReadingEdit = (
+  reading: ReadingDraft,
+  switches: Switches,
+) => Partial<ReadingDraft & Switches & { isMeasured: true }>;
 
+/** Another failing pressure is another failure. Treads are not, since "Same for all three" rewrites them. */
 const failuresOf = (reading: ReadingDraft, settings: GradingSettings): string[] =>
-  checkReading(reading, settings).grade.causes.flatMap(({ kind, status }) => (status === 'fail' ? kind : []));
+  gradeOf(reading, settings)
+    .causes.filter(({ status }) => status === 'fail')
+    .map(({ kind, text }) => (kind === 'tread' ? kind : text));
 
 /**
  * A tyre counts as read when a tread is typed or a failure is found. Any other edit keeps that time, so
@@ -37,13 +44,15 @@ export function editReading(
     unit = draft.unit,
     isSameTread = draft.isSameTread,
     isAwaitingPhoto = draft.isAwaitingPhoto,
+    isMeasured,
     ...changes
   } = edit(before, draft);
-  const after = { ...before, ...changes };
+  const edited = { ...before, ...changes };
   const at = new Date(now).toISOString();
-  if (changes.readAt === null) Object.assign(after, { readAt: at, failedAt: null });
-  else if (difference(failuresOf(after, settings), failuresOf(before, settings)).length > 0)
-    after.failedAt = at;
+  const hasNewFailure = difference(failuresOf(edited, settings), failuresOf(before, settings)).length > 0;
+  const after = isMeasured
+    ? { ...edited, readAt: at, failedAt: null }
+    : { ...edited, failedAt: hasNewFailure ? at : before.failedAt };
   const readings = draft.readings.map((reading) => (reading === before ? after : reading));
   return { ...draft, unit, isSameTread, isAwaitingPhoto, readings };
 }
@@ -61,7 +70,7 @@ export const typeTread =
       treads: treads as TypedTreads,
       ownTreads: null,
       isTreadConfirmed: false,
-      readAt: null,
+      isMeasured: true,
       isSameTread,
     };
   };

@@ -17,7 +17,7 @@ it('has something to lose after any entry', () => {
 
 it('counts a failed reading as reported only by a defect from this inspection that names it as seriously', () => {
   const draft = inspectionWith([WORN, WORN, WORN, { tags: ['bulge'] }]);
-  const report = { inspectionId: draft.id, category: 'tread', severity: 'high' };
+  const report = { inspectionId: draft.id, status: 'open', category: 'tread', severity: 'high' };
   const defects = [
     { ...report, positionCode: 'A1-LO' },
     { ...report, positionCode: 'A2-LO', inspectionId: 'another' },
@@ -26,6 +26,18 @@ it('counts a failed reading as reported only by a defect from this inspection th
   ];
 
   expect(countUnreported(draft, organisation, defects)).toBe(3);
+});
+
+it.each([
+  ['before its report', '09:00', 'resolved', 0],
+  ['again while its report is open', '11:00', 'open', 0],
+  ['again after its repair', '11:00', 'resolved', 1],
+])('counts a tyre that failed %s, at %s, under a report that is %s as %i unreported', (_, time, status, count) => {
+  const at = (clock) => `2027-03-17T${clock}:00.000Z`;
+  const draft = inspectionWith([{ ...GOOD, pressure: '300', failedAt: at(time) }]);
+  const report = { inspectionId: draft.id, positionCode: 'A1-LO', category: 'pressure', severity: 'high' };
+
+  expect(countUnreported(draft, organisation, [{ ...report, status, raisedAt: at('10:00') }])).toBe(count);
 });
 
 it.each([

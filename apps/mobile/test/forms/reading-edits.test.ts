@@ -61,6 +61,12 @@ it.each([
   expect(checkReading(after({ ...GOOD, readAt: EARLIER }, edit), organisation).input.readAt).toBe(readAt);
 });
 
+it('dates a failing pressure afresh when another is typed over it, but not when its unit is switched', () => {
+  const low = { ...GOOD, pressure: '600', readAt: EARLIER, failedAt: EARLIER };
+  const readAtAfter = (edit) => checkReading(after(low, edit), organisation).input.readAt;
+  expect([typePressure('300'), switchUnit('psi')].map(readAtAfter)).toEqual([NOW, EARLIER]);
+});
+
 it('does not date an old tyre today because a sound pressure failed while it was half typed', () => {
   const reading = after({ ...GOOD, readAt: EARLIER }, ...['8', '80', '800'].map(typePressure));
   expect(checkReading(reading, organisation).input.readAt).toBe(EARLIER);

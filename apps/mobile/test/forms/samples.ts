@@ -1,13 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import { createStandIn } from '@fleet-tyres/server/stand-in';
+import { DEFAULT_SETTINGS, positionsFor, vehicleFrom } from '@fleet-tyres/shared';
 import { newInspectionDraft } from '../../src/forms/inspection-draft';
 
-const backend = createStandIn();
-export const { organisation, depot, manager } = backend.addOrganisation();
+export const organisation = { ...DEFAULT_SETTINGS, id: randomUUID() };
+export const manager = { id: randomUUID(), orgId: organisation.id, name: 'Sample Manager', role: 'manager' };
 
 let made = 0;
-export const sampleVehicle = (fields = {}) =>
-  backend.addVehicle(organisation.id, { registration: `SAMPLE${(made += 1)}`, layoutCode: '2-2', ...fields });
+export const sampleVehicle = ({ layoutCode = '2-2', targetKpa = 800, ...fields } = {}) =>
+  vehicleFrom(
+    {
+      id: randomUUID(),
+      depotId: randomUUID(),
+      registration: `SAMPLE${(made += 1)}`,
+      type: 'rigid',
+      layoutCode,
+      positions: positionsFor(layoutCode, () => targetKpa),
+      updatedAt: new Date(0).toISOString(),
+      ...fields,
+    },
+    organisation.id,
+  );
 
 /** An inspection of four tyres, with these entries from the first on. */
 export function inspectionWith(entries = [], fields = {}) {

@@ -10,15 +10,17 @@ import {
   reportsOf,
   unreportedReadings,
 } from '../../src/forms/inspection-draft';
-import { checkReading } from '../../src/forms/reading-draft';
+import { checkReading, pressureShownIn } from '../../src/forms/reading-draft';
 import * as edits from '../../src/forms/reading-edits';
 import { draftSchema } from '../../src/sync/drafts';
 import { manager, organisation, sampleVehicle } from './samples';
 
 const RUNS = Number(process.env.TYRE_STEP_RUNS ?? 300);
-const NOW = '2027-03-17T10:00:00.000Z';
-const RECEIPT = { author: manager, receivedAt: NOW };
-const VEHICLE = sampleVehicle({ layoutCode: '4-4' });
+const START = Date.parse('2027-03-17T10:00:00Z');
+const VEHICLE = {
+  ...sampleVehicle({ layoutCode: '4-4' }),
+  tyres: [{ positionCode: 'A1-LO', readAt: '2027-03-10T10:00:00.000Z', treadMm: [1.9, 1.9, 1.9] }],
+};
 
 const WORN_TREADS = ['0', '0.8', '1', '1,2', '١٫٢'];
 const OTHER_TREADS = ['1.6', '4', '6', '12', '', '1.55', 'x'];
@@ -27,7 +29,9 @@ const LOW_PRESSURES = { kPa: ['0', '80', '110', '600'], psi: ['0', '80'] };
 const FAULTS = { tread: /Tread/, pressure: /Pressure/, cut: /Cut/, bulge: /Bulge/ };
 
 function startInspection() {
-  const start = { vehicle: VEHICLE, scheduleId: null, unit: 'kPa', now: Date.parse(NOW), newId: randomUUID };
+  let now = START;
+  const later = () => new Date((now += 1000)).toISOString();
+  const start = { vehicle: VEHICLE, scheduleId: null, unit: 'kPa', now, newId: randomUUID };
   let draft = { ...newInspectionDraft(start), step: 1 };
   let defects = [];
   /** Each control that holds a failing value, as "A1-LO tread 2". */
@@ -36,9 +40,11 @@ function startInspection() {
   const reading = () => draft.readings[(draft.step - 1) % draft.readings.length];
   const note = (control, fails) => failing[fails ? 'add' : 'delete'](`${reading().position.code} ${control}`);
   const edit = (change) =>
-    (draft = edits.editReading(draft, reading().id, change, { settings: organisation, now: start.now }));
+    (draft = edits.editReading(draft, reading().id, change, { settings: organisation, now: (now += 1000) }));
+  const checked = () => checkReading(reading(), organisation, VEHICLE.tyres);
+  const receipt = () => ({ author: manager, receivedAt: later() });
   const report = (fields) =>
-    defects.push(raiseDefect({ id: randomUUID(), raisedAt: NOW, photoIds: [], ...fields }, VEHICLE, RECEIPT));
+    defects.push(raiseDefect({ id: randomUUID(), raisedAt: later(), photoIds: [], ...fields }, VEHICLE, receipt()));
   const unreported = () => unreportedReadings(draft, organisation, defects);
 
   const actions = {
@@ -49,7 +55,11 @@ function startInspection() {
       edit(edits.typeTread(isOneField ? 0 : place, text));
     },
     same: () => edit(edits.setSameTread(!edits.showsOneTread(reading(), draft))),
+    /** The suggestion takes the place of a tread that did not fail, so no failing value is edited. */
+    answerTread: (isNewTyre) =>
+      edit(isNewTyre ? () => ({ isTreadConfirmed: true }) : edits.takeSuggestedTreads(checked().doubtedTreads)),
     pressure(text) {
+      if (text === pressureShownIn(draft.unit, reading())) return;
       note('pressure', LOW_PRESSURES[draft.unit].includes(text));
       edit(edits.typePressure(text));
     },
@@ -67,6 +77,15 @@ function startInspection() {
         description: 'Missing valve cap',
       }),
     reportNow: () => reportsOf(draft, unreported()).forEach((fields) => report(fields)),
+    /** The workshop mends what it was told of, and nothing else. */
+    repair() {
+      const untold = lost();
+      for (const control of failing) if (!untold.includes(control)) failing.delete(control);
+      const resolvedAt = later();
+      defects = defects.map((defect) =>
+        defect.status === 'open' ? { ...defect, status: 'resolved', resolvedAt } : defect,
+      );
+    },
     resume: () => (draft = draftSchema.parse(JSON.parse(JSON.stringify(draft)))),
     layout(layoutCode) {
       const vehicle = { ...VEHICLE, layoutCode, positions: positionsFor(layoutCode, () => 800) };
@@ -79,16 +98,16 @@ function startInspection() {
     submit() {
       for (const { step } of unfinishedSteps(draft, organisation, VEHICLE)) {
         actions.goTo(step);
-        const checked = () => checkReading(reading(), organisation);
         checked().errors.treads.forEach((error, place) => error && actions.tread([place, '']));
         if (checked().errors.pressure) actions.pressure('');
         edit(edits.confirmUnit(reading().pressureUnit));
+        actions.answerTread(true);
         if (checked().problem) actions.tag('not accessible');
       }
       expect(unfinishedSteps(draft, organisation, VEHICLE)).toEqual([]);
-      const input = { ...inspectionInputOf(draft, organisation), finishedAt: NOW };
+      const input = { ...inspectionInputOf(draft, organisation), finishedAt: later() };
       const { findings } = assessInspection(input, {
-        ...RECEIPT,
+        ...receipt(),
         vehicle: VEHICLE,
         settings: organisation,
         defects,
@@ -110,6 +129,7 @@ function startInspection() {
       return !defects.some(
         (defect) =>
           defect.positionCode === code &&
+          defect.status === 'open' &&
           severities.includes(defect.severity) &&
           FAULTS[fault].test(defectSummary(defect)),
       );
@@ -130,12 +150,14 @@ const anyAction = fc.oneof(
   action(2, 'unit', fc.constantFrom('kPa', 'psi')),
   action(3, 'tag', fc.constantFrom('cut', 'bulge', 'not accessible', 'missing valve cap')),
   action(1, 'reportValveCap'),
-  action(1, 'reportNow'),
+  action(2, 'reportNow'),
+  action(2, 'repair'),
+  action(1, 'answerTread', fc.boolean()),
   action(2, 'resume'),
   action(1, 'layout', fc.constantFrom('2-2', '4-4')),
 );
 
-it('ends every failing value in a defect, unless it was edited or knowingly discarded', () => {
+it('ends every failing value in a defect, unless it was edited, mended or knowingly discarded', () => {
   const property = fc.property(
     fc.array(anyAction, { maxLength: 30, size: 'max' }),
     fc.constantFrom('submit', 'discard', 'reportAndDiscard'),

@@ -17,7 +17,6 @@ import {
   field,
   fill,
   fleet,
-  headings,
   kill,
   launch,
   launchAs,
@@ -88,7 +87,38 @@ it('counts a bulge as unreported after a valve cap was sent, and reports it on l
   expect(stored().defects).toContainEqual(
     expect.objectContaining({ severity: 'critical', description: 'Bulge.' }),
   );
-  expect(controls()).toContain('Resume inspection');
+
+  await tap('Resume inspection');
+  await passTyres(4);
+  await tap('Submit inspection');
+  expect(stored().defects).toHaveLength(2);
+});
+
+it('leads with "Bulge" where a valve cap was sent from that tyre, or a scuff was open on it', async () => {
+  await addDefect(vehicle, { positionCode: 'A2-LO', category: 'damage', severity: 'low', description: 'Scuff' });
+  await start();
+  await tap('Missing valve cap', 'Defect', 'Send', 'Bulge');
+  await passTyres(1);
+  await tap('Bulge');
+  await passTyres(3);
+  await tap('Submit inspection');
+
+  await launchAs(fleet.fitter);
+  expect(words().filter((text) => /Scuff|valve cap/.test(text)).sort()).toEqual([
+    'Bulge. Missing valve cap',
+    'Bulge. Scuff',
+  ]);
+  expect(stored().defects).toMatchObject([{ severity: 'critical' }, { severity: 'critical' }]);
+});
+
+it('never calls a tyre OK while it has a critical defect open, however well it reads', async () => {
+  await addDefect(vehicle, { positionCode: 'A1-LO', severity: 'critical' });
+  await start();
+  await enterTreads('8');
+  expect(page()).toContain('A1-LO | Critical defect');
+
+  await tap('Next', 'Go to a tyre');
+  expect(controls()).toContain('A1-LO, Axle 1, left, Critical defect, has an open defect');
 });
 
 it('shows an old draft’s age, and leaves red a tyre that a colleague has failed since', async () => {

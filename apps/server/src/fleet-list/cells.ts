@@ -15,14 +15,17 @@ import {
 /** A cell's value, or why it has none. */
 export type Read<Value> = { value: Value } | { cause: string };
 
-/** Valid as registrations, but in a list they are a footer or a gap. */
-const NOT_REGISTRATIONS =
-  /^((SUB|GRAND)?TOTALS?\d*|TOTALVEHICLES|\d+(VEHICLES|ROWS)|PAGE\d+(OF\d+)?|SUM|COUNT|END|TB[ACD]|UNKNOWN)$/;
+/** Valid as registrations, but in a list they are a footer, the title of a section or a gap. */
+const NOT_REGISTRATIONS = [
+  /^((SUB|GRAND)?TOTALS?\d*|\d+(VEHICLES|ROWS)|PAGE\d+(OF\d+)?|SUM|COUNT|END)$/,
+  /^(VEHICLE|TRACTOR|UNIT|TRAILER|RIGID|TRUCK|LORRIE|VAN|BUSE|COACHE)S$/,
+  /^(TB[ACD]|UNKNOWN|SOLD|SPARE)$/,
+];
 
 export function readRegistration(text: string): Read<string> {
   const { data, error } = registrationSchema.safeParse(text);
   if (error) return { cause: error.issues[0]?.message ?? '' };
-  return NOT_REGISTRATIONS.test(registrationKey(data))
+  return NOT_REGISTRATIONS.some((pattern) => pattern.test(registrationKey(data)))
     ? { cause: t('vehicleImport.row.notRegistration') }
     : { value: data };
 }

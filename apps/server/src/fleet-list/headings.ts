@@ -65,6 +65,9 @@ function matchColumns(cells: readonly Cell[]): ColumnMatch {
   return columns;
 }
 
+/** Such as "Reg. No.". A list that was printed in pages has its headings on each. */
+export const isRegistrationHeading = (cell: Cell): boolean => 'registration' in matchColumns([cell]);
+
 interface Header {
   /** Absent for a list with no headings. */
   row: SheetRow | undefined;

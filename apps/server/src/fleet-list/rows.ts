@@ -11,7 +11,7 @@ import {
   type VehicleFields,
 } from '@fleet-tyres/shared';
 import { readLayout, readPressures, readRegistration, readType, type Read } from './cells';
-import { textOf } from './headings';
+import { isRegistrationHeading, textOf } from './headings';
 import type { FleetList } from './read-list';
 import type { SheetRow } from './sheets';
 
@@ -32,7 +32,7 @@ function readFleetNumber(text: string): Read<string> {
   return error ? { cause: error.issues[0]?.message ?? '' } : { value: text };
 }
 
-/** Null for a row that only repeats the headings, as a list printed in pages does. */
+/** Null for a row that only repeats the headings. */
 export function readRow({ number: row, cells }: SheetRow, context: Context): ListedRow | null {
   const { headings, columns, defaults, activeDepots } = context;
   const problems: string[] = [];
@@ -68,7 +68,8 @@ export function readRow({ number: row, cells }: SheetRow, context: Context): Lis
   }
 
   const registrationAt = columns.registration ?? -1;
-  if (headings[registrationAt] && textOf(cells[registrationAt]) === headings[registrationAt]) return null;
+  const plate = textOf(cells[registrationAt]);
+  if (plate && (plate === headings[registrationAt] || isRegistrationHeading(plate))) return null;
   if (cells.slice(headings.length).some(textOf)) return { row, problem: t('vehicleImport.row.extraCells') };
 
   const registration = read('registration', readRegistration);

@@ -11,7 +11,7 @@ import { isUnresolved, isUrgent, severityRank } from './queue';
 type Shown = Pick<Vehicle, 'id' | 'positions' | 'tyres'>;
 type Reported = Pick<Defect, 'vehicleId' | 'positionCode' | 'status' | 'severity'>;
 
-interface Condition {
+export interface Condition {
   /** The colour. Null is grey. An unresolved high or critical defect makes it "fail", whatever was measured. */
   status: ReadingStatus | null;
   /** The colour in words, such as "OK", "Critical defect" or "Replaced, not measured". */
@@ -33,7 +33,8 @@ export interface VehicleCondition extends Condition {
   tyres: TyreCondition[];
 }
 
-function conditionOf(
+/** Of one tyre or a whole vehicle, from its colour as measured and the unresolved defects on it. */
+export function conditionOf(
   measured: ReadingStatus | null,
   defects: readonly Reported[],
   isReplaced = false,

@@ -4,10 +4,11 @@ import {
   placeOf,
   positionName,
   t,
+  type Condition,
   type Place,
   type TyreCondition,
 } from '@fleet-tyres/shared';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { tapFeedback } from '../../device/haptics';
@@ -17,8 +18,8 @@ import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import { READING_ICONS } from './ReadingPill';
 
-/** A tyre's whole state, or only the colour of a reading that is being taken. */
-export type TyreMark = Pick<TyreCondition, 'status'> & Partial<TyreCondition>;
+/** A reading that is being taken has no stored figures yet. */
+export type TyreMark = Condition & Partial<Pick<TyreCondition, 'tyre'>>;
 
 interface Props {
   layoutCode: string;
@@ -40,6 +41,24 @@ const tyresOf = (layoutCode: string): { code: string; left: number; top: number 
     codes.map((code) => ({ code, left: LEFT_OF[placeOf(code)], top: NOSE + axle * PITCH })),
   );
 
+const Chassis = memo(function Chassis({ layoutCode }: Pick<Props, 'layoutCode'>): ReactElement {
+  const palette = usePalette();
+  const axles = axlesOf(layoutCode).map((_, axle) => `M26 ${NOSE + axle * PITCH + 24}h204v8H26Z`);
+  return (
+    <>
+      <Path d={axles.join('')} fill={palette.line} />
+      <Path
+        d={`M108 ${heightOf(layoutCode) - 2}V26H84V16Q84 2 100 2H156Q172 2 172 16V26H148V${heightOf(layoutCode) - 2}Z`}
+        fill={palette.neutral.tint}
+        stroke={palette.line}
+        strokeWidth={2}
+      />
+    </>
+  );
+});
+
+const Tyre = memo(Rect);
+
 /** The vehicle from above, front at the top. Small, it is a picture with no labels. */
 export function TyreDrawing({
   layoutCode,
@@ -52,27 +71,13 @@ export function TyreDrawing({
   const isSmall = width < WIDTH;
   return (
     <Svg width={width} height={(height * width) / WIDTH} viewBox={`0 0 ${WIDTH} ${height}`} aria-hidden>
-      {axlesOf(layoutCode).map((_, axle) => (
-        <Rect
-          key={axle}
-          transform={`translate(26 ${NOSE + axle * PITCH + 24})`}
-          width={204}
-          height={8}
-          fill={palette.line}
-        />
-      ))}
-      <Path
-        d={`M108 ${height - 2}V26H84V16Q84 2 100 2H156Q172 2 172 16V26H148V${height - 2}Z`}
-        fill={palette.neutral.tint}
-        stroke={palette.line}
-        strokeWidth={2}
-      />
+      <Chassis layoutCode={layoutCode} />
       {tyresOf(layoutCode).map(({ code, left, top }) => {
         const status = markOf?.(code)?.status;
         const hue = palette[status ? TONE_OF[status] : 'neutral'];
         const isChosen = code === chosen;
         return (
-          <Rect
+          <Tyre
             key={code}
             transform={`translate(${left} ${top})`}
             width={TARGET}
@@ -96,10 +101,9 @@ const iconOf = (mark: TyreMark): IconName | null =>
   awaitsReading(mark) ? 'build' : mark.status && READING_ICONS[mark.status];
 
 function describe(code: string, layoutCode: string, mark: TyreMark | undefined): string {
-  const state = mark && (mark.label ?? t(mark.status ? `readingStatus.${mark.status}` : 'notMeasured'));
   const repair = mark?.status && awaitsReading(mark) && t('app.vehicles.detail.repairedMark');
   const defect = mark?.severity && t('app.diagram.openDefect');
-  return [code, positionName(code, layoutCode), state, repair, defect].filter(Boolean).join(', ');
+  return [code, positionName(code, layoutCode), mark?.label, repair, defect].filter(Boolean).join(', ');
 }
 
 export function TyreDiagram({

@@ -2,7 +2,7 @@ import { byQueueOrder, faultOf, t, unreportedCauses } from '@fleet-tyres/shared'
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Toggle } from '../../components/controls/Toggle';
-import { defectsRaisedIn } from '../../forms/inspection-draft';
+import { reportsFrom } from '../../forms/inspection-draft';
 import type { CheckedReading } from '../../forms/reading-draft';
 import { useSelected } from '../../hooks/useLive';
 import { useWorkspace } from '../../providers/workspace';
@@ -21,7 +21,7 @@ export function DefectToggle({ draft, checked, onDoubt }: Props): ReactElement {
   const { defects, drafts } = useWorkspace();
   const { positionCode, photoIds, rings } = checked.input;
   const raised = useSelected(defects, () => {
-    const reports = defectsRaisedIn(draft.id, positionCode, defects.get()).sort(byQueueOrder);
+    const reports = reportsFrom(draft.id, checked.input, defects.get()).sort(byQueueOrder);
     return unreportedCauses(checked.grade, reports).length === 0 ? reports[0] : undefined;
   });
   const open = (): void => {

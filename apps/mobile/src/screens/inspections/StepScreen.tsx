@@ -1,19 +1,15 @@
 import { t } from '@fleet-tyres/shared';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Callout } from '../../components/controls/Callout';
 import { Row } from '../../components/controls/Layout';
 import { Body, Screen } from '../../components/controls/Screen';
-import { Sheet } from '../../components/controls/Sheet';
-import { Touchable } from '../../components/controls/Touchable';
-import { TyreDiagram, TyreDrawing, type TyreMark } from '../../components/fleet/TyreDiagram';
-import { checkReading } from '../../forms/reading-draft';
 import type { DraftEditor } from '../../hooks/useDraft';
-import { useMe } from '../../hooks/useLive';
 import type { InspectionDraft } from '../../sync/drafts';
 import { GUTTER, useIsTextLarge, usePalette } from '../../theme';
 import { DraftNews } from './DraftNews';
+import { TyreMap } from './TyreMap';
 
 export interface StepProps {
   editor: DraftEditor<InspectionDraft>;
@@ -32,34 +28,13 @@ interface Props extends StepProps {
 export function StepScreen({ editor, subject, next, remark, problem, children }: Props): ReactElement {
   const { draft, change, error } = editor;
   // A photo that is still being shrunk belongs to this step, so the step waits for it.
-  const { layoutCode, readings, step, isAwaitingPhoto } = draft;
+  const { readings, step, isAwaitingPhoto } = draft;
   const isTextLarge = useIsTextLarge();
   const palette = usePalette();
-  const { organisation } = useMe();
-  const [isJumping, setIsJumping] = useState(false);
-
-  const indexOf = (code: string): number => readings.findIndex(({ position }) => position.code === code);
-  const markOf = (code: string): TyreMark => {
-    const reading = readings[indexOf(code)];
-    return { status: reading ? checkReading(reading, organisation).grade.status : null };
-  };
-  const diagram = { layoutCode, markOf, chosen: readings[step - 1]?.position.code ?? null };
-  const jumpTo = (code: string): void => {
-    setIsJumping(false);
-    void change({ step: indexOf(code) + 1 });
-  };
-
   const heading = (
     <Row style={!isTextLarge && styles.pinned}>
       {subject}
-      <Touchable
-        aria-label={t('app.inspection.jump')}
-        disabled={isAwaitingPhoto}
-        onPress={() => setIsJumping(true)}
-        style={styles.map}
-      >
-        <TyreDrawing {...diagram} width={56} />
-      </Touchable>
+      <TyreMap editor={editor} />
     </Row>
   );
 
@@ -99,17 +74,11 @@ export function StepScreen({ editor, subject, next, remark, problem, children }:
         <DraftNews startedAt={draft.startedAt} vehicleChange={draft.vehicleChange} change={change} />
         {children}
       </Body>
-      {isJumping && (
-        <Sheet title={t('app.inspection.jump')} onClose={() => setIsJumping(false)}>
-          <TyreDiagram {...diagram} onPress={jumpTo} />
-        </Sheet>
-      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   pinned: { paddingHorizontal: GUTTER, paddingVertical: 8 },
-  map: { justifyContent: 'center' },
   progress: { height: 3 },
 });

@@ -7,6 +7,7 @@ import { Text } from '../../components/controls/Text';
 import { PhotoInput } from '../../components/fleet/PhotoInput';
 import { ReadingPill } from '../../components/fleet/ReadingPill';
 import { checkReading } from '../../forms/reading-draft';
+import { useReadingCondition } from '../../hooks/useCondition';
 import { useMe, useRecord } from '../../hooks/useLive';
 import { useReadingEditor } from '../../hooks/useReadingEditor';
 import { useWorkspace } from '../../providers/workspace';
@@ -30,6 +31,7 @@ export function TyreStep({ editor, reading }: StepProps & { reading: ReadingDraf
   const [hasTried, setHasTried] = useState(false);
   const [question, setQuestion] = useState<'tread' | 'unit' | null>(null);
   const { code } = reading.position;
+  const condition = useReadingCondition(draft.vehicleId)(code, grade.status);
   const total = draft.readings.length;
   const doubt = doubtedTreads.length > 0 ? 'tread' : doubtedUnit && 'unit';
 
@@ -66,7 +68,7 @@ export function TyreStep({ editor, reading }: StepProps & { reading: ReadingDraf
         <Column grow gap={2} aria-live="polite">
           <Row wrap>
             <Text variant="title">{code}</Text>
-            {grade.status && <ReadingPill status={grade.status} />}
+            {grade.status && <ReadingPill {...condition} />}
           </Row>
           <Text variant="small" tone="neutral">
             {`${positionName(code, draft.layoutCode)} · ${t('app.inspection.step', { number: draft.step, total })}`}

@@ -61,7 +61,7 @@ export function useVehicleImport(chosen: ChosenFile | null, fields: Record<strin
     result: importing.data ?? preview.data,
     stage: importing.data ? 'done' : importing.isPending ? 'importing' : beforeImport,
     progress: Math.min(1, grownBy / (preview.data?.added || 1)),
-    error: preview.error ?? importing.error,
+    error: preview.error ?? (importing.variables?.[0] === chosen ? importing.error : null),
     start: () => chosen && fields && importing.mutate([chosen, fields]),
   };
 }
