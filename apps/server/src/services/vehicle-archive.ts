@@ -1,5 +1,5 @@
 import { cancelSchedule, registrationKey, type Vehicle } from '@fleet-tyres/shared';
-import { openSchedulesOf, updateSchedule } from '../db/queries/schedules';
+import { openSchedulesOf, saveSchedules } from '../db/queries/schedules';
 import {
   findVehicle,
   findVehicleHeader,
@@ -39,8 +39,8 @@ export const removeVehicle = (caller: Caller, id: string): Promise<{ id: string;
       seq,
       ...(!archived && { deleted: 1, registrationKey: null }),
     });
-    for (const schedule of await openSchedulesOf(db, id))
-      await updateSchedule(db, cancelSchedule(schedule, 'archived', today), change);
+    const cancelled = (await openSchedulesOf(db, id)).map((open) => cancelSchedule(open, 'archived', today));
+    await saveSchedules(db, cancelled, change);
     return { id, archived };
   });
 
