@@ -9,6 +9,14 @@ export const vehicleForm = {
   type: 'Type',
   layout: 'Axle layout',
   target: 'Axle {{axle}} target pressure ({{unit}})',
+  inSentence: {
+    registration: 'registration',
+    fleetNumber: 'fleet number',
+    depotId: 'depot',
+    type: 'type',
+    layoutCode: 'layout',
+    positions: 'target pressures',
+  },
   tooLow: 'That is too low for a tyre. Enter it in {{unit}}.',
   notListed:
     'Someone reported on this registration, which is not in the fleet list. It cannot be inspected, and reports leave it out, until a manager completes it.',

@@ -1,6 +1,7 @@
-import { isEqual, pick, sortBy } from 'es-toolkit';
+import { isEqual, pick, pickBy, sortBy } from 'es-toolkit';
 import {
   VEHICLE_FIELDS,
+  vehicleFieldsSchema,
   type Position,
   type Vehicle,
   type VehicleField,
@@ -8,11 +9,16 @@ import {
   type VehicleInput,
 } from '../types/vehicle';
 
-/** What a manager enters, in a form that compares: a blank fleet number is null. */
-export const vehicleFieldsOf = (vehicle: VehicleFields): Pick<Vehicle, VehicleField> => ({
-  ...pick(vehicle, VEHICLE_FIELDS),
-  fleetNumber: vehicle.fleetNumber || null,
-});
+const OPTIONAL_FIELDS = pickBy(vehicleFieldsSchema.shape, (schema) => schema.safeParse(null).success);
+
+/** What a manager enters, in a form that compares: an optional field that is blank is null. */
+export const vehicleFieldsOf = (vehicle: VehicleFields): Pick<Vehicle, VehicleField> =>
+  Object.fromEntries(
+    VEHICLE_FIELDS.map((field) => {
+      const isBlank = field in OPTIONAL_FIELDS && (vehicle[field] ?? '') === '';
+      return [field, isBlank ? null : vehicle[field]];
+    }),
+  ) as Pick<Vehicle, VehicleField>;
 
 const NO_HISTORY = { archived: false, tyres: [], lastInspection: null, odometerKm: null, odometerAt: null };
 

@@ -77,8 +77,7 @@ export function newVehicleValues(
   const depotId = [last?.depotId, ...user.depotIds, ...activeIds].find((id) => id && activeIds.includes(id));
   const { layoutCode, targets } = last ? vehicleValuesOf(last, unit) : usualValues('rigid', unit);
   return {
-    registration: '',
-    fleetNumber: '',
+    ...mapValues(vehicleFieldsSchema.shape, () => ''),
     depotId: depotId ?? '',
     type: last?.type ?? 'rigid',
     layoutCode,
