@@ -118,7 +118,8 @@ const gradesUnder = oncePer((settings: GradingSettings) =>
 );
 
 /** Remembered, so that a key typed for one tyre does not grade all the others again. */
-export const gradeOf = (draft: ReadingDraft, settings: GradingSettings): Grade => gradesUnder(settings)(draft);
+export const gradeOf = (draft: ReadingDraft, settings: GradingSettings): Grade =>
+  gradesUnder(settings)(draft);
 
 /** The pressure as the unit switch shows it. What was typed stays as it is underneath. */
 export function pressureShownIn(unit: PressureUnit, { pressure, pressureUnit }: ReadingDraft): string {

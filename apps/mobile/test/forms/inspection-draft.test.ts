@@ -32,13 +32,16 @@ it.each([
   ['before its report', '09:00', 'resolved', 0],
   ['again while its report is open', '11:00', 'open', 0],
   ['again after its repair', '11:00', 'resolved', 1],
-])('counts a tyre that failed %s, at %s, under a report that is %s as %i unreported', (_, time, status, count) => {
-  const at = (clock) => `2027-03-17T${clock}:00.000Z`;
-  const draft = inspectionWith([{ ...GOOD, pressure: '300', failedAt: at(time) }]);
-  const report = { inspectionId: draft.id, positionCode: 'A1-LO', category: 'pressure', severity: 'high' };
+])(
+  'counts a tyre that failed %s, at %s, under a report that is %s as %i unreported',
+  (_, time, status, count) => {
+    const at = (clock) => `2027-03-17T${clock}:00.000Z`;
+    const draft = inspectionWith([{ ...GOOD, pressure: '300', failedAt: at(time) }]);
+    const report = { inspectionId: draft.id, positionCode: 'A1-LO', category: 'pressure', severity: 'high' };
 
-  expect(countUnreported(draft, organisation, [{ ...report, status, raisedAt: at('10:00') }])).toBe(count);
-});
+    expect(countUnreported(draft, organisation, [{ ...report, status, raisedAt: at('10:00') }])).toBe(count);
+  },
+);
 
 it.each([
   ['154753', 7, 'lower'],

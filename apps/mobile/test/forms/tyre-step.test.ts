@@ -44,7 +44,9 @@ function startInspection() {
   const checked = () => checkReading(reading(), organisation, VEHICLE.tyres);
   const receipt = () => ({ author: manager, receivedAt: later() });
   const report = (fields) =>
-    defects.push(raiseDefect({ id: randomUUID(), raisedAt: later(), photoIds: [], ...fields }, VEHICLE, receipt()));
+    defects.push(
+      raiseDefect({ id: randomUUID(), raisedAt: later(), photoIds: [], ...fields }, VEHICLE, receipt()),
+    );
   const unreported = () => unreportedReadings(draft, organisation, defects);
 
   const actions = {
@@ -57,7 +59,9 @@ function startInspection() {
     same: () => edit(edits.setSameTread(!edits.showsOneTread(reading(), draft))),
     /** The suggestion takes the place of a tread that did not fail, so no failing value is edited. */
     answerTread: (isNewTyre) =>
-      edit(isNewTyre ? () => ({ isTreadConfirmed: true }) : edits.takeSuggestedTreads(checked().doubtedTreads)),
+      edit(
+        isNewTyre ? () => ({ isTreadConfirmed: true }) : edits.takeSuggestedTreads(checked().doubtedTreads),
+      ),
     pressure(text) {
       if (text === pressureShownIn(draft.unit, reading())) return;
       note('pressure', LOW_PRESSURES[draft.unit].includes(text));

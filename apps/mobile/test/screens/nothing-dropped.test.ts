@@ -95,7 +95,12 @@ it('counts a bulge as unreported after a valve cap was sent, and reports it on l
 });
 
 it('leads with "Bulge" where a valve cap was sent from that tyre, or a scuff was open on it', async () => {
-  await addDefect(vehicle, { positionCode: 'A2-LO', category: 'damage', severity: 'low', description: 'Scuff' });
+  await addDefect(vehicle, {
+    positionCode: 'A2-LO',
+    category: 'damage',
+    severity: 'low',
+    description: 'Scuff',
+  });
   await start();
   await tap('Missing valve cap', 'Defect', 'Send', 'Bulge');
   await passTyres(1);
@@ -104,10 +109,11 @@ it('leads with "Bulge" where a valve cap was sent from that tyre, or a scuff was
   await tap('Submit inspection');
 
   await launchAs(fleet.fitter);
-  expect(words().filter((text) => /Scuff|valve cap/.test(text)).sort()).toEqual([
-    'Bulge. Missing valve cap',
-    'Bulge. Scuff',
-  ]);
+  expect(
+    words()
+      .filter((text) => /Scuff|valve cap/.test(text))
+      .sort(),
+  ).toEqual(['Bulge. Missing valve cap', 'Bulge. Scuff']);
   expect(stored().defects).toMatchObject([{ severity: 'critical' }, { severity: 'critical' }]);
 });
 
