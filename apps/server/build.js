@@ -1,10 +1,12 @@
 /** Bundles the command, and its worker thread. Only the native libraries are left to be installed beside it. */
 import { build } from 'esbuild';
 
+// `dist` is as deep as the source, so that both find the portal and the browser app by the same relative path.
+const [outdir = 'dist'] = process.argv.slice(2);
+
 await build({
   entryPoints: ['src/cli/main.ts', 'src/fleet-list/sheet-worker.js'],
-  // As deep as the source, so that both find the portal and the browser app by the same relative path.
-  outdir: 'dist',
+  outdir,
   outbase: 'src',
   bundle: true,
   platform: 'node',

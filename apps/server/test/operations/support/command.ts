@@ -5,26 +5,14 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createHttpClient } from '@fleet-tyres/shared';
-import { afterAll } from 'vitest';
+import { inject } from 'vitest';
+import { atEnd } from '../../support/leftovers';
 
-const FROM_SOURCE = [
-  '--import',
-  import.meta.resolve('tsx'),
-  join(import.meta.dirname, '../../../src/cli/main.ts'),
-];
+export { atEnd };
 
 /** For a test that starts several processes on a busy machine, and for one wait within it. */
 export const SLOW = { timeout: 180_000 };
 export const PATIENTLY = { timeout: 30_000 };
-
-const leftovers = [];
-
-/** Undone after the file's last test, latest first. */
-export const atEnd = (undo): void => void leftovers.unshift(undo);
-
-afterAll(async () => {
-  for (const undo of leftovers.splice(0)) await undo();
-}, SLOW.timeout);
 
 export function newFolder(): string {
   const folder = mkdtempSync(join(tmpdir(), 'fleet-tyres-'));
@@ -34,7 +22,7 @@ export function newFolder(): string {
 
 /** The process sees these settings and none of the developer's own. */
 export function launch(args: string[], settings, stdout: 'pipe' | number = 'pipe') {
-  const child = spawn(process.execPath, [...FROM_SOURCE, ...args], {
+  const child = spawn(process.execPath, [inject('command'), ...args], {
     cwd: newFolder(),
     stdio: ['ignore', stdout, 'pipe'],
     env: { PORT: '0', ...settings },
