@@ -5,7 +5,7 @@ const ISOLATED = ['test/health.test.ts'];
 
 /** These run the same whatever the database, so the run on PostgreSQL leaves them out. */
 const ANY_DATABASE = [
-  'test/{jpeg-segments,postgres-tls,renewal,stand-in}.test.ts',
+  'test/{jpeg-segments,postgres-tls,renewal,stand-in,workshop-migration}.test.ts',
   'test/operations/{demo,settings,tls}.test.ts',
 ];
 

@@ -154,6 +154,22 @@ describe('the lifting of "Do not drive"', () => {
     expect(await mailed()).toEqual(to('Critical defect on AB12CDE', 'Sample Manager'));
   });
 
+  it('is told to whoever found it or said that it was worse, with no more than each may see', async () => {
+    const mail = await startMailServer();
+    const { server, manager, inspector, addPerson, raise, inspect, act, resolve } = await startFleet(mail.settings);
+    const driver = await addPerson('inspector', 'Sample Driver');
+    const { id } = await raise({ positionCode: 'A1-LO', description: 'Behind the depot' }, manager);
+    await act(driver, id, 'amend', { ...REASON, changes: { severity: 'critical' } });
+    await inspect({ readings: [readingInput('A1-LO', { tags: ['bulge'] })] });
+    await resolve(id);
+    await sendDueMail(server.backend);
+
+    const liftingsTo = ({ email }) =>
+      mail.inbox.filter(({ to, body }) => to[0] === email && body.includes('no longer')).map(({ body }) => body.trim());
+    expect(liftingsTo(inspector)).toEqual([expect.stringContaining('Behind the depot')]);
+    expect(liftingsTo(driver)).toEqual(['AB12CDE no longer has an unresolved critical defect.']);
+  });
+
   it('is not told when a duplicate hands the mark on, or when it is back before the mail goes', async () => {
     const { manager, raise, resolve, act, mailed } = await setUp();
     const earlier = await raise(CRITICAL);

@@ -2,16 +2,18 @@
 import {
   CHASE_MINUTES,
   callsForAlert,
+  canSeeDefect,
   groundsVehicle,
   responsibleFor,
   type Defect,
   type Role,
   type User,
 } from '@fleet-tyres/shared';
-import { claimChase, defectsToChase, isGrounded, reportersOfClosed } from '../db/queries/defect-alerts';
+import { partition } from 'es-toolkit';
+import { claimChase, criticalClosedSince, defectsToChase, isGrounded } from '../db/queries/defect-alerts';
 import { findDefect } from '../db/queries/defects';
 import { queueMail } from '../db/queries/mail';
-import { findUser, membersInRole, userOf } from '../db/queries/users';
+import { membersInRole, membersOf, userOf } from '../db/queries/users';
 import type { AlertTopic } from '../db/tables/defects';
 import { timeOf, type Backend } from './backend';
 import { changeOrganisation, type Change } from './change';
@@ -36,17 +38,25 @@ function tell(
   return queueMail(change.db, change, { kind: 'alert', ...topic }, recipients);
 }
 
-/** Its reporter, and those whose own critical reports closed while it kept the vehicle off the road. */
-async function reportersWaitingOn(
-  { db }: Change,
-  { raisedBy, raisedAt, vehicleId }: Defect,
-): Promise<User[]> {
-  const reporters = [];
-  for (const id of new Set([raisedBy, ...(await reportersOfClosed(db, vehicleId, raisedAt))])) {
-    const row = await findUser(db, 'id', id);
-    if (row && !row.removed) reporters.push(userOf(row));
-  }
-  return reporters;
+/** Whoever raised it, found it again or said that it was worse. */
+const reportersOf = ({ events }: Defect): string[] =>
+  events
+    .filter(({ action, worsened, reaffirmed }) =>
+      action === 'amend' ? (worsened ?? reaffirmed) : action === 'raise' || action === 'seen_again',
+    )
+    .map(({ userId }) => userId);
+
+/** Also tells those whose own critical reports closed while this one kept the vehicle off the road. */
+async function tellOfLifting(change: Change, actorId: string, defect: Defect, before: Defect): Promise<void> {
+  const { db, orgId } = change;
+  const { vehicleId, raisedAt } = before;
+  const reporterIds = [before, ...(await criticalClosedSince(db, vehicleId, raisedAt))].flatMap(reportersOf);
+  const reporters = (await membersOf(db, orgId)).filter(({ id }) => reporterIds.includes(id)).map(userOf);
+  const people = [...(await covering(change, 'manager', before)), ...reporters];
+  const [readers, others] = partition(people, (person) => canSeeDefect(person, defect));
+  const topic = { defectId: defect.id, liftedFrom: vehicleId };
+  await tell(change, readers, topic, actorId);
+  await tell(change, others, { ...topic, isWithheld: true }, actorId);
 }
 
 /** Queues the mail that a change to a defect calls for. Call it once that is stored. */
@@ -56,16 +66,10 @@ export async function alertOnChange(
   defect: Defect,
   before: Defect | undefined,
 ): Promise<void> {
-  const defectId = defect.id;
   if (callsForAlert(defect, before))
-    await tell(change, await audienceOf(change, defect), { defectId }, actorId);
-  if (before && groundsVehicle(before) && !(await isGrounded(change.db, before.vehicleId))) {
-    const people = [
-      ...(await covering(change, 'manager', before)),
-      ...(await reportersWaitingOn(change, before)),
-    ];
-    await tell(change, people, { defectId, liftedFrom: before.vehicleId }, actorId);
-  }
+    await tell(change, await audienceOf(change, defect), { defectId: defect.id }, actorId);
+  if (before && groundsVehicle(before) && !(await isGrounded(change.db, before.vehicleId)))
+    await tellOfLifting(change, actorId, defect, before);
 }
 
 /** Mails once more about each critical defect that nobody has acknowledged in time. */

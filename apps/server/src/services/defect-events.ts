@@ -3,12 +3,12 @@ import {
   canSeeDefect,
   mayRecordEvent,
   recordEvent,
+  referenceKeysIn,
   referenceOf,
-  referencesIn,
   roleMayTake,
-  searchKey,
   seenOf,
   t,
+  vehicleDetailsOf,
   withheldDefect,
   type Defect,
   type EventContext,
@@ -39,13 +39,13 @@ async function contextFor(
     : undefined;
   const fitters =
     action === 'assign' || action === 'reopen' ? await membersInRole(db, { orgId, role: 'maintenance' }) : [];
-  const references = duplicateOf ? [referenceOf(duplicateOf)] : referencesIn(note ?? '');
+  const keys = referenceKeysIn(duplicateOf ? referenceOf(duplicateOf) : (note ?? ''));
   return {
     author: user,
     receivedAt: change.at,
     settings: change.organisation,
     defects:
-      action === 'reject' ? await defectsWithReferences(db, defect.vehicleId, references.map(searchKey)) : [],
+      action === 'reject' ? await defectsWithReferences(db, defect.vehicleId, keys) : [],
     findVehicle: (id) => (id === vehicle?.id ? vehicle : undefined),
     findUser: (id) => fitters.find((fitter) => fitter.id === id),
   };
@@ -69,6 +69,13 @@ async function refuseImpossible(
     throw invalidField('changes.vehicleId', t('invalid.staysOnVehicle'));
 }
 
+/** The defect that a late rise leads to. After a restore, its author may have sent it back already. */
+async function storeRaised(caller: Caller, change: Change, raised: Defect): Promise<void> {
+  if (await findDefect(change.db, raised.id)) return;
+  const vehicle = await vehicleForDefect(change, raised.vehicleId);
+  await storeDefect(caller, change, { ...raised, ...vehicleDetailsOf(vehicle) });
+}
+
 async function storeEvent(
   caller: Caller,
   change: Change,
@@ -79,11 +86,8 @@ async function storeEvent(
   await refuseImpossible(change, before, input, context);
   const [after, other] = recordEvent(before, input, context);
   // The defect that takes over the fault goes first, so that the vehicle is at no moment clear.
-  if (other) {
-    const original = context.defects.find(({ id }) => id === other.id);
-    if (original ?? !(await findDefect(change.db, other.id)))
-      await storeDefect(caller, change, other, original);
-  }
+  const original = context.defects.find(({ id }) => id === other?.id);
+  if (other) await (original ? storeDefect(caller, change, other, original) : storeRaised(caller, change, other));
   const defect = await storeDefect(caller, change, after, before);
   if (defect.positionCode && defect.resolvedAt !== before.resolvedAt)
     await refreshTyres(change, defect.vehicleId);

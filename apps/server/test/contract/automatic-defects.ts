@@ -54,6 +54,13 @@ export function automaticDefects(target: () => Target): void {
     });
   });
 
+  it('makes one defect "×2" of a bulge and 1.0 mm on Monday, and only 1.0 mm on Tuesday', async () => {
+    const { inspect, defects } = await newFleet(target());
+    await inspect([{ ...BULGE, ...tread(1) }], { finishedAt: hoursAgo(24) });
+    await inspect([tread(1)]);
+    expect(outline(await defects())).toEqual(['open critical damage ×2']);
+  });
+
   it('makes a second, critical defect of a bulge on a tyre with a low valve defect', async () => {
     const { raise, inspect, defects } = await newFleet(target());
     await raise({ category: 'valve', severity: 'low' });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { positionsFor, type Role } from '@fleet-tyres/shared';
+import { positionsFor, seenOf, type Role } from '@fleet-tyres/shared';
 import { onTestFinished } from 'vitest';
 import { deleteMailTo } from '../../src/db/queries/mail';
 import { startServer, type TestServer } from './server';
@@ -114,8 +114,9 @@ export async function addFleet(server: TestServer, timeZone?: string) {
     raise: (fields = {}, by = inspector) => by.api.addDefect({ body: defectInput(fields) }),
     inspect: (fields = {}, by = inspector) => by.api.addInspection({ body: inspectionInput(fields) }),
     async resolve(id: string, note = 'Tyre replaced') {
-      await act(fitter, id, 'acknowledge');
-      return act(fitter, id, 'resolve', { note });
+      const seen = seenOf(await fitter.api.getDefect({ params: { id } }));
+      await act(fitter, id, 'acknowledge', seen);
+      return act(fitter, id, 'resolve', { ...seen, note });
     },
     async schedule(dueDate: string, fields = {}) {
       const item = { id: randomUUID(), vehicleId: vehicle.id, dueDate, assigneeId: inspector.id, ...fields };

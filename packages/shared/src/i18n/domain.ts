@@ -96,8 +96,8 @@ export const domain = {
     changed: '{{field}} changed from {{from}} to {{to}}',
     asked: '{{field}} asked for: {{to}}',
     related: {
-      amend: 'This defect had closed, so {{reference}} was raised',
-      raise: 'Follows {{reference}}, which had closed',
+      amend: 'Raised as a new defect, {{reference}}',
+      raise: 'Follows {{reference}}',
     },
     removedTread: 'Taken off at {{tread}}',
     tread: 'Tread now {{tread}}',
@@ -109,6 +109,8 @@ export const domain = {
     partly:
       'The severity of {{reference}} on {{registration}} was raised, but your other changes did not apply.',
     raisedAgain: '{{reference}} had closed, so your change was raised as a new defect, {{raised}}.',
+    raisedElsewhere:
+      '{{reference}} is on {{registration}}, so the vehicle that you meant has a new defect, {{raised}}.',
     closed: '{{reference}} had closed, so your change did not apply.',
     changedNothing: 'It changed nothing.',
     meanwhile: 'Meanwhile, from {{name}}: {{what}}.',

@@ -1,5 +1,5 @@
 /** Putting a wrong report right. */
-import { pick } from 'es-toolkit';
+import { intersection, pick } from 'es-toolkit';
 import type { Conflict, Defect, DefectEvent } from '../types/defect';
 import type { Amendment } from '../types/defect-input';
 import type { User } from '../types/people';
@@ -38,94 +38,113 @@ export const changesOf = ({ severity, category, positionCode, vehicleId }: Amend
 const differingFields = (defect: Defect, changes: Changes): (keyof Amendment)[] =>
   AMENDABLE_FIELDS.filter((field) => field in changes && changes[field] !== defect[field]);
 
-/** It asks for more than the defect has now, or than it had at some time since its author last saw it. */
+/** The defect as the event's author had it: without others' unseen corrections, and with all their own. */
+function asSeenBy(defect: Defect, event: DefectEvent): Defect {
+  const unseen = unseenEvents(defect, event);
+  const before = unseen.reduceRight((fields, { previous }) => ({ ...fields, ...previous }), defect);
+  return unseen
+    .filter(({ userId, action }) => userId === event.userId && action === 'amend')
+    .reduce((fields, { changes }) => ({ ...fields, ...changes }), before);
+}
+
+/** It asks for more than its author saw, or than the defect has had at some time since. */
 function isRise(defect: Defect, event: DefectEvent): boolean {
   const wanted = event.changes?.severity;
   const earlier = unseenEvents(defect, event).flatMap(({ previous }) => previous?.severity ?? []);
-  return wanted !== undefined && [defect.severity, ...earlier].some((severity) => isWorse(wanted, severity));
+  const severities = [asSeenBy(defect, event).severity, ...earlier, defect.severity];
+  return wanted !== undefined && severities.some((severity) => isWorse(wanted, severity));
 }
 
 /** A change that was never this user's to make, as opposed to one that came too late. */
 export function isForbiddenAmendment(user: Actor, defect: Defect, event: DefectEvent): boolean {
   if (ownsReport(user, defect)) return false;
+  const { changes = {} } = event;
   const mayHaveBeenRise = isRise(defect, event) || (!event.seenEventId && event.revision < defect.revision);
-  return differingFields(defect, event.changes ?? {}).some(
+  return intersection(differingFields(defect, changes), differingFields(asSeenBy(defect, event), changes)).some(
     (field) => field !== 'severity' || !mayHaveBeenRise,
   );
 }
 
 interface AmendContext extends Receipt {
   author: Receipt['author'] & Actor;
-  /** The vehicle that the event names, or else the defect's own. */
-  vehicle: VehicleRef;
+  findVehicle: (id: string) => VehicleRef | undefined;
   rings: Ring[] | null | undefined;
 }
 
-function conflictOf(
-  defect: Defect,
-  event: DefectEvent,
-  { author, vehicle }: AmendContext,
-): Conflict | undefined {
+const vehicleNamedBy = ({ vehicleId, orgId, registration }: Defect, context: AmendContext): VehicleRef =>
+  context.findVehicle(vehicleId) ?? { id: vehicleId, orgId, registration };
+
+function conflictOf(defect: Defect, event: DefectEvent, author: Actor): Conflict | undefined {
   if (!mayCorrect(author, defect)) return unseenConflict(defect, event) ?? { reason: 'status' };
-  const isPinned = vehicle.id !== defect.vehicleId && staysOnVehicle(defect);
+  const isPinned = differingFields(defect, event.changes ?? {}).includes('vehicleId') && staysOnVehicle(defect);
   return unseenConflict(defect, event) ?? (isPinned ? { reason: 'staysOnVehicle' } : undefined);
 }
 
-/** The new defect takes none of the closed one's words, photos or location, which its author may not see. */
-function raiseAgain(closed: Defect, event: DefectEvent, context: AmendContext): [Defect, Defect] {
-  const { severity, category, positionCode } = { ...closed, ...event.changes };
+/** The new defect takes none of the other's words, photos or location, which its author may no longer see. */
+function raiseAgain(seen: Defect, event: DefectEvent, context: AmendContext): Defect {
+  const meant = { ...seen, ...event.changes };
   const input = {
+    ...pick(meant, ['severity', 'category', 'positionCode']),
     id: derivedId(event.id, 'defect'),
-    severity,
-    category,
-    positionCode,
-    fault: category === closed.category ? faultsNamedBy(closed)[0] : null,
+    fault: meant.category === seen.category ? faultsNamedBy(seen)[0] : null,
     description: event.note,
     photoIds: event.photoIds,
     rings: context.rings,
     raisedAt: event.originalAt ?? event.at,
   };
-  const raised = raiseDefect(input, context.vehicle, context);
-  return [
-    withEvent(closed, { ...event, relatedDefectId: raised.id }, context.rings),
-    { ...raised, events: raised.events.map((raise) => ({ ...raise, relatedDefectId: closed.id })) },
-  ];
+  const raised = raiseDefect(input, vehicleNamedBy(meant, context), context);
+  return { ...raised, events: raised.events.map((raise) => ({ ...raise, relatedDefectId: seen.id })) };
 }
 
 function withChanges(
   defect: Defect,
   event: DefectEvent,
   fields: (keyof Amendment)[],
-  { vehicle, rings }: AmendContext,
+  context: AmendContext,
 ): Defect {
   const changes: Changes = pick(event.changes ?? {}, fields);
-  if (changes.vehicleId) changes.registration = vehicle.registration;
+  const vehicle = changes.vehicleId && vehicleNamedBy({ ...defect, ...event.changes }, context);
+  if (vehicle) changes.registration = vehicle.registration;
   if (changes.category && defect.fault && FAULT_DEFAULTS[defect.fault].category !== changes.category)
     changes.fault = null;
   const worsened = isWorse(changes.severity ?? defect.severity, defect.severity);
   const previous = pick(defect, Object.keys(changes) as (keyof Changes)[]);
   return {
-    ...withEvent(defect, { ...event, previous, ...(worsened && { worsened }) }, rings),
+    ...withEvent(defect, { ...event, previous, ...(worsened && { worsened }) }, context.rings),
     ...changes,
-    ...(changes.vehicleId && vehicleDetailsOf(vehicle)),
+    ...(vehicle && vehicleDetailsOf(vehicle)),
     revision: defect.revision + Number(worsened),
   };
 }
 
-/** A rise in severity always applies, even when the rest of the correction comes too late. */
+/** A rise in severity applies even when the rest of the correction comes too late. */
+function corrected(defect: Defect, sent: DefectEvent, context: AmendContext): Defect {
+  const { changes = {} } = sent;
+  const fields = differingFields(defect, changes);
+  const rises = isWorse(changes.severity ?? defect.severity, defect.severity);
+  const event = !rises && isRise(defect, sent) ? { ...sent, reaffirmed: true } : sent;
+  const asksNoMore = isUnresolved(defect) && fields.length === Number(rises);
+  const conflict = asksNoMore ? undefined : conflictOf(defect, event, context.author);
+  if (!conflict) return withChanges(defect, event, fields, context);
+  if (rises) return withChanges(defect, { ...event, conflict }, ['severity'], context);
+  return withEvent(defect, { ...event, applied: false, conflict }, context.rings);
+}
+
+/** A rise always ends in an unresolved defect on the vehicle that its author meant, if need be a new one. */
 export function amendDefect(
   defect: Defect,
   event: DefectEvent,
   context: AmendContext,
 ): [Defect, ...Defect[]] {
-  if (!isUnresolved(defect) && isRise(defect, event)) return raiseAgain(defect, event, context);
+  const after = corrected(defect, event, context);
+  const seen = asSeenBy(defect, event);
+  const isAsMeant = isUnresolved(after) && after.vehicleId === (event.changes?.vehicleId ?? seen.vehicleId);
+  if (isAsMeant || !isRise(defect, event)) return [after];
 
-  const { changes = {} } = event;
-  const fields = differingFields(defect, changes);
-  const rises = isWorse(changes.severity ?? defect.severity, defect.severity);
-  const asksNoMore = isUnresolved(defect) && fields.length === Number(rises);
-  const conflict = asksNoMore ? undefined : conflictOf(defect, event, context);
-  if (!conflict) return [withChanges(defect, event, fields, context)];
-  if (rises) return [withChanges(defect, { ...event, conflict }, ['severity'], context)];
-  return [withEvent(defect, { ...event, applied: false, conflict }, context.rings)];
+  const raised = raiseAgain(seen, event, context);
+  const linked = { ...event, relatedDefectId: raised.id };
+  return [
+    isUnresolved(defect) ? corrected(defect, linked, context) : withEvent(defect, linked, context.rings),
+    raised,
+  ];
 }

@@ -45,14 +45,17 @@ interface Evidence {
   isNews: boolean;
 }
 
-/** An unresolved defect's severity rises to that of the evidence, and never falls. */
+/**
+ * An unresolved defect's severity rises to that of the evidence, and never falls. On a resolved one, news
+ * is only marked, for whoever reopens it and closes it again without having seen that.
+ */
 export function withEvidence(
   defect: Defect,
   event: DefectEvent,
   { severity, causes, rings, isNews }: Evidence,
 ): Defect {
   const rises = isUnresolved(defect) && isWorse(severity, defect.severity);
-  const worsened = rises || (isUnresolved(defect) && isNews);
+  const worsened = rises || isNews;
   const recorded = {
     ...event,
     ...(worsened && { worsened }),
@@ -62,7 +65,7 @@ export function withEvidence(
     ...withEvent(defect, recorded, rings),
     causes: joinCauses(defect.causes, causes),
     severity: rises ? severity : defect.severity,
-    revision: defect.revision + Number(worsened),
+    revision: defect.revision + Number(worsened && isUnresolved(defect)),
   };
 }
 

@@ -6,6 +6,10 @@ import { registrationKey } from './registration';
 export const searchKey = (text: string): string =>
   registrationKey(text).replaceAll('O', '0').replace(/[IL]/g, '1');
 
+/** The keys of whatever looks like a reference in some text. */
+export const referenceKeysIn = (text: string): string[] =>
+  (text.match(/\b[\dA-Z]{3}-?[\dA-Z]{3}\b/gi) ?? []).map(searchKey);
+
 type Named = Pick<Defect, 'reference' | 'registration' | 'fleetNumber'>;
 
 export const namesOf = ({ reference, registration, fleetNumber }: Named): (string | null)[] => [

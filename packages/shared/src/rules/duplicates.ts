@@ -4,6 +4,7 @@ import type { EventInput } from '../types/defect-input';
 import type { Receipt } from './capture';
 import { defectSummary, faultsNamedBy, reportedSeverity, reportedWords } from './causes';
 import { newEvent, withEvidence } from './defect-history';
+import { referenceKeysIn, searchKey } from './defect-search';
 import { derivedId } from './ids';
 import { allPhotoIds, byQueueOrder, isUnresolved } from './queue';
 
@@ -15,15 +16,22 @@ export function possibleOriginals<Item extends Defect>(defect: Defect, defects: 
     .sort((a, b) => isElsewhere(a) - isElsewhere(b) || byQueueOrder(a, b));
 }
 
-/** A client that sends no `seenEventId` may be too old for `duplicateOf`. It gives the reference in its reason. */
+/** A phone of the first release sends no `duplicateOf` and no `seenEventId`, but offers these words as a reason. */
+const FIRST_RELEASE_REASON = /^Duplicate of [\dA-Z]{3}-[\dA-Z]{3}\b/;
+
+export const claimsDuplicate = ({ action, duplicateOf, seenEventId, note }: DefectEvent): boolean =>
+  Boolean(duplicateOf) || (action === 'reject' && !seenEventId && FIRST_RELEASE_REASON.test(note ?? ''));
+
+/** The defect that a rejection names: by its id or, from an older client, by a reference in the reason. */
 export function originalNamedBy(
   input: EventInput,
   defect: Defect,
   defects: readonly Defect[],
 ): string | undefined {
   if (input.duplicateOf || input.seenEventId) return input.duplicateOf ?? undefined;
+  const keys = referenceKeysIn(input.note ?? '');
   const isNamed = ({ id, vehicleId, reference }: Defect): boolean =>
-    id !== defect.id && vehicleId === defect.vehicleId && Boolean(input.note?.includes(reference));
+    id !== defect.id && vehicleId === defect.vehicleId && keys.includes(searchKey(reference));
   return defects.find(isNamed)?.id;
 }
 

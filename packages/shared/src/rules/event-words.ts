@@ -5,6 +5,7 @@ import type { PressureUnit } from '../types/measures';
 import type { Repair } from '../types/repair';
 import { AMENDABLE_FIELDS } from './amendment';
 import { referenceOf } from './ids';
+import { isUnresolved } from './queue';
 import { formatPressure, formatTreads } from './units';
 
 /** Such as "Assigned to Sam Reed" or "Rejected as a duplicate of 7K3-M9Q". */
@@ -50,11 +51,12 @@ function valueWords(
   return (field === 'positionCode' ? positionCode : registration) ?? t('history.none');
 }
 
-function changeFacts({ changes = {}, previous = {}, conflict, relatedDefectId }: DefectEvent): string[] {
+function changeFacts(event: DefectEvent): string[] {
+  const { changes = {}, previous = {}, conflict, reaffirmed, relatedDefectId } = event;
   return AMENDABLE_FIELDS.filter((field) => field in changes).flatMap((field) => {
     const words = { field: t(`history.field.${field}`), to: valueWords(field, changes) };
     if (field in previous) return t('history.changed', { ...words, from: valueWords(field, previous) });
-    return conflict || relatedDefectId ? t('history.asked', words) : [];
+    return conflict || reaffirmed || relatedDefectId ? t('history.asked', words) : [];
   });
 }
 
@@ -100,8 +102,10 @@ function obstacleWords(obstacle: DefectEvent): string {
 export function eventNotice(defect: Defect, eventId: string): string | null {
   const event = defect.events.find(({ id }) => id === eventId);
   const { reference, registration } = defect;
-  if (event?.action === 'amend' && event.relatedDefectId)
-    return t('conflict.raisedAgain', { reference, raised: referenceOf(event.relatedDefectId) });
+  if (event?.action === 'amend' && event.relatedDefectId) {
+    const words = { reference, registration, raised: referenceOf(event.relatedDefectId) };
+    return t(isUnresolved(defect) ? 'conflict.raisedElsewhere' : 'conflict.raisedAgain', words);
+  }
   if (!event || (event.applied && !event.conflict)) return null;
   if (defect.withheld) return t('conflict.closed', { reference });
 

@@ -37,7 +37,7 @@ const FAULT_OF_KIND: Partial<Record<Cause['kind'], CommonFault>> = {
 
 const commonFaultOf = ({ kind }: Cause): CommonFault | null => FAULT_OF_KIND[kind] ?? null;
 
-type Report = Parameters<typeof faultsNamedBy>[0];
+type Report = Parameters<typeof faultsNamedBy>[0] & Pick<Defect, 'severity'>;
 
 /** A report that was filled in from a tyre's step has the cause's own sentence. */
 const names = (report: Report, { fault, text }: Pick<DefectCause, 'fault' | 'text'>): boolean =>

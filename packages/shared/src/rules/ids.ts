@@ -17,6 +17,3 @@ export function referenceOf(defectId: string): string {
     .join('');
   return `${letters.slice(0, 3)}-${letters.slice(3)}`;
 }
-
-/** Whatever looks like a reference in some text. */
-export const referencesIn = (text: string): string[] => text.match(/\b[\dA-Z]{3}-[\dA-Z]{3}\b/g) ?? [];

@@ -6,7 +6,7 @@ import type { Vehicle } from '../types/vehicle';
 import { amendDefect, changesOf, isForbiddenAmendment } from './amendment';
 import type { Receipt, VehicleRef } from './capture';
 import { newEvent, withEvent } from './defect-history';
-import { originalNamedBy, possibleOriginals, takeInDuplicate } from './duplicates';
+import { claimsDuplicate, originalNamedBy, possibleOriginals, takeInDuplicate } from './duplicates';
 import type { GradingSettings } from './grading';
 import { fitsStatus, roleMayTake } from './lifecycle';
 import { repairOf } from './repair';
@@ -79,7 +79,7 @@ export const mayRecordEvent = (defect: Defect, input: EventInput, context: Event
     isForbiddenAmendment(context.author, defect, eventFrom(defect, input, context))
   );
 
-function effectOf(defect: Defect, event: DefectEvent, { findUser }: EventContext): Partial<Defect> {
+function effectOf(defect: Defect, event: DefectEvent, { findUser, receivedAt }: EventContext): Partial<Defect> {
   const { userId, userName, at, note, repair = null, duplicateOf = null } = event;
   switch (event.action) {
     case 'acknowledge':
@@ -92,7 +92,8 @@ function effectOf(defect: Defect, event: DefectEvent, { findUser }: EventContext
         status: 'resolved',
         waitingFor: null,
         resolvedBy: userId,
-        resolvedAt: at,
+        // A clock that runs fast must not let the repair answer for a reading taken after it.
+        resolvedAt: at < receivedAt ? at : receivedAt,
         repairNote: note,
         repair,
       };
@@ -115,7 +116,7 @@ function effectOf(defect: Defect, event: DefectEvent, { findUser }: EventContext
 
 function conflictOf(defect: Defect, event: DefectEvent, original: Defect | undefined): Conflict | undefined {
   if (event.repair?.status === 'fail') return { reason: 'stillFails' };
-  if (event.duplicateOf && !original) return { reason: 'noOriginal' };
+  if (claimsDuplicate(event) && !original) return { reason: 'noOriginal' };
   return unseenConflict(defect, event);
 }
 
@@ -128,14 +129,7 @@ export function recordEvent(defect: Defect, input: EventInput, context: EventCon
   if (defect.events.some(({ id }) => id === input.id)) return [defect];
   const { action, rings } = input;
   const event = eventFrom(defect, input, context);
-  if (action === 'amend') {
-    const id = event.changes?.vehicleId ?? defect.vehicleId;
-    return amendDefect(defect, event, {
-      ...context,
-      rings,
-      vehicle: context.findVehicle(id) ?? { ...defect, id },
-    });
-  }
+  if (action === 'amend') return amendDefect(defect, event, { ...context, rings });
 
   const refuse = (conflict: Conflict): [Defect] => [
     withEvent(defect, { ...event, applied: false, conflict }, rings),

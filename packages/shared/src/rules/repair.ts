@@ -2,6 +2,7 @@
 import type { Defect } from '../types/defect';
 import type { Repair, RepairInput } from '../types/repair';
 import type { Vehicle } from '../types/vehicle';
+import { DAY_MS } from './days';
 import { gradeReading, type Grade, type GradingSettings, type Measurement } from './grading';
 
 type Tyres = Pick<Vehicle, 'positions' | 'tyres' | 'unlisted'>;
@@ -46,8 +47,10 @@ export function lastTreadMm(
 ): number | null {
   const tyre = vehicle?.tyres.find((each) => each.positionCode === positionCode);
   const isNewerTyre = tyre?.refit?.outcome === 'replaced' && tyre.readAt > raisedAt;
-  const treads = (isNewerTyre ? tyre.refit?.lastReading : tyre)?.treadMm;
-  return treads ? Math.min(...treads) : null;
+  const last = isNewerTyre ? tyre.refit?.lastReading : tyre;
+  // The inspection that raised the defect may have marked this very removal. An earlier one read another tyre.
+  const isOlderTyre = last?.removed && Date.parse(raisedAt) - Date.parse(last.readAt) > DAY_MS;
+  return last?.treadMm && !isOlderTyre ? Math.min(...last.treadMm) : null;
 }
 
 /** The repair as it is stored. */

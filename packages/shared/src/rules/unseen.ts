@@ -1,7 +1,7 @@
 /** An event closes, lowers, moves or reopens only what its author knew about. */
 import type { Conflict, Defect, DefectEvent } from '../types/defect';
 import type { EventInput } from '../types/defect-input';
-import { isWorse } from './queue';
+import { MAX_AHEAD_MS } from './clock';
 
 /** What an event must carry. Give it the server's copy of the defect, without unsent work laid over it. */
 export const seenOf = ({
@@ -14,13 +14,27 @@ export const seenOf = ({
 
 const hasTrueTime = (event: DefectEvent): boolean => event.originalAt === null;
 
-const isSurelyLater = (other: DefectEvent, event: DefectEvent): boolean =>
-  hasTrueTime(other) && hasTrueTime(event) && other.at > event.at;
+const isSurelyLater = (other: DefectEvent, event: DefectEvent, byMs = 0): boolean =>
+  hasTrueTime(other) && hasTrueTime(event) && Date.parse(other.at) - Date.parse(event.at) > byMs;
+
+/** Someone said again that the fault is there, though the defect already said so. */
+const confirmsFault = ({ action, applied, reaffirmed }: DefectEvent): boolean =>
+  action === 'seen_again' || (action === 'reopen' && !applied) || Boolean(reaffirmed);
+
+const raisedRevision = ({ action, applied, worsened }: DefectEvent): boolean =>
+  Boolean(worsened) || (applied && action === 'reopen');
+
+const resolvedIt = ({ action, applied }: DefectEvent): boolean => applied && action === 'resolve';
 
 /** Null if the event names nothing in this history: it is from an older client, or from before a restore. */
-function arrivedSinceSeen({ events }: Defect, { seenEventId }: DefectEvent): DefectEvent[] | null {
-  const index = events.findIndex(({ id }) => id === seenEventId);
-  return index < 0 ? null : events.slice(index + 1);
+function arrivedSinceSeen({ events }: Defect, event: DefectEvent): DefectEvent[] | null {
+  const index = events.findIndex(({ id }) => id === event.seenEventId);
+  if (index < 0) return null;
+  // After a restore, the event that was seen can come back behind a finding that had not yet been made.
+  const madeLater = events
+    .slice(0, index)
+    .filter((other) => confirmsFault(other) && isSurelyLater(other, event, MAX_AHEAD_MS));
+  return [...madeLater, ...events.slice(index + 1)];
 }
 
 /**
@@ -42,52 +56,56 @@ export function unseenEvents(defect: Defect, event: DefectEvent): DefectEvent[] 
   return candidates.filter((other) => !isOwnEarlierWork(other, event));
 }
 
-const raisedRevision = ({ action, applied, worsened }: DefectEvent): boolean =>
-  Boolean(worsened) || (applied && action === 'reopen');
-
-/** Someone said again that the fault is there, whether or not that changed the defect. */
-const confirmsFault = ({ action, changes, previous }: DefectEvent): boolean =>
-  action === 'seen_again' ||
-  (changes?.severity !== undefined && !(previous?.severity && isWorse(previous.severity, changes.severity)));
-
 const namesAnotherFault = (fields: DefectEvent['changes'] = {}): boolean =>
   'vehicleId' in fields || 'positionCode' in fields || 'category' in fields;
 
-const stopsEverything = (event: DefectEvent): boolean =>
-  raisedRevision(event) || (event.applied && event.action === 'resolve');
-
 function standsInTheWay(other: DefectEvent, event: DefectEvent): boolean {
-  if (stopsEverything(other)) return true;
-  if (event.action === 'acknowledge' || event.action === 'reopen') return false;
+  if (raisedRevision(other) || resolvedIt(other)) return true;
+  if (event.action === 'acknowledge') return false;
   // The author has another tyre in mind: someone moved the defect, or their own move did not apply.
   if (namesAnotherFault(other.userId === event.userId ? other.changes : other.previous)) return true;
   if (!confirmsFault(other)) return false;
   // A repair mends a fault however many people had found it. Dismissing one report does not answer another.
   const isRepair = event.action === 'resolve' && event.repair?.outcome !== 'no_fault';
-  return !isRepair || !hasTrueTime(event) || other.at > event.at;
+  return !isRepair || !hasTrueTime(event) || other.at >= event.at;
+}
+
+/** A reopen is judged without times, so that no wrong clock can keep a fault closed. */
+const obstaclesTo = (defect: Defect, event: DefectEvent): DefectEvent[] =>
+  event.action === 'reopen'
+    ? (arrivedSinceSeen(defect, event) ?? []).filter(
+        (other) => resolvedIt(other) && other.userId !== event.userId,
+      )
+    : unseenEvents(defect, event).filter((other) => standsInTheWay(other, event));
+
+/** A phone of the first release counts its own unsent work as applied, so equal revisions can be chance. */
+function mayHaveMiscounted(defect: Defect, event: DefectEvent): boolean {
+  const last = defect.events
+    .filter(({ userId }) => userId === event.userId)
+    .filter(({ action }) => ['resolve', 'reopen', 'reject', 'seen_again'].includes(action))
+    .pop();
+  if (!last || event.action === 'acknowledge') return false;
+  // Its reading may have raised the severity on the phone, and found it already raised on the server.
+  if (last.action === 'seen_again') return event.action === 'reject' && last.revision > 0 && last.revision === event.revision;
+  if (last.applied) return false;
+  if (last.action === 'reopen') return last.revision + 1 === event.revision;
+  // Its resolve did not apply, so the repair that it reopens is someone else's.
+  return event.action === 'reopen' && last.revision === event.revision && defect.resolvedBy !== event.userId;
 }
 
 function hasSeenRevision(defect: Defect, event: DefectEvent): boolean {
   const since = arrivedSinceSeen(defect, event);
   if (since) return event.revision + since.filter(raisedRevision).length >= defect.revision;
-
-  // An older phone takes its own unsent events to have applied. If its reopen did not, equal revisions are a
-  // coincidence. If its resolve did not, the repair that it reopens is someone else's.
-  const last = defect.events
-    .filter(({ userId, action }) => userId === event.userId && (action === 'reopen' || action === 'resolve'))
-    .pop();
-  if (event.revision !== defect.revision) return false;
-  if (!last || last.applied) return true;
-  if (last.action === 'reopen') return last.revision + 1 !== event.revision;
-  return event.action !== 'reopen' || last.revision !== event.revision || defect.resolvedBy === event.userId;
+  // A restore lost what its author saw, and the defect has not got worse since.
+  if (event.seenEventId && defect.revision === 0) return true;
+  return event.revision === defect.revision && !mayHaveMiscounted(defect, event);
 }
 
 /** Why the event must not apply, if the defect changed in a way that its author did not know. */
 export function unseenConflict(defect: Defect, event: DefectEvent): Conflict | undefined {
-  const obstacle = unseenEvents(defect, event)
-    .filter((other) => standsInTheWay(other, event))
-    .pop();
+  const obstacle = obstaclesTo(defect, event).pop();
   if (!obstacle && hasSeenRevision(defect, event)) return undefined;
-  const eventId = (obstacle ?? defect.events.filter(stopsEverything).pop())?.id;
+  const lastChange = defect.events.filter((other) => raisedRevision(other) || resolvedIt(other)).pop();
+  const eventId = (obstacle ?? lastChange)?.id;
   return { reason: 'unseen', ...(eventId && { eventId }) };
 }

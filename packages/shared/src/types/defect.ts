@@ -99,10 +99,12 @@ const defectEventSchema = z.object({
   assigneeId: idSchema.nullish(),
   assigneeName: z.string().nullish(),
   waitingFor: waitReasonSchema.nullish(),
-  /** The duplicate behind a `merged`. Also links a rise on a closed defect and the `raise` that it led to. */
+  /** The duplicate behind a `merged`. Also links a rise that came too late and the `raise` that it led to. */
   relatedDefectId: idSchema.optional(),
   /** It raised the severity, added a cause or took in a duplicate. */
   worsened: z.boolean().optional(),
+  /** It was meant as a rise, and found the defect that serious already. */
+  reaffirmed: z.boolean().optional(),
   /** Why it, or a part of an `amend`, did not apply, and the event that stood in its way. */
   conflict: z
     .object({

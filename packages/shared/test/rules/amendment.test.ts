@@ -92,6 +92,42 @@ describe('a correction', () => {
       expect(amend(late[0], { severity: 'high' }, { by, seen }).severity).toBe('critical');
   });
 
+  it('that repeats what its author saw is not forbidden once someone else has changed that', () => {
+    const seen = raise();
+    const changes = { severity: 'critical', category: seen.category };
+    const late = eventOn(amend(seen, { category: 'wheel' }), 'amend', { by: DRIVER, seen, changes });
+    expect(mayRecordEvent(...late)).toBe(true);
+  });
+
+  it.each([
+    ['moved', (defect) => defect, 'critical'],
+    ['moved and resolved', repair, 'medium'],
+  ])('that raises a defect since %s grounds the vehicle that its author saw', (_, close, severity) => {
+    const seen = raise({ positionCode: 'A2-LI' });
+    const moved = close(amend(seen, { vehicleId: VAN.id }));
+    expect(record(moved, 'amend', { by: DRIVER, seen, changes: { severity: 'critical' } })).toMatchObject([
+      { vehicleId: VAN.id, severity },
+      { vehicleId: VEHICLE.id, positionCode: 'A2-LI', severity: 'critical', status: 'open' },
+    ]);
+  });
+
+  it('grounds the vehicle that it names when its rise applies and its move does not', () => {
+    const seen = raise();
+    const changes = { severity: 'critical', vehicleId: VAN.id };
+    const [unmoved, raised] = record(act(seen, 'acknowledge'), 'amend', { by: INSPECTOR, seen, changes });
+    expect(raised).toMatchObject(changes);
+    expect(lastNotice(unmoved)).toBe(
+      `${seen.reference} is on AB12CDE, so the vehicle that you meant has a new defect, ${raised.reference}.`,
+    );
+  });
+
+  it('is a rise when it undoes its author’s own lowering, which came too late', () => {
+    const seen = raise({ severity: 'critical' });
+    const closed = amend(repair(seen), { severity: 'low' }, { by: MANAGER, seen });
+    const [, raised] = record(closed, 'amend', { by: MANAGER, seen, changes: { severity: 'critical' } });
+    expect(raised).toMatchObject({ status: 'open', severity: 'critical' });
+  });
+
   it('does not take to another vehicle a fault that an inspection measured on this one', () => {
     const after = amend(found(tread(1), TUESDAY, raise()), { vehicleId: VAN.id });
     expect([after.vehicleId, lastNotice(after)]).toEqual([

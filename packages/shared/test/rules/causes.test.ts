@@ -7,7 +7,7 @@ import {
   timesSeen,
   unreportedCauses,
 } from '../../src';
-import { MONDAY, THURSDAY, TUESDAY, act, assess, found, raise, repair } from '../support/receipts';
+import { MONDAY, NOW, THURSDAY, TUESDAY, act, assess, found, raise, repair } from '../support/receipts';
 import { newId, reading, tread } from '../support/samples';
 
 const BULGE = { tags: ['bulge'] };
@@ -100,6 +100,11 @@ describe('Tuesday’s reading, arriving after a cut was resolved on Wednesday', 
     const statusIfReadAt = (readAt) => submitted(CUT, { tags: ['cut'], readAt }, repair).status;
     expect([TUESDAY, THURSDAY].map(statusIfReadAt)).toEqual(['resolved', 'open']);
   });
+});
+
+it('raises a new defect of a reading taken after a repair arrived, though the fitter’s clock ran fast', () => {
+  const resolved = repair(found(tread(1), MONDAY), { at: '2027-03-12T12:04:00.000Z' });
+  expect([resolved.resolvedAt, found(tread(1), '2027-03-12T12:02:00.000Z', resolved).status]).toEqual([NOW, 'open']);
 });
 
 it('raises a new defect where the earlier one was moved to another tyre', () => {

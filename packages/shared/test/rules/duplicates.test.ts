@@ -72,12 +72,18 @@ describe('rejecting a duplicate', () => {
     expect(merge(found(tread(1.1), MONDAY, seen), valve(), { seen })).toMatchObject([{ status: 'open' }]);
   });
 
-  it('is understood from its reason, when a phone of the first release sends it', () => {
-    const original = valve();
-    const sent = { seenEventId: undefined, note: `Duplicate of ${original.reference}`, defects: [original] };
-    expect(record(cut(), 'reject', sent)).toMatchObject([
-      { duplicateOf: original.id },
-      { severity: 'critical' },
-    ]);
+  describe('from a phone of the first release', () => {
+    const original = valve({ id: '029b6624-0000-4000-8000-000000000000' });
+    const reject = (note, defects) => record(cut(), 'reject', { seenEventId: undefined, note, defects });
+
+    it.each(['Duplicate of 0AD-PC9', 'same as oadpc9'])('is understood from the reason "%s"', (note) => {
+      expect(reject(note, [original])).toMatchObject([{ duplicateOf: original.id }, { severity: 'critical' }]);
+      expect(reject(note, [repair(original)])).toMatchObject([{ status: 'open' }]);
+    });
+
+    it('does not apply when the defect that it names has yet to arrive', () => {
+      expect(reject('Duplicate of 0AD-PC9', [])).toMatchObject([{ status: 'open' }]);
+      expect(reject('Raised in error', [original])).toMatchObject([{ status: 'rejected' }]);
+    });
   });
 });

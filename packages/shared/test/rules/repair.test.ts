@@ -88,6 +88,12 @@ describe('a repair', () => {
     expect([vehicle, inspected(before, [tread(14)], THURSDAY)].map(takenOff)).toEqual([1.2, null]);
   });
 
+  it('does not take off again a tyre that an earlier inspection marked as removed', () => {
+    const on = inspected(VEHICLE, [{ removed: true }], MONDAY);
+    const takenOff = (raisedAt) => repair(raise({ raisedAt }), { on, repair: NEW_TYRE }).repair.removedTreadMm;
+    expect([MONDAY, WEDNESDAY].map(takenOff)).toEqual([8, null]);
+  });
+
   it('is undone by a reopen, also on a tyre that was never inspected', () => {
     const { defect, before, vehicle } = mended(tread(1.2), NEW_TYRE);
     expect(refitted(vehicle, act(defect, 'reopen'))).toEqual(before);

@@ -3,12 +3,14 @@ import { eventNotice, groundsVehicle, isUnresolved } from '../../src';
 import {
   DRIVER,
   FITTER,
+  INSPECTOR,
   MANAGER,
   MONDAY,
   NIGHT_FITTER,
   TUESDAY,
   VAN,
   act,
+  assess,
   found,
   raise,
 } from '../support/receipts';
@@ -103,6 +105,39 @@ describe.each([
     },
   );
 
+  it('does not close a defect that a colleague reopened after the repair, though it was open already', () => {
+    const resolved = act(cut, 'resolve', { at: MONDAY });
+    const seen = taken(act(resolved, 'reopen', { at: TUESDAY }));
+    const statusIfReopenedAt = (time) =>
+      arrive(seen, act(seen, 'reopen', { by: NIGHT_FITTER, seen: resolved, at: wednesday(time) }), ['resolve']).status;
+    expect(['09:30', '10:30'].map(statusIfReopenedAt)).toEqual(['resolved', 'acknowledged']);
+  });
+
+  it('closes a defect that its reporter tried too late to lower', () => {
+    const late = amended(cut, { severity: 'low' }, { by: INSPECTOR, at: wednesday('10:30') });
+    expect([late.severity, arrive(cut, late, ['resolve']).status]).toEqual(['critical', 'resolved']);
+  });
+
+  it.each([MONDAY, WRONG_CLOCK])('reopens a repair though its clock says %s', (at) => {
+    const theirs = act(cut, 'resolve', { by: NIGHT_FITTER });
+    expect(arrive(theirs, theirs, ['reopen'], { at }).status).toBe('open');
+    expect(arrive(cut, arrive(cut, cut, ['resolve']), ['reopen'], { at }).status).toBe('open');
+  });
+
+  it('acknowledges a defect that a colleague reopened first', () => {
+    const resolved = act(cut, 'resolve', { at: MONDAY });
+    const open = arrive(resolved, act(resolved, 'reopen', { by: NIGHT_FITTER }), ['reopen']);
+    expect(arrive(open, open, ['acknowledge']).status).toBe('acknowledged');
+  });
+
+  it('does not reject over a colleague’s rise, where its own reading would have raised it too', () => {
+    const seen = raise();
+    const defects = [amended(seen, { severity: 'critical' }, { by: DRIVER })];
+    const [{ defect }] = assess([tread(1.2)], { author: MANAGER, defects }).findings;
+    const after = act(defect, 'reject', { seen, ...stamp(1) });
+    expect([after.status, act(after, 'reject', stamp(1)).status]).toEqual(['open', 'rejected']);
+  });
+
   it('does not take a repair with a wrong clock to be later than a reading', () => {
     expect(arrive(worn, found(tread(1.1), TUESDAY, worn), ['resolve'], { at: WRONG_CLOCK }).status).toBe(
       'acknowledged',
@@ -169,10 +204,26 @@ it('leaves open a defect that became critical after it was acknowledged offline'
   expect(act(amended(seen, { severity: 'critical' }), 'acknowledge', { seen }).status).toBe('open');
 });
 
-it('goes by the revision and the time when a restore has lost the event that was seen', () => {
+it('does not close a second time over a bulge that arrived while the tyre was thought replaced', () => {
+  const replaced = act(cut, 'resolve', { repair: { outcome: 'replaced' } });
+  const reopened = act(found(BULGE, TUESDAY, replaced), 'reopen', { seen: cut });
+  const retaken = act(reopened, 'acknowledge', { by: NIGHT_FITTER });
+  expect(act(retaken, 'resolve', { seen: cut }).status).toBe('acknowledged');
+});
+
+describe('after a restore, a repair that is sent back', () => {
   const lost = { seenEventId: newId(), at: wednesday('10:00') };
-  expect(act(cut, 'resolve', lost).status).toBe('resolved');
-  expect(act(found(BULGE, wednesday('10:30'), cut), 'resolve', { ...lost, revision: 1 }).status).toBe(
-    'acknowledged',
-  );
+
+  it.each([0, 1])('applies at revision %i, though what its author saw was lost', (revision) => {
+    expect(act(cut, 'resolve', { ...lost, revision }).status).toBe('resolved');
+    expect(act(found(BULGE, wednesday('10:30'), cut), 'resolve', { ...lost, revision }).status).toBe(
+      'acknowledged',
+    );
+  });
+
+  it('does not close over a later reading, though its acknowledge came back behind that', () => {
+    const flat = found({ pressureKpa: 0 }, MONDAY);
+    const rebuilt = taken(found({ pressureKpa: 300 }, wednesday('12:00'), flat));
+    expect(act(rebuilt, 'resolve', { at: wednesday('10:00') }).status).toBe('acknowledged');
+  });
 });

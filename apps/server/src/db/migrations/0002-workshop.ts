@@ -1,4 +1,4 @@
-import { joinCauses, referenceOf, searchKey, type DefectCause } from '@fleet-tyres/shared';
+import { faultsNamedBy, isUnresolved, joinCauses, referenceOf, searchKey, type Defect, type DefectCause } from '@fleet-tyres/shared';
 import { groupBy } from 'es-toolkit';
 import { sql, type Kysely } from 'kysely';
 
@@ -24,7 +24,9 @@ const STATEMENTS = `
   update defects set "assigneeId" = (
     select "userId" from defect_events
     where "defectId" = defects.id and action = 'acknowledge' and applied = 1 order by ordinal desc limit 1
-  ) where status = 'acknowledged'
+  ) where status = 'acknowledged';
+  update defects set "assigneeId" = null
+  where "assigneeId" in (select id from users where removed = 1 or role <> 'maintenance')
 `;
 
 /** The first release kept what a reading found only as sentences, each starting with one of these words. */
@@ -35,30 +37,54 @@ const CAUSE_OF_WORD: Record<string, Pick<DefectCause, 'fault' | 'severity'>> = {
   Pressure: { fault: 'lowPressure', severity: 'high' },
 };
 
+type Stored = Pick<Defect, 'id' | 'category' | 'description' | 'raisedAt' | 'status'> & { automatic: number };
+
 interface Finding {
-  id: string;
-  words: string;
+  defectId: string;
+  ordinal: number;
+  revision: number;
+  note: string;
   at: string;
 }
 
-const causesIn = ({ words, at }: Finding): DefectCause[] =>
+const causesIn = (words: string, at: string): DefectCause[] =>
   words.split(/\.(?: |$)/).flatMap((text) => {
     const cause = CAUSE_OF_WORD[text.split(' ')[0] ?? ''];
     return cause ? [{ ...cause, text, at }] : [];
   });
 
+/** A new cause started no revision then. Without one, a repair still queued on a phone would close it unseen. */
+async function markAsNews(db: Kysely<unknown>, { defectId, ordinal, revision }: Finding): Promise<void> {
+  await sql`
+    update defect_events set details = '{"worsened":true}' where "defectId" = ${defectId} and ordinal = ${ordinal}
+  `.execute(db);
+  await sql`update defects set revision = revision + 1 where id = ${defectId} and revision = ${revision}`.execute(db);
+}
+
+async function fillIn(db: Kysely<unknown>, defect: Stored, findings: readonly Finding[]): Promise<void> {
+  const { id, automatic, category, description, raisedAt } = defect;
+  let causes = automatic ? causesIn(description, raisedAt) : [];
+  const faultCount = (): number => faultsNamedBy({ category, description, causes }).length;
+  for (const finding of findings) {
+    const known = faultCount();
+    causes = joinCauses(causes, causesIn(finding.note, finding.at));
+    if (isUnresolved(defect) && faultCount() > known) await markAsNews(db, finding);
+  }
+  await sql`
+    update defects set "referenceKey" = ${searchKey(referenceOf(id))}, causes = ${JSON.stringify(causes)}
+    where id = ${id}
+  `.execute(db);
+}
+
 export async function up(db: Kysely<unknown>): Promise<void> {
   for (const statement of STATEMENTS.split(';')) await sql.raw(statement).execute(db);
 
   const findings = await sql<Finding>`
-    select id, description as words, "raisedAt" as at from defects where automatic = 1
-    union all select "defectId", note, at from defect_events where action = 'seen_again'
+    select "defectId", ordinal, revision, note, at from defect_events where action = 'seen_again' order by ordinal
   `.execute(db);
-  const findingsOf = groupBy(findings.rows, ({ id }) => id);
-  const defects = await sql<{ id: string }>`select id from defects`.execute(db);
-  for (const { id } of defects.rows) {
-    const causes = JSON.stringify(joinCauses([], (findingsOf[id] ?? []).flatMap(causesIn)));
-    const key = searchKey(referenceOf(id));
-    await sql`update defects set "referenceKey" = ${key}, causes = ${causes} where id = ${id}`.execute(db);
-  }
+  const findingsOf = groupBy(findings.rows, ({ defectId }) => defectId);
+  const defects = await sql<Stored>`
+    select id, category, description, "raisedAt", status, automatic from defects
+  `.execute(db);
+  for (const defect of defects.rows) await fillIn(db, defect, findingsOf[defect.id] ?? []);
 }

@@ -1,7 +1,8 @@
-import { UNRESOLVED } from '@fleet-tyres/shared';
+import { UNRESOLVED, type Defect } from '@fleet-tyres/shared';
 import type { Queries } from '../database';
 import { prepared } from '../prepared';
 import { priorityOf } from './defect-rows';
+import { defectRows, withHistory } from './defects';
 
 const criticalOn = (db: Queries, vehicleId: string) =>
   db.selectFrom('defects').where('vehicleId', '=', vehicleId).where('priority', '=', priorityOf('critical'));
@@ -16,10 +17,10 @@ export async function isGrounded(db: Queries, vehicleId: string): Promise<boolea
   );
 }
 
-/** Who reported the vehicle's critical defects that have closed since a time. */
-export async function reportersOfClosed(db: Queries, vehicleId: string, since: string): Promise<string[]> {
-  const rows = await criticalOn(db, vehicleId).select('raisedBy').where('closedAt', '>=', since).execute();
-  return rows.map(({ raisedBy }) => raisedBy);
+/** The vehicle's critical defects that have closed since a time. */
+export async function criticalClosedSince(db: Queries, vehicleId: string, since: string): Promise<Defect[]> {
+  const closed = criticalOn(db, vehicleId).select('id').where('closedAt', '>=', since);
+  return withHistory(db, await defectRows(db).where('defects.id', 'in', closed).execute());
 }
 
 /** Those alerted by `until`, and those alerted after `latest`, which only a wrong clock can have set. */

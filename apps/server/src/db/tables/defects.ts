@@ -43,6 +43,8 @@ export interface AlertTopic {
   isChase?: boolean;
   /** The vehicle whose "Do not drive" was lifted. The defect may have been moved to another. */
   liftedFrom?: string;
+  /** The recipient may not see the defect, and hears only of the vehicle. */
+  isWithheld?: boolean;
 }
 
 export interface DefectTables {

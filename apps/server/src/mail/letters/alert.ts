@@ -74,7 +74,7 @@ function lastChangeOf({ events }: Defect, unit: PressureUnit): string | undefine
 /** A chase or a lifting that has stopped being true while it waited is not sent. */
 export const alertLetter = (
   backend: Backend,
-  { defectId, isChase, liftedFrom }: AlertTopic,
+  { defectId, isChase, liftedFrom, isWithheld }: AlertTopic,
 ): Promise<Content | null> =>
   backend.db.read(async (db) => {
     const defect = await findDefect(db, defectId);
@@ -98,6 +98,9 @@ export const alertLetter = (
     if (!liftedFrom) return letter(subjectOf(defect), groundsVehicle(defect) && t('doNotDrive'));
     const lifted = await findVehicleRef(db, liftedFrom);
     if (!lifted || (await isGrounded(db, liftedFrom))) return null;
-    const about = { vehicle: vehicleName(lifted), reference: defect.reference };
-    return letter(t('alertMail.liftedSubject', about), t('alertMail.lifted', about));
+    const about = { vehicle: vehicleName(lifted) };
+    const [subject, text] = [t('alertMail.liftedSubject', about), t('alertMail.lifted', about)];
+    return isWithheld
+      ? { subject, text }
+      : letter(`${subject} (${defect.reference})`, `${text} ${t('alertMail.lastDefect')}`);
   });
