@@ -6,6 +6,10 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   // The sync engine is plain TypeScript and has its own, quicker runner.
   testPathIgnorePatterns: ['<rootDir>/test/(sync|histories|config)/'],
+  // The preset names no engine, so Babel would compile for an older one than the app's, and more slowly.
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } }],
+  },
   // For React Native, these libraries offer only ES modules.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', '(?!(uuid|nanostores|p-limit|yocto-queue|'),

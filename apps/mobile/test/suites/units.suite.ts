@@ -1,0 +1,6 @@
+import { describeFilesIn } from './describe-files';
+
+afterEach(() => jest.useRealTimers());
+
+describeFilesIn('forms');
+describeFilesIn('device');
