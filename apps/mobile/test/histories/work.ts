@@ -103,7 +103,7 @@ async function act(scene, a, b, c) {
   if (action === 'amend' && !request.changes) return;
   const photoIds = await scene.photos(c % 2);
   oracle.decided(user, request, defect);
-  await claim({ kind: 'event', id, photoIds }, () => app.actOnDefect({ ...request, photoIds }));
+  await claim({ kind: 'event', id, photoIds, defectId: defect.id }, () => app.actOnDefect({ ...request, photoIds }));
 }
 
 export const WORK = { report, inspect, act };

@@ -37,7 +37,7 @@ interface Stored {
   deletionRequests: DeletionRequest[];
   photoIds: string[];
   /** One for each alert e-mail that fell due. */
-  alerts: { defectId: string; severity: Severity; recipients: string[] }[];
+  alerts: { defectId: string; severity: Severity; recipients: string[]; isChase?: true; liftedFrom?: string }[];
 }
 
 /** Names a copy of every table, which the thread keeps. */
@@ -61,6 +61,8 @@ export interface StandIn extends Link {
   addVehicle(orgId: string, vehicle: SampleVehicle): Vehicle;
   /** Every list, or only those named. */
   stored(orgId: string, lists?: (keyof Stored)[]): Stored;
+  /** Of every defect, event, inspection, schedule and photo. */
+  storedIds(orgId: string): Set<string>;
 
   codeFor(email: string): string;
   sessionFor(user: Pick<User, 'id'>): Session;

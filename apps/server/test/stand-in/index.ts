@@ -22,6 +22,14 @@ const systemClock: Clock = { now: () => Date.now(), after: (ms, task) => setTime
 const clientOf = (call: (name: MethodName, input) => Promise<unknown>) =>
   Object.fromEntries(METHOD_NAMES.map((name) => [name, (input) => call(name, input)])) as ApiClient;
 
+/** As over HTTP, a call that its caller gives up may still arrive. */
+const untilAborted = (signal: AbortSignal, call: Promise<unknown>) =>
+  new Promise((resolve, reject) => {
+    const giveUp = () => reject(new ApiError({ kind: 'network' }));
+    signal.addEventListener('abort', giveUp);
+    call.then(resolve, reject).finally(() => signal.removeEventListener('abort', giveUp));
+  });
+
 const HOLD_MS = 15_000;
 
 let latest: object;
@@ -85,12 +93,13 @@ export function createStandIn({
       calls,
       inject: (fault, filter) => faults.inject(self, fault, filter),
       clearFaults: () => faults.clear(self),
-      connect: (accessToken) =>
-        clientOf((name, input) => {
+      connect: (accessToken, signal) =>
+        clientOf(async (name, input) => {
+          if (signal?.aborted) throw new ApiError({ kind: 'network' });
           const token = accessToken();
           const attempt = { name, input, userId: holders.get(token) ?? null };
           if (!isHeld(attempt)) for (const log of [calls, everyCall]) log.push(attempt);
-          return carry(faults.take(self, attempt), {
+          const call = carry(faults.take(self, attempt), {
             name,
             clock,
             deliver: () =>
@@ -99,6 +108,7 @@ export function createStandIn({
                 : deliver({ token }, name, input),
             conflict: () => conflictOver(input),
           });
+          return signal ? untilAborted(signal, call) : call;
         }),
     };
     return self;
@@ -117,6 +127,7 @@ export function createStandIn({
     addDepot: (orgId, name) => ask('addDepot', orgId, name),
     addVehicle: (orgId, vehicle) => ask('addVehicle', orgId, vehicle),
     stored: (orgId, lists) => ask('stored', orgId, lists),
+    storedIds: (orgId) => new Set(ask('storedIds', orgId)),
 
     codeFor: (email) => ask('codeFor', email),
     sessionFor: (user) => ask('sessionFor', user.id),

@@ -1,0 +1,52 @@
+/** What people do to vehicles, schedules and the outbox in a random history. */
+import { settle } from '../sync/support/manual-clock';
+import { signIn, unlessRefused } from './upsets';
+import { pick } from './work';
+
+export const CHORES = {
+  async manage({ app, claim, yard, user, vehicleFor, ledger }, a, b, c) {
+    const vehicle = vehicleFor(a);
+    if (!vehicle || user.role !== 'manager') return;
+    const save = (input) => app.saveVehicle(input).catch(unlessRefused('registration_used'));
+    if (b % 3 === 0) return save({ ...vehicle, fleetNumber: String(c) });
+    if (b % 3 === 1) return save(yard.vehicleNamed(`NEW${c % 2}`));
+    // A date that the vehicle already has would add nothing.
+    const dueDate = new Date(Date.UTC(2027, 2, 10 + ledger.claims.length)).toISOString().slice(0, 10);
+    const schedule = { id: yard.newId(), vehicleId: vehicle.id, dueDate, assigneeId: user.id };
+    await claim({ kind: 'schedule', id: schedule.id, photoIds: [] }, () => app.addSchedules([schedule]));
+  },
+  removeVehicle({ app, user }, a) {
+    const vehicle = pick(app.vehicles.get(), a);
+    if (!vehicle || user.role !== 'manager') return;
+    const isClashing = app.outbox.get().some(({ id, state }) => id === vehicle.id && state === 'failed');
+    return app.removeVehicle(vehicle.id).catch(unlessRefused(...(isClashing ? ['invalid'] : [])));
+  },
+  discard({ app, phone, ledger }, a) {
+    const entry = pick(
+      app.outbox.get().filter(({ canDiscard }) => canDiscard),
+      a,
+    );
+    if (!entry) return;
+    ledger.discarding(phone, entry.id);
+    return app.discard(entry.id);
+  },
+  retry({ app }, a) {
+    const entry = pick(
+      app.outbox.get().filter(({ state }) => state === 'failed'),
+      a,
+    );
+    return entry && app.retry(entry.id);
+  },
+  /** A manager takes the phone, and sends what others left on it. */
+  async adopt({ phone, yard, ledger }) {
+    await phone.sessions.signOut();
+    phone.link.clearFaults();
+    await signIn(phone, yard.manager);
+    for (const { userId, adoptableDefects, adoptableExtras } of phone.app.stranded.get()) {
+      if (adoptableDefects + adoptableExtras === 0) continue;
+      ledger.adopting(phone, userId, yard.manager);
+      await phone.app.adoptDefects(userId);
+      await settle();
+    }
+  },
+};

@@ -1,0 +1,61 @@
+/**
+ * What a history has been promised. A claim is a capture that was tried, and `isSaved` once the phone said so.
+ * Its `authorIds` are its author's and that of any manager who has adopted it.
+ */
+export const idsOf = ({ id, photoIds }): string[] => [id, ...photoIds];
+
+/** The ids of each capture's unsent items. This reads storage itself, not what the engine believes. */
+export const capturesOn = ({ platform }): { userId: string; ids: string[] }[] =>
+  [...platform.records]
+    .filter(([key]) => key.includes('/work/'))
+    .map(([key, text]) => ({
+      userId: key.split('/')[1],
+      ids: (JSON.parse(text).value.items ?? []).map(({ id }) => id),
+    }));
+
+export function createLedger(idsOnServer: () => Set<string>) {
+  const claims = [];
+  const arrived = new Set<string>();
+  const givenUp = new Set<string>();
+  let restores = 0;
+
+  return {
+    claims,
+    async claim(phone, user, capture, save) {
+      const claimed = { ...capture, phone, authorIds: [user.id], isSaved: false };
+      claims.push(claimed);
+      await save();
+      claimed.isSaved = true;
+    },
+    /** The ids of a saved claim that nobody has chosen to give up. */
+    owed: (claim): string[] => (claim.isSaved ? idsOf(claim).filter((id) => !givenUp.has(id)) : []),
+
+    noteArrivals: () => idsOnServer().forEach((id) => arrived.add(id)),
+    /** At some time. A restore may have taken it away again. */
+    hasArrived: (id: string) => arrived.has(id),
+
+    /** A photo goes alone. Anything else takes its capture with it, and a report the actions on it. */
+    discarding(phone, itemId: string) {
+      if (claims.some(({ photoIds }) => photoIds.includes(itemId))) return void givenUp.add(itemId);
+      const { ids } = capturesOn(phone).find((capture) => capture.ids.includes(itemId));
+      const gone = claims.filter(
+        (claim) => claim.phone === phone && (ids.includes(claim.id) || claim.defectId === itemId),
+      );
+      for (const id of [itemId, ...gone.flatMap(idsOf)]) givenUp.add(id);
+    },
+    isGivenUp: (id: string) => givenUp.has(id),
+
+    adopting(phone, userId: string, manager) {
+      const left = capturesOn(phone).flatMap((capture) => (capture.userId === userId ? capture.ids : []));
+      for (const claim of claims) if (idsOf(claim).some((id) => left.includes(id))) claim.authorIds.push(manager.id);
+    },
+
+    /** Phones give back faults and the work on them, but not schedules. */
+    restored() {
+      restores += 1;
+      const kept = idsOnServer();
+      for (const { kind, id } of claims) if (kind === 'schedule' && arrived.has(id) && !kept.has(id)) givenUp.add(id);
+    },
+    restores: () => restores,
+  };
+}
