@@ -62,17 +62,7 @@ function personOf(user, api) {
 
 export async function createFleet(server, name = 'Sample Haulage') {
   const email = addressFor('manager');
-  await server.cli(
-    'create-org',
-    '--name',
-    name,
-    '--manager-email',
-    email,
-    '--manager-name',
-    NAMES.manager,
-    '--time-zone',
-    TIME_ZONE,
-  );
+  await server.createOrganisation({ name, timeZone: TIME_ZONE, managerName: NAMES.manager, managerEmail: email });
   const api = await server.clientFor(email);
   const manager = personOf((await api.me()).user, api);
   const [depot] = (await api.listDepots({ query: {} })).items;
