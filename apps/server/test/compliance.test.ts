@@ -1,71 +1,19 @@
-/** Compliance against a plain count over the calendar, which uses none of the product's rules. */
-import { randomUUID } from 'node:crypto';
 import {
   cancelSchedule,
-  derivedId,
   esgOf,
   monthReportOf,
   openSchedule,
   schedulesSettledBy,
 } from '@fleet-tyres/shared';
-import { range, sortBy } from 'es-toolkit';
+import { range, sortBy, zipObject } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { resettleSchedules } from '../src/db/resettle-schedules';
+import { MONTHS, TODAY, dateOf, expectedIn, noon, story } from './compliance/calendar';
+import released from './compliance/schedules-of-1.0.0.json';
 import { readingInput, startFleet } from './support/fleet';
 
-const MONTHS = ['2026-10', '2026-11', '2026-12', '2027-01'];
-/** Days are counted from 1 October, so this is 19 January. */
-const TODAY = 110;
 const SEED = 20261005;
-
-const dateOf = (day: number) => new Date(Date.UTC(2026, 9, 1 + day)).toISOString().slice(0, 10);
-const noon = (day: number) => `${dateOf(day)}T12:00:00.000Z`;
-
-/** What happens to one vehicle. Its schedule is made on day 0, and any cancelling comes last on its day. */
-const story = fc.record({
-  start: fc.integer({ min: 0, max: 60 }),
-  repeatDays: fc.option(fc.oneof(fc.constantFrom(1, 2, 7, 14), fc.integer({ min: 1, max: 45 }))),
-  visits: fc
-    .array(
-      fc.record({
-        day: fc.integer({ min: 0, max: TODAY }),
-        isMeasured: fc.constantFrom(true, true, true, false),
-      }),
-      { maxLength: 25, size: 'max' },
-    )
-    .map((visits) => sortBy(visits, ['day'])),
-  cancelledOn: fc.option(fc.integer({ min: 1, max: TODAY }), { freq: 2 }),
-});
-
-function calendarOf({ start, repeatDays, visits, cancelledOn }) {
-  const dates = repeatDays ? range(start, TODAY + 100, repeatDays) : [start];
-  const done = new Set();
-  let open = dates;
-  for (const { day, isMeasured } of visits) {
-    if (!isMeasured || day > (cancelledOn ?? TODAY)) continue;
-    const latest = open.findLast((date) => date <= day);
-    const next = open.find((date) => date > day);
-    const beforeNext = dates[dates.indexOf(next) - 1] ?? -Infinity;
-    let met = day - latest <= 7 ? latest : undefined;
-    if (met === undefined && next - day <= 7 && next - day < day - beforeNext) met = next;
-    done.add(met);
-    open = open.filter((date) => date > day && date !== met);
-  }
-  const due = dates.filter(
-    (date) => (cancelledOn ? date < cancelledOn : date <= TODAY || date === open[0]) || done.has(date),
-  );
-  return due.map((day) => ({ day, isDone: done.has(day) }));
-}
-
-function expectedIn(ym: string, stories) {
-  const dates = stories.flatMap(calendarOf).filter(({ day }) => dateOf(day).startsWith(ym));
-  const count = (some) => ({ scheduled: some.length, completed: some.filter(({ isDone }) => isDone).length });
-  return {
-    ...count(dates),
-    dueSoFar: ym === MONTHS.at(-1) ? count(dates.filter(({ day }) => day <= TODAY)) : null,
-  };
-}
 
 it('the rules agree with the calendar', () => {
   const check = (told) => {
@@ -103,13 +51,11 @@ it('the rules agree with the calendar', () => {
 
 const UNMEASURED = [readingInput('A1-LO', { treadMm: null, pressureKpa: null, tags: ['not accessible'] })];
 
-async function fleetOf(count: number) {
+async function fleetOf(stories = []) {
   const fleet = await startFleet({ timeZone: 'UTC', start: noon(0) });
-  const stories = fc.sample(story, { seed: SEED, numRuns: count });
   for (const [index, told] of stories.entries()) told.vehicleId = (await fleet.addVehicle(`ST${index}`)).id;
   return {
     ...fleet,
-    stories,
     visit: ({ vehicleId }, { day, isMeasured }) =>
       fleet.inspect(
         {
@@ -132,7 +78,8 @@ async function fleetOf(count: number) {
 }
 
 it('the server agrees with the calendar', async () => {
-  const { manager, stories, schedule, visit, goTo, expectFigures } = await fleetOf(20);
+  const stories = fc.sample(story, { seed: SEED, numRuns: 20 });
+  const { manager, schedule, visit, goTo, expectFigures } = await fleetOf(stories);
   for (const { start, repeatDays, vehicleId } of stories)
     await schedule(dateOf(start), { vehicleId, repeatDays });
   for (const told of sortBy(stories, [({ cancelledOn }) => cancelledOn ?? TODAY])) {
@@ -149,44 +96,41 @@ it('the server agrees with the calendar', async () => {
   await expectFigures();
 });
 
-/** The rows that release 1.0.0 left behind. */
-function releasedRows({ start, repeatDays, visits, cancelledOn }) {
-  const rows = [{ id: randomUUID(), due: start, status: 'open' }];
-  const close = (day, fields) =>
-    Object.assign(rows.at(-1), { ...fields, closedOn: dateOf(day), closedAt: noon(day) });
-  for (const { day } of visits) {
-    const { id, due, status } = rows.at(-1);
-    if (status !== 'open' || day < due - 7 || day > (cancelledOn ?? TODAY)) continue;
-    const isMissed = day > due + 7;
-    close(day, isMissed ? { status: 'cancelled', cancelReason: 'missed' } : { status: 'done' });
-    const steps = isMissed ? Math.floor((day - due) / repeatDays) + 1 : 1;
-    if (repeatDays) rows.push({ id: derivedId(id, 'repeat'), due: due + steps * repeatDays, status: 'open' });
-  }
-  if (cancelledOn && rows.at(-1).status === 'open')
-    close(cancelledOn, { status: 'cancelled', cancelReason: 'manager' });
-  return rows.map(({ due, ...row }) => ({ ...row, dueDate: dateOf(due), repeatDays }));
+/** Release 1.0.0's own server lived through each story up to `upgradedOn`, and stored these rows. */
+function storyOf({ measured, unmeasured, stored, ...terms }) {
+  const visits = [
+    ...measured.map((day) => ({ day, isMeasured: true })),
+    ...unmeasured.map((day) => ({ day, isMeasured: false })),
+  ];
+  const rows = stored.map((row) => ({ ...zipObject(released.columns, row), repeatDays: terms.repeatDays }));
+  return { ...terms, visits: sortBy(visits, ['day']), rows };
 }
 
 it('schedules stored by release 1.0.0 agree with the calendar after the upgrade, and carry on', async () => {
-  const { server, orgId, manager, stories, visit, goTo, expectFigures } = await fleetOf(40);
-  const UPGRADED_ON = 80;
+  const stories = released.stories.map(storyOf);
+  const { server, orgId, manager, visit, goTo, expectFigures } = await fleetOf(stories);
   await goTo(TODAY);
   for (const told of stories) {
-    if (told.cancelledOn > UPGRADED_ON) told.cancelledOn = null;
-    const visits = told.visits.filter(({ day }) => day <= UPGRADED_ON);
-    for (const each of visits) await visit(told, each);
+    for (const each of told.visits.filter(({ day }) => day <= released.upgradedOn)) await visit(told, each);
     const owner = { orgId, vehicleId: told.vehicleId, assigneeId: manager.id, seq: 1 };
-    const rows = releasedRows({ ...told, visits }).map((row) => ({ ...row, ...owner }));
+    const rows = told.rows.map((row) => ({
+      ...row,
+      ...owner,
+      closedAt: row.closedOn && `${row.closedOn}T12:00:00.000Z`,
+    }));
     await server.backend.db.write((db) => db.insertInto('schedules').values(rows).execute());
   }
+  const october = await manager.api.monthReport({ query: { ym: MONTHS[0] } });
+  expect(october).not.toMatchObject(expectedIn(MONTHS[0], stories));
+
   await server.backend.db.write(resettleSchedules);
   for (const told of stories)
-    for (const each of told.visits.filter(({ day }) => day > UPGRADED_ON)) await visit(told, each);
+    for (const each of told.visits.filter(({ day }) => day > released.upgradedOn)) await visit(told, each);
   await expectFigures();
 });
 
 it('gives 50.0% in every month for two vehicles weekly, one of them never inspected', async () => {
-  const { manager, vehicle, addVehicle, schedule, visit, goTo } = await fleetOf(0);
+  const { manager, vehicle, addVehicle, schedule, visit, goTo } = await fleetOf();
   const never = await addVehicle('CD34EFG');
   for (const { id } of [vehicle, never]) await schedule('2026-10-05', { vehicleId: id, repeatDays: 7 });
   await goTo(TODAY);
@@ -196,8 +140,19 @@ it('gives 50.0% in every month for two vehicles weekly, one of them never inspec
   expect(reports[1]).toMatchObject({ scheduled: 10, completed: 5, overlooked: [{ vehicleId: never.id }] });
 });
 
+it('gives 100.0% due so far, beside 50.0%, for a fleet that is up to date in mid-month', async () => {
+  const { manager, vehicle, schedule, visit, goTo } = await fleetOf();
+  await schedule('2026-10-12', { repeatDays: 7 });
+  await goTo(14);
+  await visit({ vehicleId: vehicle.id }, { day: 11, isMeasured: true });
+  expect(await manager.api.monthReport({ query: { ym: '2026-10' } })).toMatchObject({
+    compliancePct: 50,
+    dueSoFar: { scheduled: 1, completed: 1, compliancePct: 100 },
+  });
+});
+
 it('leaves out a past date that is cancelled on the day it was made, and counts one cancelled later', async () => {
-  const { manager, schedule, goTo } = await fleetOf(0);
+  const { manager, schedule, goTo } = await fleetOf();
   await goTo(40);
   const october = () => manager.api.monthReport({ query: { ym: '2026-10' } });
   await manager.api.cancelSchedule({ params: await schedule('2026-10-05', { repeatDays: 7 }) });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
+import { freeAddress } from '../src/services/users';
 import { MINUTE, dumpTables, readingInput, refusedWith, startFleet } from './support/fleet';
 import { sendDueMail, startMailServer } from './support/mail';
 
@@ -102,6 +103,41 @@ describe('a completed deletion', () => {
       expect(await readdir(server.backend.paths.mail)).toEqual([]);
     },
   );
+
+  it('replaces the phone number in a note, and the name in an e-mail schedule’s', async () => {
+    const { manager, fitter, raise } = await startFleet();
+    await manager.api.updateUser({ params: fitter, body: { phone: '07700 900123' } });
+    const defect = await raise({ description: 'Ring 07700-900 123, not 077009001234' });
+    const recipients = ['board@example.com'];
+    await manager.api.addEmailSchedule({
+      body: { id: randomUUID(), name: 'For sample fitter', frequency: 'daily', recipients },
+    });
+    await manager.api.eraseUser({ params: fitter });
+    expect(await manager.api.getDefect({ params: defect })).toMatchObject({
+      description: 'Ring Former user, not 077009001234',
+    });
+    expect((await manager.api.listEmailSchedules({ query: {} })).items[0].name).toBe('For Former user');
+  });
+
+  it('reaches the old records of someone who was added again under release 1.0.0', async () => {
+    const { server, manager, inspector, addPerson, raise } = await startFleet();
+    const defect = await raise(PLACE);
+    await manager.api.removeUser({ params: inspector });
+    // That release took the address off the first entry, and gave it to a second.
+    await server.backend.db.write((db) => freeAddress(db, inspector.email));
+    const namesake = await addPerson('inspector', 'Sample Inspector');
+    await manager.api.removeUser({ params: namesake });
+
+    await erase({ manager }, await addPerson('inspector', 'Sample Inspector'));
+
+    expect(await manager.api.getDefect({ params: defect })).toMatchObject({
+      lat: null,
+      events: [{ userName: 'Former user' }],
+    });
+    expect((await manager.api.listUsers({ query: { view: 'removed' } })).items).toMatchObject([
+      { id: namesake.id },
+    ]);
+  });
 
   it('leaves alone the words of a record that only look like the name', async () => {
     const fleet = await startFleet();

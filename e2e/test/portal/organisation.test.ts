@@ -58,7 +58,10 @@ test('a leaver hands over, comes back and is erased, but the last manager stays'
   const removal = dialog(page, 'Remove Sample Inspector?');
   await button(page, 'Remove: Sample Inspector').click();
   await choose(removal, 'Who takes their open schedules', 'Sample Successor');
+  await loseReply(removal, 'Remove', `/users/${leaver.id}`);
+  await choose(removal, 'Who takes their open schedules', 'Sample Manager');
   await confirm(removal, 'Remove');
+  await confirm(dialog(page, 'Sample Inspector had already been removed'), 'OK');
   expect((await api.searchSchedules({ query: {} })).items).toMatchObject([{ assigneeId: successor.id }]);
 
   await button(page, 'Add again: Sample Inspector').click();

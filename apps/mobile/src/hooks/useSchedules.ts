@@ -1,4 +1,4 @@
-import { compareText, isDueThisWeek, isOverdue, type Schedule, type Vehicle } from '@fleet-tyres/shared';
+import { compareText, isDueThisWeek, isOverdue, type Schedule } from '@fleet-tyres/shared';
 import { useMemo } from 'react';
 import { useWorkspace } from '../providers/workspace';
 import { useLive, useMe } from './useLive';
@@ -9,35 +9,21 @@ const byDueDate = (a: Schedule, b: Schedule): number =>
 
 export type DueView = 'overdue' | 'dueThisWeek';
 
-export type DueSchedule = Schedule & Pick<Vehicle, 'fleetNumber'>;
-
-function useFleetNumbers(schedules: Schedule[]): DueSchedule[] {
-  const vehicles = useLive(useWorkspace().vehicles);
-  return useMemo(() => {
-    const numbers = new Map(vehicles.map(({ id, fleetNumber }) => [id, fleetNumber]));
-    return schedules.map((schedule) => ({
-      ...schedule,
-      fleetNumber: numbers.get(schedule.vehicleId) ?? null,
-    }));
-  }, [schedules, vehicles]);
-}
-
-export function useDueSchedules(view: DueView): DueSchedule[] {
+export function useDueSchedules(view: DueView): Schedule[] {
   const schedules = useLive(useWorkspace().schedules);
   const today = useToday();
-  const due = useMemo(() => {
+  return useMemo(() => {
     const isInView = view === 'overdue' ? isOverdue : isDueThisWeek;
     return schedules.filter((schedule) => isInView(schedule, today)).sort(byDueDate);
   }, [schedules, today, view]);
-  return useFleetNumbers(due);
 }
 
 /** The user's own inspections for today, and their overdue ones. */
-export function useAssignedSchedules(): DueSchedule[] {
+export function useAssignedSchedules(): Schedule[] {
   const schedules = useLive(useWorkspace().schedules);
   const today = useToday();
   const userId = useMe().user.id;
-  const assigned = useMemo(
+  return useMemo(
     () =>
       schedules
         .filter(
@@ -46,7 +32,6 @@ export function useAssignedSchedules(): DueSchedule[] {
         .sort(byDueDate),
     [schedules, today, userId],
   );
-  return useFleetNumbers(assigned);
 }
 
 export function useNextSchedule(vehicleId: string): Schedule | undefined {

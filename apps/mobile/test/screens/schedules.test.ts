@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -6,6 +7,7 @@ import {
   addUser,
   addVehicle,
   alerts,
+  asUser,
   card,
   controls,
   day,
@@ -17,6 +19,7 @@ import {
   headings,
   launchAs,
   listed,
+  passTyres,
   stored,
   tap,
   words,
@@ -125,6 +128,23 @@ describe('with inspections due before, on and after today', () => {
     await tap('SU33SUN');
     expect(headings()).toContain('SU33SUN');
   });
+});
+
+it('takes a daily inspection that is three days late off Today, with no signal and after it is sent', async () => {
+  const { id: vehicleId } = addVehicle('AB12CDE', { layoutCode: '2-2' });
+  const daily = { id: randomUUID(), vehicleId, dueDate: day(-3), assigneeId: fleet.inspector.id, repeatDays: 1 };
+  await asUser(fleet.manager).addSchedules({ body: { items: [daily] } });
+  await launchAs(fleet.inspector);
+  await goOffline();
+  await tap('AB12CDE');
+  await tap('Next');
+  await passTyres(4);
+  await tap('Submit inspection', 'Done');
+  expect(words()).toContain('Nothing scheduled');
+
+  await goOnline();
+  expect(words()).toContain('Nothing scheduled');
+  expect(stored().schedules.filter(({ status }) => status === 'open')).toMatchObject([{ dueDate: day(1) }]);
 });
 
 it('counts a long day’s inspections, and finds one by its fleet number', async () => {

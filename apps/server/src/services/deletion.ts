@@ -8,10 +8,10 @@ import {
   pageOfDeletionRequests,
   rewriteTexts,
 } from '../db/queries/deletion';
-import { findUser, type UserRow } from '../db/queries/users';
+import { findUser, leaversOf, type UserRow } from '../db/queries/users';
 import { eraseSavedMail } from '../mail/saved';
 import { Created, OK, readAs, writeAs, type Caller, type Change, type Stored } from './change';
-import { mentionOf, type Mention } from './mentions';
+import { mentionOf, mentionsInRecords } from './mentions';
 import { KEY_PART, pageBy, type Ordering, type PageQuery } from './pages';
 import { notFound, owned, storedIds } from './refusals';
 import { changeUser, dismiss, keepAManager } from './users';
@@ -39,20 +39,28 @@ export const listDeletionRequests = (caller: Caller, query: PageQuery): Promise<
     pageBy(NEWEST_FIRST, query, (range) => pageOfDeletionRequests(db, orgId, range)),
   );
 
-/** One word may be more than a name, as in "Mark on the sidewall", and the text is a safety record. */
-const mentionsOf = ({ name, email }: UserRow): Mention[] =>
-  compact([email, name.includes(' ') && name]).map(mentionOf);
+async function eraseMentions(change: Change, person: UserRow): Promise<void> {
+  for (const { like, pattern } of mentionsInRecords(person))
+    await rewriteTexts(change, like, (text) => text.replace(pattern, t('formerUser')));
+}
+
+/** Release 1.0.0 made a second person of a leaver who came back, and left the first with no address. */
+async function earlierEntriesOf({ db, orgId }: Change, { id, name }: UserRow): Promise<UserRow[]> {
+  const leavers = await leaversOf(db, orgId);
+  return leavers.filter((other) => other.id !== id && !other.email && other.name === name);
+}
 
 async function eraseRows(change: Change, caller: Caller, person: UserRow): Promise<void> {
   const { db, orgId } = change;
   await keepAManager(change, person.id, t('people.deletionWaits'));
-  await dismiss(change, caller, person);
-  await eraseCoordinates(db, orgId, person.id);
-  for (const { like, pattern } of mentionsOf(person))
-    await rewriteTexts(change, like, (text) => text.replace(pattern, t('formerUser')));
+  await eraseMentions(change, person);
   const blank = { name: t('formerUser'), email: null, phone: null, depotIds: '[]' };
-  await changeUser(change, person, { ...blank, erased: 1 });
-  await markDeletionDone(db, person.id);
+  for (const entry of [person, ...(await earlierEntriesOf(change, person))]) {
+    await dismiss(change, caller, entry);
+    await eraseCoordinates(db, orgId, entry.id);
+    await changeUser(change, entry, { ...blank, erased: 1 });
+    await markDeletionDone(db, entry.id);
+  }
 }
 
 /** Erases a present or removed person. Their inspections and defects stay, under "Former user". */

@@ -1,7 +1,8 @@
 import { queueMail } from '../db/queries/mail';
-import { findUser, type UserRow } from '../db/queries/users';
+import type { UserRow } from '../db/queries/users';
 import { OK, writeAs, type Caller, type Change } from './change';
-import { notFound, owned } from './refusals';
+import { requireMember } from './members';
+import { notFound } from './refusals';
 import { countAttempt, tooMany, waitFor, type Counter } from './sign-in-limits';
 
 /** Mails the person the app's link and a code. The code is made as the mail is written, so no reply holds it. */
@@ -11,8 +12,8 @@ export const invite = (change: Change, { id, email }: Pick<UserRow, 'id' | 'emai
 export const inviteAgain = (caller: Caller, id: string): Promise<typeof OK> =>
   writeAs(caller, async (change) => {
     const { db, at } = change;
-    const person = owned(change, await findUser(db, 'id', id));
-    if (person.removed || !person.email) throw notFound();
+    const person = await requireMember(change, id);
+    if (!person.email) throw notFound();
     const counters: Counter[] = [{ limit: 'invitationsToAddress', subject: person.email }];
     const waitMs = await waitFor(db, counters, Date.parse(at));
     if (waitMs > 0) throw tooMany('Invitations', waitMs);

@@ -1,11 +1,11 @@
-import { roleMayCall, t } from '@fleet-tyres/shared';
+import { refusal, roleMayCall, t } from '@fleet-tyres/shared';
 import { findUser, type UserRow } from '../db/queries/users';
 import type { Scope } from './change';
-import { invalidField, notFound, owned } from './refusals';
+import { invalidField, owned } from './refusals';
 
 export async function requireMember(scope: Scope, id: string): Promise<UserRow> {
   const person = owned(scope, await findUser(scope.db, 'id', id));
-  if (person.removed) throw notFound();
+  if (person.removed) throw refusal('not_found', t('people.hasLeft', { name: person.name }));
   return person;
 }
 

@@ -123,6 +123,7 @@ export function people(target: () => Target): void {
     expect(await statusOf(remove(fitter, { jobsTo: inspector.user.id }))).toBe(422);
     await remove(inspector, { schedulesTo: nextInspector.user.id });
     await remove(fitter, { jobsTo: nextFitter.user.id });
+    await expect(schedule(today)).rejects.toThrow(`${inspector.user.name} has been removed`);
 
     await inspect([{}], {}, manager);
     expect(await schedules()).toMatchObject(Array(2).fill({ assigneeId: nextInspector.user.id }));

@@ -1,4 +1,4 @@
-import { t } from '@fleet-tyres/shared';
+import { explainError, t } from '@fleet-tyres/shared';
 import { Alert, Button, Skeleton } from 'antd';
 import { useState, type ReactNode } from 'react';
 import type { Live } from '../hooks/useRecords';
@@ -26,7 +26,7 @@ export function Pending({ error, refetch }: Attempt): ReactNode {
     <Alert
       type="error"
       showIcon
-      title={lastError.message}
+      title={explainError(lastError)}
       action={<Button onClick={retry}>{t('portal.retry')}</Button>}
     />
   );
@@ -38,7 +38,7 @@ export function Fetched<Data>(props: { from: Live<Data>; children: (data: Data) 
   if (data === undefined) return <Pending error={error} refetch={refetch} />;
   return (
     <div className="stack">
-      {error && <Alert type="warning" showIcon title={t('portal.stale', { reason: error.message })} />}
+      {error && <Alert type="warning" showIcon title={t('portal.stale', { reason: explainError(error) })} />}
       {props.children(data)}
     </div>
   );

@@ -2,6 +2,7 @@
 export const people = {
   phone: 'Enter a phone number, such as +44 7700 900123',
   depotNameTaken: 'Another depot has this name',
+  hasLeft: '{{name}} has been removed from the organisation',
   successor: 'Choose someone other than the person who is leaving',
   jobsRole: 'Choose someone in maintenance',
   deletionWaits:

@@ -100,11 +100,3 @@ export function schedulesSettledBy(
     ...schedules.flatMap((schedule) => (schedule.status === 'open' ? settleOpen(schedule, id, day) : [])),
   ];
 }
-
-export function settleSchedules(
-  schedules: readonly Schedule[],
-  id: string,
-  day: string,
-): { closed: Schedule[]; repeats: Schedule[] } {
-  return { closed: schedulesSettledBy(schedules, { id, worstStatus: 'ok' }, day), repeats: [] };
-}

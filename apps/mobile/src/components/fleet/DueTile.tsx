@@ -1,7 +1,8 @@
-import { formatDate, isOverdue, t } from '@fleet-tyres/shared';
+import { formatDate, isOverdue, t, type Schedule } from '@fleet-tyres/shared';
 import type { ReactElement } from 'react';
+import { useRecord } from '../../hooks/useLive';
 import { useToday } from '../../hooks/useNow';
-import type { DueSchedule } from '../../hooks/useSchedules';
+import { useWorkspace } from '../../providers/workspace';
 import { usePalette } from '../../theme';
 import { Card } from '../controls/Card';
 import { Icon } from '../controls/Icon';
@@ -11,7 +12,7 @@ import { Pill } from '../controls/Pill';
 import { Text } from '../controls/Text';
 
 interface Props {
-  schedule: DueSchedule;
+  schedule: Schedule;
   assigneeName?: string;
   onPress: () => void;
 }
@@ -19,6 +20,7 @@ interface Props {
 export function DueTile({ schedule, assigneeName, onPress }: Props): ReactElement {
   const palette = usePalette();
   const today = useToday();
+  const vehicle = useRecord(useWorkspace().vehicles, schedule.vehicleId);
   const due =
     schedule.dueDate === today
       ? t('app.schedules.dueToday')
@@ -32,7 +34,7 @@ export function DueTile({ schedule, assigneeName, onPress }: Props): ReactElemen
             {isOverdue(schedule, today) && <Pill label={t('scheduleState.overdue')} tone="danger" />}
             <DoNotDrive vehicleId={schedule.vehicleId} />
           </Row>
-          <Text tone="neutral">{[schedule.fleetNumber, due, assigneeName].filter(Boolean).join(' · ')}</Text>
+          <Text tone="neutral">{[vehicle?.fleetNumber, due, assigneeName].filter(Boolean).join(' · ')}</Text>
         </Column>
         <Icon name="chevron-forward" color={palette.quietWords} />
       </Row>

@@ -1,6 +1,6 @@
-import { indexVehicles, t } from '@fleet-tyres/shared';
+import { indexVehicles, t, type Schedule } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Heading } from '../../components/controls/Card';
 import { SearchField } from '../../components/controls/Field';
 import { List } from '../../components/controls/List';
@@ -16,18 +16,20 @@ const LONG_LIST = 6;
 /** The user's own inspections that are due, between whatever else their day shows. */
 export function AssignedList({ above, below }: { above: ReactNode; below?: ReactNode }): ReactElement {
   const navigation = useNavigation();
+  const { schedules, vehicles } = useWorkspace();
   const assigned = useAssignedSchedules();
   const [text, setText] = useState('');
   const isSearching = text.trim() !== '';
-  const shown = useMemo(
-    () => (isSearching ? indexVehicles(assigned).matches(text) : assigned),
-    [assigned, isSearching, text],
-  );
+  const numbered = (schedule: Schedule) => ({
+    ...schedule,
+    fleetNumber: vehicles.find(schedule.vehicleId)?.fleetNumber ?? null,
+  });
+  const shown = isSearching ? indexVehicles(assigned.map(numbered)).matches(text) : assigned;
   const title = t('app.today.assigned');
   return (
     <List
       items={shown}
-      isLoading={useIsLoading(useWorkspace().schedules)}
+      isLoading={useIsLoading(schedules)}
       header={
         <>
           {above}

@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 import type { Queries } from '../database';
 import { fromJson, type Tables } from '../tables';
+import { emailSchedulesOf, updateEmailScheduleRow } from './email-schedules';
 import { past, type PageRange } from './keyset';
 import { republishDefect, type Stamp } from './republish';
 
@@ -56,19 +57,17 @@ export async function eraseCoordinates(db: Queries, orgId: string, userId: strin
     .execute();
 }
 
-/** Passes each description and note whose lower case is `like` the pattern through `rewrite`. */
-export async function rewriteTexts(
-  stamp: Stamp,
-  like: string,
-  rewrite: (text: string) => string,
-): Promise<void> {
+type Rewrite = (text: string) => string;
+
+const isLike = (column: string, like: string) => sql<SqlBool>`lower(${sql.ref(column)}) like ${like}`;
+
+async function rewriteDefects(stamp: Stamp, like: string, rewrite: Rewrite): Promise<void> {
   const { db, orgId } = stamp;
-  const matches = (column: string) => sql<SqlBool>`lower(${sql.ref(column)}) like ${like}`;
   const defects = await db
     .selectFrom('defects')
     .select(['id', 'description', 'repairNote', 'causes'])
     .where('orgId', '=', orgId)
-    .where((eb) => eb.or(['description', 'repairNote', 'causes'].map(matches)))
+    .where((eb) => eb.or(['description', 'repairNote', 'causes'].map((column) => isLike(column, like))))
     .execute();
   for (const { id, ...before } of defects) {
     const texts = {
@@ -82,11 +81,15 @@ export async function rewriteTexts(
     await db.updateTable('defects').set(texts).where('id', '=', id).execute();
     await republishDefect(stamp, id);
   }
+}
+
+async function rewriteNotes(stamp: Stamp, like: string, rewrite: Rewrite): Promise<void> {
+  const { db, orgId } = stamp;
   const events = await db
     .selectFrom('defect_events')
     .select(['defectId', 'ordinal', 'note'])
     .where('orgId', '=', orgId)
-    .where(matches('note'))
+    .where(isLike('note', like))
     .execute();
   for (const { defectId, ordinal, note } of events) {
     const rewritten = note && rewrite(note);
@@ -99,4 +102,12 @@ export async function rewriteTexts(
       .execute();
     await republishDefect(stamp, defectId);
   }
+}
+
+/** Passes what people typed through `rewrite`. Of the many defects and notes, only those `like` the pattern. */
+export async function rewriteTexts(stamp: Stamp, like: string, rewrite: Rewrite): Promise<void> {
+  await rewriteDefects(stamp, like, rewrite);
+  await rewriteNotes(stamp, like, rewrite);
+  for (const { id, name } of await emailSchedulesOf(stamp.db, stamp.orgId))
+    await updateEmailScheduleRow(stamp.db, id, { name: rewrite(name) });
 }

@@ -1,5 +1,5 @@
 import { PlusOutlined } from '@ant-design/icons';
-import { formatDate, formatTime, t, type EmailSchedule } from '@fleet-tyres/shared';
+import { formatDate, formatTime, isRefusal, t, type EmailSchedule } from '@fleet-tyres/shared';
 import { App, Button } from 'antd';
 import { useState, type ReactNode } from 'react';
 import { api } from '../../api/session';
@@ -46,6 +46,12 @@ function SendNow({ schedule: { id, name, recipientsCount } }: { schedule: EmailS
   });
   return <RowAction label={t('portal.mail.sendNow')} name={name} {...task} />;
 }
+
+/** One that is gone already, as after a lost reply, counts as deleted. */
+const remove = ({ id }: EmailSchedule): Promise<unknown> =>
+  api.removeEmailSchedule({ params: { id } }).catch((error: unknown) => {
+    if (!isRefusal(error, 'not_found')) throw error;
+  });
 
 export default function EmailScheduleList(): ReactNode {
   const schedules = useWholeList('emailSchedules', api.listEmailSchedules);
@@ -116,7 +122,7 @@ export default function EmailScheduleList(): ReactNode {
           title={t('portal.mail.deleteTitle', { name: deleting.name })}
           detail={t('portal.mail.deleteDetail')}
           confirm={t('portal.mail.delete')}
-          act={() => api.removeEmailSchedule({ params: { id: deleting.id } })}
+          act={() => remove(deleting)}
           onClose={() => setDeleting(null)}
         />
       )}

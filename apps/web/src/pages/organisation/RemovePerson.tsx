@@ -1,5 +1,5 @@
-import { successorsSchema, t, type User } from '@fleet-tyres/shared';
-import { Checkbox, Form } from 'antd';
+import { allPages, successorsSchema, t, type User } from '@fleet-tyres/shared';
+import { App, Checkbox, Form } from 'antd';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { api } from '../../api/session';
@@ -10,8 +10,14 @@ import { eraseQuestion } from './erase-question';
 
 const removalSchema = successorsSchema.extend({ erases: z.boolean() });
 
+async function isMember(id: string): Promise<boolean> {
+  const members = await allPages((after) => api.listUsers({ query: { after } }));
+  return members.some((member) => member.id === id);
+}
+
 export function RemovePerson({ person, onClose }: { person: User; onClose: () => void }): ReactNode {
   const { id, name } = person;
+  const { modal } = App.useApp();
   const myId = useMe().user.id;
   const isMe = myId === id;
   const blank = { schedulesTo: isMe ? undefined : myId, jobsTo: undefined, erases: false };
@@ -23,9 +29,16 @@ export function RemovePerson({ person, onClose }: { person: User; onClose: () =>
       initialValues={blank}
       schema={removalSchema}
       question={({ erases }) => erases && eraseQuestion(name)}
-      save={async ({ erases, ...query }) => {
+      save={async ({ erases, ...query }, _values, { isCorrection }) => {
+        const wasRemoved = isCorrection && !(await isMember(id));
         await api.removeUser({ params: { id }, query });
         if (erases) await api.eraseUser({ params: { id } });
+        // Their work went with the attempt that got no reply, and can no longer be told from its new holder's own.
+        if (wasRemoved)
+          modal.warning({
+            title: t('portal.people.alreadyRemoved', { name }),
+            content: t('portal.people.alreadyRemovedDetail'),
+          });
       }}
       onClose={onClose}
     >

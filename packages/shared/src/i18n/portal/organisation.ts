@@ -30,6 +30,9 @@ export const organisation = {
     jobsTo: 'Who takes their jobs',
     backToQueue: 'Nobody: leave them unassigned',
     eraseToo: 'Erase their personal data too',
+    alreadyRemoved: '{{name}} had already been removed',
+    alreadyRemovedDetail:
+      'Their work went to your first choice. You can reassign it under Schedules or Defects.',
     removed: 'Removed',
     addAgain: 'Add again',
     erase: 'Erase',
