@@ -100,15 +100,19 @@ describe('when the disk fails', () => {
   });
 });
 
-it('undoes a write that fails halfway, and none of those that share its commit', async () => {
-  const { server, manager, orgId } = await startFleet();
+it('undoes each write that fails halfway, and none of those that share its commit', async () => {
+  const { server, manager, orgId, depotId } = await startFleet();
   const addDepot = (name: string) =>
     server.backend.db.write(async (db) => {
-      await db.insertInto('depots').values({ id: randomUUID(), orgId, name, active: 1 }).execute();
-      if (name === 'Second') throw new Error('Refused');
+      const insert = (id: string) => db.insertInto('depots').values({ id, orgId, name, active: 1 }).execute();
+      await insert(randomUUID());
+      if (name === 'Refused') throw new Error(name);
+      if (name === 'Clashing') await insert(depotId);
+      return name;
     });
-  const outcomes = await Promise.allSettled(['First', 'Second', 'Third'].map(addDepot));
-  expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  const names = ['A', 'Clashing', 'B', 'C', 'Refused', 'Refused', 'D', 'Clashing'];
+  const outcomes = await Promise.all(names.map((name) => addDepot(name).catch(({ message }) => message)));
+  expect(outcomes).toEqual(names.map((name) => (name === 'Clashing' ? expect.stringMatching(/unique/i) : name)));
   const { items } = await manager.api.listDepots({ query: {} });
-  expect(items.map(({ name }) => name)).toEqual(['First', 'Main depot', 'Third']);
+  expect(items.map(({ name }) => name)).toEqual(['A', 'B', 'C', 'D', 'Main depot']);
 });

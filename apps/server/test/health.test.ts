@@ -14,3 +14,10 @@ it.each([
   expect([ailing.statusCode, ailing.json().error.message]).toEqual([503, message]);
   expect((await server.app.inject('/health')).json()).toEqual({ ok: true });
 });
+
+it('says so while the database does not answer', async () => {
+  const { server } = await startFleet();
+  vi.spyOn(server.backend.db, 'lookUp').mockRejectedValueOnce(new Error('The connection was lost'));
+  const ailing = await server.app.inject('/health');
+  expect([ailing.statusCode, ailing.json().error.message]).toEqual([503, 'The database does not answer']);
+});

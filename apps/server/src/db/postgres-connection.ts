@@ -2,6 +2,7 @@
  * An organisation's writes take turns, so their rate is set by how often each waits for the database.
  * A connection therefore sends on without waiting for a statement that has nothing to say but "done".
  */
+import { createHash } from 'node:crypto';
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 import { PREPARED_SQL_LENGTH, PREPARED_STATEMENTS, type Queries } from './database';
@@ -20,6 +21,9 @@ export interface Connection {
   /** Waits for all that was sent, and throws the first failure. */
   confirm(): Promise<void>;
 }
+
+/** Behind a pooler a name may reach another connection, where it must never mean another statement. */
+const nameOf = (sql: string): string => createHash('sha256').update(sql).digest('base64url');
 
 function queriesOver(query: (sql: string, values: unknown[]) => Promise<unknown>): Queries {
   const client = { query, release: () => undefined } as unknown as PostgresPoolClient;
@@ -45,7 +49,7 @@ export function connectionOver(client: pg.PoolClient): Connection {
     planned: queriesOver((text, values) => client.query(text, values)),
     prepared: queriesOver(async (text, values) => {
       const hasRoom = names.size < PREPARED_STATEMENTS && text.length <= PREPARED_SQL_LENGTH;
-      if (hasRoom && !names.has(text)) names.set(text, `s${names.size}`);
+      if (hasRoom && !names.has(text)) names.set(text, nameOf(text));
       const statement = { name: names.get(text), text, values };
       if (!INSERTS_ONE_ROW.test(text)) return client.query(statement);
       send(statement);

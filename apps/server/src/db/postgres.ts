@@ -35,7 +35,8 @@ async function commitTogether(connection: Connection, works: Work<unknown>[]): P
       connection.send('rollback');
       await connection.confirm();
       if (LOST_RACE.includes(codeOf(cause)) && tries < TRIES) continue;
-      throw codeOf(cause) === LOCK_TIMEOUT ? cause : new WorkFailed(undefined, { cause });
+      if (codeOf(cause) === LOCK_TIMEOUT) throw cause;
+      throw new WorkFailed(Math.min(results.length, works.length - 1), cause);
     }
     connection.send('commit');
     return results;

@@ -9,7 +9,15 @@ const WRITES_PER_COMMIT = 64;
 type Commit = (works: Work<unknown>[]) => Promise<unknown[]>;
 
 /** One of a transaction's works failed, as opposed to the database, and nothing was stored. */
-export class WorkFailed extends Error {}
+export class WorkFailed extends Error {
+  /** Its place among the works. */
+  readonly index: number;
+
+  constructor(index: number, cause: unknown) {
+    super(undefined, { cause });
+    this.index = index;
+  }
+}
 
 interface WaitingWrite {
   work: Work<unknown>;
@@ -23,6 +31,12 @@ export interface SharedCommits {
   finish: () => Promise<unknown>;
 }
 
+/** A write that failed is tried alone, and those on either side of it still share a commit. */
+const splitAround = (batch: WaitingWrite[], index: number): WaitingWrite[][] =>
+  [batch.slice(0, index), batch.slice(index, index + 1), batch.slice(index + 1)].filter(
+    (part) => part.length > 0,
+  );
+
 export function shareCommits(commit: Commit): SharedCommits {
   const inTurn = pLimit(1);
   let filling: WaitingWrite[] = [];
@@ -34,7 +48,7 @@ export function shareCommits(commit: Commit): SharedCommits {
     } catch (error) {
       if (!(error instanceof WorkFailed)) for (const { reject } of batch) reject(error);
       else if (batch.length === 1) batch[0]?.reject(error.cause);
-      else for (const write of batch) await answer([write]);
+      else for (const part of splitAround(batch, error.index)) await answer(part);
     }
   }
 

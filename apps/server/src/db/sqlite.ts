@@ -58,7 +58,7 @@ export async function openSqlite(file: string): Promise<Database> {
       try {
         for (const work of works) results.push(await work(db));
       } catch (cause) {
-        throw new WorkFailed(undefined, { cause });
+        throw new WorkFailed(results.length, cause);
       }
       return results;
     }),

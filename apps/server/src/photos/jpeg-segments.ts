@@ -23,8 +23,7 @@ function isMetadata(marker: number, segment: Buffer): boolean {
 
 /** Where a scan's coded data ends: at the first marker that is not a stuffed byte or a restart. */
 function endOfScan(file: Buffer, from: number): number {
-  for (let at = from; at < file.length - 1; at += 1) {
-    if (file[at] !== 0xff) continue;
+  for (let at = file.indexOf(0xff, from); at >= 0; at = file.indexOf(0xff, at)) {
     const start = at;
     while (file[at] === 0xff) at += 1;
     const marker = file[at] ?? 0;

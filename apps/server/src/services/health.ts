@@ -1,8 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import { refusal, t } from '@fleet-tyres/shared';
 import pLimit from 'p-limit';
-import { withPartFile } from '../photos/files';
 import { hasOrganisations } from '../db/queries/organisations';
+import { withPartFile } from '../photos/files';
 import type { Backend } from './backend';
 import { OK } from './change';
 
@@ -20,6 +20,8 @@ export async function checkHealth({ db, paths }: Backend): Promise<typeof OK> {
     const isFull = code === 'ENOSPC' || code === 'EDQUOT';
     throw refusal('unavailable', isFull ? t('server.diskFull') : t('server.diskFailed', { code }));
   }
-  await db.lookUp(hasOrganisations);
+  await db.lookUp(hasOrganisations).catch(() => {
+    throw refusal('unavailable', t('server.databaseFailed'));
+  });
   return OK;
 }

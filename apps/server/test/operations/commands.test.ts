@@ -42,18 +42,22 @@ it('makes an organisation and lets its manager in while the server runs', SLOW, 
   const server = await startProcess('serve', settings);
   expect((await createOrg(settings, ' Manager@Example.com')).status).toBe(0);
 
-  const { stdout } = await fleetTyres(['code', 'MANAGER@example.com'], settings);
-  expect(stdout).toMatch(/^\d{6}\n$/);
-  const session = await server
-    .connect(() => null)
-    .verifyCode({ body: { email: 'manager@example.com', code: stdout } });
-  const api = server.connect(() => session.accessToken);
+  let accessToken = null;
+  const api = server.connect(() => accessToken);
+  async function signIn() {
+    const { stdout } = await fleetTyres(['code', 'MANAGER@example.com'], settings);
+    expect(stdout).toMatch(/^\d{6}\n$/);
+    ({ accessToken } = await api.verifyCode({ body: { email: 'manager@example.com', code: stdout } }));
+  }
+  await signIn();
   expect((await api.me()).organisation).toMatchObject({ name: 'Sample Haulage', timeZone: 'Europe/London' });
   expect((await api.listDepots({ query: {} })).items).toMatchObject([{ name: 'Main depot' }]);
   expect((await api.listUsers({ query: {} })).items).toMatchObject([{ role: 'manager' }]);
 
   const { cursor } = await api.vehicleFeed({ query: {} });
   expect((await fleetTyres(['new-epoch'], settings)).status).toBe(0);
+  await expect(api.me()).rejects.toMatchObject({ problem: { status: 401 } });
+  await signIn();
   expect((await api.vehicleFeed({ query: { since: cursor } })).reset).toBe(true);
 
   const [again, stranger] = await Promise.all([

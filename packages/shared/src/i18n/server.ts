@@ -17,6 +17,7 @@ export const server = {
   failed: 'The server could not complete this. Try again shortly.',
   diskFull: 'The data disk is full',
   diskFailed: 'The data folder cannot be written to ({{code}})',
+  databaseFailed: 'The database does not answer',
   cursor: 'Not a cursor that this server gave out',
   wait: 'Must be a number of seconds, 0 or more',
   idMismatch: 'Must be the id in the address',
