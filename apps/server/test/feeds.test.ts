@@ -24,8 +24,8 @@ function follow(feed, limit = 500) {
 describe('a feed', () => {
   it('pages through the records of one change without a gap or a repeat', async () => {
     const { manager, inspector, vehicle } = await startFleet();
-    const items = Array.from({ length: 7 }, () => ({
-      ...{ id: randomUUID(), vehicleId: vehicle.id, dueDate: '2027-03-12', assigneeId: inspector.id },
+    const items = Array.from({ length: 7 }, (_, day) => ({
+      ...{ id: randomUUID(), vehicleId: vehicle.id, dueDate: `2027-03-1${day}`, assigneeId: inspector.id },
     }));
     await manager.api.addSchedules({ body: { items } });
     const pull = follow(manager.api.scheduleFeed, 2);

@@ -47,9 +47,7 @@ it('loses nothing that it confirmed when it is killed under load, three times ov
   expect(defects.map(({ id }) => id)).toEqual(expect.arrayContaining(confirmed.defects));
   expect(inspections.map(({ id }) => id)).toEqual(expect.arrayContaining(confirmed.inspections));
   for (const id of confirmed.photos)
-    expect(
-      photo.equals(Buffer.from(await (await api.downloadPhoto({ id, size: 'full' })).arrayBuffer())),
-    ).toBe(true);
+    expect(photo.equals(Buffer.from(await api.downloadPhoto({ id, size: 'full' })))).toBe(true);
 
   // Confirmed or not, each stored inspection is whole, and has had its effect on the one defect once.
   const automatic = defects.filter((defect) => defect.automatic);

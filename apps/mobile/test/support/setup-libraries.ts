@@ -38,6 +38,10 @@ jest.mock('expo-print', () => require('./fakes/printing').printModule);
 jest.mock('expo-secure-store', () => require('./fakes/secure-store').secureStoreModule);
 jest.mock('expo-sharing', () => require('./fakes/printing').sharingModule);
 
+// On Android the date picker asks for these as it loads. A test answers for the calendar itself.
+for (const name of ['DatePicker', 'MaterialDatePicker', 'MaterialTimePicker', 'TimePicker'])
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({}));
+
 jest.mock(
   '@react-native-community/netinfo/lib/commonjs/internal/nativeModule',
   () => require('./fakes/net-info').nativeNetInfo,

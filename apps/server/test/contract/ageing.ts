@@ -53,11 +53,11 @@ export function describeAgeing(target: () => AgeingTarget): void {
 
     it('leaves records closed over 30 days ago out of a first pull, but not out of a later one', async () => {
       const { setClockAhead } = target();
-      const { manager, raise, repair, schedule, today, daysAgo } = await newFleet(target());
+      const { manager, raise, repair, schedule, today, day, daysAgo } = await newFleet(target());
       const open = [await raise(), await schedule(today), await raise()];
       const { cursor } = await manager.defectFeed({ query: {} });
       const resolved = await repair(await raise({ raisedAt: daysAgo(90) }), { at: daysAgo(80) });
-      const cancelled = await manager.cancelSchedule(at(await schedule(today)));
+      const cancelled = await manager.cancelSchedule(at(await schedule(day(1))));
       const firstPull = async (api) =>
         ids([
           ...(await follow(api.defectFeed, 1)()).items,

@@ -37,7 +37,7 @@ export function feeds(target: () => Target): void {
     const items = Array.from({ length: 7 }, (_, index) => ({
       id: newId(),
       vehicleId: vehicle.id,
-      dueDate: day(index % 2),
+      dueDate: day(index),
       assigneeId: manager.user.id,
     }));
     await manager.addSchedules({ body: { items } });

@@ -115,5 +115,5 @@ export const editOf = (vehicle, changes = {}) => ({
   body: { ...vehicle, baseUpdatedAt: vehicle.updatedAt, updatedAt: new Date().toISOString(), ...changes },
 });
 
-/** A record without the one field that changes by itself: a mail worker sets an e-mail schedule's last result. */
-export const settled = ({ lastResult, ...record }) => record;
+/** A record without the fields that change by themselves, when a mail worker runs an e-mail schedule. */
+export const settled = ({ lastResult, results, nextOn, ...record }) => record;

@@ -1,4 +1,4 @@
-/** What every backend must do, whether in memory or over HTTP. Call these inside a Vitest file. */
+/** What the API must do, however the server is run. Call these inside a Vitest file. */
 import { describe } from 'vitest';
 import { automaticDefects } from './automatic-defects';
 import { defects } from './defects';
@@ -38,7 +38,6 @@ const TOPICS = {
 };
 
 /** `target` is first called inside a test, so a `beforeAll` may start the backend. It runs on the real clock. */
-export function describeContract(target: () => Target): void {
-  for (const [name, topic] of Object.entries(TOPICS))
-    describe(name, { timeout: 30_000 }, () => topic(target));
+export function describeContract(target: () => Target, topics = Object.keys(TOPICS)): void {
+  for (const name of topics) describe(name, { timeout: 30_000 }, () => TOPICS[name](target));
 }

@@ -71,8 +71,10 @@ export function reports(target: () => Target): void {
       await inspect([{}], { vehicleId, finishedAt: noon(1) });
       await schedule(addDays(lastDay, -days), { vehicleId });
     }
-    await schedule(addDays(lastDay, -9));
-    await schedule(addDays(lastDay, -10));
+    const never = await addVehicle({ registration: 'AB0' });
+    await schedule(addDays(lastDay, -9), { vehicleId: never.id });
+    await schedule(addDays(lastDay, -10), { vehicleId: never.id });
+    await inspect([{}], { finishedAt: noon(-5) });
     // None of these, done since, changes last month.
     await inspect([{}], { vehicleId: eightDays.id });
     await manager.removeVehicle(at(vehicle));
@@ -81,7 +83,8 @@ export function reports(target: () => Target): void {
       asOf: lastDay,
       overlooked: [
         { vehicleId: eightDays.id, reasons: ['overdue'] },
-        { vehicleId: vehicle.id, reasons: ['not_inspected', 'overdue'] },
+        { vehicleId: never.id, reasons: ['not_inspected', 'overdue'] },
+        { vehicleId: vehicle.id, reasons: ['not_inspected'] },
       ],
     });
     expect(
@@ -92,7 +95,7 @@ export function reports(target: () => Target): void {
   it('gives 2 resolved in 48.0 h for 72 h with a reopen and 24 h', async () => {
     const { fitter, noon, raise, repair, act, report } = await pastFleet();
     const first = await repair(await raise({ raisedAt: noon(10), severity: 'high' }), { at: noon(11) });
-    await repair(await act(fitter, first, 'reopen'), { at: noon(13) });
+    await repair(await act(fitter, first, 'reopen', { at: noon(12) }), { at: noon(13) });
     const second = await repair(await raise({ raisedAt: noon(0) }), { at: noon(1) });
     await act(fitter, second, 'resolve', { at: noon(20) });
     await raise({ raisedAt: noon(15), severity: 'low' });

@@ -172,10 +172,13 @@ export function schedules(target: () => Target): void {
   });
 
   it('counts and lists what is overdue and what is due from today to Sunday', async () => {
-    const { manager, today, day, schedule, raise, repair } = await newFleet(target());
+    const { manager, today, day, addVehicle, schedule, raise, repair } = await newFleet(target());
     const sunday = endOfWeek(today);
+    // A vehicle each, because today may be Sunday.
     const made = await Promise.all(
-      [day(-70), day(-1), today, sunday, addDays(sunday, 1)].map((date) => schedule(date)),
+      [day(-70), day(-1), today, sunday, addDays(sunday, 1)].map(async (date) =>
+        schedule(date, { vehicleId: (await addVehicle()).id }),
+      ),
     );
     const cancelled = await manager.cancelSchedule(at(await schedule(day(-2))));
     await raise({ severity: 'critical' });

@@ -26,4 +26,4 @@ it('answers only over TLS, and only a client that trusts its certificate', async
   expect((await refusalOf(server.connect(() => null).me())).status).toBe(401);
 });
 
-describeContract(() => target);
+describeContract(() => target, ['photos']);

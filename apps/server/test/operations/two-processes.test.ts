@@ -97,4 +97,5 @@ describe('across processes', SLOW, () => {
   });
 });
 
-describeContract(() => target);
+// The topics in which a request depends on what the other process has just done.
+describeContract(() => target, ['signing in', 'repeats', 'feeds', 'lifecycle', 'photos']);

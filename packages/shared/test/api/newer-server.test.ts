@@ -69,6 +69,7 @@ describe('a reply from a newer server', () => {
       today: '2027-03-12',
       overdue: 0,
       dueThisWeek: 0,
+      urgentOpen: 0,
       unresolvedBySeverity: { ...counts, extreme: 5 },
     };
     expect(parseReply(CALLS.overview.reply, overview).unresolvedBySeverity).toEqual(counts);

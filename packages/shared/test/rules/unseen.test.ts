@@ -77,7 +77,7 @@ describe.each([
   it('does not close by resolve, reopen, resolve a defect that rose to critical, until it is done again', () => {
     const after = arrive(valve, amended(valve, { severity: 'critical' }, { by: DRIVER }), THERE_AND_BACK);
     expect([groundsVehicle(after), applied(after, 4)]).toEqual([true, [false, false, false, false]]);
-    expect(arrive(after, after, ['resolve']).status).toBe('resolved');
+    expect(arrive(after, after, ['resolve'], { at: wednesday('11:00') }).status).toBe('resolved');
   });
 
   it('applies all of resolve, reopen, resolve when nothing else happened', () => {

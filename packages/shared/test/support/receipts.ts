@@ -20,6 +20,8 @@ export const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY] = ['08', '09', '10', '11'].m
 const vehicle = (registration: string, layoutCode: string) => ({
   ...{ id: newId(), orgId: newId(), registration, layoutCode },
   ...{ positions: positionsFor(layoutCode, () => 800), tyres: [] },
+  ...{ depotId: newId(), fleetNumber: null, type: 'rigid', archived: false, unlisted: false },
+  ...{ updatedAt: MONDAY, lastInspection: null, odometerKm: null, odometerAt: null },
 });
 export const VEHICLE = vehicle('AB12CDE', '2-4');
 export const VAN = vehicle('VN70XYZ', '2-2');

@@ -1,5 +1,5 @@
 /** What the user must see on whichever screen they are: new work, and notices about their own. */
-import { TONE_OF, defectHeadline, eventNotice, t, type Tone } from '@fleet-tyres/shared';
+import { TONE_OF, defectHeadline, t, type Tone } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
@@ -89,10 +89,7 @@ function LatestNotice(): ReactElement | null {
   const { run, error } = useAttempt();
   const notices = useLive(workspace.notices).filter(({ kind }) => kind !== 'registrationClash');
   const notice = notices.at(-1);
-  const defect = useRecord(workspace.defects, notice?.kind === 'tooLate' ? notice.defectId : null)?.confirmed;
   if (!notice) return null;
-  // A notice can be left on screen for hours, so its words follow the defect.
-  const message = (defect && eventNotice(defect, notice.id)) ?? notice.message;
   return (
     <AlertStrip
       tone="caution"
@@ -102,7 +99,7 @@ function LatestNotice(): ReactElement | null {
       onDismiss={() => run(() => workspace.dismissNotice(notice.id))}
     >
       <Text variant="label" tone="caution" role="alert">
-        {error ?? message}
+        {error ?? notice.message}
       </Text>
     </AlertStrip>
   );

@@ -27,7 +27,10 @@ export async function openRoutes(backend: Backend) {
     const { body, withChanges, id, size, params = { id } } = input ?? {};
     const given = omitBy({ ...input?.query, withChanges, size }, (value) => value == null);
     const headers = token ? { authorization: `Bearer ${token}` } : {};
-    const request = { server, ip: '127.0.0.1', headers, params, query: mapValues(given, String), body };
+    const request = {
+      ...{ server, routeOptions: routes[name], ip: '127.0.0.1', headers },
+      ...{ params, query: mapValues(given, String), body },
+    };
 
     for (const admit of [routes[name].onRequest].flat()) await admit(request);
     if (name === 'uploadPhoto') return upload(request.user, input);
