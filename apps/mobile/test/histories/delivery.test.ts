@@ -4,7 +4,7 @@ import { answer } from '../sync/support/samples';
 import { createYard } from '../sync/support/yard';
 import { CHORES } from './chores';
 import * as promises from './delivery-promises';
-import { createLedger } from './ledger';
+import { createLedger, hasUsed } from './ledger';
 import { testHistories } from './run';
 import { createOracle } from './safety-oracle';
 import { UPSETS, signIn } from './upsets';
@@ -29,7 +29,7 @@ async function createWorld() {
     members,
     users: [...members, stranger],
     phones,
-    ledger: createLedger(() => backend.storedIds(organisation.id)),
+    ledger: createLedger(phones, () => backend.storedIds(organisation.id)),
     oracle: createOracle(yard.clock.now),
     backups: [backend.snapshot()],
     drafts: new Map(),
@@ -65,7 +65,7 @@ async function take(world, { name, phone: index, choices }) {
 /** Each user comes back to each phone that they used, and does what its notices and its outbox ask. */
 async function everyoneReturns({ phones, members }, then?) {
   for (const phone of phones) {
-    for (const user of members.filter(({ id }) => phone.platform.records.has(`v1/${id}/profile`))) {
+    for (const user of members.filter(({ id }) => hasUsed(phone, id))) {
       const isThere = isSignedIn(phone) && phone.app.me.get().user.id === user.id;
       if (isThere) await phone.sync();
       if (!isThere || phone.app.status.get().isPaused) await phone.signIn(user);

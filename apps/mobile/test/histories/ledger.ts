@@ -2,7 +2,7 @@
  * What a history has been promised. A claim is a capture that was tried, and `isSaved` once the phone said so.
  * Its `authorIds` are its author's and that of any manager who has adopted it.
  */
-export const idsOf = ({ id, photoIds }): string[] => [id, ...photoIds];
+const idsOf = ({ id, photoIds }): string[] => [id, ...photoIds];
 
 /** The ids of each capture's unsent items. This reads storage itself, not what the engine believes. */
 export const capturesOn = ({ platform }): { userId: string; ids: string[] }[] =>
@@ -13,11 +13,24 @@ export const capturesOn = ({ platform }): { userId: string; ids: string[] }[] =>
       ids: (JSON.parse(text).value.items ?? []).map(({ id }) => id),
     }));
 
-export function createLedger(idsOnServer: () => Set<string>) {
+export const hasUsed = ({ platform }, userId: string): boolean => platform.records.has(`v1/${userId}/profile`);
+
+export function createLedger(phones, idsOnServer: () => Set<string>) {
   const claims = [];
   const arrived = new Set<string>();
   const givenUp = new Set<string>();
+  const filledUp = new Set<object>();
   let restores = 0;
+
+  const hasOtherPhone = ({ phone, authorIds }): boolean =>
+    phones.some((other) => other !== phone && authorIds.some((id) => hasUsed(other, id)));
+
+  // A restore loses a sent photo that a full phone deleted, or whose record came back from its author's other phone.
+  const mayBeLost = (claim, id: string): boolean =>
+    restores > 0 &&
+    claim.photoIds.includes(id) &&
+    arrived.has(id) &&
+    (filledUp.has(claim.phone) || hasOtherPhone(claim));
 
   return {
     claims,
@@ -28,7 +41,8 @@ export function createLedger(idsOnServer: () => Set<string>) {
       claimed.isSaved = true;
     },
     /** The ids of a saved claim that nobody has chosen to give up. */
-    owed: (claim): string[] => (claim.isSaved ? idsOf(claim).filter((id) => !givenUp.has(id)) : []),
+    owed: (claim): string[] => (claim.isSaved ? idsOf(claim).filter((id) => !givenUp.has(id) && !mayBeLost(claim, id)) : []),
+    filledUp: (phone) => void filledUp.add(phone),
 
     noteArrivals: () => idsOnServer().forEach((id) => arrived.add(id)),
     /** At some time. A restore may have taken it away again. */
@@ -43,7 +57,6 @@ export function createLedger(idsOnServer: () => Set<string>) {
       );
       for (const id of [itemId, ...gone.flatMap(idsOf)]) givenUp.add(id);
     },
-    isGivenUp: (id: string) => givenUp.has(id),
 
     adopting(phone, userId: string, manager) {
       const left = capturesOn(phone).flatMap((capture) => (capture.userId === userId ? capture.ids : []));

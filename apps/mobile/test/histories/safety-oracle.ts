@@ -43,7 +43,7 @@ export function createOracle(trueTime: () => number) {
         return [readings && (defectWith(defectId) ?? { events: [] }), id];
       }
       // An action's note is its id, and a rise that finds its defect closed makes a new one of that note.
-      const raisedAgain = defects.find(({ description }) => description === id);
+      const raisedAgain = defects.find(({ description }) => description.startsWith(id));
       if (raisedAgain) return [raisedAgain, raisedAgain.id];
       const counts = (event) => event.id === id && (source === 'rise' || event.applied);
       return [defects.find(({ events }) => events.some(counts)), id];
@@ -63,7 +63,9 @@ export function createOracle(trueTime: () => number) {
     const showed = ({ shown, saw }, { chain, mark }) =>
       chain.some(({ id }, index) => id === shown.id && saw.has(chain[index - 1]?.id ?? mark));
 
-    function knew({ userId, at }, fault) {
+    function knew({ userId, at, shown }, fault) {
+      // A rise says nothing but how severe the defect is.
+      if (fault.source === 'rise' && at >= fault.at && RANK[shown.severity] >= RANK[fault.severity]) return true;
       const isTheirs = (earlier) => earlier.userId === userId && earlier.at <= at;
       return isTheirs(fault) || [...decisions.values()].some((each) => isTheirs(each) && showed(each, fault));
     }

@@ -64,7 +64,10 @@ export const UPSETS = {
   signOut: ({ phone }) => phone.sessions.signOut(),
   signIn: ({ phone, users }, a) => signIn(phone, pick(users, a)),
   endSession: ({ yard, user }, a) => yard.backend[a % 3 ? 'expireAccessTokens' : 'revokeSessions'](user.id),
-  fillStorage: ({ phone }, a) => void (phone.platform.faults.isFull = a % 2 === 0),
+  fillStorage({ phone, ledger }, a) {
+    phone.platform.faults.isFull = a % 2 === 0;
+    if (a % 2 === 0) ledger.filledUp(phone);
+  },
   moveClock: ({ phone }, a) => void (phone.platform.faults.clockErrorMs = pick([0, -1.5e12, 3.2e10], a)),
   /** The server fails this phone's next defect for the whole history. */
   poison({ phone, poisoned }) {

@@ -1,3 +1,4 @@
+import { within } from '@testing-library/react-native';
 import { modals } from '../support/fakes/modal';
 import { phone } from '../support/phone';
 import {
@@ -128,7 +129,8 @@ describe('with the lock on', () => {
     await tap('Report defect', 'AB12CDE', 'Cut', 'Back');
     await leaveFor(120_000);
     await happens(() => openSheet().props.onRequestClose());
-    expect(words()).toContain(LOCKED);
+    // A phone draws the sheet above the app's own lock screen.
+    expect(within(openSheet()).getByText(LOCKED, { includeHiddenElements: true })).toBeTruthy();
     expect(controls()).toEqual(['Unlock', 'Sign in by e-mail instead']);
 
     phone.biometrics.answer = 'biometric';

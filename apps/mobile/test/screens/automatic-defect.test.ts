@@ -71,7 +71,7 @@ it('is there at once offline, linked both ways, and can be acted on once it is s
     expect.arrayContaining(['A1-LO', 'High', 'Automatic', 'Will send when online']),
   );
   await tap('AB12CDE');
-  expect(words()).toContain('Tread 1.2/2.0/2.1 mm, below the 1.6 mm limit.');
+  expect(words()).toContain('Tread 1.2/2.0/2.1 mm, below the 1.6 mm limit');
   expect(images()).toHaveLength(1);
   expect(controls()).not.toContain('Add note');
   const [title] = headings();
@@ -94,7 +94,7 @@ it('adds a repeat finding to the open defect, as "×2" with the latest figures',
 
   await tap('Submit inspection', 'Open defect');
   expect(words()).toContain('×2');
-  expect(page()).toContain('Latest finding: Tread 1.2/2.0/2.1 mm');
+  expect(page()).toContain('A1-LO · Axle 1, left | Tread 1.2/2.0/2.1 mm');
   expect(stored().defects).toHaveLength(1);
 });
 

@@ -132,7 +132,7 @@ describe('when the app is killed', () => {
     await tap('AB12CDE', 'Acknowledge and resolve', 'Tyre replaced', 'Take photo');
     await restart();
 
-    expect(field('Repair note')).toHaveDisplayValue('Tyre replaced');
+    expect(control('Tyre replaced')).toBeChecked();
     expect(words()).toContain('Photos (1 of 4)');
   });
 

@@ -1,4 +1,4 @@
-import { addVehicle, fleet, goOffline, holdCalls, launchAs, page, tap, words } from './support';
+import { addSchedule, addVehicle, day, fleet, goOffline, holdCalls, launchAs, page, tap, words } from './support';
 
 it('blames the server for a 500 and the signal for silence, and offers Retry', async () => {
   await launchAs(fleet.manager);
@@ -18,8 +18,9 @@ it('blames the server for a 500 and the signal for silence, and offers Retry', a
 });
 
 it('shows how far the first pull has come', async () => {
-  for (let number = 10; number < 22; number += 1) addVehicle(`AB${number}CDE`);
-  const answer = holdCalls('scheduleFeed');
+  const vehicle = addVehicle();
+  for (let days = 1; days <= 12; days += 1) await addSchedule(vehicle, day(days));
+  const answer = holdCalls('vehicleFeed');
   await launchAs(fleet.inspector);
   expect(words()).toContain('Loading your fleet. Records so far: 12');
 

@@ -92,7 +92,7 @@ it('shows each item’s state, age, attempts, next try and last error, and sends
   await report('Cut');
   await tap('Dismiss', /^Outbox/);
   expect(page()).toMatch(
-    /Defect on AB12CDE \| Waiting \| Critical.* \| Saved just now · 1 attempt · next try in 5 s/,
+    /Defect on AB12CDE \| Waiting \| Cut · Critical · \S+ \| Saved just now · 1 attempt · next try in 5 s/,
   );
   expect(words()).toContain("Can't reach the server");
 
@@ -109,7 +109,7 @@ it('shows a photo’s progress after its report has gone', async () => {
   const finishUpload = holdCalls('uploadPhoto');
   await tap('Report defect', 'AB12CDE', 'Cut', 'Take photo', 'Send', /^Outbox/);
   await happens(() => callsTo('uploadPhoto')[0].input.onProgress(0.6));
-  expect(page()).toContain('Photo of AB12CDE | Sending | For a defect | Saved just now · 60% sent');
+  expect(page()).toMatch(/Photo of AB12CDE \| Sending \| For defect \S+ \| Saved just now · 60% sent/);
   expect(stored().defects).toHaveLength(1);
 
   await finishUpload();
@@ -209,11 +209,11 @@ describe('what a leaver left unsent', () => {
     ).toContain('By the gate');
   });
 
-  it('is cleared after a question, all but the report', async () => {
+  it('is cleared after a question, all but the report and its photo', async () => {
     await tap('Clear their notes and photos', 'Discard for good');
 
-    expect(alerts()).toEqual(['1 unsent item belongs to another user']);
-    expect(phone.files.kept()).toEqual([]);
+    expect(alerts()).toEqual(['2 unsent items belong to another user']);
+    expect(phone.files.kept()).toHaveLength(1);
   });
 });
 

@@ -169,7 +169,9 @@ describe('from the server', () => {
   beforeEach(async () => {
     ids = [await addPhoto(), await addPhoto()];
     await addDefect(addVehicle(), { photoIds: ids, rings: [{ photoId: ids[1], x: 0.5, y: 0.5 }] });
-    await launchAs(fleet.fitter);
+    // A fitter's phone would show its own copies.
+    await launchAs(fleet.manager);
+    await tap('Defects');
   });
 
   it('opens a viewer that steps through them at full size', async () => {
@@ -228,7 +230,7 @@ describe('from the server', () => {
     expect(shown().uri).toBe(first.uri);
     expect(shown().headers.Authorization).not.toBe(first.headers.Authorization);
     const renewed = fleet.backend.connect(() => shown().headers.Authorization.replace('Bearer ', ''));
-    expect(await renewed.me()).toMatchObject({ user: { id: fleet.fitter.id } });
+    expect(await renewed.me()).toMatchObject({ user: { id: fleet.manager.id } });
 
     await failToLoad();
     expect(images()).toEqual([]);

@@ -105,7 +105,7 @@ it('on "Acknowledge and resolve" does not discard a kept draft', async () => {
 it('on Reopen only opens its sheet', async () => {
   await resolveDefect(await addDefect(vehicle));
   await launchAs(fleet.fitter);
-  await tap('Defects', 'Resolved', 'AB12CDE', 'Reopen');
+  await tap('Defects', 'AB12CDE', 'Reopen');
   await tapAgain(/^Reopen/);
 
   expect(openSheet()).toBeDefined();

@@ -29,7 +29,7 @@ describe('a vehicle added offline whose registration was taken meanwhile', () =>
   });
 
   it('holds its reports, and sends them once the registration is changed', async () => {
-    expect(alerts()).toEqual([expect.stringContaining('Registration already used: AB12CDE')]);
+    expect(alerts()).toEqual(['Do not drive AB12CDE', expect.stringContaining('Registration already used: AB12CDE')]);
     expect(page()).toContain('Saved | Held in the Outbox');
     expect(words()).toContain('Not sent yet. Tell the workshop.');
     expect(badge()).toBe(3);
@@ -37,7 +37,7 @@ describe('a vehicle added offline whose registration was taken meanwhile', () =>
     await tap('Change registration');
     await fill('Registration', 'AB12CDF');
     await tap('Save');
-    expect(alerts()).toEqual([]);
+    expect(alerts()).toEqual(['Do not drive AB12CDF']);
     expect(badge()).toBe(0);
     expect(stored()).toMatchObject({ defects: [{ registration: 'AB12CDF' }], photoIds: { length: 1 } });
   });
@@ -45,7 +45,7 @@ describe('a vehicle added offline whose registration was taken meanwhile', () =>
   it('can give its reports to the existing vehicle', async () => {
     await tap('Use the existing vehicle');
 
-    expect(alerts()).toEqual([]);
+    expect(alerts()).toEqual(['Do not drive AB12 CDE']);
     expect(badge()).toBe(0);
     expect(stored()).toMatchObject({ defects: [{ vehicleId: existing.id }], vehicles: { length: 1 } });
   });

@@ -3,4 +3,5 @@ import { describeFilesIn } from './describe-files';
 afterEach(() => jest.useRealTimers());
 
 describeFilesIn('forms');
-describeFilesIn('device');
+// That one sets up the globals before the HTTP library loads, so it runs by itself.
+describeFilesIn('device', ['platform.test.ts']);

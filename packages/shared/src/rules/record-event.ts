@@ -134,6 +134,9 @@ export function recordEvent(defect: Defect, input: EventInput, context: EventCon
   const refuse = (conflict: Conflict): [Defect] => [
     withEvent(defect, { ...event, applied: false, conflict }, rings),
   ];
+  // A resolve finds the defect open when the acknowledge before it did not apply, and has the same cause.
+  if (action === 'resolve' && defect.status === 'open')
+    return refuse(unseenConflict(defect, event) ?? { reason: 'status' });
   if (!fitsStatus(action, defect.status)) return refuse({ reason: 'status' });
   const effect = effectOf(defect, event, context);
   const original = event.duplicateOf

@@ -1,5 +1,6 @@
 import { allPhotoIds, referenceOf, refusal, t } from '@fleet-tyres/shared';
 import { z } from 'zod';
+import { serverLacksPhoto } from '../server-lacks';
 import { assertConfirmed, defineKind } from './kind';
 
 const payloadSchema = z.object({
@@ -30,10 +31,11 @@ export const photo = defineKind({
     defectId,
   }),
   async send({ photoId }, { api, caches, readPhoto, onProgress }) {
-    // It may have gone already with another record that names it.
     await caches.defects.load();
     const naming = caches.defects.all().filter((defect) => allPhotoIds(defect).includes(photoId));
-    if (naming[0] && naming.every(({ pendingPhotoIds }) => !pendingPhotoIds.includes(photoId))) return {};
+    // It may have gone with another record that names it. Only the server can say that no restore has lost it since.
+    const hasGone = naming[0] && naming.every(({ pendingPhotoIds }) => !pendingPhotoIds.includes(photoId));
+    if (hasGone && !(await serverLacksPhoto(api, photoId))) return {};
 
     // Uploading a missing file fails like a lost connection, and would be retried for ever.
     const file = await readPhoto(photoId);

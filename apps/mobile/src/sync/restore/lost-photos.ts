@@ -5,8 +5,9 @@ import type { NewOutboxItem } from '../kinds';
 import { RANK_LAST } from '../kinds/kind';
 import { lostPhotosNote, photoItem, photoOfDefect, withdrawalItem } from '../outbox/new-items';
 import { photosAttachedBy, photosOfInspection } from '../photos/wanted-photos';
+import { serverLacksPhoto } from '../server-lacks';
 import type { WorkspaceState } from '../state';
-import { heldPhotoIds, serverLacksPhoto } from './requeue';
+import { heldPhotoIds } from './requeue';
 
 /** Sends again the user's photos that the phone still holds, and withdraws those that it does not. */
 export async function lostPhotoItems(
@@ -33,7 +34,7 @@ export async function lostPhotoItems(
   for (const inspection of inspections) {
     const { id: ownerId, registration } = inspection;
     for (const photoId of photosOfInspection(inspection)) {
-      if (held.has(photoId) && (await serverLacksPhoto(state, photoId)))
+      if (held.has(photoId) && (await serverLacksPhoto(state.connection.api, photoId)))
         items.push(photoItem({ photoId, ownerId, defectId: null, registration, rank: RANK_LAST }));
     }
   }

@@ -4,12 +4,13 @@ import { difference, orderBy, sortBy } from 'es-toolkit';
 import type { NewOutboxItem } from '../kinds';
 import { lostPhotosNote } from '../outbox/new-items';
 import { photosOfInspection } from '../photos/wanted-photos';
+import { serverLacks } from '../server-lacks';
 import type { WorkspaceState } from '../state';
 import { lostEventItems } from './lost-events';
 import { lostPhotoItems } from './lost-photos';
 import { findLostVehicles } from './lost-vehicles';
 import { retryAllNotFound } from './missing-records';
-import { lostPhotoIds, requeue, serverLacks } from './requeue';
+import { lostPhotoIds, requeue } from './requeue';
 
 interface LostItem {
   at: string;

@@ -2,8 +2,8 @@
 import { roleMayCall, vehicleInputSchema, type Vehicle } from '@fleet-tyres/shared';
 import { partition, uniq } from 'es-toolkit';
 import type { NewOutboxItem } from '../kinds';
+import { serverLacks } from '../server-lacks';
 import type { WorkspaceState } from '../state';
-import { serverLacks } from './requeue';
 
 interface LostVehicles {
   /** Adds again those that this user may add. */

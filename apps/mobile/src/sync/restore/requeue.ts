@@ -1,21 +1,9 @@
 /** What the steps that follow a restore share. */
-import { isRefusal } from '@fleet-tyres/shared';
 import { uniqBy } from 'es-toolkit';
 import type { NewOutboxItem } from '../kinds';
 import { placeItems, withPhotoItems } from '../outbox/new-items';
+import { serverLacksPhoto } from '../server-lacks';
 import type { WorkspaceState } from '../state';
-
-export const serverLacks = (lookUp: Promise<unknown>): Promise<boolean> =>
-  lookUp.then(
-    () => false,
-    (error: unknown) => {
-      if (isRefusal(error, 'not_found')) return true;
-      throw error;
-    },
-  );
-
-export const serverLacksPhoto = ({ connection }: WorkspaceState, id: string): Promise<boolean> =>
-  serverLacks(connection.api.downloadPhoto({ id, size: 'thumb' }));
 
 export const heldPhotoIds = async ({ platform, storage }: WorkspaceState): Promise<Set<string>> =>
   new Set(await platform.photos.list(storage.userId));
@@ -25,7 +13,7 @@ export async function lostPhotoIds(state: WorkspaceState, photoIds: readonly str
   if (photoIds.length === 0) return [];
   const held = await heldPhotoIds(state);
   const lost: string[] = [];
-  for (const id of photoIds) if (!held.has(id) && (await serverLacksPhoto(state, id))) lost.push(id);
+  for (const id of photoIds) if (!held.has(id) && (await serverLacksPhoto(state.connection.api, id))) lost.push(id);
   return lost;
 }
 

@@ -1,5 +1,5 @@
 /** What the user can see and reach. An open sheet covers everything else. */
-import { screen, within } from '@testing-library/react-native';
+import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
@@ -7,7 +7,11 @@ const TAPPABLE = /^(button|tab|radio|checkbox|switch)$/;
 
 export const openSheet = () => screen.root.findAll((node) => node.type === 'Modal').at(-1);
 
-const inView = () => openSheet() ?? screen.root;
+/** The lock hides the app, and the library takes a sheet inside it as hidden too. */
+function inView() {
+  const sheet = openSheet();
+  return sheet && !isHiddenFromAccessibility(sheet) ? sheet : screen.root;
+}
 
 const textOf = (node): string => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 

@@ -20,6 +20,7 @@ if (!existsSync(bundle)) {
     outfile,
     bundle: true,
     platform: 'node',
+    logLevel: 'error',
     external: ['sharp', 'synckit', 'pg', 'nodemailer'],
     alias: {
       'better-sqlite3': './sqlite.ts',

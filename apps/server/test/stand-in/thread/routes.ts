@@ -20,8 +20,13 @@ export async function openRoutes(backend: Backend) {
 
   // A phone's photos are fakes, so one real JPEG goes in place of each.
   const photo = new Uint8Array(await jpeg().arrayBuffer());
-  const upload = async (user, input) =>
-    recordOf(await addPhoto({ backend, user }, checked(idParamsSchema, input).id, Buffer.from(photo)));
+  async function upload(user, input) {
+    let changedRecords;
+    const onChanged = input.withChanges ? (records) => (changedRecords = records) : undefined;
+    const { id } = checked(idParamsSchema, input);
+    const receipt = recordOf(await addPhoto({ backend, user, onChanged }, id, Buffer.from(photo)));
+    return { ...receipt, changedRecords };
+  }
 
   return async function callWith(token: string | null, name: string, input?) {
     const { body, withChanges, id, size, params = { id } } = input ?? {};
