@@ -7,7 +7,10 @@ const { projects, ...config } = require('./jest.config');
 const inSuites = (project) => ({
   ...project,
   testMatch: [...project.testMatch, '<rootDir>/test/suites/*.suite.ts'],
-  testPathIgnorePatterns: [...project.testPathIgnorePatterns, '<rootDir>/test/(screens/|forms/|device/(?!platform))'],
+  testPathIgnorePatterns: [
+    ...project.testPathIgnorePatterns,
+    '<rootDir>/test/(screens/|forms/|device/(?!platform))',
+  ],
 });
 
 module.exports = { ...config, projects: projects.map((each) => (each.preset ? inSuites(each) : each)) };

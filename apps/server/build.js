@@ -1,11 +1,11 @@
-/** Bundles the command, and its worker thread. Only the native libraries are left to be installed beside it. */
+/** Bundles the command, and the two scripts that it starts. Only the native libraries are left to be installed beside it. */
 import { build } from 'esbuild';
 
 // `dist` is as deep as the source, so that both find the portal and the browser app by the same relative path.
 const [outdir = 'dist'] = process.argv.slice(2);
 
 await build({
-  entryPoints: ['src/cli/main.ts', 'src/fleet-list/sheet-worker.js'],
+  entryPoints: ['src/cli/main.ts', 'src/fleet-list/sheet-worker.js', 'src/photos/redraw-process.js'],
   outdir,
   outbase: 'src',
   bundle: true,

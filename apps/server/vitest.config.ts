@@ -22,7 +22,12 @@ export default defineConfig({
       { name: 'isolated', include: ISOLATED },
     ].map((project) => ({
       // The tests start real servers and databases, so the limits are wide enough for a busy machine.
-      test: { setupFiles: 'test/support/setup-file.ts', testTimeout: 60_000, hookTimeout: 60_000, ...project },
+      test: {
+        setupFiles: 'test/support/setup-file.ts',
+        testTimeout: 60_000,
+        hookTimeout: 60_000,
+        ...project,
+      },
     })),
   },
 });

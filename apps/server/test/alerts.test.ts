@@ -156,7 +156,9 @@ describe('the lifting of "Do not drive"', () => {
 
   it('is told to whoever found it or said that it was worse, with no more than each may see', async () => {
     const mail = await startMailServer();
-    const { server, manager, inspector, addPerson, raise, inspect, act, resolve } = await startFleet(mail.settings);
+    const { server, manager, inspector, addPerson, raise, inspect, act, resolve } = await startFleet(
+      mail.settings,
+    );
     const driver = await addPerson('inspector', 'Sample Driver');
     const { id } = await raise({ positionCode: 'A1-LO', description: 'Behind the depot' }, manager);
     await act(driver, id, 'amend', { ...REASON, changes: { severity: 'critical' } });
@@ -165,7 +167,9 @@ describe('the lifting of "Do not drive"', () => {
     await sendDueMail(server.backend);
 
     const liftingsTo = ({ email }) =>
-      mail.inbox.filter(({ to, body }) => to[0] === email && body.includes('no longer')).map(({ body }) => body.trim());
+      mail.inbox
+        .filter(({ to, body }) => to[0] === email && body.includes('no longer'))
+        .map(({ body }) => body.trim());
     expect(liftingsTo(inspector)).toEqual([expect.stringContaining('Behind the depot')]);
     expect(liftingsTo(driver)).toEqual(['AB12CDE no longer has an unresolved critical defect.']);
   });

@@ -1,10 +1,4 @@
-import {
-  cancelSchedule,
-  esgOf,
-  monthReportOf,
-  openSchedule,
-  schedulesSettledBy,
-} from '@fleet-tyres/shared';
+import { cancelSchedule, esgOf, monthReportOf, openSchedule, schedulesSettledBy } from '@fleet-tyres/shared';
 import { range, sortBy, zipObject } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';

@@ -112,7 +112,9 @@ it('undoes each write that fails halfway, and none of those that share its commi
     });
   const names = ['A', 'Clashing', 'B', 'C', 'Refused', 'Refused', 'D', 'Clashing'];
   const outcomes = await Promise.all(names.map((name) => addDepot(name).catch(({ message }) => message)));
-  expect(outcomes).toEqual(names.map((name) => (name === 'Clashing' ? expect.stringMatching(/unique/i) : name)));
+  expect(outcomes).toEqual(
+    names.map((name) => (name === 'Clashing' ? expect.stringMatching(/unique/i) : name)),
+  );
   const { items } = await manager.api.listDepots({ query: {} });
   expect(items.map(({ name }) => name)).toEqual(['A', 'B', 'C', 'D', 'Main depot']);
 });

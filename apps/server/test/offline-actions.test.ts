@@ -54,7 +54,12 @@ describe.each([
     let defect;
     for (const [minute, action] of actions.entries()) {
       const old = isOld && { revision, seenEventId: undefined, duplicateOf: undefined };
-      defect = await online(by, seen, action, { note: 'As found', at: today(`10:0${minute}`), ...fields, ...old });
+      defect = await online(by, seen, action, {
+        note: 'As found',
+        at: today(`10:0${minute}`),
+        ...fields,
+        ...old,
+      });
       if (action === 'reopen') revision += 1;
     }
     return defect;
@@ -131,7 +136,10 @@ describe('a rise in severity', () => {
   it('grounds the vehicle that its author saw, though the defect was moved and that vehicle deleted', async () => {
     const [seenOn, other] = [await newLorry(), await newLorry()];
     const seen = await seenOn.raise(VALVE);
-    await online(fleet.manager, seen, 'amend', { note: 'Wrong lorry', changes: { vehicleId: other.vehicleId } });
+    await online(fleet.manager, seen, 'amend', {
+      note: 'Wrong lorry',
+      changes: { vehicleId: other.vehicleId },
+    });
     await fleet.manager.api.removeVehicle({ params: { id: seenOn.vehicleId } });
     await online(fleet.inspector, seen, 'amend', RISE);
     expect([await seenOn.queue(), await other.queue()]).toEqual(Array(2).fill(['critical: Leaking valve']));

@@ -16,8 +16,18 @@ async function migrated(note: string, { removed = 0, ...fields } = {}) {
   await MIGRATIONS['0001-first'].up(db);
 
   const id = randomUUID();
-  const insert = (table, row) => db.insertInto(table).values({ id, orgId: id, ...row }).execute();
-  await insert('users', { id: 'fitter', name: 'Sample Fitter', role: 'maintenance', depotIds: '[]', removed });
+  const insert = (table, row) =>
+    db
+      .insertInto(table)
+      .values({ id, orgId: id, ...row })
+      .execute();
+  await insert('users', {
+    id: 'fitter',
+    name: 'Sample Fitter',
+    role: 'maintenance',
+    depotIds: '[]',
+    removed,
+  });
   await insert('defects', {
     ...{ vehicleId: id, automatic: 0, category: 'damage', priority: 0, description: 'Cut in the tyre' },
     ...{ photoIds: '[]', status: 'acknowledged', revision: 0, raisedBy: id, raisedAt: AT, seq: 1, ...fields },
@@ -28,7 +38,9 @@ async function migrated(note: string, { removed = 0, ...fields } = {}) {
 
   await MIGRATIONS['0002-workshop'].up(db);
   const { revision, assigneeId, details } = database
-    .prepare('select defects.revision, defects.assigneeId, details from defects, defect_events where ordinal = 2')
+    .prepare(
+      'select defects.revision, defects.assigneeId, details from defects, defect_events where ordinal = 2',
+    )
     .get();
   return { revision, assigneeId, worsened: JSON.parse(details).worsened };
 }

@@ -68,13 +68,18 @@ test('an inspector’s screens, at 320 px with long text', async ({ fleet, openA
   await phone.sees('Overdue');
   await visit(phone, [
     () => phone.tap('Report defect'),
-    () => phone.tap('WW12 WWW 345').then(() => phone.tap('Send')),
+    () => phone.tap(/^WW12 WWW 345/).then(() => phone.tap('Send')),
     () => phone.choose('Cut').then(() => phone.tap('Back')),
     () => phone.answer('Keep as draft'),
     () => phone.open('Overdue'),
     () => phone.tap('Next').then(() => phone.type('Inner (mm)', '1.55')),
     () => phone.fill('Inner (mm)', '').then(() => phone.tap('Go to a tyre')),
-    () => phone.answer('Close').then(() => phone.readHealthyTyres(12)),
+    () => phone.answer('Close').then(() => phone.readHealthyTyres(1)),
+    () =>
+      phone
+        .answer('New tyre')
+        .then(() => phone.tap('Next'))
+        .then(() => phone.readHealthyTyres(11)),
     () =>
       phone.page
         .context()

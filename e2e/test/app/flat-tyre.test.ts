@@ -57,7 +57,7 @@ test('a flat tyre goes from the roadside report to a green tyre', async ({ fleet
   await roadside.tap('Send');
 
   await workshop.sees('Critical defect on AB12CDE');
-  await expectText(workshop.control('tab', 'Today'), '1');
+  await expectText(workshop.control('tab', '1 Today'), '1');
   await expect.poll(() => portal.title()).toBe('(1) Defects · Fleet Tyres');
   const [defect] = await defectsOf(fleet);
 

@@ -10,6 +10,8 @@ export function phoneOn(page) {
   void Promise.allSettled([page.addInitScript(CLICKS_WITH_NO_PLACE), page.evaluate(CLICKS_WITH_NO_PLACE)]);
   const visible = (locator) => locator.filter({ visible: true });
   const control = (role, name) => visible(page.getByRole(role, { name, exact: true }));
+  /** Its name starts with its badge. */
+  const tab = (name) => control('tab', new RegExp(`^(\\d+ )?${name}$`));
   const press = async (locator) => {
     await locator.first().click();
     phone.taps += 1;
@@ -25,7 +27,7 @@ export function phoneOn(page) {
     tap: (name) => press(control('button', name)),
     answer: (name) => press(page.getByRole('dialog').getByRole('button', { name, exact: true })),
     open: (words) => press(phone.card(words)),
-    tab: (name) => press(control('tab', name)),
+    tab: (name) => press(tab(name)),
     choose: (name) => press(control('radio', name).or(control('checkbox', name))),
     toggle: (name) => press(control('switch', name)),
     tyre: (code) => press(visible(page.getByLabel(new RegExp(`^${code}, `)))),
@@ -38,7 +40,7 @@ export function phoneOn(page) {
       await phone.field('Code').waitFor();
       await phone.fill('Code', await codeFor(email));
       await phone.tap('Sign in');
-      await control('tab', 'Today').waitFor();
+      await tab('Today').waitFor();
       phone.taps = 0;
     },
 

@@ -38,7 +38,7 @@ test('on the defect form and the Reject sheet, two taps do what one does', async
   await tap('Report defect', 'Cut', 'Back', 'Discard', /^Saved/, 'Reject');
   await tapChoices();
   await both((phone) => phone.fill('Details (optional)', 'Wrong vehicle'));
-  await tap('Close', 'Reject', 'Reject defect');
+  await tap('Close', 'Reject', 'Reject defect', 'Lift “Do not drive”');
 
   expectAllTapped();
   expect(await defects()).toMatchObject([
@@ -63,7 +63,7 @@ test('in an inspection, two taps do what one does', async ({ openTwins }) => {
   await tap('Defect', 'Back', 'Discard', 'Next', 'Previous', 'Go to a tyre', /^A2-LO/);
   await both((phone) => phone.readHealthyTyres(2).then(() => phone.type('Tread (mm)', '8')));
   await tap('Back', 'Discard', 'Keep editing', 'Back', 'Report them now');
-  await tap('Dismiss', /Inspection · AB12CDE/, 'Finish', 'Submit inspection', 'Done');
+  await tap('Dismiss', 'Resume inspection', 'Finish', 'Submit inspection', 'Done');
 
   expectAllTapped();
 });

@@ -1,5 +1,6 @@
 /** Through a throttling proxy. These tests mostly wait, so they run side by side. */
 import sharp from 'sharp';
+import { expect } from 'vitest';
 import { PHONE, watchedContext } from '../support/browser';
 import { test as base } from '../support/fixtures';
 import { startSlowLink } from '../support/slow-link';
@@ -9,6 +10,8 @@ import { phoneOn } from './phone';
 
 /** The photo takes two minutes, so its link and the page's timers both run this much faster. */
 const SPEED_UP = Number(process.env.SPEED_UP ?? 6);
+
+const UPLOAD = /\/photos(\?|$)/;
 
 function speedUpTimers(factor) {
   const [setTimeout, now] = [window.setTimeout, performance.now.bind(performance)];
@@ -39,7 +42,7 @@ test.concurrent(
     await fleet.addVehicle('AB12CDE');
     const { page } = phone;
     const uploads = [];
-    page.on('request', (request) => request.url().endsWith('/photos') && uploads.push(request));
+    page.on('request', (request) => UPLOAD.test(request.url()) && uploads.push(request));
     await page.goto('/app/');
     await phone.signIn(fleet.manager.email, server.codeFor);
     const noise = { type: 'gaussian', mean: 128, sigma: 22 };
@@ -49,7 +52,7 @@ test.concurrent(
 
     await page.evaluate(speedUpTimers, SPEED_UP);
     Object.assign(link, { kbitPerSecond: 20 * SPEED_UP, bytes: { up: 0, down: 0 } });
-    const uploaded = page.waitForResponse('**/photos', { timeout: 0 });
+    const uploaded = page.waitForResponse(UPLOAD, { timeout: 0 });
     await phone.tap('Send');
     await expect.poll(() => uploads).toHaveLength(1);
     await startReport(phone, 'Worn tread');

@@ -62,7 +62,12 @@ function personOf(user, api) {
 
 export async function createFleet(server, name = 'Sample Haulage') {
   const email = addressFor('manager');
-  await server.createOrganisation({ name, timeZone: TIME_ZONE, managerName: NAMES.manager, managerEmail: email });
+  await server.createOrganisation({
+    name,
+    timeZone: TIME_ZONE,
+    managerName: NAMES.manager,
+    managerEmail: email,
+  });
   const api = await server.clientFor(email);
   const manager = personOf((await api.me()).user, api);
   const [depot] = (await api.listDepots({ query: {} })).items;

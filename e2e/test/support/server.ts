@@ -32,7 +32,8 @@ function addressOf(child) {
 
 /** What `create-org` and `code` do, without starting a process for each. */
 const byServices = ({ dataDir }) => ({
-  createOrganisation: (details) => withBackend({ dataDir }, (backend) => createOrganisation(backend, details)),
+  createOrganisation: (details) =>
+    withBackend({ dataDir }, (backend) => createOrganisation(backend, details)),
   codeFor: (email) => withBackend({ dataDir }, (backend) => issueCode(backend, email.trim().toLowerCase())),
 });
 

@@ -1,6 +1,11 @@
 /** Starts the app with no signal, and sends its outbox with no page open. It stores files, and never an API reply. */
 import { clientsClaim } from 'workbox-core';
-import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
+import {
+  addPlugins,
+  createHandlerBoundToURL,
+  precacheAndRoute,
+  type PrecacheEntry,
+} from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { markHeldByWorker } from '../storage/last-holder';
 import { createPlatform } from '../storage/platform';
@@ -13,11 +18,19 @@ declare const APP_FILES: PrecacheEntry[];
 
 /** TypeScript cannot load a worker's types beside a page's. */
 declare const self: {
+  registration: ServiceWorkerRegistration;
   skipWaiting(): Promise<void>;
   addEventListener(type: 'message', listener: (event: MessageEvent) => void): void;
   addEventListener(type: 'sync', listener: (event: { waitUntil(work: Promise<void>): void }) => void): void;
 };
 
+// The first visit has just fetched these files. An upgrade passes the browser's cache by, which may hold half of one.
+addPlugins([
+  {
+    requestWillFetch: ({ request }) =>
+      Promise.resolve(self.registration.active ? new Request(request, { cache: 'reload' }) : request),
+  },
+]);
 precacheAndRoute(APP_FILES);
 registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
 clientsClaim();

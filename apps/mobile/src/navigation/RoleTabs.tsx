@@ -53,7 +53,15 @@ export function RoleTabs(): ReactElement {
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
       })}
     >
-      <Tab.Screen name="Today" component={Today} options={{ tabBarBadge: newWork || undefined }} />
+      <Tab.Screen
+        name="Today"
+        component={Today}
+        options={
+          newWork > 0
+            ? { tabBarBadge: newWork, tabBarAccessibilityLabel: `${newWork} ${t('app.tab.Today')}` }
+            : {}
+        }
+      />
       <Tab.Screen name="Vehicles" component={VehicleList} />
       <Tab.Screen name="Defects" component={DefectList} />
       {hasReports && <Tab.Screen name="Reports" component={MonthSummary} />}

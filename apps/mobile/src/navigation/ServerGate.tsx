@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { CrashGuard } from '../components/controls/CrashGuard';
 import { isAllowedServer } from '../forms/server-form';
 import { useJoining } from '../hooks/useJoining';
@@ -35,7 +35,9 @@ export function ServerGate(): ReactElement | null {
 
   if (address === undefined)
     return joining.isUnreadable ? <CannotStart reason="unreadable" onRetry={joining.readAgain} /> : null;
-  if (isFixed && !isAllowedServer(address ?? '')) return <CannotStart reason="noServer" />;
+  // A browser is already talking to the server that sent it the page.
+  if (isFixed && Platform.OS !== 'web' && !isAllowedServer(address ?? ''))
+    return <CannotStart reason="noServer" />;
 
   const isAsking = address === null || isChoosing || offered !== null;
   const chooseAnother = isFixed ? undefined : () => setIsChoosing(true);

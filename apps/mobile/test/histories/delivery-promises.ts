@@ -44,7 +44,11 @@ export function sentMeansConfirmed(phone, ledger): void {
   for (const id of shownAsSent) check(ledger.hasArrived(id), 'Sent means confirmed', id);
   check(phone.unsent() === waiting.size, 'Sent means confirmed', 'the badge and the outbox differ');
   for (const { id, authorIds } of ledger.claims)
-    check(!waiting.has(id) || authorIds.includes(userId), 'The author is unchanged', `${id} is in another's outbox`);
+    check(
+      !waiting.has(id) || authorIds.includes(userId),
+      'The author is unchanged',
+      `${id} is in another's outbox`,
+    );
 }
 
 /** A defect's description and an event's note start with its id, so a copy under another id shows too. */
@@ -68,7 +72,9 @@ export function eachHasItsEffectOnce({ claims }, { defects, inspections, alerts 
   }
   for (const defect of defects) {
     const own = alerts.filter(({ defectId, liftedFrom }) => defectId === defect.id && !liftedFrom);
-    const corrections = defect.events.filter(({ action }) => action === 'amend' || action === 'reopen').length;
+    const corrections = defect.events.filter(
+      ({ action }) => action === 'amend' || action === 'reopen',
+    ).length;
     const severities = new Set(own.map(({ severity }) => severity));
     check(own.length <= severities.size + corrections, promise, `an alert for ${defect.id} was repeated`);
     check(own.length > 0 || !isUrgent(defect), promise, `no alert for ${defect.id}`);
@@ -89,7 +95,11 @@ export function onlyDependantsWait(phone, poisonedIds: string[]): void {
     .filter((inspection) => stuck.some((defect) => isBehind(inspection, defect)))
     .flatMap(({ id, readings }) => [id, ...readings.flatMap(({ photoIds }) => photoIds)]);
   for (const { id, title, reason, defectId } of outbox.get())
-    check(isPoisoned(defectId) || heldInspections.includes(id), 'Unrelated items are not held up', `${title}. ${reason}`);
+    check(
+      isPoisoned(defectId) || heldInspections.includes(id),
+      'Unrelated items are not held up',
+      `${title}. ${reason}`,
+    );
 }
 
 export async function phoneAgreesWithServer(phone, server): Promise<void> {
@@ -97,11 +107,15 @@ export async function phoneAgreesWithServer(phone, server): Promise<void> {
   const feed = async (name: string) => (await server[name]({ query: {} })).items;
   const { defects, vehicles, schedules, outbox, groundedVehicles } = phone.app;
   const fedDefects = await feed('defectFeed');
-  const isGrounding = ({ status, severity }) => severity === 'critical' && ['open', 'acknowledged'].includes(status);
+  const isGrounding = ({ status, severity }) =>
+    severity === 'critical' && ['open', 'acknowledged'].includes(status);
   const promise = 'Every phone agrees with the server';
   expect(outbox.get(), promise).toEqual([]);
   expect(byId(defects.get()), promise).toMatchObject(byId(fedDefects));
-  expect([defects.get().length, byId(vehicles.get()), byId(schedules.get()), groundedVehicles.get()], promise).toEqual([
+  expect(
+    [defects.get().length, byId(vehicles.get()), byId(schedules.get()), groundedVehicles.get()],
+    promise,
+  ).toEqual([
     fedDefects.length,
     byId(await feed('vehicleFeed')),
     byId(await feed('scheduleFeed')),

@@ -21,7 +21,13 @@ async function createWorld() {
   const { backend, organisation, inspector, fitter, manager } = yard;
   backend.addVehicle(organisation.id, { registration: 'CD34EFG', layoutCode: '2-2' });
   const stranger = backend.addOrganisation({ managerEmail: 'stranger@example.com' }).manager;
-  const members = [inspector, fitter, manager, yard.addUser('maintenance', 'Mate'), yard.addUser('manager', 'Deputy')];
+  const members = [
+    inspector,
+    fitter,
+    manager,
+    yard.addUser('maintenance', 'Mate'),
+    yard.addUser('manager', 'Deputy'),
+  ];
   const phones = [];
   for (const user of members.slice(0, 3)) phones.push(await yard.phoneOf(user));
   return {
@@ -88,7 +94,8 @@ async function endEveryFault(world) {
     phone.platform.faults.isFull = false;
     phone.platform.spare();
   }
-  for (const { phone, isPoisoned } of poisoned) phone.link.inject(answer(500, 'internal'), { when: isPoisoned });
+  for (const { phone, isPoisoned } of poisoned)
+    phone.link.inject(answer(500, 'internal'), { when: isPoisoned });
   // Past the longest hang and the longest Retry-After.
   await yard.clock.advance(41_000);
   for (const phone of phones) if (phone.platform.isDead()) await phone.relaunch();
@@ -113,7 +120,9 @@ async function play(history) {
   }
 
   await endEveryFault(world);
-  await everyoneReturns(world, (phone, user) => promises.phoneAgreesWithServer(phone, backend.clientFor(user)));
+  await everyoneReturns(world, (phone, user) =>
+    promises.phoneAgreesWithServer(phone, backend.clientFor(user)),
+  );
   const onServer = backend.storedIds(organisation.id);
   for (const phone of phones) promises.savedIsNeverLost(phone, ledger, (id) => onServer.has(id));
   const stored = backend.stored(organisation.id, ['defects', 'inspections', 'alerts']);

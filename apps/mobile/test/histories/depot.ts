@@ -12,7 +12,13 @@ async function setUp() {
   const yard = createYard();
   const { backend, organisation, inspector, fitter, manager } = yard;
   backend.addVehicle(organisation.id, { registration: 'CD34EFG', layoutCode: '2-2' });
-  const users = [inspector, fitter, manager, yard.addUser('maintenance', 'Mate'), yard.addUser('manager', 'Deputy')];
+  const users = [
+    inspector,
+    fitter,
+    manager,
+    yard.addUser('maintenance', 'Mate'),
+    yard.addUser('manager', 'Deputy'),
+  ];
   const stores = [];
   for (const user of users) {
     const { platform, sessions } = await yard.phoneOf(user);
@@ -42,7 +48,11 @@ export async function createDepot() {
   async function launch({ records, keychain }) {
     const link = backend.link();
     // With no timers, a phone sends and pulls only when it is told to.
-    const platform = createMemoryPlatform({ connect: link.connect, clock: { ...clock, after: () => () => {} }, newId });
+    const platform = createMemoryPlatform({
+      connect: link.connect,
+      clock: { ...clock, after: () => () => {} },
+      newId,
+    });
     for (const [key, value] of records) platform.records.set(key, value);
     for (const [key, value] of keychain) platform.keychain.set(key, value);
     link.inject({ kind: 'network' }, { calls: ['waitForChange'] });

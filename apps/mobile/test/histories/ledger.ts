@@ -13,7 +13,8 @@ export const capturesOn = ({ platform }): { userId: string; ids: string[] }[] =>
       ids: (JSON.parse(text).value.items ?? []).map(({ id }) => id),
     }));
 
-export const hasUsed = ({ platform }, userId: string): boolean => platform.records.has(`v1/${userId}/profile`);
+export const hasUsed = ({ platform }, userId: string): boolean =>
+  platform.records.has(`v1/${userId}/profile`);
 
 export function createLedger(phones, idsOnServer: () => Set<string>) {
   const claims = [];
@@ -41,7 +42,8 @@ export function createLedger(phones, idsOnServer: () => Set<string>) {
       claimed.isSaved = true;
     },
     /** The ids of a saved claim that nobody has chosen to give up. */
-    owed: (claim): string[] => (claim.isSaved ? idsOf(claim).filter((id) => !givenUp.has(id) && !mayBeLost(claim, id)) : []),
+    owed: (claim): string[] =>
+      claim.isSaved ? idsOf(claim).filter((id) => !givenUp.has(id) && !mayBeLost(claim, id)) : [],
     filledUp: (phone) => void filledUp.add(phone),
 
     noteArrivals: () => idsOnServer().forEach((id) => arrived.add(id)),
@@ -60,14 +62,16 @@ export function createLedger(phones, idsOnServer: () => Set<string>) {
 
     adopting(phone, userId: string, manager) {
       const left = capturesOn(phone).flatMap((capture) => (capture.userId === userId ? capture.ids : []));
-      for (const claim of claims) if (idsOf(claim).some((id) => left.includes(id))) claim.authorIds.push(manager.id);
+      for (const claim of claims)
+        if (idsOf(claim).some((id) => left.includes(id))) claim.authorIds.push(manager.id);
     },
 
     /** Phones give back faults and the work on them, but not schedules. */
     restored() {
       restores += 1;
       const kept = idsOnServer();
-      for (const { kind, id } of claims) if (kind === 'schedule' && arrived.has(id) && !kept.has(id)) givenUp.add(id);
+      for (const { kind, id } of claims)
+        if (kind === 'schedule' && arrived.has(id) && !kept.has(id)) givenUp.add(id);
     },
     restores: () => restores,
   };

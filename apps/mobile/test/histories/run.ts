@@ -19,7 +19,11 @@ export function testHistories(title: string, { count, weights, phones, length, p
     let total = 0;
     const histories = fc.array(fc.noShrink(step), { minLength: 1, maxLength: length, size: 'max' });
     const property = fc.asyncProperty(histories, async (history) => void (total += await play(history)));
-    await fc.assert(property, { numRuns, seed: Number(process.env.HISTORY_SEED ?? 1), includeErrorInReport: true });
+    await fc.assert(property, {
+      numRuns,
+      seed: Number(process.env.HISTORY_SEED ?? 1),
+      includeErrorInReport: true,
+    });
     expectInAll(total / numRuns);
   });
 }

@@ -12,7 +12,13 @@ async function peopleOf(yard, oracle) {
     return {
       phone,
       async report(kind, category, severity) {
-        const fields = { fault: kind, description: kind, category, severity, positionCode: TYRE.positionCode };
+        const fields = {
+          fault: kind,
+          description: kind,
+          category,
+          severity,
+          positionCode: TYRE.positionCode,
+        };
         const id = await phone.report(fields);
         found({ source: 'report', id, kind, severity });
         await yard.clock.advance(60_000);
@@ -46,7 +52,10 @@ const CASES = {
     await inspector.findBulge();
     await fitter.phone.goOnline();
   },
-  async 'a defect becomes critical while it is resolved, reopened and resolved offline'({ inspector, fitter }) {
+  async 'a defect becomes critical while it is resolved, reopened and resolved offline'({
+    inspector,
+    fitter,
+  }) {
     const id = await inspector.report('other', 'damage', 'medium');
     fitter.phone.goOffline();
     for (const action of ['resolve', 'reopen', 'resolve']) await fitter.act(id, action);

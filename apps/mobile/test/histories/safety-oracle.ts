@@ -32,7 +32,8 @@ export function createOracle(trueTime: () => number) {
 
   function lostFaults({ defects, inspections }) {
     const defectWith = (id) => defects.find((defect) => defect.id === id);
-    const appliedTo = ({ events }) => events.flatMap(({ id, applied }) => (applied && decisions.get(id)) || []);
+    const appliedTo = ({ events }) =>
+      events.flatMap(({ id, applied }) => (applied && decisions.get(id)) || []);
 
     /** The defect that the fault went into, and the id by which a reader of that defect sees it. */
     function homeOf({ source, id, positionCode }) {
@@ -65,7 +66,8 @@ export function createOracle(trueTime: () => number) {
 
     function knew({ userId, at, shown }, fault) {
       // A rise says nothing but how severe the defect is.
-      if (fault.source === 'rise' && at >= fault.at && RANK[shown.severity] >= RANK[fault.severity]) return true;
+      if (fault.source === 'rise' && at >= fault.at && RANK[shown.severity] >= RANK[fault.severity])
+        return true;
       const isTheirs = (earlier) => earlier.userId === userId && earlier.at <= at;
       return isTheirs(fault) || [...decisions.values()].some((each) => isTheirs(each) && showed(each, fault));
     }
@@ -87,14 +89,16 @@ export function createOracle(trueTime: () => number) {
     function isAccountedFor(fault) {
       const applied = fault.chain.flatMap(appliedTo);
       const knowing = applied.filter((decision) => knew(decision, fault));
-      const closes = ({ action, duplicateOf }) => action === 'resolve' || (action === 'reject' && !duplicateOf);
+      const closes = ({ action, duplicateOf }) =>
+        action === 'resolve' || (action === 'reject' && !duplicateOf);
       if (knowing.some(closes) || applied.some((decision) => mends(decision, fault))) return true;
 
       const { status, severity, registration } = fault.chain.at(-1);
       const lowered = knowing.filter(({ changes, shown }) => RANK[changes?.severity] < RANK[shown.severity]);
       const least = Math.min(RANK[fault.severity], ...lowered.map(({ changes }) => RANK[changes.severity]));
       const isOnVehicle =
-        (fault.registration ?? registration) === registration || knowing.some(({ changes }) => changes?.vehicleId);
+        (fault.registration ?? registration) === registration ||
+        knowing.some(({ changes }) => changes?.vehicleId);
       return ['open', 'acknowledged'].includes(status) && RANK[severity] >= least && isOnVehicle;
     }
 
@@ -106,7 +110,9 @@ export function createOracle(trueTime: () => number) {
     if (!lost) return;
     const { chain, ...fault } = lost;
     const histories = chain.map(({ status, severity, events }) => {
-      const told = events.map(({ action, applied, userName }) => `${userName} ${action}${applied ? '' : ' (late)'}`);
+      const told = events.map(
+        ({ action, applied, userName }) => `${userName} ${action}${applied ? '' : ' (late)'}`,
+      );
       return `${status}, ${severity}: ${told.join(', ')}`;
     });
     throw new Error(`A fault went missing: ${JSON.stringify(fault)}\n${histories.join('\n')}`);

@@ -27,7 +27,13 @@ const REPAIRS = [
   { outcome: 'no_fault' },
 ];
 
-async function report(scene, a, b, c, { vehicle = scene.vehicleFor(a), fault = pick([...FAULTS, VALVE], b), ...fields } = {}) {
+async function report(
+  scene,
+  a,
+  b,
+  c,
+  { vehicle = scene.vehicleFor(a), fault = pick([...FAULTS, VALVE], b), ...fields } = {},
+) {
   const { app, user, claim, yard, oracle } = scene;
   if (!vehicle) return;
   const [id, positionCode, severity] = [yard.newId(), pick(POSITIONS, a / 4), pick(SEVERITIES, c)];
@@ -36,8 +42,17 @@ async function report(scene, a, b, c, { vehicle = scene.vehicleFor(a), fault = p
   await app.saveDraft(defectDraft(id, { photoIds }));
   const words = { description: id, fault: kind, category };
   const input = defectOn(vehicle, { id, photoIds, positionCode, severity, ...words, ...fields });
-  oracle.found(user, { source: 'report', id, kind, severity, positionCode, registration: vehicle.registration });
-  await claim({ kind: 'defect', id, photoIds }, () => Promise.all([app.reportDefect(input), app.reportDefect(input)]));
+  oracle.found(user, {
+    source: 'report',
+    id,
+    kind,
+    severity,
+    positionCode,
+    registration: vehicle.registration,
+  });
+  await claim({ kind: 'defect', id, photoIds }, () =>
+    Promise.all([app.reportDefect(input), app.reportDefect(input)]),
+  );
 }
 
 /** Now and then the inspection is left as a draft, which that user's next one finishes. */
@@ -61,7 +76,11 @@ async function inspect(scene, a, b, c) {
   for (const { kind, severity } of faults)
     oracle.found(user, { source: 'reading', id: input.id, kind, severity, positionCode, registration });
   if (c % 5 === 0)
-    await report(scene, a, b, c / 5, { vehicle, fault: pick([faults[0], VALVE], b / 4), inspectionId: input.id });
+    await report(scene, a, b, c / 5, {
+      vehicle,
+      fault: pick([faults[0], VALVE], b / 4),
+      inspectionId: input.id,
+    });
   if (isKept) drafts.set(user.id, input);
   else await finish(input, photoIds);
 }
@@ -97,13 +116,25 @@ async function act(scene, a, b, c) {
   if (!defect) return;
   const isResolvable = user.role === 'maintenance' && defect.status === 'open';
   const actions = [...new Set([...actionsFor(user, defect), ...(isResolvable ? ['resolve'] : [])])];
-  const action = pick(actions.flatMap((name) => Array(ACTION_WEIGHTS[name] ?? 1).fill(name)), b);
+  const action = pick(
+    actions.flatMap((name) => Array(ACTION_WEIGHTS[name] ?? 1).fill(name)),
+    b,
+  );
   const id = yard.newId();
-  const request = { id, defectId: defect.id, action, note: id, ...defect.seen, ...fieldsOf(action, scene, defect, c) };
+  const request = {
+    id,
+    defectId: defect.id,
+    action,
+    note: id,
+    ...defect.seen,
+    ...fieldsOf(action, scene, defect, c),
+  };
   if (action === 'amend' && !request.changes) return;
   const photoIds = await scene.photos(c % 2);
   oracle.decided(user, request, defect);
-  await claim({ kind: 'event', id, photoIds, defectId: defect.id }, () => app.actOnDefect({ ...request, photoIds }));
+  await claim({ kind: 'event', id, photoIds, defectId: defect.id }, () =>
+    app.actOnDefect({ ...request, photoIds }),
+  );
 }
 
 export const WORK = { report, inspect, act };

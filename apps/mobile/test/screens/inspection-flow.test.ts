@@ -114,7 +114,12 @@ describe('leaving early', () => {
     await tap('Keep as draft', 'Resume inspection');
     expect(page()).toContain('· 3 of 6');
     await tap('Back', 'Keep as draft', 'Back', 'Today');
-    expect(card('Inspection · AB12CDE')).toEqual(['Draft', 'Inspection · AB12CDE', '2 of 6 tyres done', 'Not sent. Started just now.']);
+    expect(card('Inspection · AB12CDE')).toEqual([
+      'Draft',
+      'Inspection · AB12CDE',
+      '2 of 6 tyres done',
+      'Not sent. Started just now.',
+    ]);
   });
 
   it('says on Today, and again before discarding, that a failed reading is not reported', async () => {

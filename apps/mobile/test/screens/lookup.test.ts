@@ -1,4 +1,15 @@
-import { addSchedule, addVehicle, day, fleet, goOffline, holdCalls, launchAs, page, tap, words } from './support';
+import {
+  addSchedule,
+  addVehicle,
+  day,
+  fleet,
+  goOffline,
+  holdCalls,
+  launchAs,
+  page,
+  tap,
+  words,
+} from './support';
 
 it('blames the server for a 500 and the signal for silence, and offers Retry', async () => {
   await launchAs(fleet.manager);

@@ -132,7 +132,13 @@ describe('with inspections due before, on and after today', () => {
 
 it('takes a daily inspection that is three days late off Today, with no signal and after it is sent', async () => {
   const { id: vehicleId } = addVehicle('AB12CDE', { layoutCode: '2-2' });
-  const daily = { id: randomUUID(), vehicleId, dueDate: day(-3), assigneeId: fleet.inspector.id, repeatDays: 1 };
+  const daily = {
+    id: randomUUID(),
+    vehicleId,
+    dueDate: day(-3),
+    assigneeId: fleet.inspector.id,
+    repeatDays: 1,
+  };
   await asUser(fleet.manager).addSchedules({ body: { items: [daily] } });
   await launchAs(fleet.inspector);
   await goOffline();

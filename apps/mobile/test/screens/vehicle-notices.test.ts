@@ -29,7 +29,10 @@ describe('a vehicle added offline whose registration was taken meanwhile', () =>
   });
 
   it('holds its reports, and sends them once the registration is changed', async () => {
-    expect(alerts()).toEqual(['Do not drive AB12CDE', expect.stringContaining('Registration already used: AB12CDE')]);
+    expect(alerts()).toEqual([
+      'Do not drive AB12CDE',
+      expect.stringContaining('Registration already used: AB12CDE'),
+    ]);
     expect(page()).toContain('Saved | Held in the Outbox');
     expect(words()).toContain('Not sent yet. Tell the workshop.');
     expect(badge()).toBe(3);

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 export function describeFilesIn(folder: string, except: string[] = []) {
   const path = join(__dirname, '..', folder);
   for (const name of readdirSync(path, { recursive: true }).sort()) {
-    if (/\.test\.tsx?$/.test(name) && !except.includes(name)) describe(`${folder}/${name}`, () => void require(join(path, name)));
+    if (/\.test\.tsx?$/.test(name) && !except.includes(name))
+      describe(`${folder}/${name}`, () => void require(join(path, name)));
   }
 }

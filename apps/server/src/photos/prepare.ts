@@ -1,18 +1,15 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
 import { LIMITS, refusal, shrinkTo, t, type ApiError } from '@fleet-tyres/shared';
+import { noop } from 'es-toolkit';
 import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
 import { readJpeg, type Jpeg } from './jpeg-segments';
+import { decode, shrink } from './pixels.js';
 
 const THUMB_EDGE_PX = 320;
+const REDRAW_MS = 60_000;
 /** Decoding one takes up to 8 bytes a pixel. Any other JPEG is decoded a few rows at a time. */
-const PROGRESSIVE_PIXELS = 20_000_000;
-
-// Uploads reach the JPEG decoder and no other, whatever they claim to be.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer'] });
-// Each photo is seen once, and several are worked on side by side: a cache or more threads only cost memory.
-sharp.cache(false);
-sharp.concurrency(1);
+const PROGRESSIVE_PIXELS = 13_000_000;
 
 /** Node has four threads, and files need one. */
 const decoding = pLimit(3);
@@ -26,16 +23,19 @@ const notJpeg = (): ApiError =>
 const blamesFile = ({ message }: Error): boolean =>
   /jpeg|corrupt|unsupported image/i.test(message) && !/memory|alloc|thread/i.test(message);
 
-/** Decoding fails on any warning, since a file with a damaged middle gives only that. */
-const decode = (file: Buffer): Sharp =>
-  sharp(file, { failOn: 'warning', limitInputPixels: LIMITS.photoPixels });
-
-const shrunk = (file: Buffer, edge: number): Promise<Buffer> =>
-  decode(file)
-    .autoOrient()
-    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: LIMITS.photoQuality * 100 })
-    .toBuffer();
+const redraw = (file: Buffer): Promise<Buffer> =>
+  new Promise((resolve, reject) => {
+    // By way of the parent folder, which finds it from the source and from the bundle alike.
+    const script = fileURLToPath(new URL('../photos/redraw-process.js', import.meta.url));
+    const { stdin } = execFile(
+      process.execPath,
+      [script, String(LIMITS.photoEdgePx), String(LIMITS.photoQuality)],
+      { encoding: 'buffer', maxBuffer: LIMITS.photoBytes, timeout: REDRAW_MS },
+      (cause, photo, said) => (cause ? reject(new Error(String(said), { cause })) : resolve(photo)),
+    );
+    // A process that dies breaks the pipe, and is answered for above.
+    stdin?.on('error', noop).end(file);
+  });
 
 /** A browser's canvas names its profile in UTF-16, and cameras in ASCII. */
 const isSrgb = (profile: Buffer): boolean => /s\0?R\0?G\0?B/.test(profile.toString('latin1'));
@@ -62,8 +62,7 @@ export async function preparePhoto(upload: Buffer): Promise<Buffer> {
   if (jpeg.isProgressive && pixels > PROGRESSIVE_PIXELS)
     throw refusal('too_large', t('server.photo.tooManyProgressivePixels'));
   try {
-    if (shrinkTo(jpeg) || !(await looksTheSameBare(upload)))
-      return await redrawing(shrunk, upload, LIMITS.photoEdgePx);
+    if (shrinkTo(jpeg) || !(await looksTheSameBare(upload))) return await redrawing(redraw, upload);
     await decoding(readToEnd, jpeg);
     return jpeg.bare;
   } catch (error) {
@@ -71,4 +70,5 @@ export async function preparePhoto(upload: Buffer): Promise<Buffer> {
   }
 }
 
-export const thumbnailOf = (photo: Buffer): Promise<Buffer> => decoding(shrunk, photo, THUMB_EDGE_PX);
+export const thumbnailOf = (photo: Buffer): Promise<Buffer> =>
+  decoding(shrink, photo, THUMB_EDGE_PX, LIMITS.photoQuality);

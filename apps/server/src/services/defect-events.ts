@@ -44,8 +44,7 @@ async function contextFor(
     author: user,
     receivedAt: change.at,
     settings: change.organisation,
-    defects:
-      action === 'reject' ? await defectsWithReferences(db, defect.vehicleId, keys) : [],
+    defects: action === 'reject' ? await defectsWithReferences(db, defect.vehicleId, keys) : [],
     findVehicle: (id) => (id === vehicle?.id ? vehicle : undefined),
     findUser: (id) => fitters.find((fitter) => fitter.id === id),
   };
@@ -87,7 +86,8 @@ async function storeEvent(
   const [after, other] = recordEvent(before, input, context);
   // The defect that takes over the fault goes first, so that the vehicle is at no moment clear.
   const original = context.defects.find(({ id }) => id === other?.id);
-  if (other) await (original ? storeDefect(caller, change, other, original) : storeRaised(caller, change, other));
+  if (other)
+    await (original ? storeDefect(caller, change, other, original) : storeRaised(caller, change, other));
   const defect = await storeDefect(caller, change, after, before);
   if (defect.positionCode && defect.resolvedAt !== before.resolvedAt)
     await refreshTyres(change, defect.vehicleId);

@@ -51,5 +51,13 @@ function mentionOfNumber(phone: string): Mention | null {
 }
 
 /** One word may be more than a name, as in "Mark on the sidewall", and the text is a safety record. */
-export const mentionsInRecords = ({ name, email, phone }: Pick<User, 'name' | 'email' | 'phone'>): Mention[] =>
-  compact([email && mentionOf(email), name.includes(' ') && mentionOf(name), phone && mentionOfNumber(phone)]);
+export const mentionsInRecords = ({
+  name,
+  email,
+  phone,
+}: Pick<User, 'name' | 'email' | 'phone'>): Mention[] =>
+  compact([
+    email && mentionOf(email),
+    name.includes(' ') && mentionOf(name),
+    phone && mentionOfNumber(phone),
+  ]);

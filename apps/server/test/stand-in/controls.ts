@@ -37,7 +37,13 @@ interface Stored {
   deletionRequests: DeletionRequest[];
   photoIds: string[];
   /** One for each alert e-mail that fell due. */
-  alerts: { defectId: string; severity: Severity; recipients: string[]; isChase?: true; liftedFrom?: string }[];
+  alerts: {
+    defectId: string;
+    severity: Severity;
+    recipients: string[];
+    isChase?: true;
+    liftedFrom?: string;
+  }[];
 }
 
 /** Names a copy of every table, which the thread keeps. */

@@ -1,7 +1,7 @@
 import { t } from '@fleet-tyres/shared';
-import { useMutation } from '@tanstack/react-query';
 import { Alert, Modal } from 'antd';
 import type { ReactNode } from 'react';
+import { useSingleMutation } from '../hooks/useSingleMutation';
 
 interface Props {
   title: string;
@@ -21,7 +21,7 @@ export function ConfirmDialog({
   act,
   onClose,
 }: Props): ReactNode {
-  const { mutate, isPending, error } = useMutation({ mutationFn: act, onSuccess: onClose });
+  const { mutate, isPending, error } = useSingleMutation({ mutationFn: act, onSuccess: onClose });
   return (
     <Modal
       open

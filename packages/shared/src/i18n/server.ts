@@ -31,7 +31,7 @@ export const server = {
     notJpeg: 'The file is not a whole JPEG',
     tooLarge: 'A photo may be at most 10 MB',
     tooManyProgressivePixels:
-      'A progressive JPEG may have at most 20 megapixels. Send it smaller, or as a baseline JPEG.',
+      'A progressive JPEG may have at most 13 megapixels. Send it smaller, or as a baseline JPEG.',
     missing: 'This photo is missing from the server. It can be sent again.',
     tooManyPixels: 'A photo may have at most 50 megapixels',
   },

@@ -60,9 +60,10 @@ export function isForbiddenAmendment(user: Actor, defect: Defect, event: DefectE
   if (ownsReport(user, defect)) return false;
   const { changes = {} } = event;
   const mayHaveBeenRise = isRise(defect, event) || (!event.seenEventId && event.revision < defect.revision);
-  return intersection(differingFields(defect, changes), differingFields(asSeenBy(defect, event), changes)).some(
-    (field) => field !== 'severity' || !mayHaveBeenRise,
-  );
+  return intersection(
+    differingFields(defect, changes),
+    differingFields(asSeenBy(defect, event), changes),
+  ).some((field) => field !== 'severity' || !mayHaveBeenRise);
 }
 
 interface AmendContext extends Receipt {
@@ -76,7 +77,8 @@ const vehicleNamedBy = ({ vehicleId, orgId, registration }: Defect, context: Ame
 
 function conflictOf(defect: Defect, event: DefectEvent, author: Actor): Conflict | undefined {
   if (!mayCorrect(author, defect)) return unseenConflict(defect, event) ?? { reason: 'status' };
-  const isPinned = differingFields(defect, event.changes ?? {}).includes('vehicleId') && staysOnVehicle(defect);
+  const isPinned =
+    differingFields(defect, event.changes ?? {}).includes('vehicleId') && staysOnVehicle(defect);
   return unseenConflict(defect, event) ?? (isPinned ? { reason: 'staysOnVehicle' } : undefined);
 }
 

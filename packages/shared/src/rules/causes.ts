@@ -47,7 +47,12 @@ function faultsInWords(description: string): CommonFault[] {
 }
 
 /** Every fault that someone who reads the defect is told of. */
-export function faultsNamedBy({ fault, causes = [], category, description }: Omit<Described, 'severity'>): CommonFault[] {
+export function faultsNamedBy({
+  fault,
+  causes = [],
+  category,
+  description,
+}: Omit<Described, 'severity'>): CommonFault[] {
   const named = [
     ...causes.map((cause) => cause.fault),
     fault,

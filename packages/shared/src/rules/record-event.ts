@@ -79,7 +79,11 @@ export const mayRecordEvent = (defect: Defect, input: EventInput, context: Event
     isForbiddenAmendment(context.author, defect, eventFrom(defect, input, context))
   );
 
-function effectOf(defect: Defect, event: DefectEvent, { findUser, receivedAt }: EventContext): Partial<Defect> {
+function effectOf(
+  defect: Defect,
+  event: DefectEvent,
+  { findUser, receivedAt }: EventContext,
+): Partial<Defect> {
   const { userId, userName, at, note, repair = null, duplicateOf = null } = event;
   switch (event.action) {
     case 'acknowledge':

@@ -86,7 +86,8 @@ function mayHaveMiscounted(defect: Defect, event: DefectEvent): boolean {
     .pop();
   if (!last || event.action === 'acknowledge') return false;
   // Its reading may have raised the severity on the phone, and found it already raised on the server.
-  if (last.action === 'seen_again') return event.action === 'reject' && last.revision > 0 && last.revision === event.revision;
+  if (last.action === 'seen_again')
+    return event.action === 'reject' && last.revision > 0 && last.revision === event.revision;
   if (last.applied) return false;
   if (last.action === 'reopen') return last.revision + 1 === event.revision;
   // Its resolve did not apply, so the repair that it reopens is someone else's.

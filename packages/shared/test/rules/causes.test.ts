@@ -104,7 +104,10 @@ describe('Tuesday’s reading, arriving after a cut was resolved on Wednesday', 
 
 it('raises a new defect of a reading taken after a repair arrived, though the fitter’s clock ran fast', () => {
   const resolved = repair(found(tread(1), MONDAY), { at: '2027-03-12T12:04:00.000Z' });
-  expect([resolved.resolvedAt, found(tread(1), '2027-03-12T12:02:00.000Z', resolved).status]).toEqual([NOW, 'open']);
+  expect([resolved.resolvedAt, found(tread(1), '2027-03-12T12:02:00.000Z', resolved).status]).toEqual([
+    NOW,
+    'open',
+  ]);
 });
 
 it('raises a new defect where the earlier one was moved to another tyre', () => {

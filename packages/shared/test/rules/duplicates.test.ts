@@ -77,7 +77,10 @@ describe('rejecting a duplicate', () => {
     const reject = (note, defects) => record(cut(), 'reject', { seenEventId: undefined, note, defects });
 
     it.each(['Duplicate of 0AD-PC9', 'same as oadpc9'])('is understood from the reason "%s"', (note) => {
-      expect(reject(note, [original])).toMatchObject([{ duplicateOf: original.id }, { severity: 'critical' }]);
+      expect(reject(note, [original])).toMatchObject([
+        { duplicateOf: original.id },
+        { severity: 'critical' },
+      ]);
       expect(reject(note, [repair(original)])).toMatchObject([{ status: 'open' }]);
     });
 

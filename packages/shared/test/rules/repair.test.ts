@@ -90,7 +90,8 @@ describe('a repair', () => {
 
   it('does not take off again a tyre that an earlier inspection marked as removed', () => {
     const on = inspected(VEHICLE, [{ removed: true }], MONDAY);
-    const takenOff = (raisedAt) => repair(raise({ raisedAt }), { on, repair: NEW_TYRE }).repair.removedTreadMm;
+    const takenOff = (raisedAt) =>
+      repair(raise({ raisedAt }), { on, repair: NEW_TYRE }).repair.removedTreadMm;
     expect([MONDAY, WEDNESDAY].map(takenOff)).toEqual([8, null]);
   });
 

@@ -109,7 +109,9 @@ describe.each([
     const resolved = act(cut, 'resolve', { at: MONDAY });
     const seen = taken(act(resolved, 'reopen', { at: TUESDAY }));
     const statusIfReopenedAt = (time) =>
-      arrive(seen, act(seen, 'reopen', { by: NIGHT_FITTER, seen: resolved, at: wednesday(time) }), ['resolve']).status;
+      arrive(seen, act(seen, 'reopen', { by: NIGHT_FITTER, seen: resolved, at: wednesday(time) }), [
+        'resolve',
+      ]).status;
     expect(['09:30', '10:30'].map(statusIfReopenedAt)).toEqual(['resolved', 'acknowledged']);
   });
 

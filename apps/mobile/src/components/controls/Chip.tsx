@@ -35,8 +35,7 @@ export const Chip = memoControl(function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={label}
-      accessibilityHint={detail ?? undefined}
+      aria-label={detail ? `${label} ${detail}` : label}
       aria-checked={role === 'button' ? undefined : isChosen}
       onPress={() => {
         tapFeedback();

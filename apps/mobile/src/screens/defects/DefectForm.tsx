@@ -37,10 +37,11 @@ export function DefectForm({ route }: ScreenProps<'DefectForm'>): ReactElement {
   const registration = vehicle?.registration ?? draft.registration;
   const isUnlisted = draft.vehicleId === null ? registration !== null : vehicle?.unlisted === true;
   const usualSeverity = fault && fault !== 'other' ? FAULT_DEFAULTS[fault].severity : severity;
-  // A fault brings its category and severity, so one tap mends both.
-  const faultError = errors.category && t('app.defectForm.chooseFault');
-  const severityError = faultError ? undefined : errors.severity?.message;
-  const reason = errors.vehicleId?.message ?? faultError ?? severityError ?? errors.description?.message;
+  // One error at a time, so that each scrolls into view in its turn. A fault brings its category and severity.
+  const vehicleError = errors.vehicleId?.message;
+  const faultError = vehicleError ? undefined : errors.category && t('app.defectForm.chooseFault');
+  const severityError = (vehicleError ?? faultError) ? undefined : errors.severity?.message;
+  const reason = vehicleError ?? faultError ?? severityError ?? errors.description?.message;
   const problem = form.storageError ?? (reason && t('app.defectForm.notReady', { reason }));
 
   return (
@@ -70,7 +71,7 @@ export function DefectForm({ route }: ScreenProps<'DefectForm'>): ReactElement {
         <VehicleChoice
           draft={draft}
           vehicle={vehicle}
-          error={errors.vehicleId?.message}
+          error={vehicleError}
           onChange={(chosen) => void change({ ...chosen, positionCode: null })}
         />
         <FaultChoices

@@ -31,7 +31,14 @@ interface TreadProps {
   onBlur: () => void;
 }
 
-const Tread = memo(function Tread({ index, place, text, onType, onReturn, ...field }: TreadProps): ReactElement {
+const Tread = memo(function Tread({
+  index,
+  place,
+  text,
+  onType,
+  onReturn,
+  ...field
+}: TreadProps): ReactElement {
   const label = t(`app.inspection.across.${place}`);
   return (
     <Column grow>
@@ -40,7 +47,9 @@ const Tread = memo(function Tread({ index, place, text, onType, onReturn, ...fie
         {...field}
         autoFocus={index === 0 && text === ''}
         label={label}
-        aria-label={place === 'all' ? t('app.inspection.treadAll') : t('app.inspection.treadAt', { place: label })}
+        aria-label={
+          place === 'all' ? t('app.inspection.treadAll') : t('app.inspection.treadAt', { place: label })
+        }
         value={text}
         onChangeText={(typed) => onType(index, typed)}
         onSubmitEditing={() => onReturn(index)}
@@ -60,7 +69,14 @@ interface PressureProps {
   onReturn: () => void;
 }
 
-const Pressure = memo(function Pressure({ text, unit, targetKpa, onEdit, onReturn, ...field }: PressureProps): ReactElement {
+const Pressure = memo(function Pressure({
+  text,
+  unit,
+  targetKpa,
+  onEdit,
+  onReturn,
+  ...field
+}: PressureProps): ReactElement {
   return (
     <Row style={styles.top}>
       <Column grow>

@@ -29,7 +29,7 @@ export function createPhotoKeeper(state: WorkspaceState, senderIdle: () => Promi
   const sizes = new Map<string, number>();
   const unavailable = new Set<string>();
   let toDownload: string[] = [];
-  let spareBytesLimit: number = LIMITS.sparePhotoBytes;
+  let spareBytesLimit = LIMITS.sparePhotoBytes;
 
   const isSpare = (id: string): boolean =>
     !storage.isClosed() && work.unread.count() === 0 && !work.ownsPhoto(id);

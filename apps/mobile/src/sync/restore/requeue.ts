@@ -13,7 +13,8 @@ export async function lostPhotoIds(state: WorkspaceState, photoIds: readonly str
   if (photoIds.length === 0) return [];
   const held = await heldPhotoIds(state);
   const lost: string[] = [];
-  for (const id of photoIds) if (!held.has(id) && (await serverLacksPhoto(state.connection.api, id))) lost.push(id);
+  for (const id of photoIds)
+    if (!held.has(id) && (await serverLacksPhoto(state.connection.api, id))) lost.push(id);
   return lost;
 }
 

@@ -1,4 +1,12 @@
-import { faultsNamedBy, isUnresolved, joinCauses, referenceOf, searchKey, type Defect, type DefectCause } from '@fleet-tyres/shared';
+import {
+  faultsNamedBy,
+  isUnresolved,
+  joinCauses,
+  referenceOf,
+  searchKey,
+  type Defect,
+  type DefectCause,
+} from '@fleet-tyres/shared';
 import { groupBy } from 'es-toolkit';
 import { sql, type Kysely } from 'kysely';
 
@@ -58,7 +66,9 @@ async function markAsNews(db: Kysely<unknown>, { defectId, ordinal, revision }: 
   await sql`
     update defect_events set details = '{"worsened":true}' where "defectId" = ${defectId} and ordinal = ${ordinal}
   `.execute(db);
-  await sql`update defects set revision = revision + 1 where id = ${defectId} and revision = ${revision}`.execute(db);
+  await sql`update defects set revision = revision + 1 where id = ${defectId} and revision = ${revision}`.execute(
+    db,
+  );
 }
 
 async function fillIn(db: Kysely<unknown>, defect: Stored, findings: readonly Finding[]): Promise<void> {

@@ -73,7 +73,9 @@ export function fixturesOf({ backend, manage }: Server) {
       return manage(orgId, 'addVehicle', { body });
     },
     storedIds: (orgId) =>
-      ['defects', 'defect_events', 'inspections', 'schedules', 'photos'].flatMap((table) => idsIn(table, orgId)),
+      ['defects', 'defect_events', 'inspections', 'schedules', 'photos'].flatMap((table) =>
+        idsIn(table, orgId),
+      ),
     async stored(orgId, names) {
       const found = {};
       for (const name of names ?? Object.keys(lists)) found[name] = await lists[name](orgId);

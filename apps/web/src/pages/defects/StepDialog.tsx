@@ -47,7 +47,7 @@ export function StepDialog({ action, defect, onClose }: Props): ReactNode {
       ...actionEntrySchema.parse({ action, pressureUnit: settings.pressureUnit }),
       seen: seenOf(defect),
       photo: null,
-    } as StepValues,
+    },
   }));
   // After a lost reply the step can show up in the defect. The form then stays as it was when it was sent.
   const [sentWith, setSentWith] = useState<ActionContext | null>(null);

@@ -1,7 +1,8 @@
 import { LIMITS, t, type VehicleImport } from '@fleet-tyres/shared';
-import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../../api/session';
+import { useSingleMutation } from '../../hooks/useSingleMutation';
 
 export interface ChosenFile {
   /** Tells two choices of one file apart, since it may have been corrected between them. */
@@ -41,7 +42,7 @@ export function useVehicleImport(chosen: ChosenFile | null, fields: Record<strin
     refetchInterval: false,
     gcTime: 0,
   });
-  const importing = useMutation({
+  const importing = useSingleMutation({
     async mutationFn(upload: Parameters<typeof send>) {
       setSizeBefore(await fleetSize());
       return send(...upload);
