@@ -7,7 +7,7 @@ const config = getDefaultConfig(__dirname);
 config.cacheVersion = `${config.cacheVersion} ${process.env.EXPO_PUBLIC_API_URL ?? ''}`;
 
 // The browser build takes its fonts from the folder that scripts/trim-fonts.mts has filled.
-const { TRIMMED_FONTS } = process.env;
+const TRIMMED_FONTS = process.env.TRIMMED_FONTS;
 
 // Metro keeps unused exports, and zod's messages in other languages would be a tenth of the bundle.
 const isZodTranslations = ({ originModulePath }, name) =>

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 
 /** Null when the file or folder is not there. Any other failure is passed on. */
 export const ifPresent = <Result>(reading: Promise<Result>): Promise<Result | null> =>
-  reading.catch((error: NodeJS.ErrnoException) => {
-    if (error.code === 'ENOENT') return null;
+  reading.catch((error: unknown) => {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
     throw error;
   });
 

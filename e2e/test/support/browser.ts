@@ -45,6 +45,8 @@ export async function watchedContext(browser, baseURL, options, problems) {
     ...DESKTOP,
     ...REGION,
     baseURL,
+    // Drawn in software, animations are most of what a test costs.
+    reducedMotion: 'reduce',
     // Requests that a service worker makes or answers would pass a test's routes by.
     serviceWorkers: 'block',
     ...options,

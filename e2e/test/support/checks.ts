@@ -26,8 +26,11 @@ export async function expectAccessible(page) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await settle(page);
-    const { violations } = await page.evaluate(() =>
-      window.axe.run({ resultTypes: ['violations'], iframes: false }),
+    // Only the colours differ in the dark.
+    const rules = colorScheme === 'dark' && { runOnly: ['color-contrast', 'link-in-text-block'] };
+    const { violations } = await page.evaluate(
+      (options) => window.axe.run({ resultTypes: ['violations'], iframes: false, ...options }),
+      rules,
     );
     const findings = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -9,7 +9,6 @@ import {
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { markHeldByWorker } from '../storage/last-holder';
 import { createPlatform } from '../storage/platform';
-import type { Sessions } from '../sync/contract';
 import { createSessions } from '../sync/sessions';
 import { RECORDS_LOCK, RECORDS_WANTED, SENDING_LOCK, STAND_DOWN, TAKE_OVER } from './worker-names';
 

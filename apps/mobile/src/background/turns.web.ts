@@ -46,7 +46,8 @@ export function claimRecords(
 
   async function open(released: AbortSignal): Promise<void> {
     const holder = resumeStorage && (await holderSince(page));
-    if (released.aborted) return;
+    const isReleased = (): boolean => released.aborted;
+    if (isReleased()) return;
     // What this page remembers is out of date, so none of it may be written.
     if (holder) sessions.stop();
     // Another tab may have finished the form that is open here.
@@ -55,7 +56,7 @@ export function claimRecords(
     resumeStorage = null;
     void markHeldBy(page);
     await sessions.start();
-    if (!released.aborted) onWaiting(false);
+    if (!isReleased()) onWaiting(false);
   }
 
   // The tab that the app was installed from is usually still open.

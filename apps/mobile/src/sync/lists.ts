@@ -57,10 +57,9 @@ export const LISTS: { [Name in ListName]: ListOptions<ListRecords[Name], ShownRe
 
 export const LIST_NAMES = Object.keys(LISTS) as ListName[];
 
-/** One thing for each list. The caller names the result's type, which TypeScript cannot infer by key. */
-export const mapLists = <Result extends Record<ListName, unknown>>(
-  make: (name: ListName) => unknown,
-): Result => Object.fromEntries(LIST_NAMES.map((name) => [name, make(name)])) as Result;
+/** One thing for each list. The caller asserts the result's type, which TypeScript cannot infer by key. */
+export const mapLists = (make: (name: ListName) => unknown): Record<ListName, unknown> =>
+  Object.fromEntries(LIST_NAMES.map((name) => [name, make(name)])) as Record<ListName, unknown>;
 
 /** What one reply says of the lists. `asOf` is the server's change counter, where the reply gives it. */
 export type ServerChanges = { asOf?: number } & ListsChanges;

@@ -15,21 +15,21 @@ export interface KeyValueStore {
 /** Photos that the phone must keep, by owner and id. No URI is ever stored, since folders move. */
 export interface PhotoFiles {
   /** Moves a prepared JPEG out of the cache. Afterwards it is there whole, or the call has rejected. */
-  keep(userId: string, photoId: string, temporaryUri: string): Promise<void>;
+  keep: (userId: string, photoId: string, temporaryUri: string) => Promise<void>;
   /** Stores a downloaded photo, whole or not at all. */
-  save(userId: string, photoId: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  save: (userId: string, photoId: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
   /** The server has this photo too, so the system may now delete it, and leaves it out of backups. */
-  markSpare(userId: string, photoId: string): Promise<void>;
+  markSpare: (userId: string, photoId: string) => Promise<void>;
   /** In bytes. 0 if the file is gone. */
-  sizeOf(userId: string, photoId: string): Promise<number>;
+  sizeOf: (userId: string, photoId: string) => Promise<number>;
   /** For upload. Null if the file is gone. */
-  read(userId: string, photoId: string): Promise<PhotoFile | null>;
+  read: (userId: string, photoId: string) => Promise<PhotoFile | null>;
   /** For display. Null if the file is gone. */
-  displayUri(userId: string, photoId: string): Promise<string | null>;
-  copy(fromUserId: string, toUserId: string, photoId: string): Promise<void>;
+  displayUri: (userId: string, photoId: string) => Promise<string | null>;
+  copy: (fromUserId: string, toUserId: string, photoId: string) => Promise<void>;
   /** Succeeds if the file is already gone. */
-  remove(userId: string, photoId: string): Promise<void>;
-  list(userId: string): Promise<string[]>;
+  remove: (userId: string, photoId: string) => Promise<void>;
+  list: (userId: string) => Promise<string[]>;
 }
 
 export interface Tokens {

@@ -6,10 +6,9 @@ import type { Origin } from './store/cache';
 function mergeList<Name extends ListName>(
   caches: Caches,
   name: Name,
-  lists: ListsChanges,
+  changes: ListsChanges[Name],
   origin: Origin,
 ): void {
-  const changes = lists[name];
   if (changes) caches[name].merge(changes, origin);
 }
 
@@ -29,6 +28,6 @@ export async function storeServerChanges(
   // After a restore, the copies about to be replaced may hold the only record of this user's actions.
   const defects = lists.defects?.items.filter(({ id }) => !caches.defects.hasNewerCopy(id, origin));
   if (defects) await requeueLostEvents(state, defects);
-  for (const name of names) mergeList(caches, name, lists, origin);
+  for (const name of names) mergeList(caches, name, lists[name], origin);
   for (const name of names) await caches[name].write();
 }

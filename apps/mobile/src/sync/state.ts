@@ -55,9 +55,9 @@ export async function openState({
   const now = (): number => platform.clock.now() + userRecords.profile.get().clockOffsetMs;
   const onDamage = (): void =>
     void userRecords.addNotice({ id: 'lists', kind: 'unreadableRecord', message: t('outbox.damagedLists') });
-  const caches = mapLists<Caches>((name) =>
+  const caches = mapLists((name) =>
     createCache<{ id: string }>(storage, { ...LISTS[name], name }, onDamage),
-  );
+  ) as Caches;
   const outbox = new Outbox(me);
   const work = createUnsentWork(storage, outbox, userRecords, platform.photos);
   const connection = createConnection(platform, userId, closing.signal, onRemoved);

@@ -7,6 +7,7 @@ const requests = [];
 class RecordedRequest {
   headers = {};
   onerror;
+  addEventListener = () => undefined;
   open = (method, url) => Object.assign(this, { method, url });
   setRequestHeader = (name, value) => (this.headers[name.toLowerCase()] = value);
   send(body) {

@@ -28,6 +28,20 @@ async function setUp() {
   return { orgId: organisation.id, inspectionOf: yard.inspectionOf, stores, from: backend.snapshot() };
 }
 
+/** No history changes these lists, and asking for them again and again would be half of a long run. */
+const FIXED_LISTS = ['listDepots', 'listUsers', 'scheduleFeed'];
+const fixedReplies = new Map();
+
+const askingOnce = (connect, phone: number) => (token) => {
+  const client = connect(token);
+  const once = (name: string) => async (input) => {
+    const key = `${phone} ${name}`;
+    if (!fixedReplies.has(key)) fixedReplies.set(key, await client[name](input));
+    return fixedReplies.get(key);
+  };
+  return { ...client, ...Object.fromEntries(FIXED_LISTS.map((name) => [name, once(name)])) };
+};
+
 let template: ReturnType<typeof setUp>;
 
 export async function createDepot() {
@@ -45,11 +59,12 @@ export async function createDepot() {
     claim: (_capture, save) => save(),
   };
 
-  async function launch({ records, keychain }) {
+  async function launch(index: number) {
+    const { records, keychain } = stores[index];
     const link = backend.link();
     // With no timers, a phone sends and pulls only when it is told to.
     const platform = createMemoryPlatform({
-      connect: link.connect,
+      connect: askingOnce(link.connect, index),
       clock: { ...clock, after: () => () => {} },
       newId,
     });
@@ -74,7 +89,7 @@ export async function createDepot() {
     clock,
     oracle,
     phones,
-    phone: async (index: number) => (phones[index] ??= await launch(stores[index])),
+    phone: async (index: number) => (phones[index] ??= await launch(index)),
     stored: () => backend.stored(orgId, ['defects', 'inspections']),
   };
 }

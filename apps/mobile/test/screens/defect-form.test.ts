@@ -87,9 +87,12 @@ describe('the form', () => {
 
   it('names what is missing, and sends nothing', async () => {
     await tap('Report defect', 'Send');
-    expect(alerts()).toEqual(['Choose a vehicle', 'Choose what is wrong', 'Not sent: Choose a vehicle']);
+    expect(alerts()).toEqual(['Choose a vehicle', 'Not sent: Choose a vehicle']);
 
-    await tap('AB12CDE', 'Cut');
+    await tap('AB12CDE');
+    expect(alerts()).toEqual(['Choose what is wrong', 'Not sent: Choose what is wrong']);
+
+    await tap('Cut');
     expect(alerts()).toEqual([]);
     expect(stored().defects).toEqual([]);
   });

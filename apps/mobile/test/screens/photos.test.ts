@@ -3,6 +3,7 @@ import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { phone } from '../support/phone';
 import {
   addDefect,
+  addNote,
   addPhoto,
   addVehicle,
   alerts,
@@ -250,7 +251,7 @@ describe('from the server', () => {
   it('keeps the same source while the screen redraws, so that it is not fetched again', async () => {
     await tap('AB12CDE');
     const first = shown();
-    await tap('Acknowledge');
+    await addNote('Seen');
 
     expect(shown()).toBe(first);
   });

@@ -40,7 +40,7 @@ export function connectionOver(client: pg.PoolClient): Connection {
       // This is how a commit is answered when a work has swallowed one of its own failures.
       ({ command }) =>
         statement === 'commit' && command !== 'COMMIT' ? new Error('The write was rolled back') : null,
-      (error: Error) => error,
+      (error: unknown) => error as Error,
     );
     unconfirmed.push(outcome);
   }

@@ -35,7 +35,7 @@ const LONGEST_CELL = 100;
 
 /** A cell as text. Exporters write ="004" to keep the zeros. */
 export const textOf = (cell: Cell): string =>
-  (cell instanceof Date ? (cell.toJSON() ?? '').slice(0, 10) : String(cell ?? ''))
+  (cell instanceof Date ? ((cell.toJSON() as string | null) ?? '').slice(0, 10) : String(cell ?? ''))
     .trim()
     .slice(0, LONGEST_CELL)
     .normalize('NFKC')

@@ -47,7 +47,9 @@ export function pullFeed<Name extends FeedName>(
     if (given && !isLost)
       from = given.role === role ? given : { ...start, baseline: Math.max(0, given.seq - 1) };
 
-    const entries = await FEED_SOURCES[name](scope.db, caller.user, {
+    // Most pulls find that nothing in the organisation has changed.
+    const isUpToDate = from.seq === head && !from.id;
+    const entries = isUpToDate ? [] : await FEED_SOURCES[name](scope.db, caller.user, {
       after: from.id ? [from.seq, from.id] : [from.seq + 1, ''],
       limit: limit + 1,
       baseline: from.baseline,

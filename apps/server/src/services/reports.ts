@@ -42,7 +42,7 @@ async function esgDuring({ db, orgId }: Scope, span: Span, vehicles: ServiceReco
   const listed = new Set(vehicles.map(({ id }) => id));
   const removals = await removalsBetween(db, orgId, span.from, span.to);
   const treads = removals.flatMap(({ vehicleId, treadMm }) =>
-    listed.has(vehicleId) && treadMm !== null ? treadMm : [],
+    listed.has(vehicleId) ? treadMm : [],
   );
   return esgOf(await readingsDuring(db, orgId, span), treads);
 }

@@ -16,7 +16,7 @@ import type {
 } from '@fleet-tyres/shared';
 import type { Attempt, Fault, FaultFilter } from './faults';
 
-export type Member = User & { email: string };
+type Member = User & { email: string };
 
 /** One phone's connection, with faults of its own. */
 export interface Link {

@@ -6,9 +6,10 @@ const PAUSE_MS = { changed: 250, unchanged: 1000, failed: 4000 };
 
 async function holdRequests(announce: () => void, signal: AbortSignal): Promise<void> {
   let since: string | undefined;
-  while (!signal.aborted) {
+  const isWanted = (): boolean => !signal.aborted;
+  while (isWanted()) {
     const reply = await api.waitForChange({ query: { since } }).catch(() => null);
-    if (since && reply?.changed && !signal.aborted) announce();
+    if (since && reply?.changed && isWanted()) announce();
     since = reply?.marker ?? since;
     await delay(PAUSE_MS[reply ? (reply.changed ? 'changed' : 'unchanged') : 'failed']);
   }

@@ -12,6 +12,8 @@ const SIZES = matchMedia('(pointer: coarse)').matches
   ? { fontSize: 16, controlHeight: 44 }
   : { fontSize: 15, controlHeight: 36 };
 
+const HAS_MOTION = !matchMedia('(prefers-reduced-motion: reduce)').matches;
+
 function watchScheme(listener: () => void): () => void {
   darkQuery.addEventListener('change', listener);
   return () => darkQuery.removeEventListener('change', listener);
@@ -46,6 +48,7 @@ function themeOf(scheme: keyof typeof PALETTES): ThemeConfig {
     token: {
       fontFamily: 'Nunito, system-ui, sans-serif',
       ...SIZES,
+      motion: HAS_MOTION,
       fontWeightStrong: 700,
       borderRadius: 8,
       borderRadiusLG: 12,
@@ -82,6 +85,7 @@ export function Appearance({ children }: { children: ReactNode }): ReactNode {
       theme={THEMES[scheme]}
       locale={british}
       button={BUTTONS}
+      wave={{ disabled: !HAS_MOTION }}
       renderEmpty={() => t('portal.noOptions')}
     >
       <style>{variablesOf(PALETTES[scheme])}</style>

@@ -99,4 +99,4 @@ export function checkAsNote(entry: ActionEntry, findVehicle: ActionContext['find
 export const isWorthKeeping = (entry: ActionEntry): boolean =>
   [entry.note, entry.tread, entry.pressure, entry.removedTread, entry.dateCode].some((text) => text.trim()) ||
   entry.photoIds.length + entry.phrases.length > 0 ||
-  Object.values(entry.changes).some((value) => value !== undefined);
+  Object.values<unknown>(entry.changes).some((value) => value !== undefined);

@@ -10,6 +10,6 @@ export const listSchema = <Item extends z.ZodType>(
   max: number,
 ): z.ZodType<z.output<Item>[], z.input<Item>[]> =>
   z.preprocess(
-    (list: z.input<Item>[]) => (Array.isArray(list) ? list.slice(0, max + 1) : list),
+    (list: unknown) => (Array.isArray(list) ? list.slice(0, max + 1) : list),
     z.array(item).max(max, t('invalid.tooMany', { max })),
-  );
+  ) as z.ZodType<z.output<Item>[], z.input<Item>[]>;

@@ -25,7 +25,8 @@ const jsonSchema = z.string().transform((text, context): unknown => {
 const typedTargetSchema = z.string().transform((text, context) => {
   const { value, error } = readNumber(text, likelyTargetSchema('kPa'));
   if (error) context.addIssue(error);
-  return value ?? z.NEVER;
+  if (value === null) return z.NEVER;
+  return value;
 });
 
 /** The text fields of the form. The type, layout, target and depot are for rows that lack them. */

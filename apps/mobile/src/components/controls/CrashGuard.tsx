@@ -7,7 +7,7 @@ import { Placeholder } from './Placeholder';
 
 function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
-    <ScrollView role="alert" contentContainerStyle={styles.page}>
+    <ScrollView role="alert" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
       <Placeholder
         icon="alert-circle-outline"
         title={t('app.crash.title')}

@@ -25,7 +25,7 @@ export function Unpinned({ children }: { children: ReactNode }): ReactElement {
 }
 
 function enlarged(style: StyleProp<TextStyle>, most = Infinity): StyleProp<TextStyle> {
-  const { fontSize = 0, lineHeight = 0 } = StyleSheet.flatten(style) ?? {};
+  const { fontSize = 0, lineHeight = 0 } = StyleSheet.flatten([style]);
   const scale = Math.min(OWN_TEXT_SCALE, most);
   return [style, { fontSize: fontSize * scale, lineHeight: lineHeight * scale }];
 }

@@ -82,21 +82,21 @@ export function createPuller(state: WorkspaceState, onPulled: (followsFailure: b
   async function pruneOld({ user, serverTime }: Me): Promise<void> {
     const oldest = new Date(Date.parse(serverTime) - LIMITS.closedRecordDays * DAY_MS).toISOString();
     const isInUse = (id: string): boolean => lookedUp.has(id) || outbox.providers(`defect/${id}`).length > 0;
-    const pruneClosed = <Name extends ListName>(name: Name): Promise<void> =>
+    const pruneClosed = <Name extends ListName>(name: Name, { closedAt }: (typeof LISTS)[Name]): Promise<void> =>
       prune(name, (item) => {
-        const closedAt = LISTS[name].closedAt?.(item);
-        return closedAt != null && closedAt < oldest.slice(0, closedAt.length) && !isInUse(item.id);
+        const closed = closedAt?.(item);
+        return closed != null && closed < oldest.slice(0, closed.length) && !isInUse(item.id);
       });
-    for (const name of LIST_NAMES) if (LISTS[name].closedAt) await pruneClosed(name);
+    for (const name of LIST_NAMES) if (LISTS[name].closedAt) await pruneClosed(name, LISTS[name]);
     await prune('defects', (defect) => !canSeeDefect(user, defect) && !isInUse(defect.id));
   }
 
   /** A list that the server answers wrongly does not stop the others. Resolves with whether all of them came. */
   async function pullAll(): Promise<boolean> {
-    let isComplete = true;
+    const failures: unknown[] = [];
     const carryOn = (error: unknown): void => {
       if (error instanceof ApiError && !('status' in error.problem)) throw error;
-      isComplete = false;
+      failures.push(error);
     };
     const me = await pullMe();
     await Promise.all([
@@ -104,7 +104,7 @@ export function createPuller(state: WorkspaceState, onPulled: (followsFailure: b
       pullWholeList('users', (after) => api.listUsers({ query: { after } })).catch(carryOn),
     ]);
     for (const follow of feeds) await follow(me.user.role).catch(carryOn);
-    if (!isComplete) return false;
+    if (failures.length > 0) return false;
     await pruneOld(me);
     await userRecords.profile.saveBestEffort((held) => ({ ...held, lastSyncAt: state.now() }));
     return true;

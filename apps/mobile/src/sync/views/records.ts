@@ -42,20 +42,20 @@ export function createRecordViews({ caches, outbox, me, userRecords }: Workspace
     },
     catchUp: () => stale.forEach(preview),
   };
-  const views = mapLists<Record<ListName, View<AnyRecord>>>((name) =>
+  const views = mapLists((name) =>
     // Each cache goes with its own list's options, which TypeScript cannot see across a union of names.
     createView(
       caches[name] as unknown as Cache<AnyRecord>,
       LISTS[name] as unknown as ListOptions<AnyRecord>,
       previewer,
     ),
-  );
+  ) as Record<ListName, View<AnyRecord>>;
 
   function preview(vehicleId: string): void {
     const { vehicleIds, entries } = linkedWork(outbox, vehicleId);
-    const lists = mapLists<PreviewLists & Record<ListName, { commit: () => void }>>((name) =>
+    const lists = mapLists((name) =>
       views[name].startPreview(vehicleIds),
-    );
+    ) as PreviewLists & Record<ListName, { commit: () => void }>;
     const shared = { ...lists, vehicleIds, me: me() };
     for (const entry of entries) {
       const { item } = entry;
@@ -88,5 +88,5 @@ export function createRecordViews({ caches, outbox, me, userRecords }: Workspace
     if (mustNotifyAll) notifyAll();
   });
 
-  return mapLists<RecordLists>((name) => views[name].records);
+  return mapLists((name) => views[name].records) as RecordLists;
 }

@@ -124,9 +124,6 @@ export async function saveSchedules(
   }
 }
 
-export const updateSchedule = (db: Queries, schedule: Schedule, stamp: Stamp): Promise<void> =>
-  saveSchedules(db, [schedule], stamp);
-
 export async function reassignOpenSchedules(
   db: Queries,
   { from, to }: { from: string; to: string },

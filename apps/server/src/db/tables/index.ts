@@ -11,7 +11,7 @@ import type { ScheduleTables } from './schedules';
 import type { SignInTables } from './sign-in';
 import type { VehicleTables } from './vehicles';
 
-export { flag, fromJson, type Flag } from './columns';
+export { flag, fromJson } from './columns';
 export type { Topic } from './mail';
 
 export interface Tables

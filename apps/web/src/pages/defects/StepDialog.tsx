@@ -65,11 +65,12 @@ export function StepDialog({ action, defect, onClose }: Props): ReactNode {
     const { fields, errors } = check(withPhoto(values));
     for (const [field, message] of Object.entries<string>(errors))
       issues.push({ code: 'custom', input: values, path: [field], message });
-    return fields ?? z.NEVER;
+    if (!fields) return z.NEVER;
+    return fields;
   });
 
   return (
-    <FormDialog
+    <FormDialog<StepValues, z.output<typeof schema>>
       title={name}
       confirm={isOvertaken ? t('workshop.closed.send') : name}
       width={600}
