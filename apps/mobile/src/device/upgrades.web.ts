@@ -1,6 +1,9 @@
 /** The service worker stores a new release whole, beside the one in use. This decides when to change over. */
 import { STAND_DOWN, TAKE_OVER } from '../background/worker-names';
 
+const ASK_AGAIN_MS = 2000;
+
+let nextAsking: ReturnType<typeof setTimeout> | undefined;
 let holds = 0;
 let hasBeenTouched = false;
 let isOutOfDate = false;
@@ -19,6 +22,9 @@ async function upgradeIfIdle(): Promise<void> {
   if (!waiting) return;
   active?.postMessage(STAND_DOWN);
   waiting.postMessage(TAKE_OVER);
+  // A sync event can wake the old worker again, which then keeps the new one waiting for minutes.
+  clearTimeout(nextAsking);
+  nextAsking = setTimeout(() => void upgradeIfIdle(), ASK_AGAIN_MS);
 }
 
 async function download(): Promise<void> {

@@ -1,6 +1,6 @@
 /** What people do to vehicles, schedules and the outbox in a random history. */
 import { settle } from '../sync/support/manual-clock';
-import { signIn, unlessRefused } from './upsets';
+import { isSignedIn, signIn, unlessRefused } from './upsets';
 import { pick } from './work';
 
 export const CHORES = {
@@ -42,10 +42,13 @@ export const CHORES = {
     await phone.sessions.signOut();
     phone.link.clearFaults();
     await signIn(phone, yard.manager);
-    for (const { userId, adoptableDefects, adoptableExtras } of phone.app.stranded.get()) {
+    // A later step may have had its turn meanwhile.
+    if (!isSignedIn(phone)) return;
+    const { app } = phone;
+    for (const { userId, adoptableDefects, adoptableExtras } of app.stranded.get()) {
       if (adoptableDefects + adoptableExtras === 0) continue;
       ledger.adopting(phone, userId, yard.manager);
-      await phone.app.adoptDefects(userId);
+      await app.adoptDefects(userId);
       await settle();
     }
   },

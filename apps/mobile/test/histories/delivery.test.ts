@@ -7,14 +7,11 @@ import * as promises from './delivery-promises';
 import { createLedger, hasUsed } from './ledger';
 import { testHistories } from './run';
 import { createOracle } from './safety-oracle';
-import { UPSETS, signIn } from './upsets';
+import { UPSETS, isSignedIn, signIn } from './upsets';
 import { WORK, sceneOf } from './work';
 
 const STEPS = { ...WORK, ...CHORES, ...UPSETS };
 const STEP_MS = 10;
-
-const isSignedIn = (phone): boolean =>
-  !phone.platform.isDead() && phone.sessions.state.get().kind === 'signedIn';
 
 async function createWorld() {
   const yard = createYard();
@@ -86,6 +83,23 @@ async function everyoneReturns({ phones, members }, then?) {
   }
 }
 
+/**
+ * Two kinds of action are refused for good, and wait with their reason until they are discarded. One is on an
+ * automatic defect that a restore undid, whose reading then joined another. The other corrects an adopted report.
+ */
+async function discardOrphans({ yard, ledger }, phone) {
+  for (const { id, state, defectId } of phone.app.outbox.get()) {
+    const isThere = phone.app.outbox.get().some((entry) => entry.id === id);
+    if (state !== 'failed' || id === defectId || !defectId || !isThere) continue;
+    const report = ledger.claims.find((claim) => claim.id === defectId);
+    const isOrphan = report ? report.authorIds.length > 1 : ledger.restores() > 0 && !yard.defect(defectId);
+    if (!isOrphan) continue;
+    ledger.discarding(phone, id);
+    await phone.app.discard(id);
+    await settle();
+  }
+}
+
 async function endEveryFault(world) {
   const { yard, phones, poisoned, ledger } = world;
   for (const phone of phones) {
@@ -102,9 +116,12 @@ async function endEveryFault(world) {
   // One person's actions wait for a record that another has yet to give back.
   if (ledger.restores() > 0) for (let round = 0; round < 2; round += 1) await everyoneReturns(world);
   const poisonedIds = () => poisoned.map(({ id }) => id());
-  await everyoneReturns(world, (phone) => promises.onlyDependantsWait(phone, poisonedIds()));
+  await everyoneReturns(world, async (phone) => {
+    await discardOrphans(world, phone);
+    promises.onlyDependantsWait(phone, poisonedIds());
+  });
   yard.backend.clearFaults();
-  if (poisoned.length > 0) await everyoneReturns(world);
+  if (poisoned.length > 0) await everyoneReturns(world, (phone) => discardOrphans(world, phone));
 }
 
 async function play(history) {

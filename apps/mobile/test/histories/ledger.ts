@@ -66,12 +66,17 @@ export function createLedger(phones, idsOnServer: () => Set<string>) {
         if (idsOf(claim).some((id) => left.includes(id))) claim.authorIds.push(manager.id);
     },
 
-    /** Phones give back faults and the work on them, but not schedules. */
+    /** Phones give back faults and the work on them. They give no schedule, nor a note on a defect that has left them. */
     restored() {
       restores += 1;
       const kept = idsOnServer();
-      for (const { kind, id } of claims)
-        if (kind === 'schedule' && arrived.has(id) && !kept.has(id)) givenUp.add(id);
+      const isHeld = ({ phone, id, authorIds }) =>
+        [...phone.platform.records].some(
+          ([key, text]) => authorIds.includes(key.split('/')[1]) && text.includes(id),
+        );
+      for (const claim of claims.filter(({ id }) => arrived.has(id) && !kept.has(id)))
+        if (claim.kind === 'schedule' || (claim.kind === 'event' && !isHeld(claim)))
+          for (const id of idsOf(claim)) givenUp.add(id);
     },
     restores: () => restores,
   };

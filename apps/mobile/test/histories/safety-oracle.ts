@@ -94,7 +94,12 @@ export function createOracle(trueTime: () => number) {
       if (knowing.some(closes) || applied.some((decision) => mends(decision, fault))) return true;
 
       const { status, severity, registration } = fault.chain.at(-1);
-      const lowered = knowing.filter(({ changes, shown }) => RANK[changes?.severity] < RANK[shown.severity]);
+      // Someone's own earlier word may have been on another phone than the one that they now look at.
+      const lowered = knowing.filter(
+        ({ changes, shown, userId, at }) =>
+          changes?.severity &&
+          (RANK[changes.severity] < RANK[shown.severity] || (userId === fault.userId && at > fault.at)),
+      );
       const least = Math.min(RANK[fault.severity], ...lowered.map(({ changes }) => RANK[changes.severity]));
       const isOnVehicle =
         (fault.registration ?? registration) === registration ||

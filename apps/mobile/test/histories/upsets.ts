@@ -1,5 +1,5 @@
 /** What goes wrong in a random history. No step waits for a phone, which may be dead. */
-import { isRefusal } from '@fleet-tyres/shared';
+import { ApiError, isRefusal } from '@fleet-tyres/shared';
 import { answer, foreign } from '../sync/support/samples';
 import { pick } from './work';
 
@@ -33,10 +33,14 @@ export const unlessRefused =
     if (!codes.some((code) => isRefusal(error, code))) throw error;
   };
 
+/** Only a fault of the link may stop it. */
 export const signIn = (phone, user) =>
   phone.signIn(user).catch((error) => {
-    if (error.problem?.kind !== 'network') throw error;
+    if (!(error instanceof ApiError) || isRefusal(error)) unlessRefused('unavailable', 'rate_limited')(error);
   });
+
+export const isSignedIn = (phone): boolean =>
+  !phone.platform.isDead() && phone.sessions.state.get().kind === 'signedIn';
 
 export const UPSETS = {
   fault: ({ phone }, a, b, c) =>
@@ -78,6 +82,7 @@ export const UPSETS = {
   },
   backUp: ({ yard, backups }) => void backups.push(yard.backend.snapshot()),
   restore({ yard, backups, ledger }) {
+    ledger.noteArrivals();
     yard.backend.restore(backups.at(-1));
     yard.backend.revokeSessions();
     ledger.restored();

@@ -49,12 +49,14 @@ export function pullFeed<Name extends FeedName>(
 
     // Most pulls find that nothing in the organisation has changed.
     const isUpToDate = from.seq === head && !from.id;
-    const entries = isUpToDate ? [] : await FEED_SOURCES[name](scope.db, caller.user, {
-      after: from.id ? [from.seq, from.id] : [from.seq + 1, ''],
-      limit: limit + 1,
-      baseline: from.baseline,
-      closedSince: heldSince(caller.backend.now()),
-    });
+    const entries = isUpToDate
+      ? []
+      : await FEED_SOURCES[name](scope.db, caller.user, {
+          after: from.id ? [from.seq, from.id] : [from.seq + 1, ''],
+          limit: limit + 1,
+          baseline: from.baseline,
+          closedSince: heldSince(caller.backend.now()),
+        });
     const page = entries.slice(0, limit);
     const last = entries.length > limit ? page.at(-1) : undefined;
     return {

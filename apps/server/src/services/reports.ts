@@ -41,9 +41,7 @@ function asOn(day: string, { absences, ...vehicle }: ServiceRecord): MonthFacts[
 async function esgDuring({ db, orgId }: Scope, span: Span, vehicles: ServiceRecord[]): Promise<Esg> {
   const listed = new Set(vehicles.map(({ id }) => id));
   const removals = await removalsBetween(db, orgId, span.from, span.to);
-  const treads = removals.flatMap(({ vehicleId, treadMm }) =>
-    listed.has(vehicleId) ? treadMm : [],
-  );
+  const treads = removals.flatMap(({ vehicleId, treadMm }) => (listed.has(vehicleId) ? treadMm : []));
   return esgOf(await readingsDuring(db, orgId, span), treads);
 }
 

@@ -114,7 +114,9 @@ export function useCheckedForm<Values extends object, Checked>(
     const corrected = unanswered.current.flatMap((earlier) => differingKeys(earlier, values));
     const changed = new Set([...editedFields(), ...corrected]);
     return {
-      changes: pickBy(checked as Record<string, unknown>, (_value, field) => changed.has(field)) as Partial<Checked>,
+      changes: pickBy(checked as Record<string, unknown>, (_value, field) =>
+        changed.has(field),
+      ) as Partial<Checked>,
       isCorrection: corrected.length > 0,
     };
   }

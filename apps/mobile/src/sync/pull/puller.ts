@@ -82,7 +82,10 @@ export function createPuller(state: WorkspaceState, onPulled: (followsFailure: b
   async function pruneOld({ user, serverTime }: Me): Promise<void> {
     const oldest = new Date(Date.parse(serverTime) - LIMITS.closedRecordDays * DAY_MS).toISOString();
     const isInUse = (id: string): boolean => lookedUp.has(id) || outbox.providers(`defect/${id}`).length > 0;
-    const pruneClosed = <Name extends ListName>(name: Name, { closedAt }: (typeof LISTS)[Name]): Promise<void> =>
+    const pruneClosed = <Name extends ListName>(
+      name: Name,
+      { closedAt }: (typeof LISTS)[Name],
+    ): Promise<void> =>
       prune(name, (item) => {
         const closed = closedAt?.(item);
         return closed != null && closed < oldest.slice(0, closed.length) && !isInUse(item.id);

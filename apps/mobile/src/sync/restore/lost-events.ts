@@ -1,5 +1,6 @@
 /** A history only grows. So one that lacks an event that the server had confirmed comes from a backup. */
 import {
+  AMENDABLE_FIELDS,
   acknowledgeBefore,
   defectHeadline,
   eventInputSchema,
@@ -39,6 +40,13 @@ function inputOf(event: DefectEvent, mayApply: boolean, { rings }: Defect): Even
   return eventInputSchema.safeParse({ ...fields, at: event.originalAt ?? event.at, rings: own }).data;
 }
 
+/** A report comes back as it now stands, so a correction that a later one replaced would only undo that. */
+const lastingChanges = ({ changes = {} }: DefectEvent, held: Defect): NonNullable<DefectEvent['changes']> =>
+  pick(
+    changes,
+    AMENDABLE_FIELDS.filter((field) => field in changes && changes[field] === held[field]),
+  );
+
 /** This user's events that the phone's copy has and the server's lacks, in order. */
 export async function lostEventItems(
   state: WorkspaceState,
@@ -65,9 +73,9 @@ export async function lostEventItems(
   const items: { at: string; item: NewOutboxItem }[] = [];
   for (const event of missing) {
     const lost = await lostPhotoIds(state, event.photoIds);
-    const mayApply = event.applied && !isUndoneElsewhere(event);
-    // Of a correction that applied in part, only the rise in severity did.
-    const changes = event.conflict ? pick(event.changes ?? {}, ['severity']) : event.changes;
+    const changes = lastingChanges(event, held);
+    const isOutdated = event.action === 'amend' && Object.keys(changes).length === 0;
+    const mayApply = event.applied && !isOutdated && !isUndoneElsewhere(event);
     const input = inputOf({ ...event, changes, photoIds: difference(event.photoIds, lost) }, mayApply, held);
     const first = input && !isAcknowledged && acknowledgeBefore(input, onServer ?? { status: 'open' });
     const add = (item: NewOutboxItem): number => items.push({ at: event.at, item });

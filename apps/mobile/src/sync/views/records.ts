@@ -53,9 +53,8 @@ export function createRecordViews({ caches, outbox, me, userRecords }: Workspace
 
   function preview(vehicleId: string): void {
     const { vehicleIds, entries } = linkedWork(outbox, vehicleId);
-    const lists = mapLists((name) =>
-      views[name].startPreview(vehicleIds),
-    ) as PreviewLists & Record<ListName, { commit: () => void }>;
+    const lists = mapLists((name) => views[name].startPreview(vehicleIds)) as PreviewLists &
+      Record<ListName, { commit: () => void }>;
     const shared = { ...lists, vehicleIds, me: me() };
     for (const entry of entries) {
       const { item } = entry;
