@@ -2,18 +2,15 @@
  * Holds requests until their organisation changes. One query a tick reads the change counters of all who
  * wait, so a change made by another process is seen as soon as one of our own.
  */
-import { performance } from 'node:perf_hooks';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { CallArguments, CallReply, User } from '@fleet-tyres/shared';
 import { feedHead, feedHeads } from '../db/queries/organisations';
 import type { Backend } from './backend';
+import { createTurns } from './turns';
 
 const LOOK_EVERY_MS = 100;
-
-// Everyone who is answered pulls. So a crowd is answered a few at a time, leaving the server free for reports.
-const ANSWERS_AT_ONCE = 4;
-const BUSY_SHARE = 0.4;
-const LONGEST_PAUSE_MS = 50;
+/** Everyone who is answered pulls. Above this many phones, they take turns at both. */
+const CROWD = 100;
 
 interface Waiter {
   user: User;
@@ -27,39 +24,23 @@ export interface ChangeWatch {
     user: User,
     query: CallArguments<'waitForChange'>['query'],
   ): Promise<CallReply<'waitForChange'>>;
+  /** Resolves at once, unless a crowd is connected. */
+  waitForTurn(user: User): Promise<void>;
   /** Answers every held request, and holds no more. */
   close(): void;
 }
 
 const markerOf = ({ epoch, seq }: { epoch: string; seq: number }): string => `${epoch}.${seq}`;
 
-async function pauseWhileBusy(): Promise<void> {
-  const start = performance.eventLoopUtilization();
-  for (;;) {
-    await sleep(2);
-    const { utilization, active, idle } = performance.eventLoopUtilization(start);
-    if (utilization < BUSY_SHARE || active + idle > LONGEST_PAUSE_MS) return;
-  }
-}
-
 export function watchChanges({ db }: Backend): ChangeWatch {
+  const held = new Set<Waiter>();
   const upToDate = new Set<Waiter>();
-  const behind = { workshop: new Set<Waiter>(), inspectors: new Set<Waiter>() };
-  const queueOf = ({ role }: User): Set<Waiter> =>
-    role === 'inspector' ? behind.inspectors : behind.workshop;
-  let [isLooking, isAnswering, isClosed] = [false, false, false];
+  const turns = createTurns();
+  let [isLooking, isClosed] = [false, false];
 
-  async function answerThoseBehind(): Promise<void> {
-    if (isAnswering) return;
-    isAnswering = true;
-    for (let count = 1; ; count += 1) {
-      const [next] = behind.workshop.size > 0 ? behind.workshop : behind.inspectors;
-      if (!next) break;
-      next.answer();
-      if (count % ANSWERS_AT_ONCE === 0) await pauseWhileBusy();
-    }
-    isAnswering = false;
-  }
+  const waitForTurn = async (user: User): Promise<void> =>
+    held.size + turns.waiting() > CROWD ? turns.waitFor(user) : undefined;
+  const answerInTurn = ({ user, answer }: Waiter): void => void waitForTurn(user).then(answer);
 
   async function look(): Promise<void> {
     const waiters = [...upToDate];
@@ -70,9 +51,8 @@ export function watchChanges({ db }: Backend): ChangeWatch {
       const marker = markers.get(waiter.user.orgId) ?? '';
       if (marker === waiter.marker || !upToDate.delete(waiter)) continue;
       waiter.marker = marker;
-      queueOf(waiter.user).add(waiter);
+      answerInTurn(waiter);
     }
-    void answerThoseBehind();
   }
 
   async function keepLooking(): Promise<void> {
@@ -94,11 +74,13 @@ export function watchChanges({ db }: Backend): ChangeWatch {
       function answer(): void {
         clearTimeout(timer);
         upToDate.delete(waiter);
-        queueOf(user).delete(waiter);
+        held.delete(waiter);
         resolve(waiter.marker);
       }
-      (isBehind ? queueOf(user) : upToDate).add(waiter);
-      void (isBehind ? answerThoseBehind() : keepLooking());
+      held.add(waiter);
+      if (isBehind) return answerInTurn(waiter);
+      upToDate.add(waiter);
+      void keepLooking();
     });
 
   return {
@@ -107,9 +89,10 @@ export function watchChanges({ db }: Backend): ChangeWatch {
       if (wait > 0 && !isClosed) marker = await hold(user, marker, marker !== since, wait * 1000);
       return { marker, changed: marker !== since };
     },
+    waitForTurn,
     close() {
       isClosed = true;
-      for (const { answer } of [...upToDate, ...behind.workshop, ...behind.inspectors]) answer();
+      for (const { answer } of held) answer();
     },
   };
 }
