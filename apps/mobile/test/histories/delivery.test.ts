@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { settle } from '../sync/support/manual-clock';
 import { answer } from '../sync/support/samples';
 import { createYard } from '../sync/support/yard';
-import { CHORES } from './chores';
+import { CHORES, discardOrphans } from './chores';
 import * as promises from './delivery-promises';
 import { createLedger, hasUsed } from './ledger';
 import { testHistories } from './run';
@@ -80,23 +80,6 @@ async function everyoneReturns({ phones, members }, then?) {
       await settle();
       await then?.(phone, user);
     }
-  }
-}
-
-/**
- * Two kinds of action are refused for good, and wait with their reason until they are discarded. One is on an
- * automatic defect that a restore undid, whose reading then joined another. The other corrects an adopted report.
- */
-async function discardOrphans({ yard, ledger }, phone) {
-  for (const { id, state, defectId } of phone.app.outbox.get()) {
-    const isThere = phone.app.outbox.get().some((entry) => entry.id === id);
-    if (state !== 'failed' || id === defectId || !defectId || !isThere) continue;
-    const report = ledger.claims.find((claim) => claim.id === defectId);
-    const isOrphan = report ? report.authorIds.length > 1 : ledger.restores() > 0 && !yard.defect(defectId);
-    if (!isOrphan) continue;
-    ledger.discarding(phone, id);
-    await phone.app.discard(id);
-    await settle();
   }
 }
 

@@ -26,12 +26,12 @@ export function createLedger(phones, idsOnServer: () => Set<string>) {
   const hasOtherPhone = ({ phone, authorIds }): boolean =>
     phones.some((other) => other !== phone && authorIds.some((id) => hasUsed(other, id)));
 
-  // A restore loses a sent photo that a full phone deleted, or whose record came back from its author's other phone.
+  // A restore loses a sent photo that a full phone deleted, or that is not where its record comes back from.
   const mayBeLost = (claim, id: string): boolean =>
     restores > 0 &&
     claim.photoIds.includes(id) &&
     arrived.has(id) &&
-    (filledUp.has(claim.phone) || hasOtherPhone(claim));
+    (filledUp.has(claim.phone) || hasOtherPhone(claim) || claim.authorIds.length > 1);
 
   return {
     claims,

@@ -67,6 +67,7 @@ export const outbox = {
   damagedLists: 'Part of the lists on this phone could not be read. It is fetched again when online.',
   photosLost_one: '{{count}} photo was lost and will not arrive.',
   photosLost_other: '{{count}} photos were lost and will not arrive.',
+  riseSentAgain: '{{name}} made this change before the server was restored from a backup.',
   adopted: 'Reported by {{name}}, and left unsent on a shared phone.',
   adoptedNote: 'Added by {{name}}, and left unsent on a shared phone.',
 } as const;

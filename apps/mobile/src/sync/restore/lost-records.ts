@@ -1,8 +1,8 @@
 /** After the server is restored from a backup, gives back what this user sent since. */
-import { defectInputSchema, inspectionInputSchema, type Defect, type Inspection } from '@fleet-tyres/shared';
-import { difference, orderBy, sortBy } from 'es-toolkit';
+import { defectInputSchema, derivedId, inspectionInputSchema, isWorse, t, type Defect, type Inspection } from '@fleet-tyres/shared';
+import { compact, difference, orderBy, sortBy } from 'es-toolkit';
 import type { NewOutboxItem } from '../kinds';
-import { lostPhotosNote } from '../outbox/new-items';
+import { eventItem, lostPhotosNote } from '../outbox/new-items';
 import { photosOfInspection } from '../photos/wanted-photos';
 import { serverLacks } from '../server-lacks';
 import type { WorkspaceState } from '../state';
@@ -18,20 +18,38 @@ interface LostItem {
   item: NewOutboxItem;
 }
 
+/**
+ * A rise goes back as a rise, so that it still stops whoever closes the defect without having seen it.
+ * A colleague may never send theirs again, so the reporter's phone sends one in its place.
+ */
+function severityAsReported(state: WorkspaceState, defect: Defect): { severity: Defect['severity']; rise?: NewOutboxItem } {
+  const { id, severity, events } = defect;
+  const corrections = events.filter(({ previous }) => previous?.severity);
+  const [first, last] = [corrections[0]?.previous?.severity, corrections.at(-1)];
+  if (!first || !last || !isWorse(severity, first)) return { severity };
+  if (last.userId === state.storage.userId && last.changes?.severity === severity) return { severity: first };
+  const note = t('outbox.riseSentAgain', { name: last.userName });
+  const input = { id: derivedId(id, `rise/${last.id}`), at: last.at, revision: 0, note, photoIds: [] };
+  const rise = eventItem(state, { ...input, action: 'amend', changes: { severity } }, defect, { isSilent: true });
+  return { severity: first, rise };
+}
+
 async function reportItems(state: WorkspaceState, defect: Defect): Promise<NewOutboxItem[]> {
   const { id, vehicleId, registration } = defect;
   const lost = await lostPhotoIds(state, defect.photoIds);
   const photoIds = difference(defect.photoIds, lost);
-  // It goes with its present severity, tyre and vehicle, since whoever corrected those may never send again.
+  const { severity, rise } = severityAsReported(state, defect);
+  // It goes with its present tyre and vehicle, since whoever corrected those may never send again.
   const input = defectInputSchema.parse({
     ...defect,
+    severity,
     registration: null,
     photoIds,
     rings: defect.rings.filter(({ photoId }) => photoIds.includes(photoId)),
     raisedAt: defect.events[0]?.originalAt ?? defect.raisedAt,
   });
   const report: NewOutboxItem = { id, kind: 'defect', payload: { input, vehicleId, registration } };
-  return lost.length > 0 ? [report, lostPhotosNote(state, defect, lost)] : [report];
+  return compact([report, rise, lost.length > 0 && lostPhotosNote(state, defect, lost)]);
 }
 
 async function defectItems(state: WorkspaceState, defect: Defect, isRestored: boolean): Promise<LostItem[]> {

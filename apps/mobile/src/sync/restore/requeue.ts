@@ -1,5 +1,5 @@
 /** What the steps that follow a restore share. */
-import { uniqBy } from 'es-toolkit';
+import { partition, uniqBy } from 'es-toolkit';
 import type { NewOutboxItem } from '../kinds';
 import { placeItems, withPhotoItems } from '../outbox/new-items';
 import { serverLacksPhoto } from '../server-lacks';
@@ -30,9 +30,11 @@ export async function requeue(state: WorkspaceState, lost: readonly NewOutboxIte
     state,
     uniqBy(lost, ({ id }) => id),
   ).filter(({ id, kind }) => kind !== 'photo' || held.has(id));
+  // After a kill, a record that is queued is passed over, so its photos are written first.
+  const inWritingOrder = partition(placeItems(state, items, 'front'), ({ kind }) => kind === 'photo').flat();
   // All the writes take their turns now, so that the sender cannot finish one item before the next is there.
   await Promise.all(
-    placeItems(state, items, 'front').map((item) =>
+    inWritingOrder.map((item) =>
       work.save(item.id, (stored) => (outbox.find(item.id) ? stored : [item, ...stored])),
     ),
   );
