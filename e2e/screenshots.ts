@@ -39,7 +39,7 @@ try {
   const inspector = await openApp('inspector@example.com');
   const pictures = [await pictureOf(inspector.page)];
   await inspector.tap('Report defect');
-  await inspector.tap('AB21 SMP');
+  await inspector.tap(/^AB21 SMP/);
   await inspector.choose('Bulge');
   await inspector.tyre('A2-LI');
   pictures.push(await pictureOf(inspector.page));

@@ -128,25 +128,28 @@ test('a repair that a colleague had reopened comes back as a note, and closes no
   expect(yard.defect(id).events.at(-1)).toMatchObject({ action: 'note', note: 'Plugged it' });
 });
 
-test.each(['inspector', 'fitter'])('a lost rise by the %s still stops a rejection made without seeing it', async (role) => {
-  const yard = createYard();
-  const phones = { inspector: await yard.phoneOf(yard.inspector), fitter: await yard.phoneOf(yard.fitter) };
-  const backup = yard.backend.snapshot();
-  const id = await phones.inspector.report({ severity: 'low' });
-  const manager = await yard.phoneOf(yard.manager);
-  manager.goOffline();
-  await manager.act(id, 'reject');
-  await phones[role].sync();
-  await phones[role].act(id, 'amend', { changes: { severity: 'critical' } });
-  await phones.inspector.sync();
-  phones.fitter.goOffline();
-  yard.backend.restore(backup);
+test.each(['inspector', 'fitter'])(
+  'a lost rise by the %s still stops a rejection made without seeing it',
+  async (role) => {
+    const yard = createYard();
+    const phones = { inspector: await yard.phoneOf(yard.inspector), fitter: await yard.phoneOf(yard.fitter) };
+    const backup = yard.backend.snapshot();
+    const id = await phones.inspector.report({ severity: 'low' });
+    const manager = await yard.phoneOf(yard.manager);
+    manager.goOffline();
+    await manager.act(id, 'reject');
+    await phones[role].sync();
+    await phones[role].act(id, 'amend', { changes: { severity: 'critical' } });
+    await phones.inspector.sync();
+    phones.fitter.goOffline();
+    yard.backend.restore(backup);
 
-  await phones.inspector.sync();
-  await manager.goOnline();
-  expect(yard.defect(id)).toMatchObject({ status: 'open', severity: 'critical' });
-  expect(yard.defect(id).events.at(-1)).toMatchObject({ action: 'reject', applied: false });
-});
+    await phones.inspector.sync();
+    await manager.goOnline();
+    expect(yard.defect(id)).toMatchObject({ status: 'open', severity: 'critical' });
+    expect(yard.defect(id).events.at(-1)).toMatchObject({ action: 'reject', applied: false });
+  },
+);
 
 test('a report on an unlisted vehicle comes back from an inspector’s phone, with that vehicle', async () => {
   const yard = createYard();

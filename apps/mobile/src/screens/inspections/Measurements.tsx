@@ -6,6 +6,7 @@ import { Chip } from '../../components/controls/Chip';
 import { Field, type FieldHandle } from '../../components/controls/Field';
 import { Labelled } from '../../components/controls/Labelled';
 import { Column, Row } from '../../components/controls/Layout';
+import { Pinned } from '../../components/controls/Text';
 import { Toggle } from '../../components/controls/Toggle';
 import { isWholeTread, pressureShownIn, type CheckedReading } from '../../forms/reading-draft';
 import { setSameTread, showsOneTread, switchUnit, typePressure, typeTread } from '../../forms/reading-edits';
@@ -140,21 +141,24 @@ export function Measurements({ draft, reading, errors, onEdit, onDone }: Props):
   return (
     <Card>
       <Labelled label={t('app.inspection.treadAll')} error={errors.treads.find(Boolean)}>
-        <Row style={styles.top}>
-          {(isSame ? (['all'] as const) : PLACES).map((place, index) => (
-            <Tread
-              key={index}
-              ref={fields[index]}
-              index={index}
-              place={place}
-              text={treads[index]}
-              isInvalid={Boolean(errors.treads[index])}
-              onType={enterTread}
-              onReturn={focusAfter}
-              onBlur={stayPut}
-            />
-          ))}
-        </Row>
+        {/* Three labels share a line, so they grow less than other text. */}
+        <Pinned>
+          <Row style={styles.top}>
+            {(isSame ? (['all'] as const) : PLACES).map((place, index) => (
+              <Tread
+                key={index}
+                ref={fields[index]}
+                index={index}
+                place={place}
+                text={treads[index]}
+                isInvalid={Boolean(errors.treads[index])}
+                onType={enterTread}
+                onReturn={focusAfter}
+                onBlur={stayPut}
+              />
+            ))}
+          </Row>
+        </Pinned>
         <Toggle label={t('app.inspection.sameTread')} isOn={isSame} onChange={setSame} />
       </Labelled>
       <Pressure

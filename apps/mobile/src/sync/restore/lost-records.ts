@@ -1,5 +1,13 @@
 /** After the server is restored from a backup, gives back what this user sent since. */
-import { defectInputSchema, derivedId, inspectionInputSchema, isWorse, t, type Defect, type Inspection } from '@fleet-tyres/shared';
+import {
+  defectInputSchema,
+  derivedId,
+  inspectionInputSchema,
+  isWorse,
+  t,
+  type Defect,
+  type Inspection,
+} from '@fleet-tyres/shared';
 import { compact, difference, orderBy, sortBy } from 'es-toolkit';
 import type { NewOutboxItem } from '../kinds';
 import { eventItem, lostPhotosNote } from '../outbox/new-items';
@@ -22,7 +30,10 @@ interface LostItem {
  * A rise goes back as a rise, so that it still stops whoever closes the defect without having seen it.
  * A colleague may never send theirs again, so the reporter's phone sends one in its place.
  */
-function severityAsReported(state: WorkspaceState, defect: Defect): { severity: Defect['severity']; rise?: NewOutboxItem } {
+function severityAsReported(
+  state: WorkspaceState,
+  defect: Defect,
+): { severity: Defect['severity']; rise?: NewOutboxItem } {
   const { id, severity, events } = defect;
   const corrections = events.filter(({ previous }) => previous?.severity);
   const [first, last] = [corrections[0]?.previous?.severity, corrections.at(-1)];
@@ -30,7 +41,9 @@ function severityAsReported(state: WorkspaceState, defect: Defect): { severity: 
   if (last.userId === state.storage.userId && last.changes?.severity === severity) return { severity: first };
   const note = t('outbox.riseSentAgain', { name: last.userName });
   const input = { id: derivedId(id, `rise/${last.id}`), at: last.at, revision: 0, note, photoIds: [] };
-  const rise = eventItem(state, { ...input, action: 'amend', changes: { severity } }, defect, { isSilent: true });
+  const rise = eventItem(state, { ...input, action: 'amend', changes: { severity } }, defect, {
+    isSilent: true,
+  });
   return { severity: first, rise };
 }
 
