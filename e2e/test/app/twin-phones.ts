@@ -47,6 +47,8 @@ function addEyes() {
   };
 }
 
+const photoCount = (look) => /Photos \((\d) of/.exec(look)?.[1];
+
 const until = (check) => vi.waitFor(check, { timeout: 20_000, interval: 30 });
 
 async function handOn({ page }) {
@@ -93,6 +95,9 @@ export async function twinPhones(...phones) {
       const [once, twice] = await Promise.all([steady.placeOf(name), clumsy.placeOf(name)]);
       await Promise.all([steady.touch(once.point), clumsy.touch(twice.point)]);
       await alike(`one tap on ${name}`, once.isChosen ? null : before);
+      // The screen can change for another reason before the photo is ready.
+      if (name === 'Take photo' || name === 'Library')
+        await until(async () => expect(photoCount(await alike(name))).not.toBe(photoCount(before)));
       const { x, y } = twice.point;
       await clumsy.touch({ x: x + 6, y: y + 8 }, GAPS_MS[taps++ % GAPS_MS.length]);
       await alike(`a second tap on ${name}`);

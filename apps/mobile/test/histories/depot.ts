@@ -28,18 +28,18 @@ async function setUp() {
   return { orgId: organisation.id, inspectionOf: yard.inspectionOf, stores, from: backend.snapshot() };
 }
 
-/** No history changes these lists, and asking for them again and again would be half of a long run. */
-const FIXED_LISTS = ['listDepots', 'listUsers', 'scheduleFeed'];
-const fixedReplies = new Map();
+/** Nothing that is checked depends on a fresh answer to these, and asking again would be most of a long run. */
+const ASKED_ONCE = ['me', 'listDepots', 'listUsers', 'scheduleFeed', 'vehicleFeed'];
+const firstReplies = new Map();
 
-const askingOnce = (connect, phone: number) => (token) => {
+const askingOnce = (connect, phone: number, clock) => (token) => {
   const client = connect(token);
   const once = (name: string) => async (input) => {
     const key = `${phone} ${name}`;
-    if (!fixedReplies.has(key)) fixedReplies.set(key, await client[name](input));
-    return fixedReplies.get(key);
+    if (!firstReplies.has(key)) firstReplies.set(key, await client[name](input));
+    return { ...firstReplies.get(key), serverTime: new Date(clock.now()).toISOString() };
   };
-  return { ...client, ...Object.fromEntries(FIXED_LISTS.map((name) => [name, once(name)])) };
+  return { ...client, ...Object.fromEntries(ASKED_ONCE.map((name) => [name, once(name)])) };
 };
 
 let template: ReturnType<typeof setUp>;
@@ -64,7 +64,7 @@ export async function createDepot() {
     const link = backend.link();
     // With no timers, a phone sends and pulls only when it is told to.
     const platform = createMemoryPlatform({
-      connect: askingOnce(link.connect, index),
+      connect: askingOnce(link.connect, index, clock),
       clock: { ...clock, after: () => () => {} },
       newId,
     });

@@ -29,6 +29,8 @@ export function createTurns(): Turns {
 
   async function callEach(): Promise<void> {
     isCalling = true;
+    // Those who come together are all in line before the first is called.
+    await Promise.resolve();
     for (let next = takeNext(); next; next = takeNext()) {
       next();
       await pauseWhileBusy();
