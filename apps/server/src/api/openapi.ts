@@ -20,7 +20,7 @@ declare module 'fastify' {
   }
 }
 
-const API_VERSION = '1.0.0';
+const API_VERSION = '1.1.0';
 
 const file = z.string().meta({ format: 'binary' });
 const fileReply = (type: string) => ({ 200: { content: { [type]: { schema: file } } } });

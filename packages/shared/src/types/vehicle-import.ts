@@ -22,12 +22,14 @@ const jsonSchema = z.string().transform((text, context): unknown => {
   }
 });
 
-const typedTargetSchema = z.string().transform((text, context) => {
-  const { value, error } = readNumber(text, likelyTargetSchema('kPa'));
-  if (error) context.addIssue(error);
-  if (value === null) return z.NEVER;
-  return value;
-});
+const typedTargetSchema = z
+  .string()
+  .transform((text, context) => {
+    const { value, error } = readNumber(text, likelyTargetSchema('kPa'));
+    if (error) context.addIssue(error);
+    return value;
+  })
+  .pipe(z.number());
 
 /** The text fields of the form. The type, layout, target and depot are for rows that lack them. */
 export const importOptionsSchema = vehicleFieldsSchema

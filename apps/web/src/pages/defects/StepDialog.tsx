@@ -65,8 +65,8 @@ export function StepDialog({ action, defect, onClose }: Props): ReactNode {
     const { fields, errors } = check(withPhoto(values));
     for (const [field, message] of Object.entries<string>(errors))
       issues.push({ code: 'custom', input: values, path: [field], message });
-    if (!fields) return z.NEVER;
-    return fields;
+    // There are no fields only when there are issues, and the result is then not used.
+    return fields as NonNullable<typeof fields>;
   });
 
   return (
