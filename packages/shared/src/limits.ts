@@ -29,6 +29,4 @@ export const LIMITS = {
   sparePhotoBytes: 100 * 1024 * 1024,
   /** A request is given up after this long with no progress. */
   stallMs: 20_000,
-  textDeadlineMs: 20_000,
-  photoDeadlineMs: 120_000,
 } as const;
