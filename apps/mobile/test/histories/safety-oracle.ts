@@ -82,7 +82,8 @@ export function createOracle(trueTime: () => number) {
       if (known.some((other) => isOnTyre(other) && other.kind === fault.kind)) return true;
       // A cut is not a bulge, but tread and pressure can each fail in only one way.
       const isOtherDamage = shown.category === 'damage' && /cut|bulge/i.test(shown.fault + shown.description);
-      const isOfThatKind = shown.category === CATEGORY[fault.kind] && !isOtherDamage;
+      const isOfThatKind =
+        shown.fault === fault.kind || (shown.category === CATEGORY[fault.kind] && !isOtherDamage);
       return isOnTyre(shown) && (repair?.outcome === 'replaced' || isOfThatKind);
     }
 
