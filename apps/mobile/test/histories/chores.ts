@@ -56,12 +56,13 @@ export const CHORES = {
 
 /**
  * Three things are refused for good, and wait with their reason until they are discarded: an edit of a deleted
- * vehicle, a correction of an adopted report, and an action on a defect that a restore undid and nothing made again.
+ * vehicle, a correction of an adopted report, and work on a record that a restore undid and nothing made again.
  */
 export async function discardOrphans({ yard, ledger }, phone) {
   function isOrphan({ id, title, canDiscard, reason, defectId, photoId }) {
     if (!canDiscard || photoId || id === defectId) return false;
-    if (!defectId) return title.startsWith('Changes to') && reason === 'No such record';
+    if (!defectId)
+      return reason === 'No such record' && (title.startsWith('Changes to') || ledger.restores() > 0);
     const report = ledger.claims.find((claim) => claim.id === defectId);
     return report ? report.authorIds.length > 1 : ledger.restores() > 0 && !yard.defect(defectId);
   }

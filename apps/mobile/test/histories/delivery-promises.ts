@@ -85,6 +85,12 @@ export function eachHasItsEffectOnce({ claims }, { defects, inspections, alerts 
 export function onlyDependantsWait(phone, poisonedIds: string[]): void {
   const { defects, inspections, outbox } = phone.app;
   const isPoisoned = (id: string): boolean => poisonedIds.includes(id);
+  const repeatsPoisoned = (id: string): boolean =>
+    defects
+      .find(id)
+      ?.events.some(
+        ({ duplicateOf }) => duplicateOf && outbox.get().some(({ defectId }) => defectId === duplicateOf),
+      );
   const stuck = defects.get().filter(({ id }) => isPoisoned(id));
   const isBehind = ({ id, vehicleId, readings }, defect): boolean =>
     defect.inspectionId === id ||
@@ -96,7 +102,7 @@ export function onlyDependantsWait(phone, poisonedIds: string[]): void {
     .flatMap(({ id, readings }) => [id, ...readings.flatMap(({ photoIds }) => photoIds)]);
   for (const { id, title, reason, defectId } of outbox.get())
     check(
-      isPoisoned(defectId) || heldInspections.includes(id),
+      isPoisoned(defectId) || repeatsPoisoned(defectId) || heldInspections.includes(id),
       'Unrelated items are not held up',
       `${title}. ${reason}`,
     );

@@ -66,16 +66,19 @@ export function createLedger(phones, idsOnServer: () => Set<string>) {
         if (idsOf(claim).some((id) => left.includes(id))) claim.authorIds.push(manager.id);
     },
 
-    /** Phones give back faults and the work on them. They give no schedule, nor a note on a defect that has left them. */
+    /** Phones give back faults and the work on them. They give no schedule, nor a note that was adopted or has left them. */
     restored() {
       restores += 1;
       const kept = idsOnServer();
       const isHeld = ({ phone, id, authorIds }) =>
         [...phone.platform.records].some(
-          ([key, text]) => authorIds.includes(key.split('/')[1]) && text.includes(id),
+          ([key, text]) => authorIds.includes(key.split('/')[1]) && text.includes(`"id":"${id}"`),
         );
       for (const claim of claims.filter(({ id }) => arrived.has(id) && !kept.has(id)))
-        if (claim.kind === 'schedule' || (claim.kind === 'event' && !isHeld(claim)))
+        if (
+          claim.kind === 'schedule' ||
+          (claim.kind === 'event' && (!isHeld(claim) || claim.authorIds.length > 1))
+        )
           for (const id of idsOf(claim)) givenUp.add(id);
     },
     restores: () => restores,

@@ -33,7 +33,9 @@ export function createOracle(trueTime: () => number) {
   function lostFaults({ defects, inspections }) {
     const defectWith = (id) => defects.find((defect) => defect.id === id);
     const appliedTo = ({ events }) =>
-      events.flatMap(({ id, applied }) => (applied && decisions.get(id)) || []);
+      events.flatMap(({ id, action, applied }) =>
+        applied && decisions.get(id)?.action === action ? decisions.get(id) : [],
+      );
 
     /** The defect that the fault went into, and the id by which a reader of that defect sees it. */
     function homeOf({ source, id, positionCode }) {
@@ -66,7 +68,14 @@ export function createOracle(trueTime: () => number) {
 
     function knew({ userId, at, shown }, fault) {
       // A rise says nothing but how severe the defect is.
-      if (fault.source === 'rise' && at >= fault.at && RANK[shown.severity] >= RANK[fault.severity])
+      const isRepeat = shown.events.some(
+        (event) => event.userId === fault.userId && event.changes?.severity === fault.severity,
+      );
+      if (
+        fault.source === 'rise' &&
+        (at >= fault.at || isRepeat) &&
+        RANK[shown.severity] >= RANK[fault.severity]
+      )
         return true;
       const isTheirs = (earlier) => earlier.userId === userId && earlier.at <= at;
       return isTheirs(fault) || [...decisions.values()].some((each) => isTheirs(each) && showed(each, fault));

@@ -50,9 +50,10 @@ const isOwnEarlierWork = (other: DefectEvent, event: DefectEvent): boolean =>
 
 /** The part of the history that the author of a new event did not know. */
 export function unseenEvents(defect: Defect, event: DefectEvent): DefectEvent[] {
-  const candidates =
-    arrivedSinceSeen(defect, event) ??
-    defect.events.slice(1).filter(({ at }) => !hasTrueTime(event) || at > event.at);
+  // A restore has lost what its author saw, so an earlier finding may be one that had not yet arrived.
+  const mayBeUnseen = (other: DefectEvent): boolean =>
+    !hasTrueTime(event) || other.at > event.at || (Boolean(event.seenEventId) && confirmsFault(other));
+  const candidates = arrivedSinceSeen(defect, event) ?? defect.events.slice(1).filter(mayBeUnseen);
   return candidates.filter((other) => !isOwnEarlierWork(other, event));
 }
 

@@ -30,6 +30,12 @@ const cut = reported('cut', 'damage', 'critical');
 const valve = reported('leakingValve', 'valve', 'medium');
 const worn = taken(found(tread(1.2), MONDAY));
 
+it('does not dismiss an earlier finding when a restore has lost the event that its author saw', () => {
+  const foundAgain = found(tread(1.1), TUESDAY, worn);
+  expect(act(foundAgain, 'reject').status).toBe('rejected');
+  expect(act(foundAgain, 'reject', { seenEventId: newId() }).status).toBe('acknowledged');
+});
+
 describe.each([
   ['a phone', () => ({})],
   // It sends no `seenEventId`, and counts its own unsent reopens.
