@@ -72,7 +72,10 @@ export function createLedger(phones, idsOnServer: () => Set<string>) {
       const kept = idsOnServer();
       const isHeld = ({ phone, id, authorIds }) =>
         [...phone.platform.records].some(
-          ([key, text]) => authorIds.includes(key.split('/')[1]) && text.includes(`"id":"${id}"`),
+          ([key, text]) =>
+            authorIds.includes(key.split('/')[1]) &&
+            !key.endsWith('/notices') &&
+            text.includes(`"id":"${id}"`),
         );
       for (const claim of claims.filter(({ id }) => arrived.has(id) && !kept.has(id)))
         if (
