@@ -89,7 +89,13 @@ test('an upgrade is whole or not at all, waits for the form, and leaves an app t
   await phone.badge(2);
   expect(await releaseOf(phone)).toBe('first');
 
-  await Promise.all([phone.page.waitForEvent('load'), setHidden(phone, true)]);
+  // Any request can still meet the change-over. The browser then stops the old worker later, as this does sooner.
+  const devTools = await phone.page.context().newCDPSession(phone.page);
+  await devTools.send('ServiceWorker.enable');
+  const stopping = setTimeout(() => void devTools.send('ServiceWorker.stopAllWorkers'), 10_000);
+  await Promise.all([phone.page.waitForEvent('load'), setHidden(phone, true)]).finally(() =>
+    clearTimeout(stopping),
+  );
   expect(await releaseOf(phone)).toBe('next');
   const restarted = await launch();
   await restarted.badge(2);

@@ -1,9 +1,13 @@
 /** The service worker stores a new release whole, beside the one in use. This decides when to change over. */
 import { STAND_DOWN, TAKE_OVER } from '../background/worker-names';
 
-const ASK_AGAIN_MS = 2000;
+/**
+ * Leaving the app starts a last try at sending. If that wakes the old worker just as Chromium is stopping it,
+ * the new one waits until the old is next idle, which can take minutes. So the try is let finish first.
+ */
+const QUIET_MS = 1500;
 
-let nextAsking: ReturnType<typeof setTimeout> | undefined;
+let changeOver: ReturnType<typeof setTimeout> | undefined;
 let holds = 0;
 let hasBeenTouched = false;
 let isOutOfDate = false;
@@ -21,10 +25,8 @@ async function upgradeIfIdle(): Promise<void> {
   if (isOutOfDate) return location.reload();
   if (!waiting) return;
   active?.postMessage(STAND_DOWN);
-  waiting.postMessage(TAKE_OVER);
-  // A sync event can wake the old worker again, which then keeps the new one waiting for minutes.
-  clearTimeout(nextAsking);
-  nextAsking = setTimeout(() => void upgradeIfIdle(), ASK_AGAIN_MS);
+  clearTimeout(changeOver);
+  changeOver = setTimeout(() => isIdle() && waiting.postMessage(TAKE_OVER), QUIET_MS);
 }
 
 async function download(): Promise<void> {
