@@ -95,7 +95,13 @@ export function onlyDependantsWait(phone, poisonedIds: string[]): void {
   const isBehind = ({ id, vehicleId, readings }, defect): boolean =>
     defect.inspectionId === id ||
     (defect.vehicleId === vehicleId &&
-      readings.some(({ positionCode, status }) => status === 'fail' && positionCode === defect.positionCode));
+      readings.some(
+        ({ positionCode, status }) =>
+          status === 'fail' &&
+          [defect, ...defect.events.map(({ previous }) => previous)].some(
+            (at) => at?.positionCode === positionCode,
+          ),
+      ));
   const heldInspections = inspections
     .get()
     .filter((inspection) => stuck.some((defect) => isBehind(inspection, defect)))

@@ -62,7 +62,7 @@ async function take(world, { name, phone: index, choices }) {
   const claim = (capture, save) => world.ledger.claim(phone, user, capture, save);
   const step = (async () => STEPS[name]({ ...scene, phone, claim, photos: phone.photos }, ...choices))();
   step.catch(keepSurprise);
-  if (name === 'wait') await step;
+  if (name === 'wait' || name === 'restore') await step;
 }
 
 /** Each user comes back to each phone that they used, and does what its notices and its outbox ask. */

@@ -48,7 +48,8 @@ export function createOracle(trueTime: () => number) {
       // An action's note is its id, and a rise that finds its defect closed makes a new one of that note.
       const raisedAgain = defects.find(({ description }) => description.startsWith(id));
       if (raisedAgain) return [raisedAgain, raisedAgain.id];
-      const counts = (event) => event.id === id && (source === 'rise' || event.applied);
+      const counts = (event) =>
+        event.id === id && event.action !== 'note' && (source === 'rise' || event.applied);
       return [defects.find(({ events }) => events.some(counts)), id];
     }
 

@@ -33,10 +33,11 @@ export const unlessRefused =
     if (!codes.some((code) => isRefusal(error, code))) throw error;
   };
 
-/** Only a fault of the link may stop it. */
+/** Only a fault of the link may stop it, or its new session being ended at once. */
 export const signIn = (phone, user) =>
   phone.signIn(user).catch((error) => {
-    if (!(error instanceof ApiError) || isRefusal(error)) unlessRefused('unavailable', 'rate_limited')(error);
+    if (!(error instanceof ApiError) || isRefusal(error))
+      unlessRefused('unavailable', 'rate_limited', 'unauthorised')(error);
   });
 
 export const isSignedIn = (phone): boolean =>
@@ -81,7 +82,9 @@ export const UPSETS = {
     phone.link.inject(answer(500, 'internal'), { when: isPoisoned });
   },
   backUp: ({ yard, backups }) => void backups.push(yard.backend.snapshot()),
-  restore({ yard, backups, ledger }) {
+  async restore({ yard, backups, ledger }) {
+    // The server is stopped for a restore, so no reply from before it arrives after it.
+    await yard.clock.advance(16_000);
     ledger.noteArrivals();
     yard.backend.restore(backups.at(-1));
     yard.backend.revokeSessions();

@@ -1,7 +1,7 @@
 import { DAY_MS } from './days';
 
 /** How far two clocks may differ and both be believed. */
-export const MAX_AHEAD_MS = 5 * 60_000;
+const MAX_AHEAD_MS = 5 * 60_000;
 const MAX_BEHIND_MS = 365 * DAY_MS;
 
 /** No capture is refused over a clock. A time that cannot be true becomes the time of receipt. */

@@ -1,7 +1,6 @@
 /** An event closes, lowers, moves or reopens only what its author knew about. */
 import type { Conflict, Defect, DefectEvent } from '../types/defect';
 import type { EventInput } from '../types/defect-input';
-import { MAX_AHEAD_MS } from './clock';
 
 /** What an event must carry. Give it the server's copy of the defect, without unsent work laid over it. */
 export const seenOf = ({
@@ -14,8 +13,8 @@ export const seenOf = ({
 
 const hasTrueTime = (event: DefectEvent): boolean => event.originalAt === null;
 
-const isSurelyLater = (other: DefectEvent, event: DefectEvent, byMs = 0): boolean =>
-  hasTrueTime(other) && hasTrueTime(event) && Date.parse(other.at) - Date.parse(event.at) > byMs;
+const isSurelyLater = (other: DefectEvent, event: DefectEvent): boolean =>
+  hasTrueTime(other) && hasTrueTime(event) && Date.parse(other.at) > Date.parse(event.at);
 
 /** Someone said again that the fault is there, though the defect already said so. */
 const confirmsFault = ({ action, applied, reaffirmed }: DefectEvent): boolean =>
@@ -33,18 +32,19 @@ function arrivedSinceSeen({ events }: Defect, event: DefectEvent): DefectEvent[]
   // After a restore, the event that was seen can come back behind a finding that had not yet been made.
   const madeLater = events
     .slice(0, index)
-    .filter((other) => confirmsFault(other) && isSurelyLater(other, event, MAX_AHEAD_MS));
+    .filter((other) => confirmsFault(other) && isSurelyLater(other, event));
   return [...madeLater, ...events.slice(index + 1)];
 }
 
 /**
  * People know what they did earlier, but not that it failed to apply. Nor do they know which defect
- * the server gave their reading to.
+ * the server gave their reading to, or what a duplicate that they rejected on another device brought with it.
  */
 const isOwnEarlierWork = (other: DefectEvent, event: DefectEvent): boolean =>
   other.userId === event.userId &&
   other.applied &&
   other.action !== 'seen_again' &&
+  other.action !== 'merged' &&
   !other.conflict &&
   !isSurelyLater(other, event);
 

@@ -13,6 +13,7 @@ import {
   assess,
   found,
   raise,
+  record,
 } from '../support/receipts';
 import { newId, tread } from '../support/samples';
 
@@ -34,6 +35,12 @@ it('does not dismiss an earlier finding when a restore has lost the event that i
   const foundAgain = found(tread(1.1), TUESDAY, worn);
   expect(act(foundAgain, 'reject').status).toBe('rejected');
   expect(act(foundAgain, 'reject', { seenEventId: newId() }).status).toBe('acknowledged');
+});
+
+it('does not lower a defect from a stale screen, after its author merged a critical cut into it elsewhere', () => {
+  const low = raise({ severity: 'low' });
+  const [, merged] = record(cut, 'reject', { duplicateOf: low.id, defects: [low], at: MONDAY });
+  expect(amended(merged, { severity: 'medium' }, { seen: low }).severity).toBe('critical');
 });
 
 describe.each([
