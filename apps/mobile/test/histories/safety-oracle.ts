@@ -91,9 +91,11 @@ export function createOracle(trueTime: () => number) {
         registration === fault.registration && positionCode === fault.positionCode;
       if (known.some((other) => isOnTyre(other) && other.kind === fault.kind)) return true;
       // A cut is not a bulge, but tread and pressure can each fail in only one way.
-      const isOtherDamage = shown.category === 'damage' && /cut|bulge/i.test(shown.fault + shown.description);
+      const words = `${shown.fault} ${shown.description}`;
+      const isOtherDamage = shown.category === 'damage' && /cut|bulge/i.test(words);
       const isOfThatKind =
-        shown.fault === fault.kind || (shown.category === CATEGORY[fault.kind] && !isOtherDamage);
+        new RegExp(fault.kind, 'i').test(words) ||
+        (shown.category === CATEGORY[fault.kind] && !isOtherDamage);
       return isOnTyre(shown) && (repair?.outcome === 'replaced' || isOfThatKind);
     }
 
