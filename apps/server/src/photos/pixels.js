@@ -11,17 +11,19 @@ sharp.concurrency(1);
 /**
  * Decoding fails on any warning, since a file with a damaged middle gives only that.
  * @param {Buffer} file
+ * @param {{ photoPixels: number }} limits
  */
-export const decode = (file) => sharp(file, { failOn: 'warning' });
+export const decode = (file, limits) =>
+  sharp(file, { failOn: 'warning', limitInputPixels: limits.photoPixels });
 
 /**
  * @param {Buffer} file
  * @param {number} edge The longest, in pixels.
- * @param {number} quality From 0 to 1.
+ * @param {{ photoPixels: number, photoQuality: number }} limits
  */
-export const shrink = (file, edge, quality) =>
-  decode(file)
+export const shrink = (file, edge, limits) =>
+  decode(file, limits)
     .autoOrient()
     .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: quality * 100 })
+    .jpeg({ quality: limits.photoQuality * 100 })
     .toBuffer();

@@ -29,7 +29,7 @@ const redraw = (file: Buffer): Promise<Buffer> =>
     const script = fileURLToPath(new URL('../photos/redraw-process.js', import.meta.url));
     const { stdin } = execFile(
       process.execPath,
-      [script, String(LIMITS.photoEdgePx), String(LIMITS.photoQuality)],
+      [script, JSON.stringify(LIMITS)],
       { encoding: 'buffer', maxBuffer: LIMITS.photoBytes, timeout: REDRAW_MS },
       (cause, photo, said) => (cause ? reject(new Error(String(said), { cause })) : resolve(photo)),
     );
@@ -42,13 +42,13 @@ const isSrgb = (profile: Buffer): boolean => /s\0?R\0?G\0?B/.test(profile.toStri
 
 /** Whether it would look the same with its metadata simply cut out. */
 async function looksTheSameBare(upload: Buffer): Promise<boolean> {
-  const { orientation = 1, space, icc } = await decode(upload).metadata();
+  const { orientation = 1, space, icc } = await decode(upload, LIMITS).metadata();
   return orientation === 1 && space !== 'cmyk' && (!icc || isSrgb(icc));
 }
 
 /** The last pixel can be had only by reading all that comes before it. */
 const readToEnd = ({ bare, width, height }: Jpeg): Promise<unknown> =>
-  decode(bare)
+  decode(bare, LIMITS)
     .extract({ left: width - 1, top: height - 1, width: 1, height: 1 })
     .raw()
     .toBuffer();
@@ -70,5 +70,4 @@ export async function preparePhoto(upload: Buffer): Promise<Buffer> {
   }
 }
 
-export const thumbnailOf = (photo: Buffer): Promise<Buffer> =>
-  decoding(shrink, photo, THUMB_EDGE_PX, LIMITS.photoQuality);
+export const thumbnailOf = (photo: Buffer): Promise<Buffer> => decoding(shrink, photo, THUMB_EDGE_PX, LIMITS);

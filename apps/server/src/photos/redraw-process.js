@@ -6,10 +6,10 @@ import process from 'node:process';
 import { buffer } from 'node:stream/consumers';
 import { shrink } from './pixels.js';
 
-const [edge, quality] = process.argv.slice(2).map(Number);
+const limits = JSON.parse(process.argv[2]);
 
 try {
-  process.stdout.write(await shrink(await buffer(process.stdin), edge, quality));
+  process.stdout.write(await shrink(await buffer(process.stdin), limits.photoEdgePx, limits));
 } catch (error) {
   process.stderr.write(error.message);
   process.exitCode = 1;
