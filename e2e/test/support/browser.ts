@@ -23,6 +23,8 @@ const launchOptions = () => ({
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
+    // No other host can be reached. A route could say the same, but would turn off the browser's caches.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
   ],
 });
 
@@ -52,13 +54,11 @@ export async function watchedContext(browser, baseURL, options, problems) {
     ...options,
   });
   reportProblems(context, problems);
-  await context.route(
-    (url) => url.origin !== baseURL,
-    (route) => {
-      problems.push(`Request to another host: ${route.request().url()}`);
-      return route.abort();
-    },
-  );
+  context.on('request', (request) => {
+    const url = request.url();
+    if (url.startsWith('http') && !url.startsWith(`${baseURL}/`))
+      problems.push(`Request to another host: ${url}`);
+  });
   return context;
 }
 

@@ -1,4 +1,4 @@
-/** `test`, with a real server and Chromium for each file, and an empty organisation for each test. */
+/** `test`, with Chromium, a real server for each file, and an empty organisation for each test. */
 /* eslint-disable no-empty-pattern -- Vitest reads a fixture's needs from this pattern, even when it has none. */
 import { expect, test as base } from 'vitest';
 import { launchBrowser, watchedContext } from './browser';
@@ -12,7 +12,7 @@ export const test = base
     onCleanup(server.stop);
     return server;
   })
-  .extend('browser', { scope: 'file' }, async ({}, { onCleanup }) => {
+  .extend('browser', { scope: 'worker' }, async ({}, { onCleanup }) => {
     const browser = await launchBrowser();
     onCleanup(() => browser.close());
     return browser;

@@ -1,4 +1,5 @@
 import {
+  SEEN_FIELDS,
   changesToRead,
   checkAction,
   checkAsNote,
@@ -11,6 +12,7 @@ import {
   type ActionQuestion,
   type DefectEvent,
 } from '@fleet-tyres/shared';
+import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { savedFeedback } from '../device/haptics';
 import { useWorkspace } from '../providers/workspace';
@@ -85,9 +87,8 @@ export function useActionForm(
 
   function save(): void {
     if (!fields) return;
-    const { id, defectId, revision, seenEventId } = draft;
     run(async () => {
-      await workspace.actOnDefect({ ...fields, id, defectId, revision, seenEventId });
+      await workspace.actOnDefect({ ...fields, ...pick(draft, ['id', 'defectId', ...SEEN_FIELDS]) });
       savedFeedback();
       onClose();
     });

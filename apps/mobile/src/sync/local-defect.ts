@@ -1,4 +1,4 @@
-import { groundsVehicle, seenOf, type Defect, type DefectAction, type EventInput } from '@fleet-tyres/shared';
+import { groundsVehicle, seenOf, type Defect, type DefectAction, type Seen } from '@fleet-tyres/shared';
 
 /** "held" waits for another item that is stuck, and "failed" needs the user. */
 export type OutboxState = 'waiting' | 'sending' | 'held' | 'failed';
@@ -9,8 +9,7 @@ export interface LocalFacts {
   delivery: OutboxState | 'sent';
   /** The server's copy, with no unsent work laid over it. */
   confirmed: Defect | null;
-  /** What an action must carry, so that the server can tell what its author knew. */
-  seen: Pick<EventInput, 'revision' | 'seenEventId'>;
+  seen: Seen;
   /** Events in `events` that the server has not confirmed. */
   unsentEventIds: readonly string[];
   /** Actions that the server refused. They are not in `events`, and have no effect on what is shown. */

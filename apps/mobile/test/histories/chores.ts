@@ -64,7 +64,8 @@ export async function discardOrphans({ yard, ledger }, phone) {
     if (!defectId)
       return reason === 'No such record' && (title.startsWith('Changes to') || ledger.restores() > 0);
     const report = ledger.claims.find((claim) => claim.id === defectId);
-    return report ? report.authorIds.length > 1 : ledger.restores() > 0 && !yard.defect(defectId);
+    if (report?.authorIds.length > 1) return true;
+    return ledger.restores() > 0 && !yard.defect(defectId) && !(report && ledger.owed(report).length > 0);
   }
   for (let orphan; (orphan = phone.app.outbox.get().find(isOrphan)); await settle()) {
     ledger.discarding(phone, orphan.id);

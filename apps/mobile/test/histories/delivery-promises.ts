@@ -1,6 +1,6 @@
 /** What must hold of delivery, whatever happens. */
-import { isUrgent } from '@fleet-tyres/shared';
-import { keyBy } from 'es-toolkit';
+import { derivedId, isUrgent } from '@fleet-tyres/shared';
+import { compact, groupBy, keyBy } from 'es-toolkit';
 import { expect } from 'vitest';
 import { capturesOn } from './ledger';
 
@@ -81,37 +81,52 @@ export function eachHasItsEffectOnce({ claims }, { defects, inspections, alerts 
   }
 }
 
-/** With every fault over but one, all that is left is that item, what was refused, and what needs those. */
-export function onlyDependantsWait(phone, poisonedIds: string[]): void {
-  const { defects, inspections, outbox } = phone.app;
-  const isPoisoned = (id: string): boolean => poisonedIds.includes(id);
-  const repeatsPoisoned = (id: string): boolean =>
-    defects
-      .find(id)
-      ?.events.some(
-        ({ duplicateOf }) => duplicateOf && outbox.get().some(({ defectId }) => defectId === duplicateOf),
-      );
-  const stuck = defects.get().filter(({ id }) => isPoisoned(id));
-  const isBehind = ({ id, vehicleId, readings }, defect): boolean =>
-    defect.inspectionId === id ||
-    (defect.vehicleId === vehicleId &&
-      readings.some(
-        ({ positionCode, status }) =>
-          status === 'fail' &&
-          [defect, ...defect.events.map(({ previous }) => previous)].some(
-            (at) => at?.positionCode === positionCode,
-          ),
-      ));
-  const heldInspections = inspections
-    .get()
-    .filter((inspection) => stuck.some((defect) => isBehind(inspection, defect)))
-    .flatMap(({ id, readings }) => [id, ...readings.flatMap(({ photoIds }) => photoIds)]);
-  for (const { id, title, reason, defectId } of outbox.get())
-    check(
-      isPoisoned(defectId) || repeatsPoisoned(defectId) || heldInspections.includes(id),
-      'Unrelated items are not held up',
-      `${title}. ${reason}`,
+/** The stored items that need a poisoned report, on whichever phone that is, however far back. */
+function dependantsOf(poisonedIds: string[], phones): Set<string> {
+  const stuck = new Set(poisonedIds);
+  const outboxes = phones.flatMap((phone) =>
+    Object.values(groupBy(capturesOn(phone), ({ userId }) => userId)).map((own) =>
+      own.flatMap(({ items }) => items),
+    ),
+  );
+  function needs({ kind, payload }, earlier): boolean {
+    const { input, defectId, ownerId } = payload;
+    const isMadeBy = ({ kind, payload: report }) =>
+      kind === 'defect' &&
+      !report.input.vehicleId &&
+      report.vehicleId === (input?.changes?.vehicleId ?? input?.vehicleId);
+    const joins = ({ kind, payload: report }) =>
+      kind === 'defect' &&
+      (report.input.inspectionId === input.id ||
+        (report.vehicleId === input.vehicleId &&
+          input.readings.some(
+            ({ readAt, positionCode }) => readAt && positionCode === report.input.positionCode,
+          )));
+    const follows = (other) =>
+      other.kind === 'event' && [defectId, input?.duplicateOf].includes(other.payload.defectId);
+    return (
+      [defectId, ownerId, input?.duplicateOf].some((id) => stuck.has(id)) ||
+      earlier.some((other) => isMadeBy(other) || (kind === 'inspection' ? joins(other) : follows(other)))
     );
+  }
+  for (let known = 0; known < stuck.size;) {
+    known = stuck.size;
+    for (const items of outboxes) {
+      const earlierThan = ({ order }) => items.filter((other) => other.order < order && stuck.has(other.id));
+      for (const { id, payload } of items.filter((item) => needs(item, earlierThan(item)))) {
+        stuck.add(id);
+        for (const { positionCode } of payload.input?.readings ?? []) stuck.add(derivedId(id, positionCode));
+      }
+    }
+  }
+  return stuck;
+}
+
+/** With every fault over but the poison, all that is left is a poisoned report and what needs it. */
+export function onlyDependantsWait(phone, poisonedIds: string[], phones): void {
+  const stuck = dependantsOf(compact(poisonedIds), phones);
+  for (const { id, title, reason } of phone.app.outbox.get())
+    check(stuck.has(id), 'Unrelated items are not held up', `${title}. ${reason}`);
 }
 
 export async function phoneAgreesWithServer(phone, server): Promise<void> {

@@ -8,23 +8,16 @@ import { createLedger, hasUsed } from './ledger';
 import { testHistories } from './run';
 import { createOracle } from './safety-oracle';
 import { UPSETS, isSignedIn, signIn } from './upsets';
-import { WORK, sceneOf } from './work';
+import { WORK, sceneOf, staffYard } from './work';
 
 const STEPS = { ...WORK, ...CHORES, ...UPSETS };
 const STEP_MS = 10;
 
 async function createWorld() {
   const yard = createYard();
-  const { backend, organisation, inspector, fitter, manager } = yard;
-  backend.addVehicle(organisation.id, { registration: 'CD34EFG', layoutCode: '2-2' });
+  const { backend, organisation } = yard;
+  const members = staffYard(yard);
   const stranger = backend.addOrganisation({ managerEmail: 'stranger@example.com' }).manager;
-  const members = [
-    inspector,
-    fitter,
-    manager,
-    yard.addUser('maintenance', 'Mate'),
-    yard.addUser('manager', 'Deputy'),
-  ];
   const phones = [];
   for (const user of members.slice(0, 3)) phones.push(await yard.phoneOf(user));
   return {
@@ -101,7 +94,7 @@ async function endEveryFault(world) {
   const poisonedIds = () => poisoned.map(({ id }) => id());
   await everyoneReturns(world, async (phone) => {
     await discardOrphans(world, phone);
-    promises.onlyDependantsWait(phone, poisonedIds());
+    promises.onlyDependantsWait(phone, poisonedIds(), phones);
   });
   yard.backend.clearFaults();
   if (poisoned.length > 0) await everyoneReturns(world, (phone) => discardOrphans(world, phone));

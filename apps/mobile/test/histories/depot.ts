@@ -6,19 +6,12 @@ import { createManualClock, settle } from '../sync/support/manual-clock';
 import { createMemoryPlatform } from '../sync/support/memory-platform';
 import { createYard } from '../sync/support/yard';
 import { createOracle } from './safety-oracle';
-import { sceneOf } from './work';
+import { sceneOf, staffYard } from './work';
 
 async function setUp() {
   const yard = createYard();
-  const { backend, organisation, inspector, fitter, manager } = yard;
-  backend.addVehicle(organisation.id, { registration: 'CD34EFG', layoutCode: '2-2' });
-  const users = [
-    inspector,
-    fitter,
-    manager,
-    yard.addUser('maintenance', 'Mate'),
-    yard.addUser('manager', 'Deputy'),
-  ];
+  const { backend, organisation } = yard;
+  const users = staffYard(yard);
   const stores = [];
   for (const user of users) {
     const { platform, sessions } = await yard.phoneOf(user);

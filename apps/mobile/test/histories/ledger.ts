@@ -4,14 +4,14 @@
  */
 const idsOf = ({ id, photoIds }): string[] => [id, ...photoIds];
 
-/** The ids of each capture's unsent items. This reads storage itself, not what the engine believes. */
-export const capturesOn = ({ platform }): { userId: string; ids: string[] }[] =>
+/** Each capture's unsent items. This reads storage itself, not what the engine believes. */
+export const capturesOn = ({ platform }) =>
   [...platform.records]
     .filter(([key]) => key.includes('/work/'))
-    .map(([key, text]) => ({
-      userId: key.split('/')[1],
-      ids: (JSON.parse(text).value.items ?? []).map(({ id }) => id),
-    }));
+    .map(([key, text]) => {
+      const { items = [] } = JSON.parse(text).value;
+      return { userId: key.split('/')[1], items, ids: items.map(({ id }) => id) };
+    });
 
 export const hasUsed = ({ platform }, userId: string): boolean =>
   platform.records.has(`v1/${userId}/profile`);
@@ -66,7 +66,10 @@ export function createLedger(phones, idsOnServer: () => Set<string>) {
         if (idsOf(claim).some((id) => left.includes(id))) claim.authorIds.push(manager.id);
     },
 
-    /** Phones give back faults and the work on them. They give no schedule, nor a note that was adopted or has left them. */
+    /**
+     * Phones give back faults and the work on them. They give no schedule, no note that was adopted or has left
+     * them, and nothing that they were too full to keep.
+     */
     restored() {
       restores += 1;
       const kept = idsOnServer();
@@ -80,7 +83,8 @@ export function createLedger(phones, idsOnServer: () => Set<string>) {
       for (const claim of claims.filter(({ id }) => arrived.has(id) && !kept.has(id)))
         if (
           claim.kind === 'schedule' ||
-          (claim.kind === 'event' && (!isHeld(claim) || claim.authorIds.length > 1))
+          (claim.kind === 'event' && claim.authorIds.length > 1) ||
+          ((claim.kind === 'event' || filledUp.has(claim.phone)) && !isHeld(claim))
         )
           for (const id of idsOf(claim)) givenUp.add(id);
     },

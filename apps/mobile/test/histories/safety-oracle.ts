@@ -11,6 +11,7 @@ const CATEGORY = { cut: 'damage', bulge: 'damage', wornTread: 'tread', lowPressu
 export function createOracle(trueTime: () => number) {
   const faults = [];
   const decisions = new Map();
+  const earlierCorrections = new Set();
 
   /** `source` is "report" or "reading", and `id` is the report's or the inspection's. */
   const found = (user, fault) => void faults.push({ userId: user.id, at: trueTime(), ...fault });
@@ -28,6 +29,12 @@ export function createOracle(trueTime: () => number) {
     if (action === 'reopen') found(user, { source: 'reopen', id, severity: 'low' });
     if (RANK[changes?.severity] > RANK[shown.severity])
       found(user, { source: 'rise', id, severity: changes.severity });
+  }
+
+  /** A report comes back from a restore as it then stood, so the corrections that it had still count. */
+  function beforeRestore({ defects }) {
+    for (const { id, action, applied } of defects.flatMap(({ events }) => events))
+      if (applied && action === 'amend' && decisions.has(id)) earlierCorrections.add(decisions.get(id));
   }
 
   function lostFaults({ defects, inspections }) {
@@ -100,7 +107,8 @@ export function createOracle(trueTime: () => number) {
     }
 
     function isAccountedFor(fault) {
-      const applied = fault.chain.flatMap(appliedTo);
+      const isOnChain = ({ defectId }) => fault.chain.some(({ id }) => id === defectId);
+      const applied = [...fault.chain.flatMap(appliedTo), ...[...earlierCorrections].filter(isOnChain)];
       const knowing = applied.filter((decision) => knew(decision, fault));
       const closes = ({ action, duplicateOf }) =>
         action === 'resolve' || (action === 'reject' && !duplicateOf);
@@ -136,5 +144,5 @@ export function createOracle(trueTime: () => number) {
     throw new Error(`A fault went missing: ${JSON.stringify(fault)}\n${histories.join('\n')}`);
   }
 
-  return { found, decided, check, faultCount: () => faults.length };
+  return { found, decided, beforeRestore, check, faultCount: () => faults.length };
 }

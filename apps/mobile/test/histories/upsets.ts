@@ -82,10 +82,12 @@ export const UPSETS = {
     phone.link.inject(answer(500, 'internal'), { when: isPoisoned });
   },
   backUp: ({ yard, backups }) => void backups.push(yard.backend.snapshot()),
-  async restore({ yard, backups, ledger }) {
+  async restore({ yard, phones, backups, ledger, oracle }) {
     // The server is stopped for a restore, so no reply from before it arrives after it.
+    for (const phone of phones) phone.endDelays();
     await yard.clock.advance(16_000);
     ledger.noteArrivals();
+    oracle.beforeRestore(yard.backend.stored(yard.organisation.id, ['defects']));
     yard.backend.restore(backups.at(-1));
     yard.backend.revokeSessions();
     ledger.restored();

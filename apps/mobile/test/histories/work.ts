@@ -139,6 +139,12 @@ async function act(scene, a, b, c) {
 
 export const WORK = { report, inspect, act };
 
+/** Gives the yard a second vehicle, fitter and manager. Returns all five people. */
+export function staffYard({ backend, organisation, inspector, fitter, manager, addUser }) {
+  backend.addVehicle(organisation.id, { registration: 'CD34EFG', layoutCode: '2-2' });
+  return [inspector, fitter, manager, addUser('maintenance', 'Mate'), addUser('manager', 'Deputy')];
+}
+
 /** What a step sees: the world, and the app of one signed-in user. */
 export function sceneOf(world, app) {
   return {

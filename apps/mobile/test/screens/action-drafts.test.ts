@@ -115,6 +115,14 @@ it('sends a draft on a defect that has closed as a note, with its figures and ph
   expect(controls()).not.toContain('Open draft');
 });
 
+it('keeps the name of a reporter’s correction that an acknowledge has overtaken', async () => {
+  await launchAs(fleet.inspector);
+  await tap('Defects', defect.reference, 'Correct', 'Low');
+  await actNow(defect, 'acknowledge');
+  await nextPull();
+  expect(page()).toMatch(/^Correct · AB12CDE.*is now acknowledged/);
+});
+
 it('sends an inspector’s draft after someone else’s defect has closed and left the phone', async () => {
   await launchAs(addUser('inspector', 'Other Inspector'));
   await tap('Vehicles', 'AB12CDE', defect.reference, 'Add note');

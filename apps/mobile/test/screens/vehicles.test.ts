@@ -89,6 +89,13 @@ it('shows each tyre’s last reading, a repair since, and the last and next insp
   expect(words()).toContain('Last read 16 Mar 2027: 1.2/2.0/2.1 mm, 800 kPa. Repaired since, on 17 Mar 2027');
 });
 
+it('says that a vehicle’s next date is overdue', async () => {
+  await addSchedule(addVehicle(), day(-1));
+  await launchAs(fleet.inspector);
+  await openVehicle();
+  expect(fact('Next scheduled')).toBe('16 Mar 2027, overdue');
+});
+
 it('flags a tyre that read well but has a defect open since', async () => {
   const vehicle = await addVehicle();
   await addInspection(vehicle);

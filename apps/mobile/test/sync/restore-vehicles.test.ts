@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { WORN } from './support/samples';
+import { WORN, answer } from './support/samples';
 import { createYard } from './support/yard';
 
 describe('a vehicle that was added in the portal after the backup', () => {
@@ -52,4 +52,35 @@ describe('a vehicle that was added in the portal after the backup', () => {
     await phone.goOnline();
     expect(yard.stored()).toMatchObject({ vehicles: [{}, vehicle], defects: [{ id }] });
   });
+});
+
+test('a lost vehicle stays on the phone until its defects have been queued again, though their feed fails once', async () => {
+  const yard = createYard();
+  const phone = await yard.phoneOf(yard.manager);
+  const backup = yard.backend.snapshot();
+  const vehicle = yard.vehicleNamed('LATE1');
+  await phone.app.saveVehicle(vehicle);
+  const id = await phone.report({ vehicleId: vehicle.id });
+  yard.backend.restore(backup);
+  phone.link.inject(answer(503, 'unavailable'), { calls: ['defectFeed'], times: 1 });
+  await phone.sync();
+  await phone.sync();
+  expect([yard.defect(id)?.registration, phone.unsent()]).toEqual(['LATE1', 0]);
+});
+
+test('a report on a lost vehicle goes by registration from a manager who adopts it and never held that vehicle', async () => {
+  const yard = createYard();
+  const phone = await yard.phoneOf(yard.inspector);
+  const backup = yard.backend.snapshot();
+  const vehicle = yard.backend.addVehicle(yard.organisation.id, { registration: 'LATE1' });
+  await phone.sync();
+  phone.goOffline();
+  const id = await phone.report({ vehicleId: vehicle.id });
+  await phone.sessions.signOut();
+  yard.backend.restore(backup);
+  phone.link.clearFaults();
+  await phone.signIn(yard.manager);
+  await phone.app.adoptDefects(yard.inspector.id);
+  await phone.sync();
+  expect([yard.defect(id)?.registration, phone.unsent()]).toEqual(['LATE1', 0]);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { WORN } from './support/samples';
+import { WORN, answer } from './support/samples';
 import { createYard } from './support/yard';
 
 test('after a restore, each user’s own lost defects and inspections are sent again, and nobody else’s', async () => {
@@ -208,3 +208,35 @@ test.each(Array.from({ length: 12 }, (_, index) => index + 1))(
     ).toEqual(before);
   },
 );
+
+test('a report that a manager adopted comes back from them, though its author’s own post had arrived', async () => {
+  const yard = createYard();
+  const phone = await yard.phoneOf(yard.inspector);
+  const backup = yard.backend.snapshot();
+  phone.link.inject({ kind: 'lostReply' }, { calls: ['addDefect'], times: 1 });
+  const id = await phone.report();
+  await phone.signIn(yard.manager);
+  await phone.app.adoptDefects(yard.inspector.id);
+  await phone.sync();
+  expect(yard.defect(id).raisedBy).toBe(yard.inspector.id);
+
+  yard.backend.restore(backup);
+  await phone.sync();
+  expect(yard.defect(id).events).toMatchObject([{}, { note: expect.stringContaining('Sample Inspector') }]);
+});
+
+test('a photo that went ahead of its report goes again after a second restore', async () => {
+  const yard = createYard();
+  const phone = await yard.phoneOf(yard.inspector);
+  const backup = yard.backend.snapshot();
+  const photoIds = await phone.photos(1);
+  await phone.report({ photoIds });
+  yard.backend.restore(backup);
+  const mend = phone.link.inject(answer(500, 'internal'), { calls: ['addDefect'] });
+  await phone.sync();
+  yard.backend.restore(backup);
+  await phone.sync();
+  mend();
+  await phone.sync();
+  expect(yard.stored().photoIds).toEqual(photoIds);
+});

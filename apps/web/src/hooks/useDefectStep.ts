@@ -9,6 +9,7 @@ import {
   type DefectEvent,
   type EventInput,
   type Me,
+  type Seen,
 } from '@fleet-tyres/shared';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { App } from 'antd';
@@ -20,7 +21,7 @@ export interface Step {
   id: string;
   defect: Defect;
   /** The defect as its author last read it. */
-  seen: Pick<EventInput, 'revision' | 'seenEventId'>;
+  seen: Seen;
   fields: ActionFields;
   /** All that was entered, in words. */
   inWords?: string | null;

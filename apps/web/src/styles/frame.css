@@ -116,7 +116,7 @@ input.short {
 }
 .figures {
   display: grid;
-  grid-auto-columns: 1fr;
+  grid-auto-columns: minmax(min-content, 1fr);
   grid-auto-flow: column;
   gap: 16px;
 }

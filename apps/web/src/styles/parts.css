@@ -114,6 +114,7 @@ body :is(nav a, .ant-btn, .figure, .product):hover {
   color: var(--ink, inherit);
   font-size: 32px;
   line-height: 1.3;
+  white-space: nowrap;
 }
 .figure .quiet {
   font-weight: 400;

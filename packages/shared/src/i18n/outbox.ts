@@ -46,14 +46,6 @@ export const outbox = {
   conflictWon: 'Someone else also edited {{registration}}. Your edit was later, so it now has {{changes}}.',
   conflictLost: 'Someone else edited {{registration}} after you, so it has {{changes}}.',
   change: '{{field}} {{kept}}, not {{lost}}',
-  field: {
-    registration: 'registration',
-    fleetNumber: 'fleet number',
-    depotId: 'depot',
-    type: 'type',
-    layoutCode: 'layout',
-    positions: 'target pressures',
-  },
   none: 'none',
   anotherDepot: 'another depot',
   clashOnAdd:

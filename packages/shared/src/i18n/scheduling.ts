@@ -4,6 +4,7 @@ export const scheduling = {
   alreadyScheduled_other: '{{count}} vehicles are already scheduled.',
   onlyAdds_one: 'Only {{count}} will be added.',
   onlyAdds_other: 'Only {{count}} will be added.',
+  overdueSince: '{{date}}, overdue',
   addsNothing: 'There is nothing to add.',
   secondSeries_one: 'Add a second series for the vehicle that repeats on other days',
   secondSeries_other: 'Add a second series for the {{count}} vehicles that repeat on other days',

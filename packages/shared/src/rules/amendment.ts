@@ -59,7 +59,7 @@ function isRise(defect: Defect, event: DefectEvent): boolean {
 export function isForbiddenAmendment(user: Actor, defect: Defect, event: DefectEvent): boolean {
   if (ownsReport(user, defect)) return false;
   const { changes = {} } = event;
-  const mayHaveBeenRise = isRise(defect, event) || (!event.seenEventId && event.revision < defect.revision);
+  const mayHaveBeenRise = isRise(defect, event) || event.revision < defect.revision;
   return intersection(
     differingFields(defect, changes),
     differingFields(asSeenBy(defect, event), changes),

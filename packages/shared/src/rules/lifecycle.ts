@@ -1,4 +1,5 @@
 /** Who may do what to a defect, and when. */
+import { pick } from 'es-toolkit';
 import {
   DEFECT_ACTIONS,
   DEFECT_STATUSES,
@@ -11,6 +12,7 @@ import { ROLES, type Role, type User } from '../types/people';
 import { changesOf, mayCorrect } from './amendment';
 import { derivedId } from './ids';
 import { UNRESOLVED, groundsVehicle } from './queue';
+import { SEEN_FIELDS } from './unseen';
 
 const ALLOWED: Record<DefectAction, { by: readonly Role[]; from: readonly DefectStatus[] }> = {
   acknowledge: { by: ['maintenance'], from: ['open'] },
@@ -49,13 +51,10 @@ export const takesPhotos = (action: DefectAction): boolean =>
 /** There is no open → resolved, so resolving an open defect takes an acknowledge first. */
 export function acknowledgeBefore(event: EventInput, { status }: Pick<Defect, 'status'>): EventInput | null {
   if (event.action !== 'resolve' || status !== 'open') return null;
-  const { at, revision, seenEventId } = event;
   return {
     id: derivedId(event.id, 'acknowledge'),
     action: 'acknowledge',
-    at,
-    revision,
-    seenEventId,
+    ...pick(event, ['at', ...SEEN_FIELDS]),
     note: null,
     photoIds: [],
   };

@@ -63,11 +63,9 @@ function fieldsOfAction(
 }
 
 function eventFrom(defect: Defect, input: EventInput, context: EventContext): DefectEvent {
-  const { id, at, action, revision, seenEventId, note, photoIds } = input;
-  const event = newEvent(
-    { id, at, action, revision, note, photoIds, ...(seenEventId && { seenEventId }) },
-    context,
-  );
+  const { id, at, action, revision, seenEventId, seenFindings, note, photoIds } = input;
+  const seen = { revision, ...(seenEventId && { seenEventId }), ...(seenFindings && { seenFindings }) };
+  const event = newEvent({ id, at, action, note, photoIds, ...seen }, context);
   return { ...event, ...fieldsOfAction(defect, input, event.at, context) };
 }
 

@@ -1,3 +1,5 @@
+import { t } from '../i18n';
+import { formatDate } from '../i18n/format';
 import type { Inspection } from '../types/inspection';
 import type { Schedule, ScheduleInput } from '../types/schedule';
 import { addDays, daysBetween, endOfWeek } from './days';
@@ -8,6 +10,11 @@ type Due = Pick<Schedule, 'status' | 'dueDate'>;
 
 export const isOverdue = ({ status, dueDate }: Due, today: string): boolean =>
   status === 'open' && dueDate < today;
+
+export function dueWords(schedule: Due, today: string): string {
+  const date = formatDate(schedule.dueDate);
+  return isOverdue(schedule, today) ? t('scheduling.overdueSince', { date }) : date;
+}
 
 /** From today to Sunday. */
 export const isDueThisWeek = ({ status, dueDate }: Due, today: string): boolean =>

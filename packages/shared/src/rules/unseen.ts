@@ -1,15 +1,9 @@
 /** An event closes, lowers, moves or reopens only what its author knew about. */
+import { uniq } from 'es-toolkit';
+import { NIL } from 'uuid';
 import type { Conflict, Defect, DefectEvent } from '../types/defect';
 import type { EventInput } from '../types/defect-input';
-
-/** What an event must carry. Give it the server's copy of the defect, without unsent work laid over it. */
-export const seenOf = ({
-  revision,
-  events,
-}: Pick<Defect, 'revision' | 'events'>): Pick<EventInput, 'revision' | 'seenEventId'> => ({
-  revision,
-  seenEventId: events[events.length - 1]?.id,
-});
+import { derivedId } from './ids';
 
 const hasTrueTime = (event: DefectEvent): boolean => event.originalAt === null;
 
@@ -25,15 +19,39 @@ const raisedRevision = ({ action, applied, worsened }: DefectEvent): boolean =>
 
 const resolvedIt = ({ action, applied }: DefectEvent): boolean => applied && action === 'resolve';
 
+const isFinding = (event: DefectEvent): boolean => confirmsFault(event) || raisedRevision(event);
+
+/** The same for the same findings in any order. A rise says only how severe the defect is, whoever sends it. */
+function digestOfFindings(events: readonly DefectEvent[]): string {
+  const names = events
+    .filter(isFinding)
+    .map(({ id, action, changes }) => (action === 'amend' && changes?.severity) || id);
+  return names.length > 0 ? derivedId(...uniq(names).sort()) : NIL;
+}
+
+/** What an event carries, so that the server can tell what its author knew. */
+export type Seen = Pick<EventInput, 'revision' | 'seenEventId' | 'seenFindings'>;
+export const SEEN_FIELDS = ['revision', 'seenEventId', 'seenFindings'] as const satisfies (keyof Seen)[];
+
+/** Give it the server's copy of the defect, without unsent work laid over it. */
+export const seenOf = ({ revision, events }: Pick<Defect, 'revision' | 'events'>): Seen => ({
+  revision,
+  seenEventId: events[events.length - 1]?.id,
+  seenFindings: digestOfFindings(events),
+});
+
 /** Null if the event names nothing in this history: it is from an older client, or from before a restore. */
 function arrivedSinceSeen({ events }: Defect, event: DefectEvent): DefectEvent[] | null {
   const index = events.findIndex(({ id }) => id === event.seenEventId);
   if (index < 0) return null;
-  // After a restore, the event that was seen can come back behind a finding that had not yet been made.
-  const madeLater = events
-    .slice(0, index)
-    .filter((other) => confirmsFault(other) && isSurelyLater(other, event));
-  return [...madeLater, ...events.slice(index + 1)];
+  // After a restore, the event that was seen can come back behind a finding that its author never had.
+  const upToSeen = events.slice(0, index + 1);
+  const isRewritten = Boolean(event.seenFindings) && event.seenFindings !== digestOfFindings(upToSeen);
+  const mayBeNew = (other: DefectEvent): boolean =>
+    isRewritten
+      ? isFinding(other)
+      : other.id !== event.seenEventId && confirmsFault(other) && isSurelyLater(other, event);
+  return [...upToSeen.filter(mayBeNew), ...events.slice(index + 1)];
 }
 
 /**

@@ -98,5 +98,7 @@ export const eventInputSchema = eventFieldsSchema.safeExtend({
   /** The defect's revision and last event, as its author last had them from the server. */
   revision: z.int32().min(0),
   seenEventId: idSchema.nullish(),
+  /** Stands for the findings up to that event, which a restore can change. */
+  seenFindings: idSchema.nullish(),
 });
 export type EventInput = z.infer<typeof eventInputSchema>;

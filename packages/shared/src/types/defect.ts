@@ -90,6 +90,7 @@ const defectEventSchema = z.object({
 
   // The rest are present only on the events that they concern.
   seenEventId: idSchema.optional(),
+  seenFindings: idSchema.optional(),
   repair: repairSchema.optional(),
   duplicateOf: idSchema.optional(),
   /** What an `amend` asked for, or the severity that a `seen_again` or `merged` brought. */

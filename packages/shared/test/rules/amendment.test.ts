@@ -92,6 +92,14 @@ describe('a correction', () => {
       expect(amend(late[0], { severity: 'high' }, { by, seen }).severity).toBe('critical');
   });
 
+  it('that asks for less than its author’s own rise, from a screen that lacked that, is kept and lowers nothing', () => {
+    const seen = raise();
+    const risen = amend(seen, { severity: 'critical' }, { by: DRIVER });
+    const late = { by: DRIVER, seen };
+    expect(mayRecordEvent(...eventOn(risen, 'amend', { ...late, changes: { severity: 'high' } }))).toBe(true);
+    expect(amend(risen, { severity: 'high' }, late).severity).toBe('critical');
+  });
+
   it('that repeats what its author saw is not forbidden once someone else has changed that', () => {
     const seen = raise();
     const changes = { severity: 'critical', category: seen.category };

@@ -37,6 +37,16 @@ it('does not dismiss an earlier finding when a restore has lost the event that i
   expect(act(foundAgain, 'reject', { seenEventId: newId() }).status).toBe('acknowledged');
 });
 
+it('does not dismiss an earlier finding that a restore has put ahead of the event that its author saw', () => {
+  const note = { id: newId() };
+  const seen = act(worn, 'note', note);
+  const restored = act(found(tread(1.1), TUESDAY, worn), 'note', note);
+  expect(act(restored, 'reject', { seen }).status).toBe('acknowledged');
+  expect(act(restored, 'resolve', { seen, repair: { outcome: 'no_fault' } }).status).toBe('acknowledged');
+  expect(act(restored, 'resolve', { seen, repair: { outcome: 'replaced' } }).status).toBe('resolved');
+  expect(act(restored, 'reject').status).toBe('rejected');
+});
+
 it('does not lower a defect from a stale screen, after its author merged a critical cut into it elsewhere', () => {
   const low = raise({ severity: 'low' });
   const [, merged] = record(cut, 'reject', { duplicateOf: low.id, defects: [low], at: MONDAY });

@@ -62,16 +62,18 @@ export function Question({
   onClose,
   children,
 }: QuestionProps): ReactElement {
+  const footer = (
+    <>
+      {answers.map((answer, index) => (
+        <Button key={answer.label} kind={index === 0 ? 'main' : 'outline'} {...answer} />
+      ))}
+      <Button kind="plain" label={closeLabel ?? t('app.cancel')} onPress={onClose} />
+    </>
+  );
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose} footer={footer}>
       {help ? <Text>{help}</Text> : null}
       {children}
-      <Column>
-        {answers.map((answer, index) => (
-          <Button key={answer.label} kind={index === 0 ? 'main' : 'outline'} {...answer} />
-        ))}
-        <Button kind="plain" label={closeLabel ?? t('app.cancel')} onPress={onClose} />
-      </Column>
     </Sheet>
   );
 }

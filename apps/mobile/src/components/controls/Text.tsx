@@ -45,4 +45,4 @@ export function Text({ variant = 'body', tone, color, style, ...props }: Props):
   );
 }
 
-const styles = StyleSheet.create({ ...TYPE, text: { flexShrink: 1 } });
+const styles = StyleSheet.create({ ...TYPE, text: { flexShrink: 1, maxWidth: '100%' } });

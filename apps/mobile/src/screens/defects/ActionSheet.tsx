@@ -86,12 +86,14 @@ interface Props {
 
 /** An action's form. Its questions are asked in the same sheet, since iOS shows one modal at a time. */
 export function ActionSheet({ opened, defect, onClose }: Props): ReactElement {
-  const { user } = useMe();
   const form = useActionForm(opened, defect, onClose);
-  const { draft, question } = form;
+  const { draft, question, context } = form;
   const { action } = draft;
   const { registration } = defect ?? draft;
-  const name = defect && action !== 'resolve' ? actionName(action, user, defect) : t(`action.${action}`);
+  const name =
+    context && action !== 'resolve'
+      ? actionName(action, context.user, context.defect)
+      : t(`action.${action}`);
   return (
     <Sheet
       title={question?.title ?? compact([name, registration, defect?.positionCode]).join(' · ')}

@@ -27,7 +27,9 @@ function Count({ label, count, tone, onPress }: CountProps): ReactElement {
       onPress={onPress}
       style={styles.count}
     >
-      <Text tone="neutral">{label}</Text>
+      <Text tone="neutral" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
       <Text variant="figure" tone={count ? tone : 'neutral'}>
         {count ?? '…'}
       </Text>

@@ -1,4 +1,4 @@
-import { formatDate, t, type TyreCondition, type Vehicle } from '@fleet-tyres/shared';
+import { dueWords, formatDate, t, type TyreCondition, type Vehicle } from '@fleet-tyres/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/controls/Button';
@@ -16,6 +16,7 @@ import { inspectionDraftFor } from '../../forms/inspection-draft';
 import { useCondition } from '../../hooks/useCondition';
 import { useUnresolvedOn } from '../../hooks/useDefects';
 import { useLive, useMay, useSelected } from '../../hooks/useLive';
+import { useToday } from '../../hooks/useNow';
 import { useNextSchedule } from '../../hooks/useSchedules';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWorkspace } from '../../providers/workspace';
@@ -64,6 +65,7 @@ function Details({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const depot = useLive(useWorkspace().depots).find((each) => each.id === vehicle.depotId);
   const defects = useUnresolvedOn(id);
   const next = useNextSchedule(id);
+  const today = useToday();
   const mayEdit = useMay('updateVehicle') && !vehicle.archived;
   const edit = (): void => navigation.navigate('VehicleForm', { id });
   const { tyres } = useCondition(vehicle);
@@ -103,7 +105,7 @@ function Details({ vehicle }: { vehicle: Vehicle }): ReactElement {
           />
           <Fact
             label={t('app.vehicles.detail.nextDue')}
-            value={next ? formatDate(next.dueDate) : t('app.today.nothingScheduled')}
+            value={next ? dueWords(next, today) : t('app.today.nothingScheduled')}
           />
         </Card>
         <Heading>{t('app.today.openDefects')}</Heading>

@@ -5,7 +5,14 @@ import { atom } from 'nanostores';
 import pLimit from 'p-limit';
 import type { StrandedWork, Workspace } from '../contract';
 import { kindOf, type NewOutboxItem, type OutboxItem } from '../kinds';
-import { noteItem, photoItem, placeItems, withPhotoItems, withdrawalItem } from '../outbox/new-items';
+import {
+  ADOPTED,
+  noteItem,
+  photoItem,
+  placeItems,
+  withPhotoItems,
+  withdrawalItem,
+} from '../outbox/new-items';
 import type { WorkspaceState } from '../state';
 import { usersWithWork } from '../store/keys';
 import { readStrandedItems } from '../store/stranded-work';
@@ -30,7 +37,7 @@ function adopted(
     const defect = { ...payload.input, ...pick(payload, ['vehicleId', 'registration']) };
     return [
       { id, kind, payload: { ...payload, input: { ...payload.input, photoIds } } },
-      noteItem(state, defect, 'adopted', t('outbox.adopted', { name })),
+      noteItem(state, defect, ADOPTED, t('outbox.adopted', { name })),
     ];
   }
   const credit = t('outbox.adoptedNote', { name });
@@ -41,7 +48,7 @@ function adopted(
   const event = { id, kind, payload: { ...payload, input } };
   return hasRoom
     ? [event]
-    : [event, noteItem(state, { ...payload, id: payload.defectId }, `adopted/${id}`, credit)];
+    : [event, noteItem(state, { ...payload, id: payload.defectId }, `${ADOPTED}/${id}`, credit)];
 }
 
 /** The workshop stops waiting for the photos of records that it already has. */

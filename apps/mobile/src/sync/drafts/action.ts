@@ -11,5 +11,6 @@ export const actionDraftSchema = actionEntrySchema.extend({
   /** The server's copy of the defect, as the user last saw it on this form. */
   revision: z.number(),
   seenEventId: z.string().nullish(),
+  seenFindings: z.string().nullish(),
 });
 export type ActionDraft = z.infer<typeof actionDraftSchema>;

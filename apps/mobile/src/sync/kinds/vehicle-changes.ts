@@ -7,13 +7,14 @@ import {
   layoutName,
   mergeVehicleEdit,
   t,
+  vehicleFieldsOf,
   type ChangedRecords,
   type Vehicle,
   type VehicleField,
   type VehicleFields,
   type VehicleInput,
 } from '@fleet-tyres/shared';
-import { sortBy, uniqBy } from 'es-toolkit';
+import { mapValues, sortBy, uniqBy } from 'es-toolkit';
 import type { SendContext } from './kind';
 
 type Reply = Vehicle & { changedRecords?: ChangedRecords };
@@ -22,8 +23,7 @@ function wordsOf(vehicle: VehicleFields, { caches, userRecords }: SendContext): 
   const { pressureUnit } = userRecords.profile.get().me.organisation;
   const axles = uniqBy(sortBy(vehicle.positions, ['axle']), ({ axle }) => axle);
   return {
-    registration: vehicle.registration,
-    fleetNumber: vehicle.fleetNumber || t('outbox.none'),
+    ...mapValues(vehicleFieldsOf(vehicle), (value) => (typeof value === 'string' ? value : t('outbox.none'))),
     depotId: caches.depots.find(vehicle.depotId)?.name ?? t('outbox.anotherDepot'),
     type: t(`vehicleType.${vehicle.type}`),
     layoutCode: layoutName(vehicle.layoutCode),
@@ -42,7 +42,7 @@ function describeChanges(
   return fields
     .map((field) =>
       t('outbox.change', {
-        field: t(`outbox.field.${field}`),
+        field: t(`vehicleForm.inSentence.${field}`),
         kept: keptWords[field],
         lost: lostWords[field],
       }),

@@ -11,13 +11,13 @@ const FIRST_PAGE_SIZE = 50;
 /**
  * Brings a cache up to date, showing each page as it comes. A feed that starts again (the first time, after
  * an upgrade or a restore, or for a new role) replaces the cache, but only once it is complete.
- * `beforeDropping` sees the records that it lacked before they go.
+ * `beforeDropping` sees the records that it lacked before they go, and they stay until a pull that `mayDrop`.
  */
 export function followFeed<Name extends FeedName>(
   state: WorkspaceState,
   name: Name,
   beforeDropping?: (lacking: ListRecords[Name][], isRestored: boolean) => Promise<void>,
-): (role: Role) => Promise<void> {
+): (role: Role, mayDrop: boolean) => Promise<void> {
   const cache = state.caches[name];
   let cursor: Cursor | null | undefined;
   let mergesAtRestart: number | null = null;
@@ -38,12 +38,12 @@ export function followFeed<Name extends FeedName>(
     return page;
   }
 
-  return async (role) => {
+  return async (role, mayDrop) => {
     cursor ??= await cache.load();
     let limit = FIRST_PAGE_SIZE;
     while ((await pullPage(role, limit)).hasMore) limit = Math.min(limit * 2, LIMITS.pageSize);
 
-    if (mergesAtRestart === null) return;
+    if (mergesAtRestart === null || !mayDrop) return;
     await beforeDropping?.(cache.notReceivedSince(mergesAtRestart), isRestored);
     cache.drop(cache.notReceivedSince(mergesAtRestart));
     mergesAtRestart = null;

@@ -106,7 +106,9 @@ export function createPuller(state: WorkspaceState, onPulled: (followsFailure: b
       pullWholeList('depots', (after) => api.listDepots({ query: { after } })).catch(carryOn),
       pullWholeList('users', (after) => api.listUsers({ query: { after } })).catch(carryOn),
     ]);
-    for (const follow of feeds) await follow(me.user.role).catch(carryOn);
+    // Until the defects that a restore lost are queued again, the vehicles that they need must stay.
+    const listFailures = failures.length;
+    for (const follow of feeds) await follow(me.user.role, failures.length === listFailures).catch(carryOn);
     if (failures.length > 0) return false;
     await pruneOld(me);
     await userRecords.profile.saveBestEffort((held) => ({ ...held, lastSyncAt: state.now() }));

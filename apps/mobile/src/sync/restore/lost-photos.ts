@@ -1,9 +1,15 @@
 /** A record can be in the backup while its photos, uploaded later, are not. */
 import type { Inspection } from '@fleet-tyres/shared';
-import { intersection, partition } from 'es-toolkit';
+import { difference, intersection, partition } from 'es-toolkit';
 import type { NewOutboxItem } from '../kinds';
 import { RANK_LAST } from '../kinds/kind';
-import { lostPhotosNote, photoItem, photoOfDefect, withdrawalItem } from '../outbox/new-items';
+import {
+  lostPhotosNote,
+  photoItem,
+  photoOfDefect,
+  withPhotoItems,
+  withdrawalItem,
+} from '../outbox/new-items';
 import { photosAttachedBy, photosOfInspection } from '../photos/wanted-photos';
 import { serverLacksPhoto } from '../server-lacks';
 import type { WorkspaceState } from '../state';
@@ -38,5 +44,9 @@ export async function lostPhotoItems(
         items.push(photoItem({ photoId, ownerId, defectId: null, registration, rank: RANK_LAST }));
     }
   }
+  // A photo can go ahead of an unsent item that names it.
+  const unsent: NewOutboxItem[] = outbox.all().flatMap(({ item }) => (item.kind === 'photo' ? [] : item));
+  for (const item of difference(withPhotoItems(state, unsent), unsent))
+    if (held.has(item.id)) items.push(item);
   return items;
 }

@@ -10,7 +10,7 @@ import {
 } from '@fleet-tyres/shared';
 import { compact, difference, orderBy, sortBy } from 'es-toolkit';
 import type { NewOutboxItem } from '../kinds';
-import { eventItem, lostPhotosNote } from '../outbox/new-items';
+import { ADOPTED, eventItem, lostPhotosNote } from '../outbox/new-items';
 import { photosOfInspection } from '../photos/wanted-photos';
 import { serverLacks } from '../server-lacks';
 import type { WorkspaceState } from '../state';
@@ -68,8 +68,12 @@ async function reportItems(state: WorkspaceState, defect: Defect): Promise<NewOu
 async function defectItems(state: WorkspaceState, defect: Defect, isRestored: boolean): Promise<LostItem[]> {
   const { id, vehicleId, raisedBy, automatic, events } = defect;
   const { userId } = state.storage;
+  const adoptionId = derivedId(id, ADOPTED);
+  const isAdopted =
+    state.outbox.find(adoptionId) ??
+    events.find((event) => event.id === adoptionId && event.userId === userId);
   // An automatic defect comes back with its inspection.
-  const isOwnReport = raisedBy === userId && !automatic;
+  const isOwnReport = (raisedBy === userId || isAdopted) && !automatic;
   const hasOwnEvents = isRestored && events.some((event) => event.userId === userId);
   if (!isOwnReport && !hasOwnEvents) return [];
   if (!(await serverLacks(state.connection.api.getDefect({ params: { id } })))) return [];

@@ -12,6 +12,12 @@ interface LostVehicles {
   byRegistration: <Item extends NewOutboxItem>(item: Item) => Item;
 }
 
+export function namingRegistration<Item extends NewOutboxItem>(item: Item): Item {
+  if (item.kind !== 'defect') return item;
+  const { input, registration } = item.payload;
+  return { ...item, payload: { ...item.payload, input: { ...input, vehicleId: null, registration } } };
+}
+
 export async function findLostVehicles(
   { caches, connection, me }: WorkspaceState,
   ids: readonly string[],
@@ -29,11 +35,9 @@ export async function findLostVehicles(
       kind: 'addVehicle',
       payload: { input: vehicleInputSchema.parse(vehicle) },
     })),
-    byRegistration(item) {
-      if (item.kind !== 'defect' || !others.some(({ id }) => id === item.payload.input.vehicleId))
-        return item;
-      const { input, registration } = item.payload;
-      return { ...item, payload: { ...item.payload, input: { ...input, vehicleId: null, registration } } };
-    },
+    byRegistration: (item) =>
+      item.kind === 'defect' && others.some(({ id }) => id === item.payload.input.vehicleId)
+        ? namingRegistration(item)
+        : item,
   };
 }

@@ -3,6 +3,7 @@ import { registrationKey } from '@fleet-tyres/shared';
 import { UNTRIED, movedToVehicle, type OutboxItem } from '../kinds';
 import type { QueuedItem } from '../outbox/outbox';
 import type { WorkspaceState } from '../state';
+import { namingRegistration } from './lost-vehicles';
 
 const refusedAsNotFound = ({ outbox }: WorkspaceState): QueuedItem[] =>
   [...outbox.stuck].filter(({ item }) => item.errorCode === 'not_found');
@@ -23,7 +24,10 @@ export function retryAllNotFound(state: WorkspaceState): void {
   for (const entry of refusedAsNotFound(state)) retry(state, entry);
 }
 
-/** A lost vehicle that is added again in the portal, or reported by registration, has a new id. */
+/**
+ * A lost vehicle that is added again in the portal, or reported by registration, has a new id.
+ * A report does not wait for that: with no such vehicle, it goes by registration itself.
+ */
 function moveToSameRegistration(state: WorkspaceState, entry: QueuedItem): void {
   const { vehicles } = state.caches;
   const { kind, payload } = entry.item;
@@ -33,6 +37,12 @@ function moveToSameRegistration(state: WorkspaceState, entry: QueuedItem): void 
   const key = registrationKey(payload.registration);
   const successor = vehicles.all().find(({ registration }) => registrationKey(registration) === key);
   if (successor) retry(state, entry, (item) => movedToVehicle(item, lostId, successor));
+  else if (
+    kind === 'defect' &&
+    vehicles.isLoaded() &&
+    state.outbox.providers(`vehicle/${lostId}`).length === 0
+  )
+    retry(state, entry, namingRegistration);
 }
 
 /** The record may come back later, from a colleague's phone or from the portal. */

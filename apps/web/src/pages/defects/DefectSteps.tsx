@@ -7,11 +7,15 @@ import {
   type DefectAction,
 } from '@fleet-tyres/shared';
 import { Button } from 'antd';
+import { partition } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useDefectStep } from '../../hooks/useDefectStep';
 import { useMe } from '../../hooks/useMe';
 import { useTask } from '../../hooks/useTask';
 import { StepDialog } from './StepDialog';
+
+const rejectLast = (actions: DefectAction[]): DefectAction[] =>
+  partition(actions, (action) => action !== 'reject').flat();
 
 export function DefectSteps({ defect }: { defect: Defect }): ReactNode {
   const { user } = useMe();
@@ -28,7 +32,7 @@ export function DefectSteps({ defect }: { defect: Defect }): ReactNode {
 
   return (
     <div className="row steps">
-      {offeredActions(user, defect).map((action, index) => (
+      {rejectLast(offeredActions(user, defect)).map((action, index) => (
         <Button
           key={action}
           type={index === 0 && (action === 'acknowledge' || action === 'resolve') ? 'primary' : 'default'}

@@ -7,21 +7,20 @@ import {
   type ActionContext,
   type DefectAction,
   type DefectEvent,
+  type Seen,
 } from '@fleet-tyres/shared';
 import { Alert, Checkbox, Form, type CheckboxChangeEvent } from 'antd';
 import type { ReactNode } from 'react';
-import type { Step } from '../../hooks/useDefectStep';
 
 interface Props {
   action: DefectAction;
-  begunAt: Step['seen'];
+  begunAt: Seen;
   context: ActionContext;
 }
 
 /** What happened to the defect under an open form. Only ticking the box moves the form's `seen` past it. */
 export function UnreadChanges({ action, begunAt, context: { defect, user, settings } }: Props): ReactNode {
-  const since = (seen: Step['seen']): DefectEvent[] =>
-    changesToRead(defect.events, { ...seen, action }, user.id);
+  const since = (seen: Seen): DefectEvent[] => changesToRead(defect.events, { ...seen, action }, user.id);
   const changes = since(begunAt);
   const list = changes.map((event) => (
     <div key={event.id} className="typed">
@@ -35,7 +34,7 @@ export function UnreadChanges({ action, begunAt, context: { defect, user, settin
         <Alert type="warning" showIcon title={t('workshop.changed.title')} description={list} />
         <Form.Item
           name="seen"
-          getValueProps={(seen: Step['seen']) => ({ checked: since(seen).length === 0 })}
+          getValueProps={(seen: Seen) => ({ checked: since(seen).length === 0 })}
           getValueFromEvent={({ target }: CheckboxChangeEvent) => (target.checked ? seenOf(defect) : begunAt)}
         >
           <Checkbox>{t('workshop.changed.read')}</Checkbox>

@@ -67,17 +67,18 @@ export function ScheduleRows({ list, fetchAll, empty, areOpen }: Props): ReactNo
     },
     {
       title: t('portal.status'),
-      width: 110,
-      cell: (schedule) => {
-        const state = scheduleState(schedule, today);
-        return <Pill tone={TONE_OF[state]}>{t(`scheduleState.${state}`)}</Pill>;
-      },
-    },
-    {
-      title: t('portal.schedules.repeats'),
       width: 130,
-      cell: ({ repeatDays: count }) =>
-        count ? t('portal.schedules.every', { count }) : t('portal.schedules.once'),
+      cell: (schedule) => {
+        const [state, count] = [scheduleState(schedule, today), schedule.repeatDays];
+        return (
+          <>
+            <Pill tone={TONE_OF[state]}>{t(`scheduleState.${state}`)}</Pill>
+            <div className="quiet">
+              {count ? t('portal.schedules.every', { count }) : t('portal.schedules.once')}
+            </div>
+          </>
+        );
+      },
     },
     {
       title: t('portal.schedules.assignee'),

@@ -3,7 +3,7 @@ import {
   allPages,
   defectSummary,
   describeBuild,
-  formatDate,
+  dueWords,
   formatTime,
   t,
   vehicleCondition,
@@ -13,6 +13,7 @@ import {
 } from '@fleet-tyres/shared';
 import { useQuery } from '@tanstack/react-query';
 import { Alert, App, Button } from 'antd';
+import { sortBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { api } from '../../api/session';
@@ -47,7 +48,8 @@ function VehicleFacts({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { data: open } = usePages(['openSchedules', vehicleId], (page) =>
     api.searchSchedules({ query: { ...page, vehicleId, view: 'open' } }),
   );
-  const [nextDue] = open?.map(({ dueDate }) => dueDate).sort() ?? [];
+  const [next] = sortBy(open ?? [], ['dueDate']);
+  const { today } = useMe();
   return (
     <Facts
       facts={[
@@ -68,7 +70,7 @@ function VehicleFacts({ vehicle }: { vehicle: Vehicle }): ReactNode {
           t('portal.vehicles.nextDue'),
           open && (
             <Link key={vehicleId} to={`/schedules?vehicle=${vehicleId}`}>
-              {nextDue ? formatDate(nextDue) : t('portal.schedules.none.open')}
+              {next ? dueWords(next, today) : t('portal.schedules.none.open')}
             </Link>
           ),
         ],

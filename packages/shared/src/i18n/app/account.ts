@@ -18,7 +18,7 @@ export const account = {
     requestDeletion: 'Request data deletion',
     deletionTitle: 'Delete your personal data?',
     deletionHelp:
-      'A manager will erase your name, e-mail, sessions and coordinates. Your inspections and defects stay, as safety records, under “Former user”.',
+      'A manager will erase your name, e-mail, phone number, sessions and coordinates. Your inspections and defects stay, as safety records, under “Former user”.',
     deletionConfirm: 'Request deletion',
     deletionPending: 'Request pending',
   },

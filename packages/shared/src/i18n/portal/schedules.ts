@@ -24,7 +24,6 @@ export const schedules = {
     wholeDepot: 'Add a whole depot',
     dueDate: 'Due date',
     assignee: 'Assigned to',
-    repeats: 'Repeats',
     repeatDays: 'Repeat every (days, optional)',
     every_one: 'Every day',
     every_other: 'Every {{count}} days',
