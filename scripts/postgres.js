@@ -60,7 +60,8 @@ export async function startPostgres(programs) {
       for (const path of [folder, join(folder, 'password')]) chownSync(path, owner.uid, owner.gid);
     const access = ['--username=postgres', '--pwfile=password', '--auth=scram-sha-256'];
     call('initdb', [...access, '--encoding=UTF8', '--locale=C', '--no-sync']);
-    const options = `-h 127.0.0.1 -p ${port} -c unix_socket_directories= -c max_connections=300`;
+    // No test cuts its power, so it need not wait for the disk.
+    const options = `-h 127.0.0.1 -p ${port} -c unix_socket_directories= -c max_connections=300 -c fsync=off`;
     call('pg_ctl', ['--log=log', '--wait', `--options=${options}`, 'start']);
   } catch (error) {
     stop();

@@ -7,6 +7,9 @@ import { install } from './workspace.js';
 
 const script = (folder, name) => `npm --silent --prefix ${folder} run ${name}`;
 
+// These make much short-lived garbage, and spend less time collecting it when they have room.
+const ROOMY = { NODE_OPTIONS: '--max-semi-space-size=64' };
+
 const chromium =
   process.env.CHROMIUM_PATH ||
   onPath('chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable');
@@ -23,7 +26,8 @@ const CHECKS = [
       (!chromium && 'Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.') ||
       (!onPath('pdftotext') && 'pdftotext was not found. It comes with Poppler.'),
   },
-  { name: 'mobile', command: script('apps/mobile', 'test') },
+  { name: 'mobile', command: script('apps/mobile', 'test'), env: ROOMY },
+  { name: 'lint', command: 'npx eslint --max-warnings=0 .', env: ROOMY },
   {
     name: 'postgres',
     command: script('apps/server', 'test'),
@@ -31,9 +35,8 @@ const CHECKS = [
     missing: !givenDatabase && !postgres && 'PostgreSQL was not found. Install it, or set TEST_DATABASE_URL.',
   },
   { name: 'server', command: script('apps/server', 'test'), env: { TEST_DATABASE_URL: '' } },
-  { name: 'lint', command: 'npx eslint --max-warnings=0 .' },
-  { name: 'native', command: script('apps/mobile', 'export:native') },
-  { name: 'sync', command: script('apps/mobile', 'test:sync') },
+  { name: 'native', command: script('apps/mobile', 'export:native'), env: ROOMY },
+  { name: 'sync', command: script('apps/mobile', 'test:sync'), env: ROOMY },
   {
     name: 'types',
     command: ['packages/shared', 'apps/server', 'apps/web', 'apps/mobile']
@@ -63,8 +66,7 @@ const onPostgres = runnable.find(({ name }) => name === 'postgres');
 const database = onPostgres && !givenDatabase && (await startPostgres(postgres));
 if (database) onPostgres.env.TEST_DATABASE_URL = database.url;
 
-// Most checks have workers of their own, so fewer run at once than there are cores.
-const options = { cwd: ROOT, maxProcesses: Math.max(2, availableParallelism() - 1), padPrefix: true };
+const options = { cwd: ROOT, maxProcesses: Math.max(2, availableParallelism()), padPrefix: true };
 const endings = runnable.length > 0 ? await concurrently(runnable, options).result.catch((all) => all) : [];
 if (database) database.stop();
 

@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { include: ['test/{sync,histories}/**/*.test.ts'], testTimeout: 60_000 },
+  test: { include: ['test/{sync,histories}/**/*.test.ts'], isolate: false, testTimeout: 60_000 },
 });

@@ -198,7 +198,7 @@ test('a manager rejects a duplicate, and is asked before typed text is lost', as
   const valve = await manager.raise({ id: defect.vehicleId }, { category: 'valve', severity: 'low' });
   const page = await openPortal(manager, '/defects');
   await page.getByRole('link', { name: defect.reference }).click();
-  await expectText(page.locator('.steps'), /^Reject Assign Mark as waiting Correct Add note$/);
+  await expectText(page.locator('.steps'), /^Assign Mark as waiting Correct Add note Reject$/);
   const form = await begin(page, 'Reject');
   await button(form, 'Reject').click();
   await expectText(form, 'Choose one of these');

@@ -47,7 +47,7 @@ export const CHORES = {
     const { app } = phone;
     for (const { userId, adoptableDefects, adoptableExtras } of app.stranded.get()) {
       if (adoptableDefects + adoptableExtras === 0) continue;
-      ledger.adopting(phone, userId, yard.manager);
+      ledger.adopting(phone, userId, app.me.get().user);
       await app.adoptDefects(userId);
       await settle();
     }

@@ -116,9 +116,10 @@ it('sends a draft on a defect that has closed as a note, with its figures and ph
 });
 
 it('keeps the name of a reporter’s correction that an acknowledge has overtaken', async () => {
+  const critical = await addDefect(vehicle, { severity: 'critical' });
   await launchAs(fleet.inspector);
-  await tap('Defects', defect.reference, 'Correct', 'Low');
-  await actNow(defect, 'acknowledge');
+  await tap('Defects', critical.reference, 'Correct', 'Low');
+  await actNow(critical, 'acknowledge');
   await nextPull();
   expect(page()).toMatch(/^Correct · AB12CDE.*is now acknowledged/);
 });
