@@ -36,7 +36,7 @@ export function createLedger(phones, idsOnServer: () => Set<string>) {
   return {
     claims,
     async claim(phone, user, capture, save) {
-      const claimed = { ...capture, phone, authorIds: [user.id], isSaved: false };
+      const claimed = { ...capture, phone, role: user.role, authorIds: [user.id], isSaved: false };
       claims.push(claimed);
       await save();
       claimed.isSaved = true;
@@ -87,6 +87,13 @@ export function createLedger(phones, idsOnServer: () => Set<string>) {
           ((claim.kind === 'event' || filledUp.has(claim.phone)) && !isHeld(claim))
         )
           for (const id of idsOf(claim)) givenUp.add(id);
+      // Another's defect leaves an inspector's phone when it closes, with their photos, and may then be reopened.
+      for (const { phone, authorIds, photoIds } of claims.filter(
+        ({ kind, role }) => kind === 'event' && role === 'inspector',
+      ))
+        for (const id of photoIds)
+          if (arrived.has(id) && !kept.has(id) && !phone.platform.files.has(`${authorIds[0]}/${id}`))
+            givenUp.add(id);
     },
     restores: () => restores,
   };

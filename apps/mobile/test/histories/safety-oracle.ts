@@ -96,7 +96,9 @@ export function createOracle(trueTime: () => number) {
       const known = arrived.filter((other) => other.kind && showed(decision, other));
       const isOnTyre = ({ registration, positionCode }) =>
         registration === fault.registration && positionCode === fault.positionCode;
-      if (known.some((other) => isOnTyre(other) && other.kind === fault.kind)) return true;
+      const wasMovedThere = ({ chain }) => chain[0].id === shown.id && isOnTyre(shown);
+      if (known.some((other) => other.kind === fault.kind && (isOnTyre(other) || wasMovedThere(other))))
+        return true;
       // A cut is not a bulge, but tread and pressure can each fail in only one way.
       const words = `${shown.fault} ${shown.description}`;
       const isOtherDamage = shown.category === 'damage' && /cut|bulge/i.test(words);

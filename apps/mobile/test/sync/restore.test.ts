@@ -240,3 +240,38 @@ test('a photo that went ahead of its report goes again after a second restore', 
   await phone.sync();
   expect(yard.stored().photoIds).toEqual(photoIds);
 });
+
+test('a note goes back when its defect returns while the phone is still pulling', async () => {
+  const yard = createYard();
+  const [reporter, fitter] = [await yard.phoneOf(yard.inspector), await yard.phoneOf(yard.fitter)];
+  const backup = yard.backend.snapshot();
+  const id = await reporter.report();
+  await fitter.sync();
+  const noteId = await fitter.act(id, 'note');
+  reporter.goOffline();
+  yard.backend.restore(backup);
+  fitter.delayNextReply('defectFeed', 3000);
+  await fitter.sync();
+  await reporter.goOnline();
+  await yard.clock.advance(5000);
+  expect(yard.defect(id).events.map((event) => event.id)).toContain(noteId);
+});
+
+test('a rise that a phone sends in a colleague’s place still stops its own repair, which had not seen it', async () => {
+  const yard = createYard();
+  const [fitter, inspector] = [await yard.phoneOf(yard.fitter), await yard.phoneOf(yard.inspector)];
+  const backup = yard.backend.snapshot();
+  const id = await fitter.report({ severity: 'high' });
+  await inspector.sync();
+  const mend = fitter.link.inject(answer(503, 'unavailable'), { calls: ['addDefectEvent'] });
+  await fitter.act(id, 'resolve');
+  await inspector.act(id, 'amend', { changes: { severity: 'critical' } });
+  await fitter.sync();
+  inspector.goOffline();
+  yard.backend.restore(backup);
+  await fitter.sync();
+  mend();
+  await fitter.sync();
+  expect(yard.defect(id)).toMatchObject({ severity: 'critical', status: 'open' });
+  expect(fitter.unsent()).toBe(0);
+});

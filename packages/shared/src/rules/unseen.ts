@@ -54,6 +54,10 @@ function arrivedSinceSeen({ events }: Defect, event: DefectEvent): DefectEvent[]
   return [...upToSeen.filter(mayBeNew), ...events.slice(index + 1)];
 }
 
+/** After a restore, a phone sends a colleague's rise in their place, and does not say what it had seen. */
+const isSentForAnother = (other: DefectEvent, event: DefectEvent): boolean =>
+  other.action === 'amend' && !other.seenEventId && Boolean(event.seenEventId);
+
 /**
  * People know what they did earlier, but not that it failed to apply. Nor do they know which defect
  * the server gave their reading to, or what a duplicate that they rejected on another device brought with it.
@@ -64,6 +68,7 @@ const isOwnEarlierWork = (other: DefectEvent, event: DefectEvent): boolean =>
   other.action !== 'seen_again' &&
   other.action !== 'merged' &&
   !other.conflict &&
+  !isSentForAnother(other, event) &&
   !isSurelyLater(other, event);
 
 /** The part of the history that the author of a new event did not know. */

@@ -12,8 +12,10 @@ import { compact, difference, orderBy, sortBy } from 'es-toolkit';
 import type { NewOutboxItem } from '../kinds';
 import { ADOPTED, eventItem, lostPhotosNote } from '../outbox/new-items';
 import { photosOfInspection } from '../photos/wanted-photos';
-import { serverLacks } from '../server-lacks';
+import { storeServerChanges } from '../server-changes';
+import { serverLacks, unlessLacking } from '../server-lacks';
 import type { WorkspaceState } from '../state';
+import { mergeCount } from '../store/cache';
 import { lostEventItems } from './lost-events';
 import { lostPhotoItems } from './lost-photos';
 import { findLostVehicles } from './lost-vehicles';
@@ -76,7 +78,13 @@ async function defectItems(state: WorkspaceState, defect: Defect, isRestored: bo
   const isOwnReport = (raisedBy === userId || isAdopted) && !automatic;
   const hasOwnEvents = isRestored && events.some((event) => event.userId === userId);
   if (!isOwnReport && !hasOwnEvents) return [];
-  if (!(await serverLacks(state.connection.api.getDefect({ params: { id } })))) return [];
+  const mergesBefore = mergeCount();
+  const onServer = await unlessLacking(state.connection.api.getDefect({ params: { id } }));
+  if (onServer) {
+    // A colleague has just sent it back. Storing their copy queues what it lacks.
+    await storeServerChanges(state, { defects: { items: [onServer], removed: [] } }, mergesBefore);
+    return [];
+  }
 
   let at = defect.raisedAt;
   const report = isOwnReport ? await reportItems(state, defect) : [];
