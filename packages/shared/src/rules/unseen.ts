@@ -21,11 +21,9 @@ const resolvedIt = ({ action, applied }: DefectEvent): boolean => applied && act
 
 const isFinding = (event: DefectEvent): boolean => confirmsFault(event) || raisedRevision(event);
 
-/** The same for the same findings in any order. A rise says only how severe the defect is, whoever sends it. */
+/** The same for the same findings in any order. A rise goes by its time, since a colleague may send it again. */
 function digestOfFindings(events: readonly DefectEvent[]): string {
-  const names = events
-    .filter(isFinding)
-    .map(({ id, action, changes }) => (action === 'amend' && changes?.severity) || id);
+  const names = events.filter(isFinding).map(({ id, action, at }) => (action === 'amend' ? at : id));
   return names.length > 0 ? derivedId(...uniq(names).sort()) : NIL;
 }
 

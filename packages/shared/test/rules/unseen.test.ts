@@ -47,6 +47,13 @@ it('does not dismiss an earlier finding that a restore has put ahead of the even
   expect(act(restored, 'reject').status).toBe('rejected');
 });
 
+it('does not lower a defect over another rise, which a restore has put in the place of the one that was seen', () => {
+  const note = { id: newId() };
+  const risenAt = (at) => act(amended(valve, { severity: 'critical' }, { by: INSPECTOR, at }), 'note', note);
+  const lowered = (defect) => amended(defect, { severity: 'low' }, { seen: risenAt(MONDAY) }).severity;
+  expect([lowered(risenAt(MONDAY)), lowered(risenAt(TUESDAY))]).toEqual(['low', 'critical']);
+});
+
 it('does not lower a defect from a stale screen, after its author merged a critical cut into it elsewhere', () => {
   const low = raise({ severity: 'low' });
   const [, merged] = record(cut, 'reject', { duplicateOf: low.id, defects: [low], at: MONDAY });
