@@ -13,4 +13,9 @@ const inSuites = (project) => ({
   ],
 });
 
-module.exports = { ...config, projects: projects.map((each) => (each.preset ? inSuites(each) : each)) };
+module.exports = {
+  ...config,
+  // The screens are in two halves for each platform, and all four start at once.
+  maxWorkers: 4,
+  projects: projects.map((each) => (each.preset ? inSuites(each) : each)),
+};

@@ -1,10 +1,10 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-export function describeFilesIn(folder: string, except: string[] = []) {
+/** `isWanted` is given each test file's name and its place in the folder. */
+export function describeFilesIn(folder: string, isWanted = (_name: string, _index: number) => true) {
   const path = join(__dirname, '..', folder);
-  for (const name of readdirSync(path, { recursive: true }).sort()) {
-    if (/\.test\.tsx?$/.test(name) && !except.includes(name))
-      describe(`${folder}/${name}`, () => void require(join(path, name)));
-  }
+  const names = readdirSync(path, { recursive: true }).filter((name) => /\.test\.tsx?$/.test(name));
+  for (const name of names.sort().filter(isWanted))
+    describe(`${folder}/${name}`, () => void require(join(path, name)));
 }

@@ -4,4 +4,4 @@ afterEach(() => jest.useRealTimers());
 
 describeFilesIn('forms');
 // That one sets up the globals before the HTTP library loads, so it runs by itself.
-describeFilesIn('device', ['platform.test.ts']);
+describeFilesIn('device', (name) => name !== 'platform.test.ts');

@@ -59,7 +59,8 @@ function isRise(defect: Defect, event: DefectEvent): boolean {
 export function isForbiddenAmendment(user: Actor, defect: Defect, event: DefectEvent): boolean {
   if (ownsReport(user, defect)) return false;
   const { changes = {} } = event;
-  const mayHaveBeenRise = isRise(defect, event) || event.revision < defect.revision;
+  const sawLostEvent = event.seenEventId && !defect.events.some(({ id }) => id === event.seenEventId);
+  const mayHaveBeenRise = isRise(defect, event) || event.revision < defect.revision || sawLostEvent;
   return intersection(
     differingFields(defect, changes),
     differingFields(asSeenBy(defect, event), changes),

@@ -81,15 +81,21 @@ export function unseenEvents(defect: Defect, event: DefectEvent): DefectEvent[] 
 const namesAnotherFault = (fields: DefectEvent['changes'] = {}): boolean =>
   'vehicleId' in fields || 'positionCode' in fields || 'category' in fields;
 
+const setsSeverity = ({ action, changes }: DefectEvent): boolean =>
+  action === 'amend' && Boolean(changes?.severity);
+
 function standsInTheWay(other: DefectEvent, event: DefectEvent): boolean {
   if (raisedRevision(other) || resolvedIt(other)) return true;
   if (event.action === 'acknowledge') return false;
   // The author has another tyre in mind: someone moved the defect, or their own move did not apply.
   if (namesAnotherFault(other.userId === event.userId ? other.changes : other.previous)) return true;
+  const mayBeLater = !hasTrueTime(event) || other.at >= event.at;
+  // After a restore, a rise can arrive ahead of the lowering that it undid, and then looks like no rise.
+  if (setsSeverity(event) && setsSeverity(other) && mayBeLater) return true;
   if (!confirmsFault(other)) return false;
   // A repair mends a fault however many people had found it. Dismissing one report does not answer another.
   const isRepair = event.action === 'resolve' && event.repair?.outcome !== 'no_fault';
-  return !isRepair || !hasTrueTime(event) || other.at >= event.at;
+  return !isRepair || mayBeLater;
 }
 
 /** A reopen is judged without times, so that no wrong clock can keep a fault closed. */

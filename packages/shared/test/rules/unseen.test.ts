@@ -54,6 +54,17 @@ it('does not lower a defect over another rise, which a restore has put in the pl
   expect([lowered(risenAt(MONDAY)), lowered(risenAt(TUESDAY))]).toEqual(['low', 'critical']);
 });
 
+it.each(['medium', 'high'])(
+  'keeps a rise that a restore puts ahead of the lowering from %s that it undid',
+  (severity) => {
+    const reported = raise({ severity });
+    const lowering = { id: newId(), at: TUESDAY, seen: reported };
+    const seen = amended(reported, { severity: 'low' }, lowering);
+    const risen = amended(reported, { severity: 'medium' }, { by: DRIVER, seen });
+    expect(amended(risen, { severity: 'low' }, lowering).severity).toBe(severity);
+  },
+);
+
 it('does not lower a defect from a stale screen, after its author merged a critical cut into it elsewhere', () => {
   const low = raise({ severity: 'low' });
   const [, merged] = record(cut, 'reject', { duplicateOf: low.id, defects: [low], at: MONDAY });
