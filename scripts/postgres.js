@@ -42,7 +42,7 @@ function account() {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-export async function startPostgres(programs) {
+export async function startPostgres(programs, settings = '') {
   const folder = mkdtempSync(join(tmpdir(), 'fleet-tyres-postgres-'));
   const owner = account();
   const call = (name, args) =>
@@ -60,8 +60,7 @@ export async function startPostgres(programs) {
       for (const path of [folder, join(folder, 'password')]) chownSync(path, owner.uid, owner.gid);
     const access = ['--username=postgres', '--pwfile=password', '--auth=scram-sha-256'];
     call('initdb', [...access, '--encoding=UTF8', '--locale=C', '--no-sync']);
-    // No test cuts its power, so it need not wait for the disk.
-    const options = `-h 127.0.0.1 -p ${port} -c unix_socket_directories= -c max_connections=300 -c fsync=off`;
+    const options = `-h 127.0.0.1 -p ${port} -c unix_socket_directories= -c max_connections=300 ${settings}`;
     call('pg_ctl', ['--log=log', '--wait', `--options=${options}`, 'start']);
   } catch (error) {
     stop();

@@ -63,7 +63,8 @@ const { concurrently } = await import('concurrently');
 const wanted = CHECKS.filter(({ name }) => positionals.length === 0 || positionals.includes(name));
 const runnable = wanted.filter(({ missing }) => !missing);
 const onPostgres = runnable.find(({ name }) => name === 'postgres');
-const database = onPostgres && !givenDatabase && (await startPostgres(postgres));
+// No test cuts its power, so it need not wait for the disk.
+const database = onPostgres && !givenDatabase && (await startPostgres(postgres, '-c fsync=off'));
 if (database) onPostgres.env.TEST_DATABASE_URL = database.url;
 
 const options = { cwd: ROOT, maxProcesses: Math.max(2, availableParallelism()), padPrefix: true };

@@ -1,7 +1,7 @@
 /** Troubles that must not stop the server for everyone. The tests need Linux's /dev/full, /proc and signals. */
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { openSync, readFileSync } from 'node:fs';
+import { openSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { newId } from '@fleet-tyres/shared/test-samples';
 import pg from 'pg';
@@ -28,15 +28,19 @@ describe.runIf(process.platform === 'linux')('the server goes on', SLOW, () => {
 
   // None of this input reaches the database.
   it.runIf(!process.env.TEST_DATABASE_URL)('through the heaviest input, in under 300 MB', async () => {
-    const settings = { ...(await newSettings()), NODE_OPTIONS: '--max-old-space-size=128' };
+    const usual = await newSettings();
+    const starve = `${usual.DATA_DIR}-starve`;
+    // Ends the process that redraws a photo as the kernel does when memory runs out, while that file exists.
+    const hook = `import { existsSync } from 'node:fs';
+      if (existsSync(${JSON.stringify(starve)}) && /redraw/.test(process.argv[1])) process.kill(process.pid, 'SIGKILL');`;
+    const NODE_OPTIONS = `--max-old-space-size=128 --import=data:text/javascript,${encodeURIComponent(hook)}`;
+    const settings = { ...usual, NODE_OPTIONS };
     const server = await startProcess('serve', settings);
     const { inspector, inspect } = await newFleet(await targetOf(settings, server.connect));
     const megabytes = (name: string) =>
       Number(
         new RegExp(`${name}:\\s+(\\d+)`).exec(readFileSync(`/proc/${server.child.pid}/status`, 'utf8'))[1],
       ) / 1000;
-    const allow = (limit: number) =>
-      execFileSync('prlimit', [`--pid=${server.child.pid}`, `--data=${limit * 1024e3}:`]);
     const upload = (file: Buffer) =>
       inspector.uploadPhoto({ id: newId(), file: new Blob([file]) }).then(
         () => 201,
@@ -51,11 +55,11 @@ describe.runIf(process.platform === 'linux')('the server goes on', SLOW, () => {
     const emptySegments = Buffer.alloc(10_000_000, Buffer.from([0xff, 0xdb, 0, 2]));
     expect(await upload(small)).toBe(201);
 
-    // The process that redraws a large photo inherits the limit.
-    allow(80);
+    writeFileSync(starve, '');
     expect(await upload(largestProgressive)).toBe(500);
+    rmSync(starve);
 
-    allow(1000);
+    execFileSync('prlimit', [`--pid=${server.child.pid}`, `--data=${1000 * 1024e3}:`]);
     for (const [file, status] of [
       [await grey(7000, true), 413],
       [Buffer.concat([small.subarray(0, 2), emptySegments, small.subarray(2)]), 422],
