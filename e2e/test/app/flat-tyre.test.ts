@@ -18,7 +18,10 @@ const test = base.extend('serverSettings', { scope: 'file' }, async ({}, { onCle
     disabledCommands: ['STARTTLS'],
     closeTimeout: 100,
     async onData(stream, { envelope }, done) {
-      const { subject, text } = await PostalMime.parse(await buffer(stream));
+      // A sender that is stopped in mid-message breaks the stream, and has sent nothing.
+      const message = await buffer(stream).catch(() => null);
+      if (!message) return;
+      const { subject, text } = await PostalMime.parse(message);
       inbox.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })));
       done();
     },

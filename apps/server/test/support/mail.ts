@@ -46,7 +46,10 @@ export async function startMailServer(options = {}) {
         done(responseCode ? Object.assign(new Error(`<${address}> refused`), { responseCode }) : null);
       },
       async onData(stream, { envelope, remotePort }, done) {
-        const raw = Buffer.concat(await stream.toArray()).toString();
+        // A sender that is stopped in mid-message breaks the stream, and has sent nothing.
+        const chunks = await stream.toArray().catch(() => null);
+        if (!chunks) return;
+        const raw = Buffer.concat(chunks).toString();
         const to = envelope.rcptTo.map(({ address }) => address);
         if (mishaps.get(to[0]) === 'hang') return;
         inbox.push(readMail(raw, to));

@@ -12,7 +12,10 @@ export async function startMailServer(options = {}) {
     disabledCommands: ['STARTTLS'],
     closeTimeout: 100,
     async onData(stream, { envelope }, done) {
-      received.push({ to: envelope.rcptTo.map(({ address }) => address), body: await text(stream) });
+      // A sender that is stopped in mid-message breaks the stream, and has sent nothing.
+      const body = await text(stream).catch(() => null);
+      if (body === null) return;
+      received.push({ to: envelope.rcptTo.map(({ address }) => address), body });
       done();
     },
     ...options,
