@@ -1,18 +1,13 @@
 /** Every check, side by side. `npm test -- lint server` runs only those named, and `--no-skips` makes a skip a failure. */
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
+import { NO_CHROMIUM, chromiumPath } from './chromium.js';
 import { findPostgres, startPostgres } from './postgres.js';
 import { ROOT, fail, onPath } from './shell.js';
 import { install } from './workspace.js';
 
 const script = (folder, name) => `npm --silent --prefix ${folder} run ${name}`;
 
-// These make much short-lived garbage, and spend less time collecting it when they have room.
-const ROOMY = { NODE_OPTIONS: '--max-semi-space-size=64' };
-
-const chromium =
-  process.env.CHROMIUM_PATH ||
-  onPath('chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable');
 const givenDatabase = process.env.TEST_DATABASE_URL;
 const postgres = findPostgres();
 
@@ -21,13 +16,12 @@ const CHECKS = [
   {
     name: 'browser',
     command: `node scripts/build.js && ${script('e2e', 'test')}`,
-    env: { CHROMIUM_PATH: chromium },
     missing:
-      (!chromium && 'Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.') ||
+      (!chromiumPath && NO_CHROMIUM) ||
       (!onPath('pdftotext') && 'pdftotext was not found. It comes with Poppler.'),
   },
-  { name: 'mobile', command: script('apps/mobile', 'test'), env: ROOMY },
-  { name: 'lint', command: 'npx eslint --max-warnings=0 .', env: ROOMY },
+  { name: 'mobile', command: script('apps/mobile', 'test') },
+  { name: 'lint', command: 'npx eslint --max-warnings=0 .' },
   {
     name: 'postgres',
     command: script('apps/server', 'test'),
@@ -35,8 +29,8 @@ const CHECKS = [
     missing: !givenDatabase && !postgres && 'PostgreSQL was not found. Install it, or set TEST_DATABASE_URL.',
   },
   { name: 'server', command: script('apps/server', 'test'), env: { TEST_DATABASE_URL: '' } },
-  { name: 'native', command: script('apps/mobile', 'export:native'), env: ROOMY },
-  { name: 'sync', command: script('apps/mobile', 'test:sync'), env: ROOMY },
+  { name: 'native', command: script('apps/mobile', 'export:native') },
+  { name: 'sync', command: script('apps/mobile', 'test:sync') },
   {
     name: 'types',
     command: ['packages/shared', 'apps/server', 'apps/web', 'apps/mobile']
@@ -66,6 +60,9 @@ const onPostgres = runnable.find(({ name }) => name === 'postgres');
 // No test cuts its power, so it need not wait for the disk.
 const database = onPostgres && !givenDatabase && (await startPostgres(postgres, '-c fsync=off'));
 if (database) onPostgres.env.TEST_DATABASE_URL = database.url;
+
+// Tests and compilers make much short-lived garbage, and spend less time collecting it when they have room.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 const options = { cwd: ROOT, maxProcesses: Math.max(2, availableParallelism()), padPrefix: true };
 const endings = runnable.length > 0 ? await concurrently(runnable, options).result.catch((all) => all) : [];

@@ -1,36 +1,28 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
+import { NO_CHROMIUM, chromiumPath, headlessPath } from '../../../scripts/chromium.js';
 
 export const DESKTOP = { viewport: { width: 1280, height: 800 } };
 export const PHONE = { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true };
 
-function chromiumPath() {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)));
-  const found = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
-  if (!found) throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
-  return found;
-}
+const ARGUMENTS = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--no-first-run',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  // No other host can be reached. A route could say the same, but would turn off the browser's caches.
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+];
 
-const launchOptions = () => ({
-  executablePath: chromiumPath(),
-  args: [
-    '--disable-gpu',
-    '--disable-quic',
-    '--no-first-run',
-    '--disable-background-networking',
-    '--disable-component-update',
-    '--disable-sync',
-    // No other host can be reached. A route could say the same, but would turn off the browser's caches.
-    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-  ],
-});
+function launchOptions(executablePath) {
+  if (!executablePath) throw new Error(NO_CHROMIUM);
+  return { executablePath, args: ARGUMENTS };
+}
 
 const REGION = { locale: 'en-GB', timezoneId: 'Europe/London' };
 
-export const launchBrowser = () => chromium.launch(launchOptions());
+export const launchBrowser = () => chromium.launch(launchOptions(headlessPath));
 
 function reportProblems(context, problems) {
   context.setDefaultTimeout(20_000);
@@ -65,7 +57,8 @@ export async function watchedContext(browser, baseURL, options, problems) {
 /** A phone's browser, with its service worker and HTTP cache, whose profile is kept in that folder. */
 export async function launchPhoneBrowser(profileFolder, baseURL, problems) {
   const context = await chromium.launchPersistentContext(profileFolder, {
-    ...launchOptions(),
+    // The headless shell installs no apps.
+    ...launchOptions(chromiumPath),
     ...PHONE,
     ...REGION,
     baseURL,
