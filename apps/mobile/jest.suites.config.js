@@ -15,7 +15,7 @@ const inSuites = (project) => ({
 
 module.exports = {
   ...config,
-  // The screens are in two halves for each platform, and all four start at once.
-  maxWorkers: 4,
+  // One for each platform's screens, and one for the rest.
+  maxWorkers: 3,
   projects: projects.map((each) => (each.preset ? inSuites(each) : each)),
 };

@@ -1,8 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-/** `isWanted` is given each test file's name and its place in the folder. */
-export function describeFilesIn(folder: string, isWanted = (_name: string, _index: number) => true) {
+export function describeFilesIn(folder: string, isWanted = (_name: string) => true) {
   const path = join(__dirname, '..', folder);
   const names = readdirSync(path, { recursive: true }).filter((name) => /\.test\.tsx?$/.test(name));
   for (const name of names.sort().filter(isWanted))

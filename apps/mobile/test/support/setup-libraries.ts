@@ -3,6 +3,19 @@ import 'react-native-gesture-handler/jestSetup';
 
 process.env.EXPO_PUBLIC_API_URL = 'https://fleet.example.com';
 
+// React takes its time from here. The preset's version keeps the real time, and remembers every call.
+performance.now = () => Date.now();
+
+// Each use of an export calls require() again, which under Jest resolves the path again.
+jest.mock('react-native', () => {
+  const { once } = require('es-toolkit');
+  const real = jest.requireActual('react-native');
+  const remembering = {};
+  for (const name of Object.getOwnPropertyNames(real))
+    Object.defineProperty(remembering, name, { get: once(() => real[name]), enumerable: true });
+  return remembering;
+});
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('./fakes/reanimated').reanimatedModule);
 jest.mock(
