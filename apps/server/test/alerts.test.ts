@@ -62,8 +62,8 @@ describe('an alert', () => {
     expect(headers).toContain('Content-Type: text/plain');
     for (const fact of [
       'Do not drive',
-      `Bulge. ${description}`,
-      'Axle 1, left\r\n',
+      `Bulge. ${description.replace('\r', '')}`,
+      'Axle 1, left\n',
       'Depot: Main depot',
       'Location: 51.50000, -0.10000',
       'Sample Inspector',

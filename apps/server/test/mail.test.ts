@@ -7,7 +7,8 @@ import { eraseSavedMail, removeOldMail } from '../src/mail/saved';
 import { startMailWorker } from '../src/mail/worker';
 import { openBackend } from '../src/services/backend';
 import { DAY, MINUTE, dumpTables, addFleet, startFleet } from './support/fleet';
-import { readMail, sendDueMail, sendDueMailAfresh, startMailServer } from './support/mail';
+import { sendDueMail, sendDueMailAfresh, startMailServer } from './support/mail';
+import { readMail } from './support/smtp';
 
 async function setUp(options = {}) {
   const mail = await startMailServer();
@@ -145,7 +146,7 @@ describe('with no mail server', () => {
     const folder = join(server.dataDir, 'mail');
     const names = await readdir(folder);
     expect(names).toEqual([expect.stringMatching(/\.eml$/)]);
-    const { headers, subject } = readMail(await readFile(join(folder, names[0]), 'utf8'));
+    const { headers, subject } = await readMail(await readFile(join(folder, names[0]), 'utf8'));
     expect(headers).toContain(fitter.email);
     expect(subject).toMatch(/^High defect on AB12CDE/);
   });

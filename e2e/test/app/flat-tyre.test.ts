@@ -1,40 +1,21 @@
 /* eslint-disable no-empty-pattern -- Vitest reads a fixture's needs from this pattern, even when it has none. */
-import { once } from 'node:events';
-import { buffer } from 'node:stream/consumers';
-import PostalMime from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
 import { expect } from 'vitest';
+import { openMailServer } from '../../../apps/server/test/support/smtp';
 import { button, choose, confirm, dialog, rows } from '../portal/controls';
 import { expectCount, expectText } from '../support/checks';
 import { samplePhoto } from '../support/fleet';
 import { defectsOf, test as base, waitForPhotos } from './fixtures';
 
-const inbox = [];
+let mail;
 
 const test = base.extend('serverSettings', { scope: 'file' }, async ({}, { onCleanup }) => {
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disableReverseLookup: true,
-    disabledCommands: ['STARTTLS'],
-    closeTimeout: 100,
-    async onData(stream, { envelope }, done) {
-      // A sender that is stopped in mid-message breaks the stream, and has sent nothing.
-      const message = await buffer(stream).catch(() => null);
-      if (!message) return;
-      const { subject, text } = await PostalMime.parse(message);
-      inbox.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })));
-      done();
-    },
-  });
-  // The server resets its connection when it is stopped.
-  smtp.on('error', () => undefined);
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  onCleanup(() => new Promise((closed) => smtp.close(closed)));
-  return { SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`, MAIL_FROM: 'tyres@example.com' };
+  mail = await openMailServer();
+  onCleanup(mail.stop);
+  return mail.environment;
 });
 
 const alertsTo = ({ email }) =>
-  inbox.filter(({ to, subject }) => to === email && subject.includes('AB12CDE'));
+  mail.inbox.filter(({ to, subject }) => to.includes(email) && subject.includes('AB12CDE'));
 
 test('a flat tyre goes from the roadside report to a green tyre', async ({ fleet, openApp, openPortal }) => {
   const { manager } = fleet;
@@ -111,5 +92,5 @@ test('a flat tyre goes from the roadside report to a green tyre', async ({ fleet
     .poll(() => [fitter, manager, inspector].map(alertsTo))
     .toMatchObject([[alert], [alert, lifted], [lifted]]);
   for (const fact of ['T-407', 'Main depot', '52.50000, -1.90000'])
-    expect(alertsTo(fitter)[0].text).toContain(fact);
+    expect(alertsTo(fitter)[0].body).toContain(fact);
 });

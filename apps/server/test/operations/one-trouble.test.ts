@@ -30,11 +30,8 @@ describe.runIf(process.platform === 'linux')('the server goes on', SLOW, () => {
   it.runIf(!process.env.TEST_DATABASE_URL)('through the heaviest input, in under 300 MB', async () => {
     const usual = await newSettings();
     const starve = `${usual.DATA_DIR}-starve`;
-    // Ends the process that redraws a photo as the kernel does when memory runs out, while that file exists.
-    const hook = `import { existsSync } from 'node:fs';
-      if (existsSync(${JSON.stringify(starve)}) && /redraw/.test(process.argv[1])) process.kill(process.pid, 'SIGKILL');`;
-    const NODE_OPTIONS = `--max-old-space-size=128 --import=data:text/javascript,${encodeURIComponent(hook)}`;
-    const settings = { ...usual, NODE_OPTIONS };
+    const hook = new URL('support/short-of-memory.js', import.meta.url);
+    const settings = { ...usual, STARVE: starve, NODE_OPTIONS: `--max-old-space-size=128 --import=${hook}` };
     const server = await startProcess('serve', settings);
     const { inspector, inspect } = await newFleet(await targetOf(settings, server.connect));
     const megabytes = (name: string) =>
@@ -57,6 +54,10 @@ describe.runIf(process.platform === 'linux')('the server goes on', SLOW, () => {
 
     writeFileSync(starve, '');
     expect(await upload(largestProgressive)).toBe(500);
+    await vi.waitFor(
+      () => expect(server.output.stdout).toMatch(/out of memory|insufficient memory/i),
+      PATIENTLY,
+    );
     rmSync(starve);
 
     execFileSync('prlimit', [`--pid=${server.child.pid}`, `--data=${1000 * 1024e3}:`]);

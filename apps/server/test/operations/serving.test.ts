@@ -6,9 +6,9 @@ import { json } from 'node:stream/consumers';
 import { expect, it, vi } from 'vitest';
 import { newFleet, refusalOf } from '../contract/fleet';
 import { defectInput, jpeg, newId } from '@fleet-tyres/shared/test-samples';
+import { startMailServer } from '../support/mail';
 import { PATIENTLY, SLOW, startProcess } from './support/command';
 import { newSettings, targetOf } from './support/installation';
-import { startMailServer } from './support/mail-server';
 
 async function serveFleet(more = {}) {
   const settings = { ...(await newSettings()), ...more };
@@ -81,7 +81,7 @@ it('logs no token, code or e-mail address, whatever goes wrong', SLOW, async () 
   const mail = await startMailServer({
     onRcptTo: ({ address }, _session, refuse) => refuse(new Error(`No mailbox for <${address}>`)),
   });
-  const { server, target, fleet } = await serveFleet(mail.settings);
+  const { server, target, fleet } = await serveFleet(mail.environment);
   const { accessToken, refreshToken, user } = fleet.inspector;
   const { email } = user;
   const stranger = server.connect(() => null);

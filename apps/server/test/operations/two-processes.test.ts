@@ -2,16 +2,17 @@
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { describeContract } from '../contract/index';
 import { ids, newFleet, statusOf } from '../contract/fleet';
-import { PATIENTLY, SLOW, startProcess } from './support/command';
+import { openMailServer } from '../support/smtp';
+import { PATIENTLY, SLOW, atEnd, startProcess } from './support/command';
 import { newSettings, targetOf } from './support/installation';
-import { startMailServer } from './support/mail-server';
 
 let target;
 let mail;
 
 beforeAll(async () => {
-  mail = await startMailServer();
-  const settings = { ...(await newSettings()), ...mail.settings };
+  mail = await openMailServer();
+  atEnd(mail.stop);
+  const settings = { ...(await newSettings()), ...mail.environment };
   // Started together on an empty database, so that both try to migrate it.
   const servers = await Promise.all([startProcess('serve', settings), startProcess('serve', settings)]);
   let turn = 0;
@@ -24,7 +25,7 @@ beforeAll(async () => {
 
 const times = (count: number, task) => Promise.all(Array.from({ length: count }, (_, index) => task(index)));
 const mailTo = ({ user }) =>
-  mail.received.filter(({ to, body }) => to.includes(user.email) && !body.includes('Subject: Join'));
+  mail.inbox.filter(({ to, subject }) => to.includes(user.email) && !subject.startsWith('Join'));
 
 describe('across processes', SLOW, () => {
   it('sends each mail once', async () => {
