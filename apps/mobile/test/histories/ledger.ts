@@ -16,6 +16,15 @@ export const capturesOn = ({ platform }) =>
 export const hasUsed = ({ platform }, userId: string): boolean =>
   platform.records.has(`v1/${userId}/profile`);
 
+function mustGiveBack(stored: string, id: string, holderId: string): boolean {
+  let isOwed = false;
+  JSON.parse(stored, (_, value) => {
+    isOwed ||= value?.id === id && (value.action !== 'note' || (value.userId ?? holderId) === holderId);
+    return value;
+  });
+  return isOwed;
+}
+
 export function createLedger(phones, idsOnServer: () => Set<string>) {
   const claims = [];
   const arrived = new Set<string>();
@@ -67,8 +76,8 @@ export function createLedger(phones, idsOnServer: () => Set<string>) {
     },
 
     /**
-     * Phones give back faults and the work on them. They give no schedule, no note that was adopted or has left
-     * them, and nothing that they were too full to keep.
+     * Phones give back faults and the work on them. They give no schedule, no note that has left them or that
+     * they know only as someone else's, and nothing that they were too full to keep.
      */
     restored() {
       restores += 1;
@@ -78,12 +87,11 @@ export function createLedger(phones, idsOnServer: () => Set<string>) {
           ([key, text]) =>
             authorIds.includes(key.split('/')[1]) &&
             !key.endsWith('/notices') &&
-            text.includes(`"id":"${id}"`),
+            mustGiveBack(text, id, key.split('/')[1]),
         );
       for (const claim of claims.filter(({ id }) => arrived.has(id) && !kept.has(id)))
         if (
           claim.kind === 'schedule' ||
-          (claim.kind === 'event' && claim.authorIds.length > 1) ||
           ((claim.kind === 'event' || filledUp.has(claim.phone)) && !isHeld(claim))
         )
           for (const id of idsOf(claim)) givenUp.add(id);

@@ -225,6 +225,27 @@ test('a report that a manager adopted comes back from them, though its author’
   expect(yard.defect(id).events).toMatchObject([{}, { note: expect.stringContaining('Sample Inspector') }]);
 });
 
+test('so does a rise that they adopted, and the vehicle is off the road again', async () => {
+  const yard = createYard();
+  const phone = await yard.phoneOf(yard.inspector);
+  const id = await phone.report({ severity: 'low' });
+  const backup = yard.backend.snapshot();
+  phone.link.inject({ kind: 'lostReply' }, { calls: ['addDefectEvent'], times: 1 });
+  await phone.act(id, 'amend', { changes: { severity: 'critical' } });
+  await phone.signIn(yard.manager);
+  await phone.app.adoptDefects(yard.inspector.id);
+  await phone.sync();
+  expect(yard.defect(id).events[1]).toMatchObject({ action: 'amend', userId: yard.inspector.id });
+
+  yard.backend.restore(backup);
+  await phone.sync();
+  expect(yard.defect(id)).toMatchObject({
+    severity: 'critical',
+    events: [{}, { action: 'amend' }, { note: expect.stringContaining('Sample Inspector') }],
+  });
+  expect([...phone.app.groundedVehicles.get()]).toEqual([yard.defect(id).vehicleId]);
+});
+
 test('a photo that went ahead of its report goes again after a second restore', async () => {
   const yard = createYard();
   const phone = await yard.phoneOf(yard.inspector);

@@ -88,7 +88,7 @@ describe('what else a leaver left', () => {
     expect(yard.defect(sent)).toMatchObject({
       severity: 'critical',
       pendingPhotoIds: [],
-      events: [{}, { note: `Worse today\n${credit}` }, {}],
+      events: [{}, { note: `Worse today\n${credit}` }, { action: 'amend' }, { note: credit }],
     });
     expect(
       yard
@@ -114,7 +114,7 @@ describe('what else a leaver left', () => {
       const counts = [yard.defect(sent).events, yard.defect(unsent).events, yard.stored().photoIds].map(
         ({ length }) => length,
       );
-      expect([counts, phone.unsent()], `write ${write}`).toEqual([[3, 4, 2], 0]);
+      expect([counts, phone.unsent()], `write ${write}`).toEqual([[4, 4, 2], 0]);
     }
   });
 

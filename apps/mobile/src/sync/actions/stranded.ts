@@ -5,14 +5,8 @@ import { atom } from 'nanostores';
 import pLimit from 'p-limit';
 import type { StrandedWork, Workspace } from '../contract';
 import { kindOf, type NewOutboxItem, type OutboxItem } from '../kinds';
-import {
-  ADOPTED,
-  noteItem,
-  photoItem,
-  placeItems,
-  withPhotoItems,
-  withdrawalItem,
-} from '../outbox/new-items';
+import { adoptionNote } from '../outbox/adoption';
+import { photoItem, placeItems, withPhotoItems, withdrawalItem } from '../outbox/new-items';
 import type { WorkspaceState } from '../state';
 import { usersWithWork } from '../store/keys';
 import { readStrandedItems } from '../store/stranded-work';
@@ -37,18 +31,18 @@ function adopted(
     const defect = { ...payload.input, ...pick(payload, ['vehicleId', 'registration']) };
     return [
       { id, kind, payload: { ...payload, input: { ...payload.input, photoIds } } },
-      noteItem(state, defect, ADOPTED, t('outbox.adopted', { name })),
+      adoptionNote(state, defect, t('outbox.adopted', { name })),
     ];
   }
   const credit = t('outbox.adoptedNote', { name });
   const credited = [payload.input.note, credit].filter(Boolean).join('\n');
-  const hasRoom = countCharacters(credited) <= LIMITS.noteLength;
+  const holdsCredit = payload.input.action === 'note' && countCharacters(credited) <= LIMITS.noteLength;
   const changes = payload.input.changes && pick(payload.input.changes, ['severity']);
-  const input = { ...payload.input, photoIds, changes, ...(hasRoom && { note: credited }) };
+  const input = { ...payload.input, photoIds, changes, ...(holdsCredit && { note: credited }) };
   const event = { id, kind, payload: { ...payload, input } };
-  return hasRoom
+  return holdsCredit
     ? [event]
-    : [event, noteItem(state, { ...payload, id: payload.defectId }, `${ADOPTED}/${id}`, credit)];
+    : [event, adoptionNote(state, { ...payload, id: payload.defectId }, credit, id)];
 }
 
 /** The workshop stops waiting for the photos of records that it already has. */

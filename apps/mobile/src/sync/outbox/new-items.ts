@@ -35,9 +35,6 @@ export function noteItem(
   return eventItem(state, { id, action: 'note', at, revision: 0, note, photoIds: [] }, defect);
 }
 
-/** The cause of the note that a manager's phone adds to a report which it sends for someone else. */
-export const ADOPTED = 'adopted';
-
 /** Says in the defect's history that these photos cannot come. */
 export const lostPhotosNote = (
   state: WorkspaceState,

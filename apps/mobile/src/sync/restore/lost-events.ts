@@ -10,6 +10,7 @@ import {
 } from '@fleet-tyres/shared';
 import { difference, differenceBy, pick } from 'es-toolkit';
 import type { NewOutboxItem } from '../kinds';
+import { hasAdopted } from '../outbox/adoption';
 import { eventItem, lostPhotosNote } from '../outbox/new-items';
 import type { WorkspaceState } from '../state';
 import { lostPhotoIds, requeue } from './requeue';
@@ -20,16 +21,19 @@ type Action = DefectEvent['action'];
 const MADE_BY_SERVER: readonly Action[] = ['raise', 'seen_again', 'merged'];
 const CLOSING: readonly Action[] = ['resolve', 'reject'];
 
-function ownEventsMissing(
-  { storage, outbox }: WorkspaceState,
-  held: Defect,
-  onServer?: Defect,
-): DefectEvent[] {
-  return differenceBy(held.events, onServer?.events ?? [], ({ id }) => id).filter(
-    ({ id, userId, action }) =>
-      userId === storage.userId && !MADE_BY_SERVER.includes(action) && !outbox.find(id),
+export const answersFor = (
+  state: WorkspaceState,
+  defect: Defect,
+  { id, userId, action }: DefectEvent,
+): boolean => userId === state.storage.userId || (action === 'amend' && hasAdopted(state, defect, id));
+
+const ownEventsMissing = (state: WorkspaceState, held: Defect, onServer?: Defect): DefectEvent[] =>
+  differenceBy(held.events, onServer?.events ?? [], ({ id }) => id).filter(
+    (event) =>
+      answersFor(state, held, event) &&
+      !MADE_BY_SERVER.includes(event.action) &&
+      !state.outbox.find(event.id),
   );
-}
 
 /** The event as it was sent. One that must not take effect now keeps its words and photos, as a note. */
 function inputOf(event: DefectEvent, mayApply: boolean, { rings }: Defect): EventInput | undefined {

@@ -46,7 +46,5 @@ export async function lostPhotoItems(
   }
   // A photo can go ahead of an unsent item that names it.
   const unsent: NewOutboxItem[] = outbox.all().flatMap(({ item }) => (item.kind === 'photo' ? [] : item));
-  for (const item of difference(withPhotoItems(state, unsent), unsent))
-    if (held.has(item.id)) items.push(item);
-  return items;
+  return [...items, ...difference(withPhotoItems(state, unsent), unsent)];
 }

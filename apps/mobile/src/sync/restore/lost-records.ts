@@ -10,13 +10,14 @@ import {
 } from '@fleet-tyres/shared';
 import { compact, difference, orderBy, sortBy } from 'es-toolkit';
 import type { NewOutboxItem } from '../kinds';
-import { ADOPTED, eventItem, lostPhotosNote } from '../outbox/new-items';
+import { hasAdopted } from '../outbox/adoption';
+import { eventItem, lostPhotosNote } from '../outbox/new-items';
 import { photosOfInspection } from '../photos/wanted-photos';
 import { storeServerChanges } from '../server-changes';
 import { serverLacks, unlessLacking } from '../server-lacks';
 import type { WorkspaceState } from '../state';
 import { mergeCount } from '../store/cache';
-import { lostEventItems } from './lost-events';
+import { answersFor, lostEventItems } from './lost-events';
 import { lostPhotoItems } from './lost-photos';
 import { findLostVehicles } from './lost-vehicles';
 import { retryAllNotFound } from './missing-records';
@@ -69,14 +70,9 @@ async function reportItems(state: WorkspaceState, defect: Defect): Promise<NewOu
 
 async function defectItems(state: WorkspaceState, defect: Defect, isRestored: boolean): Promise<LostItem[]> {
   const { id, vehicleId, raisedBy, automatic, events } = defect;
-  const { userId } = state.storage;
-  const adoptionId = derivedId(id, ADOPTED);
-  const isAdopted =
-    state.outbox.find(adoptionId) ??
-    events.find((event) => event.id === adoptionId && event.userId === userId);
   // An automatic defect comes back with its inspection.
-  const isOwnReport = (raisedBy === userId || isAdopted) && !automatic;
-  const hasOwnEvents = isRestored && events.some((event) => event.userId === userId);
+  const isOwnReport = (raisedBy === state.storage.userId || hasAdopted(state, defect)) && !automatic;
+  const hasOwnEvents = isRestored && events.some((event) => answersFor(state, defect, event));
   if (!isOwnReport && !hasOwnEvents) return [];
   const mergesBefore = mergeCount();
   const onServer = await unlessLacking(state.connection.api.getDefect({ params: { id } }));
