@@ -62,7 +62,7 @@ test('in an inspection, two taps do what one does', async ({ openTwins }) => {
   await tap('kPa', 'Take photo', 'Library');
   await tap('Defect', 'Back', 'Discard', 'Next', 'Previous', 'Go to a tyre', /^A2-LO/);
   await both((phone) => phone.readHealthyTyres(2).then(() => phone.type('Tread (mm)', '8')));
-  await tap('Back', 'Discard', 'Keep editing', 'Back', 'Report them now');
+  await tap('Back', 'Discard', 'Keep editing', 'Back', 'Report it now');
   await tap('Dismiss', 'Resume inspection', 'Finish', 'Submit inspection', 'Done');
 
   expectAllTapped();

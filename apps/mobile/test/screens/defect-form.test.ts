@@ -165,6 +165,14 @@ describe('the form', () => {
     expect(alerts()).toEqual([]);
   });
 
+  it('says so once on a defect that is opened straight after it was saved', async () => {
+    await goOffline();
+    await report('Flat');
+    await tap(/^Flat$/);
+    expect(words().filter((text) => text.includes('Tell the workshop'))).toHaveLength(1);
+    expect(words()).toContain('Do not drive');
+  });
+
   it('is left with no question and no draft when only a vehicle was picked', async () => {
     await tap('Report defect', 'AB12CDE', 'Back');
     await restart();

@@ -81,9 +81,9 @@ it('counts a bulge as unreported after a valve cap was sent, and reports it on l
   expect(control('Defect')).not.toBeChecked();
   await tap('Back');
   expect(alerts()).toEqual(['1 failed reading is not reported yet']);
-  expect(controls()).toEqual(['Close', 'Report them now', 'Keep as draft', 'Discard', 'Keep editing']);
+  expect(controls()).toEqual(['Close', 'Report it now', 'Keep as draft', 'Discard', 'Keep editing']);
 
-  await tap('Report them now');
+  await tap('Report it now');
   expect(stored().defects).toContainEqual(
     expect.objectContaining({ severity: 'critical', description: 'Bulge.' }),
   );

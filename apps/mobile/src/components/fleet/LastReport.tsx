@@ -73,8 +73,10 @@ function Progress({ defect }: { defect: LocalDefect }): ReactElement {
 /** The report just saved. Screens other than those that it was started from need the room, and show it briefly. */
 export function LastReport({ isTab }: { isTab: boolean }): ReactElement | null {
   const { id, isFresh } = useLastReport();
-  const { name } = useRoute();
-  const isShown = name !== 'DefectForm' && (isTab || isFresh || name === 'VehicleDetail');
+  const { name, params = {} } = useRoute();
+  // The defect's own screen says all of this already.
+  const isOwnScreen = name === 'DefectDetail' && 'id' in params && params.id === id;
+  const isShown = name !== 'DefectForm' && !isOwnScreen && (isTab || isFresh || name === 'VehicleDetail');
   const defect = useRecord(useWorkspace().defects, isShown ? id : null);
   return defect ? <Progress defect={defect} /> : null;
 }

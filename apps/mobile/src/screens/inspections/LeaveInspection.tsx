@@ -57,7 +57,9 @@ export function LeaveInspection({ editor, guard }: StepProps & { guard: LeaveGua
       title={t(isWarned ? 'app.inspection.discardTitle' : 'app.leave.inspection')}
       help={t(isWarned ? 'app.inspection.discardHelp' : 'app.leave.draftHelp')}
       answers={[
-        ...(reports.length > 0 ? [{ label: t('app.inspection.reportNow'), onPress: report }] : []),
+        ...(reports.length > 0
+          ? [{ label: t('app.inspection.reportNow', { count: reports.length }), onPress: report }]
+          : []),
         { label: t('app.leave.keep'), onPress: keep },
         {
           label: t(isWarned ? 'app.inspection.discardAnyway' : 'app.discard'),
