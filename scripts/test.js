@@ -22,6 +22,8 @@ const CHECKS = [
   },
   { name: 'mobile', command: script('apps/mobile', 'test') },
   { name: 'lint', command: 'npx eslint --max-warnings=0 .' },
+  // Each of Metro's workers has to warm up its own Babel, and the other checks keep the cores busy.
+  { name: 'native', command: `${script('apps/mobile', 'export:native')} -- --max-workers 1` },
   {
     name: 'postgres',
     command: script('apps/server', 'test'),
@@ -29,15 +31,14 @@ const CHECKS = [
     missing: !givenDatabase && !postgres && 'PostgreSQL was not found. Install it, or set TEST_DATABASE_URL.',
   },
   { name: 'server', command: script('apps/server', 'test'), env: { TEST_DATABASE_URL: '' } },
-  { name: 'native', command: script('apps/mobile', 'export:native') },
-  { name: 'sync', command: script('apps/mobile', 'test:sync') },
   {
     name: 'types',
     command: ['packages/shared', 'apps/server', 'apps/web', 'apps/mobile']
       .map((folder) => script(folder, 'typecheck'))
       .join(' && '),
   },
-  { name: 'format', command: 'npx prettier --check .' },
+  { name: 'sync', command: script('apps/mobile', 'test:sync') },
+  { name: 'format', command: 'npx prettier --check --cache .' },
   { name: 'unused', command: 'npx knip' },
   { name: 'lint-rules', command: 'node --test scripts/lint/rules.test.js' },
   { name: 'shared', command: script('packages/shared', 'test') },

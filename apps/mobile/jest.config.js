@@ -10,10 +10,15 @@ const project = (platform) => ({
   transform: {
     '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } }],
   },
-  // For React Native, these libraries offer only ES modules.
-  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(uuid|nanostores|p-limit|yocto-queue|'),
-  ),
+  transformIgnorePatterns: [
+    // For React Native, these libraries offer only ES modules.
+    ...transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(uuid|nanostores|p-limit|yocto-queue|'),
+    ),
+    // These are large, and already compiled.
+    '/Renderer/implementations/',
+    '/expo/virtual/streams',
+  ],
   setupFiles: ['<rootDir>/test/support/setup-hermes.ts', '<rootDir>/test/support/setup-libraries.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup-tests.ts'],
 });

@@ -1,9 +1,9 @@
-/** Makes both release bundles, and compiles them with Hermes's own compiler. */
+/** Makes both release bundles, and compiles them with Hermes's own compiler. Arguments go to `expo export`. */
 import { expoExport } from './expo-export.mts';
 
 const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
 if (!hasCompiler)
   console.warn(`Hermes has no compiler for Linux on ${process.arch}. The bundles are not compiled.`);
 
-const platforms = ['--platform', 'android', '--platform', 'ios'];
-expoExport([...platforms, '--output-dir', 'dist/native', ...(hasCompiler ? [] : ['--no-bytecode'])]);
+const options = ['--platform', 'android', '--platform', 'ios', '--output-dir', 'dist/native'];
+expoExport([...options, ...(hasCompiler ? [] : ['--no-bytecode']), ...process.argv.slice(2)]);
