@@ -8,6 +8,9 @@ import { install } from './workspace.js';
 
 const script = (folder, name) => `npm --silent --prefix ${folder} run ${name}`;
 
+// Each worker loads and warms up the same code again, and the other checks keep the cores busy.
+const FEW_WORKERS = { VITEST_MAX_WORKERS: '2' };
+
 const givenDatabase = process.env.TEST_DATABASE_URL;
 const postgres = findPostgres();
 
@@ -22,22 +25,21 @@ const CHECKS = [
   },
   { name: 'mobile', command: script('apps/mobile', 'test') },
   { name: 'lint', command: 'npx eslint --max-warnings=0 .' },
-  // Each of Metro's workers has to warm up its own Babel, and the other checks keep the cores busy.
   { name: 'native', command: `${script('apps/mobile', 'export:native')} -- --max-workers 1` },
   {
     name: 'postgres',
     command: script('apps/server', 'test'),
-    env: { TEST_DATABASE_URL: givenDatabase },
+    env: { ...FEW_WORKERS, TEST_DATABASE_URL: givenDatabase },
     missing: !givenDatabase && !postgres && 'PostgreSQL was not found. Install it, or set TEST_DATABASE_URL.',
   },
-  { name: 'server', command: script('apps/server', 'test'), env: { TEST_DATABASE_URL: '' } },
+  { name: 'server', command: script('apps/server', 'test'), env: { ...FEW_WORKERS, TEST_DATABASE_URL: '' } },
   {
     name: 'types',
     command: ['packages/shared', 'apps/server', 'apps/web', 'apps/mobile']
       .map((folder) => script(folder, 'typecheck'))
       .join(' && '),
   },
-  { name: 'sync', command: script('apps/mobile', 'test:sync') },
+  { name: 'sync', command: script('apps/mobile', 'test:sync'), env: FEW_WORKERS },
   { name: 'format', command: 'npx prettier --check --cache .' },
   { name: 'unused', command: 'npx knip' },
   { name: 'lint-rules', command: 'node --test scripts/lint/rules.test.js' },
@@ -63,7 +65,8 @@ const database = onPostgres && !givenDatabase && (await startPostgres(postgres, 
 if (database) onPostgres.env.TEST_DATABASE_URL = database.url;
 
 // Tests and compilers make much short-lived garbage, and spend less time collecting it when they have room.
-process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+// Every core is in use, so more threads for the collector would only wait for each other.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 --v8-pool-size=1 ${process.env.NODE_OPTIONS ?? ''}`;
 
 const options = { cwd: ROOT, maxProcesses: Math.max(2, availableParallelism()), padPrefix: true };
 const endings = runnable.length > 0 ? await concurrently(runnable, options).result.catch((all) => all) : [];

@@ -15,7 +15,7 @@ const inSuites = (project) => ({
 
 module.exports = {
   ...config,
-  // One for each platform's screens, and one for the rest.
-  maxWorkers: 3,
+  // One for each platform's screens.
+  maxWorkers: 2,
   projects: projects.map((each) => (each.preset ? inSuites(each) : each)),
 };
