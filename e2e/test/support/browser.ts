@@ -22,7 +22,10 @@ function launchOptions(executablePath) {
 
 const REGION = { locale: 'en-GB', timezoneId: 'Europe/London' };
 
-export const launchBrowser = () => chromium.launch(launchOptions(headlessPath));
+/** The browser that users have, for benchmarks and screenshots. */
+export const launchBrowser = () => chromium.launch(launchOptions(chromiumPath));
+
+export const launchTestBrowser = () => chromium.launch(launchOptions(headlessPath));
 
 function reportProblems(context, problems) {
   context.setDefaultTimeout(20_000);

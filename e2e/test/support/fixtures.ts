@@ -1,7 +1,7 @@
 /** `test`, with Chromium, a real server for each file, and an empty organisation for each test. */
 /* eslint-disable no-empty-pattern -- Vitest reads a fixture's needs from this pattern, even when it has none. */
 import { expect, test as base } from 'vitest';
-import { launchBrowser, watchedContext } from './browser';
+import { launchTestBrowser, watchedContext } from './browser';
 import { createFleet } from './fleet';
 import { startServer } from './server';
 
@@ -13,7 +13,7 @@ export const test = base
     return server;
   })
   .extend('browser', { scope: 'worker' }, async ({}, { onCleanup }) => {
-    const browser = await launchBrowser();
+    const browser = await launchTestBrowser();
     onCleanup(() => browser.close());
     return browser;
   })
