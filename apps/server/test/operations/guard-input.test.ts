@@ -83,33 +83,27 @@ it.each(routesWhere(({ body }) => body))('%s survives any value in any field', a
   await fc.assert(fc.asyncProperty(fc.constantFrom(...paths), fc.jsonValue(), trySpoilt), RUNS);
 });
 
-/** Raw bytes are refused before they reach a database, so one run of these is enough. */
-const itOnSqlite = it.runIf(!process.env.TEST_DATABASE_URL);
-
-itOnSqlite.each(routesWhere(({ route }) => !route.startsWith('GET')))(
-  '%s survives any bytes',
-  async (name) => {
-    const { valid, expectOrderly } = await callerOf(name);
-    const whole = JSON.stringify(valid.body ?? {});
-    const body = fc.oneof(
-      fc.uint8Array(),
-      fc.nat(whole.length).map((length) => whole.slice(0, length)),
-      fc.constantFrom('['.repeat(50_000) + ']'.repeat(50_000), '{"__proto__":{"role":"manager"}}', '--b\r\n'),
-    );
-    const type = fc.oneof(
-      fc.constant('application/json'),
-      fc.constantFrom(
-        'text/plain',
-        'multipart/form-data',
-        'multipart/form-data; boundary=b',
-        ';',
-        'image/jpeg',
-      ),
-    );
-    const sendRaw = (raw) => expectOrderly({ params: valid.params }, raw);
-    await fc.assert(fc.asyncProperty(fc.record({ body, type }), sendRaw), RUNS);
-  },
-);
+it.each(routesWhere(({ route }) => !route.startsWith('GET')))('%s survives any bytes', async (name) => {
+  const { valid, expectOrderly } = await callerOf(name);
+  const whole = JSON.stringify(valid.body ?? {});
+  const body = fc.oneof(
+    fc.uint8Array(),
+    fc.nat(whole.length).map((length) => whole.slice(0, length)),
+    fc.constantFrom('['.repeat(50_000) + ']'.repeat(50_000), '{"__proto__":{"role":"manager"}}', '--b\r\n'),
+  );
+  const type = fc.oneof(
+    fc.constant('application/json'),
+    fc.constantFrom(
+      'text/plain',
+      'multipart/form-data',
+      'multipart/form-data; boundary=b',
+      ';',
+      'image/jpeg',
+    ),
+  );
+  const sendRaw = (raw) => expectOrderly({ params: valid.params }, raw);
+  await fc.assert(fc.asyncProperty(fc.record({ body, type }), sendRaw), RUNS);
+});
 
 it.each(routesWhere(({ params, query }) => params ?? query))('%s survives any address', async (name) => {
   const { valid, expectOrderly } = await callerOf(name);
@@ -125,7 +119,7 @@ it.each(routesWhere(({ params, query }) => params ?? query))('%s survives any ad
   await fc.assert(fc.asyncProperty(fc.constantFrom(...places), anyText, sendWith), runs);
 });
 
-itOnSqlite('survives a photo with any bytes changed or cut off', async () => {
+it('survives a photo with any bytes changed or cut off', async () => {
   const { expectOrderly } = await callerOf('uploadPhoto');
   const whole = new Uint8Array(await jpeg().arrayBuffer());
   const place = fc.nat(whole.length - 1);
